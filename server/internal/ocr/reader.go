@@ -1,0 +1,53 @@
+// Package ocr reads the printed and handwritten French text of a photo.
+package ocr
+
+import (
+	"context"
+	"image"
+	"strings"
+	"unicode/utf8"
+)
+
+// Reader reads photos and line crops. It is safe for concurrent use.
+type Reader struct{}
+
+// Word is one word of a Reading.
+type Word struct {
+	Text string
+	// Confidence is between 0 and 1.
+	Confidence float64
+	// Left and Right are columns of the crop.
+	Left, Right int
+}
+
+// Reading is the text of one line crop. An unreadable crop has no words and a confidence of 0.
+type Reading struct {
+	Text string
+	// Confidence is between 0 and 1.
+	Confidence    float64
+	Words         []Word
+	IsHandwritten bool
+}
+
+// NewReader returns a Reader. See CheckInstalled for what reading needs.
+func NewReader() (*Reader, error) {
+	return &Reader{}, nil
+}
+
+// ReadLines returns one Reading for each crop. A crop shows one line, dark on white, at any size.
+func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
+	return readPrint(ctx, crops)
+}
+
+// newReading joins words. Its confidence is their mean, weighted by their length.
+func newReading(words []Word) Reading {
+	texts := make([]string, len(words))
+	confidenceSum, characterCount := 0.0, 0
+	for index, word := range words {
+		texts[index] = word.Text
+		length := utf8.RuneCountInString(word.Text)
+		confidenceSum += word.Confidence * float64(length)
+		characterCount += length
+	}
+	return Reading{Text: strings.Join(texts, " "), Confidence: confidenceSum / float64(max(characterCount, 1)), Words: words}
+}
