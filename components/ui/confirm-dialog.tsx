@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { OverlayModal } from '@/components/ui/overlay-modal';
+import type { IconName } from '@/constants/icons';
+import { RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/theme-context';
+
+interface DialogText {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+interface DialogProps extends DialogText {
+  icon?: IconName;
+  destructive?: boolean;
+  loading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** The wording of the question asked before unsaved changes are discarded. */
+export function useDiscardDialogText(): DialogText {
+  const { t } = useTranslation('common');
+  return {
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+  };
+}
+
+/** The dialog and its backdrop, for use inside a modal that is already open. */
+export function DialogOverlay({ title, message, confirmLabel, cancelLabel, icon, destructive = false, loading, onConfirm, onCancel }: DialogProps): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  return (
+    <ScrollView style={[StyleSheet.absoluteFill, styles.backdrop]} contentContainerStyle={styles.centered}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <View style={styles.texts}>
+          {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={52} />}
+          <AppText role="heading" variant="hero" align="center">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText color="muted" align="center">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} loading={loading} onPress={onConfirm} />
+        <Button label={cancelLabel ?? t('actions.cancel')} variant="plain" onPress={onCancel} />
+      </View>
+    </ScrollView>
+  );
+}
+
+export function ConfirmDialog({ visible, ...dialogProps }: DialogProps & { visible: boolean }): ReactElement {
+  return (
+    <OverlayModal visible={visible} onRequestClose={dialogProps.onCancel}>
+      <DialogOverlay {...dialogProps} />
+    </OverlayModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) =>
+  StyleSheet.create({
+    backdrop: { backgroundColor: colors.backdrop },
+    centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+    dialog: {
+      width: '100%',
+      maxWidth: 360,
+      gap: SPACING.xs,
+      padding: SPACING.xxl,
+      paddingBottom: SPACING.md,
+      borderRadius: RADII.sheet,
+      backgroundColor: colors.card,
+      boxShadow: shadows.floating,
+    },
+    texts: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.lg },
+  }),
+);

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { playHaptic, type HapticKind } from '@/components/ui/haptics';
+
+export interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  haptic?: HapticKind;
+  onPress?: () => void;
+}
+
+const PRESSED_SCALE_DELTA = 0.03;
+const PRESSED_OPACITY_DELTA = 0.15;
+const DISABLED_OPACITY = 0.5;
+const SPRING_CONFIG = { damping: 18, stiffness: 380, mass: 0.6 };
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** The base of every control: it shrinks on a spring while pressed, and only dims under reduced motion. */
+export function PressableScale({ style, haptic, onPress, disabled, role = 'button', ...pressableProps }: PressableScaleProps): ReactElement {
+  const pressProgress = useSharedValue(0);
+  const scaleDelta = useReducedMotion() ? 0 : PRESSED_SCALE_DELTA;
+  const restingOpacity = disabled ? DISABLED_OPACITY : 1;
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: restingOpacity - PRESSED_OPACITY_DELTA * pressProgress.get(),
+    transform: [{ scale: 1 - scaleDelta * pressProgress.get() }],
+  }));
+
+  function handlePress(): void {
+    if (haptic) playHaptic(haptic);
+    onPress?.();
+  }
+
+  return (
+    <AnimatedPressable
+      {...pressableProps}
+      role={role}
+      disabled={disabled}
+      onPress={handlePress}
+      onPressIn={() => pressProgress.set(withSpring(1, SPRING_CONFIG))}
+      onPressOut={() => pressProgress.set(withSpring(0, SPRING_CONFIG))}
+      style={[style, animatedStyle]}
+    />
+  );
+}
