@@ -1,7 +1,14 @@
-import { CANONICAL_SUBJECTS, DEFAULT_SUBJECTS_BY_GRADE, getSubjectAppearance } from '@/constants/subjects';
+import {
+  CANONICAL_SUBJECTS,
+  DEFAULT_SUBJECTS_BY_GRADE,
+  getSubjectAppearance,
+} from '@/constants/subjects';
 
 test('a canonical subject gets its short label and its grid abbreviation', () => {
-  expect(getSubjectAppearance('Histoire-Géographie')).toMatchObject({ label: 'Histoire-Géo', abbreviation: 'HG' });
+  expect(getSubjectAppearance('Histoire-Géographie')).toMatchObject({
+    label: 'Histoire-Géo',
+    abbreviation: 'HG',
+  });
 });
 
 test.each([
@@ -12,7 +19,10 @@ test.each([
   ['ED.PHYSIQUE', 'EPS'],
   ['Sciences physiques', 'Physique-Chimie'],
 ])('"%s" keeps its text and takes the colour and icon of %s', (spelling, canonicalName) => {
-  expect(getSubjectAppearance(spelling)).toEqual({ ...getSubjectAppearance(canonicalName), label: spelling });
+  expect(getSubjectAppearance(spelling)).toEqual({
+    ...getSubjectAppearance(canonicalName),
+    label: spelling,
+  });
 });
 
 test('an unknown subject keeps its colour and icon whatever its case and accents', () => {
@@ -22,5 +32,7 @@ test('an unknown subject keeps its colour and icon whatever its case and accents
 });
 
 test('every default subject is canonical', () => {
-  expect(CANONICAL_SUBJECTS).toEqual(expect.arrayContaining(Object.values(DEFAULT_SUBJECTS_BY_GRADE).flat()));
+  expect(CANONICAL_SUBJECTS).toEqual(
+    expect.arrayContaining(Object.values(DEFAULT_SUBJECTS_BY_GRADE).flat()),
+  );
 });

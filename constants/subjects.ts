@@ -91,7 +91,10 @@ export const DEFAULT_SUBJECTS_BY_GRADE: Record<Grade, readonly string[]> = {
 function abbreviateSubject(subject: string): string {
   const characters = [...subject];
   if (characters.length <= MAX_ABBREVIATION_LENGTH) return subject;
-  return `${characters.slice(0, MAX_ABBREVIATION_LENGTH - 1).join('').trim()}.`;
+  return `${characters
+    .slice(0, MAX_ABBREVIATION_LENGTH - 1)
+    .join('')
+    .trim()}.`;
 }
 
 function hashText(text: string): number {

@@ -53,6 +53,8 @@ describe.each(Object.values(THEMES))('$scheme theme', (theme) => {
   });
 
   test('an input border has a contrast of at least 3:1', () => {
-    expect(computeContrast(theme.colors.inputBorder, theme.colors.card)).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+    expect(computeContrast(theme.colors.inputBorder, theme.colors.card)).toBeGreaterThanOrEqual(
+      MIN_CONTROL_CONTRAST,
+    );
   });
 });

@@ -2,7 +2,16 @@ import type { TextStyle } from 'react-native';
 
 export type ColorScheme = 'light' | 'dark';
 
-export const SUBJECT_TONE_NAMES = ['blue', 'rose', 'clay', 'violet', 'green', 'teal', 'ochre', 'slate'] as const;
+export const SUBJECT_TONE_NAMES = [
+  'blue',
+  'rose',
+  'clay',
+  'violet',
+  'green',
+  'teal',
+  'ochre',
+  'slate',
+] as const;
 
 export type SubjectToneName = (typeof SUBJECT_TONE_NAMES)[number];
 export type ToneName = SubjectToneName | 'primary' | 'neutral' | 'success' | 'warning' | 'danger';

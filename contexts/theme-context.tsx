@@ -7,7 +7,15 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, useContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useColorScheme, type StyleSheet } from 'react-native';
 
 import { THEMES, type Theme } from '@/constants/theme';
@@ -29,7 +37,10 @@ const ThemePreferenceContext = createContext<ThemePreferenceState | null>(null);
 function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const { background, card, text, primary, divider } = colors;
-  return { ...baseTheme, colors: { ...baseTheme.colors, background, card, text, primary, border: divider } };
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background, card, text, primary, border: divider },
+  };
 }
 
 function useStoredPreference(): ThemePreferenceState {
@@ -58,7 +69,8 @@ function useStoredPreference(): ThemePreferenceState {
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const preferenceState = useStoredPreference();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES[preferenceState.preference === 'system' ? systemScheme : preferenceState.preference];
+  const theme =
+    THEMES[preferenceState.preference === 'system' ? systemScheme : preferenceState.preference];
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   useEffect(() => {

@@ -31,7 +31,10 @@ export function Badge({ label, tone = 'slate', icon, style }: BadgeProps): React
   );
 }
 
-export function SubjectBadge({ subject, style }: { subject: string } & Pick<BadgeProps, 'style'>): ReactElement {
+export function SubjectBadge({
+  subject,
+  style,
+}: { subject: string } & Pick<BadgeProps, 'style'>): ReactElement {
   const { label, tone, icon } = getSubjectAppearance(subject);
   return <Badge label={label} tone={tone} icon={icon} style={style} />;
 }

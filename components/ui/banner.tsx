@@ -16,7 +16,12 @@ interface BannerProps {
 }
 
 /** A slim status line at the top of a screen, such as "offline". It pushes the content down. */
-export function Banner({ message, icon = 'cloud-offline-outline', tone = 'warning', onPress }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  icon = 'cloud-offline-outline',
+  tone = 'warning',
+  onPress,
+}: BannerProps): ReactElement {
   const { tones } = useTheme();
   const style = [styles.banner, { backgroundColor: tones[tone].surface }];
   const content = (

@@ -1,6 +1,19 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,7 +82,11 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetPanelPr
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -78,7 +95,12 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetPanelPr
 }
 
 /** A form or a menu over the screen. The close button, the backdrop, a drag down and Android's back close it. */
-export function BottomSheet({ visible, hasUnsavedChanges = false, onClose, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  visible,
+  hasUnsavedChanges = false,
+  onClose,
+  ...panelProps
+}: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const discardDialogText = useDiscardDialogText();
@@ -98,14 +120,31 @@ export function BottomSheet({ visible, hasUnsavedChanges = false, onClose, ...pa
   return (
     <OverlayModal visible={visible} onRequestClose={requestClose}>
       <GestureHandlerRootView aria-hidden={isConfirmingDiscard} style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.column}>
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={requestClose} style={[styles.dismissArea, { minHeight: insets.top + SPACING.lg }]} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.column}
+        >
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[styles.dismissArea, { minHeight: insets.top + SPACING.lg }]}
+          />
           <SheetPanel {...panelProps} onClose={requestClose} />
           <View style={[styles.homeBarArea, { height: insets.bottom }]} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
       {/* Drawn inside this modal, since iOS cannot dismiss two nested modals at once. */}
-      {isConfirmingDiscard && <DialogOverlay {...discardDialogText} destructive onConfirm={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />}
+      {isConfirmingDiscard && (
+        <DialogOverlay
+          {...discardDialogText}
+          destructive
+          onConfirm={discardChanges}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </OverlayModal>
   );
 }
@@ -139,7 +178,12 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     titles: { flex: 1 },
     scrollView: { flexGrow: 0 },
-    content: { gap: SPACING.lg, paddingHorizontal: SIZES.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+    content: {
+      gap: SPACING.lg,
+      paddingHorizontal: SIZES.gutter,
+      paddingTop: SPACING.xs,
+      paddingBottom: SPACING.xl,
+    },
     footer: {
       gap: SPACING.sm,
       paddingHorizontal: SIZES.gutter,

@@ -27,7 +27,16 @@ interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   loading?: boolean;
 }
 
-export function Button({ label, variant = 'primary', icon, compact = false, loading = false, disabled, style, ...pressableProps }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  compact = false,
+  loading = false,
+  disabled,
+  style,
+  ...pressableProps
+}: ButtonProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
@@ -41,7 +50,12 @@ export function Button({ label, variant = 'primary', icon, compact = false, load
     >
       {loading && <ActivityIndicator size="small" color={resolveForegroundColor(theme, color)} />}
       {!loading && icon && <Icon name={icon} color={color} size={compact ? 18 : 20} />}
-      <AppText variant={compact ? 'bodyStrong' : 'button'} color={color} align="center" style={styles.label}>
+      <AppText
+        variant={compact ? 'bodyStrong' : 'button'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressableScale>

@@ -13,10 +13,20 @@ interface CardProps extends ViewProps {
   onPress?: () => void;
 }
 
-export function Card({ variant = 'raised', tone, onPress, style, ...viewProps }: CardProps): ReactElement {
+export function Card({
+  variant = 'raised',
+  tone,
+  onPress,
+  style,
+  ...viewProps
+}: CardProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
-  const cardStyle = [styles.card, tone ? { backgroundColor: tones[tone].surface } : styles[variant], style];
+  const cardStyle = [
+    styles.card,
+    tone ? { backgroundColor: tones[tone].surface } : styles[variant],
+    style,
+  ];
   if (onPress) return <PressableScale {...viewProps} onPress={onPress} style={cardStyle} />;
   return <View {...viewProps} style={cardStyle} />;
 }
@@ -24,7 +34,12 @@ export function Card({ variant = 'raised', tone, onPress, style, ...viewProps }:
 const useStyles = createThemedStyles(({ colors, shadows }) =>
   StyleSheet.create({
     card: { padding: SPACING.lg, borderRadius: RADII.card },
-    raised: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider, boxShadow: shadows.card },
+    raised: {
+      backgroundColor: colors.card,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      boxShadow: shadows.card,
+    },
     hero: { backgroundColor: colors.primary, borderRadius: RADII.hero },
   }),
 );

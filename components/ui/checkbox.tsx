@@ -16,13 +16,24 @@ interface CheckboxProps {
 /** The round mark alone, for a row that is itself the control. */
 export function CheckMark({ checked }: Pick<CheckboxProps, 'checked'>): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.mark, checked && styles.checkedMark]}>{checked && <Icon name="checkmark" size={16} color="onPrimary" />}</View>;
+  return (
+    <View style={[styles.mark, checked && styles.checkedMark]}>
+      {checked && <Icon name="checkmark" size={16} color="onPrimary" />}
+    </View>
+  );
 }
 
 export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElement {
   const styles = useStyles();
   return (
-    <PressableScale role="checkbox" aria-label={label} aria-checked={checked} haptic="light" onPress={() => onChange(!checked)} style={styles.touchTarget}>
+    <PressableScale
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      haptic="light"
+      onPress={() => onChange(!checked)}
+      style={styles.touchTarget}
+    >
       <CheckMark checked={checked} />
     </PressableScale>
   );
@@ -30,7 +41,12 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    touchTarget: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    touchTarget: {
+      width: SIZES.touchTarget,
+      height: SIZES.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     mark: {
       width: 24,
       height: 24,

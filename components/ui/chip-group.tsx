@@ -23,13 +23,26 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among chips. */
-export function ChipGroup<Value extends string | number | boolean | null>({ label, options, value, onChange, error, scrollable }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string | number | boolean | null>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  scrollable,
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <Field label={label} error={error}>
       <View role="radiogroup" aria-label={label}>
         <ChipRow scrollable={scrollable}>
           {options.map(({ value: optionValue, ...chipProps }) => (
-            <Chip key={String(optionValue)} role="radio" selected={optionValue === value} onPress={() => onChange(optionValue)} {...chipProps} />
+            <Chip
+              key={String(optionValue)}
+              role="radio"
+              selected={optionValue === value}
+              onPress={() => onChange(optionValue)}
+              {...chipProps}
+            />
           ))}
         </ChipRow>
       </View>

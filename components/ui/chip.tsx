@@ -17,12 +17,27 @@ interface ChipProps extends Omit<PressableScaleProps, 'children'> {
   trailingIcon?: IconName;
 }
 
-export function Chip({ label, selected = false, tone = 'primary', icon, trailingIcon, role = 'button', style, ...pressableProps }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  selected = false,
+  tone = 'primary',
+  icon,
+  trailingIcon,
+  role = 'button',
+  style,
+  ...pressableProps
+}: ChipProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
   const color = selected ? tone : 'text';
-  const selectedStyle = { backgroundColor: tones[tone].surface, borderColor: tones[tone].foreground };
-  const selectionProps = role === 'radio' || role === 'checkbox' ? { 'aria-checked': selected } : { 'aria-selected': selected };
+  const selectedStyle = {
+    backgroundColor: tones[tone].surface,
+    borderColor: tones[tone].foreground,
+  };
+  const selectionProps =
+    role === 'radio' || role === 'checkbox'
+      ? { 'aria-checked': selected }
+      : { 'aria-selected': selected };
   return (
     <PressableScale
       role={role}

@@ -37,11 +37,24 @@ export function useDiscardDialogText(): DialogText {
 }
 
 /** The dialog and its backdrop, for use inside a modal that is already open. */
-export function DialogOverlay({ title, message, confirmLabel, cancelLabel, icon, destructive = false, loading, onConfirm, onCancel }: DialogProps): ReactElement {
+export function DialogOverlay({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon,
+  destructive = false,
+  loading,
+  onConfirm,
+  onCancel,
+}: DialogProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   return (
-    <ScrollView style={[StyleSheet.absoluteFill, styles.backdrop]} contentContainerStyle={styles.centered}>
+    <ScrollView
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      contentContainerStyle={styles.centered}
+    >
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <View style={styles.texts}>
           {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={52} />}
@@ -54,14 +67,22 @@ export function DialogOverlay({ title, message, confirmLabel, cancelLabel, icon,
             </AppText>
           ) : null}
         </View>
-        <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} loading={loading} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant={destructive ? 'danger' : 'primary'}
+          loading={loading}
+          onPress={onConfirm}
+        />
         <Button label={cancelLabel ?? t('actions.cancel')} variant="plain" onPress={onCancel} />
       </View>
     </ScrollView>
   );
 }
 
-export function ConfirmDialog({ visible, ...dialogProps }: DialogProps & { visible: boolean }): ReactElement {
+export function ConfirmDialog({
+  visible,
+  ...dialogProps
+}: DialogProps & { visible: boolean }): ReactElement {
   return (
     <OverlayModal visible={visible} onRequestClose={dialogProps.onCancel}>
       <DialogOverlay {...dialogProps} />

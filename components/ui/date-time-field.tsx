@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { fr } from 'date-fns/locale/fr';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -10,6 +7,8 @@ import { Field, useInputStyles, type FieldProps } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { useServices } from '@/contexts/services-context';
+import { fromLocalDate } from '@/lib/dates/calendar-date';
+import { capitalizeFirstLetter, formatLongDate, formatTime } from '@/lib/dates/format-date';
 
 interface DateTimeFieldProps extends FieldProps {
   label: string;
@@ -28,7 +27,14 @@ interface PickerFieldProps extends DateTimeFieldProps {
 
 const DEFAULT_TIME = '08:00';
 
-function PickerField({ mode, value, initialValue, displayText, onChange, ...fieldProps }: PickerFieldProps): ReactElement {
+function PickerField({
+  mode,
+  value,
+  initialValue,
+  displayText,
+  onChange,
+  ...fieldProps
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation('common');
   const { DateTimePicker } = useServices();
   const inputStyles = useInputStyles();
@@ -56,20 +62,44 @@ function PickerField({ mode, value, initialValue, displayText, onChange, ...fiel
           {displayText}
         </AppText>
       </PressableScale>
-      {isPickerOpen && <DateTimePicker mode={mode} value={value ?? initialValue} onConfirm={confirmValue} onCancel={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <DateTimePicker
+          mode={mode}
+          value={value ?? initialValue}
+          onConfirm={confirmValue}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
     </Field>
   );
 }
 
-export function DateField({ initialValue = format(new Date(), 'yyyy-MM-dd'), ...props }: DateTimeFieldProps): ReactElement {
+export function DateField({
+  initialValue = fromLocalDate(new Date()),
+  ...props
+}: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation('common');
-  const displayText = props.value ? format(parseISO(props.value), 'EEEE d MMMM yyyy', { locale: fr }) : t('field.chooseDate');
-  return <PickerField {...props} mode="date" initialValue={initialValue} displayText={displayText} />;
+  const displayText = props.value
+    ? capitalizeFirstLetter(formatLongDate(props.value))
+    : t('field.chooseDate');
+  return (
+    <PickerField {...props} mode="date" initialValue={initialValue} displayText={displayText} />
+  );
 }
 
-export function TimeField({ initialValue = DEFAULT_TIME, ...props }: DateTimeFieldProps): ReactElement {
+export function TimeField({
+  initialValue = DEFAULT_TIME,
+  ...props
+}: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation('common');
-  return <PickerField {...props} mode="time" initialValue={initialValue} displayText={props.value ?? t('field.chooseTime')} />;
+  return (
+    <PickerField
+      {...props}
+      mode="time"
+      initialValue={initialValue}
+      displayText={props.value ? formatTime(props.value) : t('field.chooseTime')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

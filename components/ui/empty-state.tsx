@@ -23,7 +23,15 @@ interface EmptyStateProps extends PropsWithChildren {
   compact?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action, secondaryAction, compact = false, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+  compact = false,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, compact && styles.compact]}>
       <View style={styles.texts}>
@@ -43,7 +51,12 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingBottom: SPACING.xxxl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.xxxl,
+  },
   compact: { flexGrow: 0, paddingBottom: 0 },
   texts: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
 });

@@ -12,7 +12,13 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ message, title, offline = false, compact, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  message,
+  title,
+  offline = false,
+  compact,
+  onRetry,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <EmptyState

@@ -16,7 +16,14 @@ export interface FieldProps {
 }
 
 /** The label above a form control, and the hint or error under it. */
-export function Field({ label, optional = false, hint, error, counter, children }: PropsWithChildren<FieldProps & { counter?: string }>): ReactElement {
+export function Field({
+  label,
+  optional = false,
+  hint,
+  error,
+  counter,
+  children,
+}: PropsWithChildren<FieldProps & { counter?: string }>): ReactElement {
   const { t } = useTranslation('common');
   return (
     <View style={styles.field}>
@@ -65,7 +72,10 @@ export const useInputStyles = createThemedStyles(({ colors, tones }) =>
       backgroundColor: colors.card,
     },
     focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    invalid: { borderColor: tones.danger.foreground, boxShadow: `0 0 0 1px ${tones.danger.foreground}` },
+    invalid: {
+      borderColor: tones.danger.foreground,
+      boxShadow: `0 0 0 1px ${tones.danger.foreground}`,
+    },
     input: {
       flex: 1,
       minWidth: 0,

@@ -22,10 +22,20 @@ const BUTTON_SIZE = 56;
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
 /** Pass it as the `floatingButton` of a `Screen`. */
-export function FloatingButton({ icon, label, extended = false, onPress }: FloatingButtonProps): ReactElement {
+export function FloatingButton({
+  icon,
+  label,
+  extended = false,
+  onPress,
+}: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <PressableScale aria-label={label} haptic="light" onPress={onPress} style={[styles.button, extended && styles.extended]}>
+    <PressableScale
+      aria-label={label}
+      haptic="light"
+      onPress={onPress}
+      style={[styles.button, extended && styles.extended]}
+    >
       <Icon name={icon} size={extended ? 20 : 28} color="onPrimary" />
       {extended && (
         <AppText variant="button" color="onPrimary">

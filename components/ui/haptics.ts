@@ -1,4 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 
 const HAPTIC_PLAYERS = {
   light: () => impactAsync(ImpactFeedbackStyle.Light),

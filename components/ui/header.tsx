@@ -25,7 +25,11 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-function HeaderTitles({ title, subtitle, variant }: HeaderProps & { variant: 'title' | 'section' }): ReactElement {
+function HeaderTitles({
+  title,
+  subtitle,
+  variant,
+}: HeaderProps & { variant: 'title' | 'section' }): ReactElement {
   return (
     <View style={styles.titles}>
       {title ? (
@@ -53,12 +57,27 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactEleme
 }
 
 /** The header of a pushed screen. `children`, such as a progress bar, replace the titles. */
-export function StackHeader({ title, subtitle, actions, leadingButton = 'back', onBack = navigateBack, children }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  subtitle,
+  actions,
+  leadingButton = 'back',
+  onBack = navigateBack,
+  children,
+}: StackHeaderProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <View style={styles.header}>
-      <IconButton icon={leadingButton === 'back' ? 'chevron-back' : 'close'} label={t(`actions.${leadingButton}`)} onPress={onBack} />
-      {children ? <View style={styles.titles}>{children}</View> : <HeaderTitles variant="section" title={title} subtitle={subtitle} />}
+      <IconButton
+        icon={leadingButton === 'back' ? 'chevron-back' : 'close'}
+        label={t(`actions.${leadingButton}`)}
+        onPress={onBack}
+      />
+      {children ? (
+        <View style={styles.titles}>{children}</View>
+      ) : (
+        <HeaderTitles variant="section" title={title} subtitle={subtitle} />
+      )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );

@@ -16,10 +16,21 @@ interface IconButtonProps extends Omit<PressableScaleProps, 'children'> {
   color?: ForegroundColor;
 }
 
-export function IconButton({ icon, label, variant = 'outlined', color = variant === 'primary' ? 'onPrimary' : 'text', style, ...pressableProps }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  variant = 'outlined',
+  color = variant === 'primary' ? 'onPrimary' : 'text',
+  style,
+  ...pressableProps
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <PressableScale aria-label={label} style={[styles.button, styles[variant], style]} {...pressableProps}>
+    <PressableScale
+      aria-label={label}
+      style={[styles.button, styles[variant], style]}
+      {...pressableProps}
+    >
       <Icon name={icon} size={21} color={color} />
     </PressableScale>
   );

@@ -16,7 +16,9 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps): ReactElement {
   const { tones } = useTheme();
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].surface }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].surface }]}
+    >
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );

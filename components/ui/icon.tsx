@@ -14,5 +14,7 @@ interface IconProps {
 /** A decorative icon: screen readers skip it, so its parent carries the label. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   const theme = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={resolveForegroundColor(theme, color)} />;
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={resolveForegroundColor(theme, color)} />
+  );
 }

@@ -1,4 +1,10 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -26,7 +32,18 @@ export interface ListRowProps extends Omit<PressableScaleProps, 'children'> {
 }
 
 /** A row without a background: put it in a `ListGroup`, or use `CardRow`. */
-export function ListRow({ title, subtitle, icon, tone, leading, value, trailing, destructive = false, style, ...pressableProps }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  destructive = false,
+  style,
+  ...pressableProps
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const hasChevron = trailing === undefined && pressableProps.onPress !== undefined;
   const content = (
@@ -53,7 +70,11 @@ export function ListRow({ title, subtitle, icon, tone, leading, value, trailing,
 
   if (!pressableProps.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <PressableScale aria-label={[title, subtitle, value].filter(Boolean).join(', ')} style={[styles.row, style]} {...pressableProps}>
+    <PressableScale
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+      {...pressableProps}
+    >
       {content}
     </PressableScale>
   );
@@ -70,7 +91,10 @@ export function CardRow(rowProps: ListRowProps): ReactElement {
 }
 
 /** Rows on one card, with dividers, under an optional heading. */
-export function ListGroup({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
+export function ListGroup({
+  title,
+  children,
+}: PropsWithChildren<{ title?: string }>): ReactElement {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
@@ -102,6 +126,10 @@ const useStyles = createThemedStyles(({ colors }) =>
     value: { maxWidth: '40%' },
     group: { gap: SPACING.sm },
     card: { padding: 0 },
-    divider: { height: StyleSheet.hairlineWidth, marginHorizontal: 14, backgroundColor: colors.divider },
+    divider: {
+      height: StyleSheet.hairlineWidth,
+      marginHorizontal: 14,
+      backgroundColor: colors.divider,
+    },
   }),
 );

@@ -15,11 +15,21 @@ interface NoticeProps extends PropsWithChildren {
 }
 
 /** A message within the content: a hint, a warning, or the reason why a save failed. */
-export function Notice({ message, title, tone = 'primary', icon, children }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'primary',
+  icon,
+  children,
+}: NoticeProps): ReactElement {
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
     <Card tone={tone} style={styles.notice}>
-      <Icon name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')} size={18} color={tone} />
+      <Icon
+        name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')}
+        size={18}
+        color={tone}
+      />
       <View style={styles.texts}>
         {title ? (
           <AppText variant="supportingStrong" color={tone}>
@@ -36,6 +46,11 @@ export function Notice({ message, title, tone = 'primary', icon, children }: Not
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.button },
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+  },
   texts: { flex: 1, gap: 2 },
 });

@@ -10,7 +10,15 @@ interface OverlayModalProps extends PropsWithChildren {
 
 /** A transparent, edge-to-edge modal that fades in. */
 export function OverlayModal(modalProps: OverlayModalProps): ReactElement {
-  return <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" {...modalProps} />;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      {...modalProps}
+    />
+  );
 }
 
 /** Runs `callback` once a closing modal is gone: until then, iOS refuses to present a modal or a picker. */

@@ -1,10 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
 import { playHaptic, type HapticKind } from '@/components/ui/haptics';
 
-export interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+export interface PressableScaleProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   haptic?: HapticKind;
@@ -19,7 +27,14 @@ const SPRING_CONFIG = { damping: 18, stiffness: 380, mass: 0.6 };
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: it shrinks on a spring while pressed, and only dims under reduced motion. */
-export function PressableScale({ style, haptic, onPress, disabled, role = 'button', ...pressableProps }: PressableScaleProps): ReactElement {
+export function PressableScale({
+  style,
+  haptic,
+  onPress,
+  disabled,
+  role = 'button',
+  ...pressableProps
+}: PressableScaleProps): ReactElement {
   const pressProgress = useSharedValue(0);
   const scaleDelta = useReducedMotion() ? 0 : PRESSED_SCALE_DELTA;
   const restingOpacity = disabled ? DISABLED_OPACITY : 1;

@@ -35,7 +35,12 @@ function createAccessibilityProps(label: string, percentage: number): ViewProps 
   };
 }
 
-export function ProgressBar({ value, label, tone = 'primary', style }: ProgressProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function ProgressBar({
+  value,
+  label,
+  tone = 'primary',
+  style,
+}: ProgressProps & { style?: StyleProp<ViewStyle> }): ReactElement {
   const { colors, tones } = useTheme();
   const percentage = computePercentage(value);
   const fillColor = tone === 'inverse' ? colors.onPrimary : tones[tone].foreground;
@@ -44,22 +49,38 @@ export function ProgressBar({ value, label, tone = 'primary', style }: ProgressP
     width: withTiming(`${percentage}%` as const, { duration: DURATIONS_MS.slow }),
   }));
   return (
-    <View {...createAccessibilityProps(label, percentage)} style={[styles.track, { backgroundColor: trackColor }, style]}>
+    <View
+      {...createAccessibilityProps(label, percentage)}
+      style={[styles.track, { backgroundColor: trackColor }, style]}
+    >
       <Animated.View style={[styles.fill, { backgroundColor: fillColor }, fillStyle]} />
     </View>
   );
 }
 
 /** A ring that fills clockwise from the top, around `children`. */
-export function ProgressRing({ value, label, tone = 'primary', size, strokeWidth = size / 10, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  value,
+  label,
+  tone = 'primary',
+  size,
+  strokeWidth = size / 10,
+  children,
+}: ProgressRingProps): ReactElement {
   const { colors, tones } = useTheme();
   const percentage = computePercentage(value);
-  const { foreground, surface } = tone === 'inverse' ? { foreground: colors.onPrimary, surface: colors.trackOnPrimary } : tones[tone];
+  const { foreground, surface } =
+    tone === 'inverse'
+      ? { foreground: colors.onPrimary, surface: colors.trackOnPrimary }
+      : tones[tone];
   const center = size / 2;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, fill: 'none', strokeWidth };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View {...createAccessibilityProps(label, percentage)} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      {...createAccessibilityProps(label, percentage)}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...circle} stroke={surface} />
         {percentage > 0 && (

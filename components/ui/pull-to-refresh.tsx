@@ -19,6 +19,13 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
 
   // On Android the scroll view passes itself in as a child, hence the spread.
   return (
-    <RefreshControl {...controlProps} refreshing={isRefreshing} onRefresh={startRefresh} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.card} />
+    <RefreshControl
+      {...controlProps}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
   );
 }

@@ -1,6 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
@@ -33,7 +46,15 @@ export const SCREEN_CONTENT_STYLE: ViewStyle = {
 /** The app-wide banner that every `Screen` shows under the status bar. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
-export function Screen({ header, footer, floatingButton, scrollable = true, onRefresh, contentStyle, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  floatingButton,
+  scrollable = true,
+  onRefresh,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
@@ -41,7 +62,12 @@ export function Screen({ header, footer, floatingButton, scrollable = true, onRe
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.column, { paddingTop: insets.top }]}>
         {banner}
         {header}
@@ -51,7 +77,11 @@ export function Screen({ header, footer, floatingButton, scrollable = true, onRe
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              contentContainerStyle={[SCREEN_CONTENT_STYLE, Boolean(floatingButton) && styles.floatingButtonClearance, contentStyle]}
+              contentContainerStyle={[
+                SCREEN_CONTENT_STYLE,
+                Boolean(floatingButton) && styles.floatingButtonClearance,
+                contentStyle,
+              ]}
             >
               {children}
             </ScrollView>
@@ -72,6 +102,11 @@ const useStyles = createThemedStyles(({ colors }) =>
     column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
     body: { flex: 1 },
     floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-    footer: { gap: SPACING.sm, paddingHorizontal: SIZES.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SIZES.gutter,
+      paddingTop: SPACING.md,
+      paddingBottom: SPACING.lg,
+    },
   }),
 );

@@ -34,7 +34,14 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
         {...inputProps}
       />
       {inputProps.value !== '' && (
-        <IconButton variant="plain" color="muted" icon="close-circle" label={t('field.clearSearch')} onPress={() => inputProps.onChangeText('')} style={styles.trailingButton} />
+        <IconButton
+          variant="plain"
+          color="muted"
+          icon="close-circle"
+          label={t('field.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+          style={styles.trailingButton}
+        />
       )}
     </View>
   );

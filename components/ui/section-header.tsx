@@ -13,7 +13,12 @@ interface SectionHeaderProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function SectionHeader({ title, variant = 'section', color = variant === 'overline' ? 'muted' : 'text', action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  variant = 'section',
+  color = variant === 'overline' ? 'muted' : 'text',
+  action,
+}: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant={variant} color={color} style={styles.title}>

@@ -1,7 +1,19 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/card';
 import { RADII, SPACING } from '@/constants/theme';
@@ -18,13 +30,23 @@ const PULSE_DURATION_MS = 800;
 const PULSE_OPACITY = 0.5;
 
 /** One grey block. Arrange blocks in the shape of the content, inside a `SkeletonGroup`. */
-export function Skeleton({ width, height, radius = RADII.tile, style }: SkeletonProps): ReactElement {
+export function Skeleton({
+  width,
+  height,
+  radius = RADII.tile,
+  style,
+}: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.tint }, style]} />;
+  return (
+    <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.tint }, style]} />
+  );
 }
 
 /** Pulses its blocks together, and reads as one "Chargement…" to screen readers. */
-export function SkeletonGroup({ style, children }: PropsWithChildren<Pick<SkeletonProps, 'style'>>): ReactElement {
+export function SkeletonGroup({
+  style,
+  children,
+}: PropsWithChildren<Pick<SkeletonProps, 'style'>>): ReactElement {
   const { t } = useTranslation('common');
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -35,7 +57,12 @@ export function SkeletonGroup({ style, children }: PropsWithChildren<Pick<Skelet
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.group, style, animatedStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.group, style, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

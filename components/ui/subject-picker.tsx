@@ -20,7 +20,14 @@ interface SubjectPickerProps {
 }
 
 /** One subject among chips, or any other typed after "Autre". */
-export function SubjectPicker({ subjects, value, onChange, label, error, scrollable }: SubjectPickerProps): ReactElement {
+export function SubjectPicker({
+  subjects,
+  value,
+  onChange,
+  label,
+  error,
+  scrollable,
+}: SubjectPickerProps): ReactElement {
   const { t } = useTranslation('common');
   const [isTyping, setIsTyping] = useState(false);
   const [initialValue] = useState(value);
@@ -44,12 +51,35 @@ export function SubjectPicker({ subjects, value, onChange, label, error, scrolla
         <ChipRow scrollable={scrollable}>
           {options.map((subject) => {
             const { label: chipLabel, icon, tone } = getSubjectAppearance(subject);
-            return <Chip key={subject} role="radio" label={chipLabel} icon={icon} tone={tone} selected={!isTyping && subject === value} onPress={() => selectSubject(subject)} />;
+            return (
+              <Chip
+                key={subject}
+                role="radio"
+                label={chipLabel}
+                icon={icon}
+                tone={tone}
+                selected={!isTyping && subject === value}
+                onPress={() => selectSubject(subject)}
+              />
+            );
           })}
-          <Chip role="radio" label={t('subject.other')} icon="add" selected={isTyping} onPress={startTyping} />
+          <Chip
+            role="radio"
+            label={t('subject.other')}
+            icon="add"
+            selected={isTyping}
+            onPress={startTyping}
+          />
         </ChipRow>
         {isTyping && (
-          <TextField autoFocus label={t('subject.otherLabel')} placeholder={t('subject.otherPlaceholder')} maxLength={MAX_SUBJECT_LENGTH} value={value} onChangeText={onChange} />
+          <TextField
+            autoFocus
+            label={t('subject.otherLabel')}
+            placeholder={t('subject.otherPlaceholder')}
+            maxLength={MAX_SUBJECT_LENGTH}
+            value={value}
+            onChangeText={onChange}
+          />
         )}
       </View>
     </Field>

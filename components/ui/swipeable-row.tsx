@@ -1,6 +1,8 @@
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -17,7 +19,10 @@ interface SwipeAction {
 }
 
 /** A row that reveals actions on a swipe to the left. Every action must also be reachable by a tap. */
-export function SwipeableRow({ actions, children }: PropsWithChildren<{ actions: readonly SwipeAction[] }>): ReactElement {
+export function SwipeableRow({
+  actions,
+  children,
+}: PropsWithChildren<{ actions: readonly SwipeAction[] }>): ReactElement {
   const { tones } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -57,7 +62,14 @@ export function SwipeableRow({ actions, children }: PropsWithChildren<{ actions:
       onSwipeableClose={() => setIsOpen(false)}
     >
       {children}
-      {isOpen && <Pressable aria-hidden accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />}
+      {isOpen && (
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={closeRow}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </ReanimatedSwipeable>
   );
 }

@@ -6,7 +6,10 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { DURATIONS_MS, RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -19,7 +22,9 @@ const TRACK_PADDING = 3;
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.fast }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.fast }) },
+    ],
   }));
   return (
     <ListRow
@@ -48,6 +53,11 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.inputBorder,
     },
     activeTrack: { backgroundColor: colors.primary },
-    thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADII.pill, backgroundColor: colors.onPrimary },
+    thumb: {
+      width: THUMB_SIZE,
+      height: THUMB_SIZE,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.onPrimary,
+    },
   }),
 );

@@ -10,23 +10,47 @@ import { createThemedStyles, useTheme } from '@/contexts/theme-context';
 const ICON_SIZE = 22;
 
 /** The `tabBar` of a bottom tab navigator. It reads each screen's `title` and `tabBarIcon` options. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
+    >
       {state.routes.map((route, index) => {
         const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
 
         function selectTab(): void {
-          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
           if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
         }
 
         return (
-          <PressableScale key={route.key} role="tab" aria-label={title} aria-selected={focused} haptic="selection" onPress={selectTab} style={[styles.tab, focused && styles.focusedTab]}>
-            {tabBarIcon?.({ focused, size: ICON_SIZE, color: focused ? colors.primary : colors.muted })}
+          <PressableScale
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={focused}
+            haptic="selection"
+            onPress={selectTab}
+            style={[styles.tab, focused && styles.focusedTab]}
+          >
+            {tabBarIcon?.({
+              focused,
+              size: ICON_SIZE,
+              color: focused ? colors.primary : colors.muted,
+            })}
             <AppText variant="tab" color={focused ? 'primary' : 'muted'} numberOfLines={1}>
               {title}
             </AppText>

@@ -14,13 +14,26 @@ export interface TextFieldProps extends TextInputProps, FieldProps {
 }
 
 /** A labelled text input. `secureTextEntry` adds a button that reveals the password. */
-export function TextField({ label, optional, hint, error, showCounter = false, secureTextEntry = false, onFocus, onBlur, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  optional,
+  hint,
+  error,
+  showCounter = false,
+  secureTextEntry = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation('common');
   const { colors, scheme } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const counter = showCounter ? `${inputProps.value?.length ?? 0}/${inputProps.maxLength}` : undefined;
+  const counter = showCounter
+    ? `${inputProps.value?.length ?? 0}/${inputProps.maxLength}`
+    : undefined;
 
   return (
     <Field label={label} optional={optional} hint={hint} error={error} counter={counter}>

@@ -29,13 +29,28 @@ export interface ToastContent {
 /** Keeps the toast above a tab bar or a pinned button. */
 const BOTTOM_OFFSET = 84;
 
-export function ToastView({ message, tone = 'success', icon = DEFAULT_ICONS[tone], onUndo }: ToastContent & { onUndo?: () => void }): ReactElement {
+export function ToastView({
+  message,
+  tone = 'success',
+  icon = DEFAULT_ICONS[tone],
+  onUndo,
+}: ToastContent & { onUndo?: () => void }): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }, !onUndo && styles.nonInteractive]}>
-      <Animated.View role="status" entering={FadeInDown.duration(DURATIONS_MS.normal)} style={styles.toast}>
+    <View
+      style={[
+        styles.layer,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+        !onUndo && styles.nonInteractive,
+      ]}
+    >
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(DURATIONS_MS.normal)}
+        style={styles.toast}
+      >
         <IconTile icon={icon} tone={tone} size={32} />
         <AppText variant="bodyStrong" style={styles.message}>
           {message}
@@ -69,7 +84,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) =>
       boxShadow: shadows.floating,
     },
     message: { flex: 1, paddingVertical: SPACING.md, color: colors.background },
-    undoButton: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+    undoButton: {
+      minHeight: SIZES.touchTarget,
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.xs,
+    },
     undoLabel: { color: colors.tint, textDecorationLine: 'underline' },
   }),
 );

@@ -1,4 +1,14 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ToastView, type ToastContent } from '@/components/ui/toast-view';
@@ -25,26 +35,41 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   // The ref settles each toast exactly once, even when two are shown before a render.
   const activeToastRef = useRef<ToastOptions | null>(null);
 
-  const replaceToast = useCallback((nextToast: ToastOptions | null, callbackName: 'onUndo' | 'onExpire'): void => {
-    const previousToast = activeToastRef.current;
-    activeToastRef.current = nextToast;
-    setToast(nextToast);
-    previousToast?.[callbackName]?.();
-  }, []);
+  const replaceToast = useCallback(
+    (nextToast: ToastOptions | null, callbackName: 'onUndo' | 'onExpire'): void => {
+      const previousToast = activeToastRef.current;
+      activeToastRef.current = nextToast;
+      setToast(nextToast);
+      previousToast?.[callbackName]?.();
+    },
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => replaceToast(null, 'onExpire'), toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(
+      () => replaceToast(null, 'onExpire'),
+      toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast, replaceToast]);
 
-  const api = useMemo<ToastApi>(() => ({ showToast: (options) => replaceToast({ ...options }, 'onExpire') }), [replaceToast]);
+  const api = useMemo<ToastApi>(
+    () => ({ showToast: (options) => replaceToast({ ...options }, 'onExpire') }),
+    [replaceToast],
+  );
 
   return (
     <ToastContext value={api}>
       {children}
-      {toast && <ToastView key={toast.message} {...toast} onUndo={toast.onUndo && (() => replaceToast(null, 'onUndo'))} />}
+      {toast && (
+        <ToastView
+          key={toast.message}
+          {...toast}
+          onUndo={toast.onUndo && (() => replaceToast(null, 'onUndo'))}
+        />
+      )}
     </ToastContext>
   );
 }

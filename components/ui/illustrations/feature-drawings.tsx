@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { Block, CheckDisc, Paper, Sparkle, Stroke, TextLines, Viewfinder } from '@/components/ui/illustrations/shapes';
+import {
+  Block,
+  CheckDisc,
+  Paper,
+  Sparkle,
+  Stroke,
+  TextLines,
+  Viewfinder,
+} from '@/components/ui/illustrations/shapes';
 import type { Theme } from '@/constants/theme';
 
 export function ScanDrawing(): ReactElement {
@@ -30,7 +38,11 @@ export function AgendaDrawing({ colors, tones }: Theme): ReactElement {
       <G transform="rotate(5 110 94)">
         <Paper x={52} y={24} width={116} height={142} />
         <Rect x={84} y={39} width={52} height={9} rx={4.5} fill={colors.primary} />
-        <Stroke path="M60 78h100M60 102h100M60 126h100M60 150h100" color={colors.divider} width={1.2} />
+        <Stroke
+          path="M60 78h100M60 102h100M60 126h100M60 150h100"
+          color={colors.divider}
+          width={1.2}
+        />
         <Block x={63} y={64} width={20} height={10} rx={5} tone="blue" />
         <Block x={63} y={88} width={20} height={10} rx={5} tone="rose" />
         <Block x={63} y={112} width={20} height={10} rx={5} tone="green" />
@@ -67,8 +79,24 @@ export function PlannerDrawing({ colors }: Theme): ReactElement {
 export function ChaptersDrawing({ colors, tones }: Theme): ReactElement {
   return (
     <G>
-      <Block x={48} y={40} width={92} height={118} rx={14} tone="rose" transform="rotate(-16 94 99)" />
-      <Block x={82} y={40} width={92} height={118} rx={14} tone="blue" transform="rotate(14 128 99)" />
+      <Block
+        x={48}
+        y={40}
+        width={92}
+        height={118}
+        rx={14}
+        tone="rose"
+        transform="rotate(-16 94 99)"
+      />
+      <Block
+        x={82}
+        y={40}
+        width={92}
+        height={118}
+        rx={14}
+        tone="blue"
+        transform="rotate(14 128 99)"
+      />
       <Paper x={62} y={32} width={96} height={126} />
       <Circle cx={110} cy={76} r={26} fill={colors.tint} />
       <Stroke path="M101 69q1-9 10-9t9 8q0 5-10 10v4M110 91v.1" color={tones.primary.foreground} />
@@ -84,14 +112,22 @@ export function LibraryDrawing({ colors, tones }: Theme): ReactElement {
     <G>
       <Block x={38} y={62} width={26} height={90} tone="blue" />
       <Block x={68} y={44} width={26} height={108} tone="clay" />
-      <Stroke path="M46 78h10M46 136h10M76 60h10M76 70h10M76 136h10" color={colors.card} width={4} />
+      <Stroke
+        path="M46 78h10M46 136h10M76 60h10M76 70h10M76 136h10"
+        color={colors.card}
+        width={4}
+      />
       <G transform="rotate(7 142 100)">
         <Paper x={102} y={42} width={80} height={106} />
         <Block x={114} y={56} width={34} height={11} rx={5.5} tone="green" />
         <TextLines x={114} y={80} widths={[56, 48, 56, 32]} />
       </G>
       <Stroke path="M28 156h164" color={colors.primary} width={6} />
-      <Path d="M186 62c-26-16-18-36-5-32q4 2 5 6 1-4 5-6c13-4 21 16-5 32z" fill={tones.rose.foreground} opacity={0.8} />
+      <Path
+        d="M186 62c-26-16-18-36-5-32q4 2 5 6 1-4 5-6c13-4 21 16-5 32z"
+        fill={tones.rose.foreground}
+        opacity={0.8}
+      />
     </G>
   );
 }
@@ -117,7 +153,11 @@ export function ParentDrawing({ colors, tones }: Theme): ReactElement {
       <Circle cx={84} cy={62} r={22} fill={colors.primary} />
       <Path d="M44 148v-18q0-38 40-38t40 38v18z" fill={colors.primary} />
       <Circle cx={142} cy={84} r={17} fill={tones.clay.foreground} opacity={0.7} />
-      <Path d="M128 148v-18q0-12-3-19 7-4 17-4 30 0 30 29v12z" fill={tones.clay.foreground} opacity={0.7} />
+      <Path
+        d="M128 148v-18q0-12-3-19 7-4 17-4 30 0 30 29v12z"
+        fill={tones.clay.foreground}
+        opacity={0.7}
+      />
       <Paper x={34} y={134} width={152} height={38} />
       <TextLines x={72} y={150} widths={[100]} />
       <Block x={72} y={150} width={70} height={6} rx={3} tone="blue" opacity={1} />
