@@ -5,14 +5,14 @@ import { foldText } from '@/lib/text/fold-text';
 
 export const MAX_SUBJECT_LENGTH = 40;
 
-export interface SubjectAppearance {
+export type SubjectAppearance = {
   /** Short name for chips and cards: "Histoire-Géo". */
   label: string;
   /** Name for a cell of the week grid: "HG". */
   abbreviation: string;
   tone: SubjectToneName;
   icon: IconName;
-}
+};
 
 type CatalogRow = [
   name: string,

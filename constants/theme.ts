@@ -17,12 +17,12 @@ export type SubjectToneName = (typeof SUBJECT_TONE_NAMES)[number];
 export type ToneName = SubjectToneName | 'primary' | 'neutral' | 'success' | 'warning' | 'danger';
 
 /** A text or icon colour, with the tinted surface on which it is legible. */
-export interface Tone {
+export type Tone = {
   foreground: string;
   surface: string;
-}
+};
 
-export interface Theme {
+export type Theme = {
   scheme: ColorScheme;
   colors: {
     background: string;
@@ -41,7 +41,7 @@ export interface Theme {
   tones: Record<ToneName, Tone>;
   /** Values for the `boxShadow` style. */
   shadows: { card: string; floating: string };
-}
+};
 
 export const THEMES: Record<ColorScheme, Theme> = {
   light: {

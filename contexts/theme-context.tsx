@@ -24,10 +24,10 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
-interface ThemePreferenceState {
+type ThemePreferenceState = {
   preference: ThemePreference;
   setPreference: (preference: ThemePreference) => void;
-}
+};
 
 const STORAGE_KEY = 'theme-preference';
 

@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { runAfterModalDismissal } from '@/components/ui/overlay-modal';
 import type { IconName } from '@/constants/icons';
 
-export interface MenuAction {
+export type MenuAction = {
   label: string;
   description?: string;
   icon?: IconName;
@@ -14,14 +14,14 @@ export interface MenuAction {
   /** Ticks the current choice when the menu picks a value. */
   selected?: boolean;
   onPress: () => void;
-}
+};
 
-interface ActionMenuProps {
+type ActionMenuProps = {
   visible: boolean;
   title: string;
   actions: readonly MenuAction[];
   onClose: () => void;
-}
+};
 
 /** A sheet of actions. It closes before the chosen action runs, so that action may open another modal. */
 export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps): ReactElement {

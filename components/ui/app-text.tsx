@@ -6,11 +6,11 @@ import { useTheme } from '@/contexts/theme-context';
 
 export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | ToneName;
 
-interface AppTextProps extends TextProps {
+type AppTextProps = {
   variant?: TextVariant;
   color?: ForegroundColor;
   align?: 'left' | 'center' | 'right';
-}
+} & TextProps;
 
 /** Large variants grow less, so that one word still fits a 320-point screen at 200% text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

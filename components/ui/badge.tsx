@@ -8,13 +8,13 @@ import { getSubjectAppearance } from '@/constants/subjects';
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface BadgeProps {
+type BadgeProps = {
   label: string;
   /** `inverse` sits on a primary card. */
   tone?: ToneName | 'inverse';
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
-}
+};
 
 /** In a column it stretches: pass `alignSelf` in `style`, or put it in a row. */
 export function Badge({ label, tone = 'slate', icon, style }: BadgeProps): ReactElement {

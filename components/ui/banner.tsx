@@ -8,12 +8,12 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface BannerProps {
+type BannerProps = {
   message: string;
   icon?: IconName;
   tone?: ToneName;
   onPress?: () => void;
-}
+};
 
 /** A slim status line at the top of a screen, such as "offline". It pushes the content down. */
 export function Banner({

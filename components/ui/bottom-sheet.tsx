@@ -25,19 +25,19 @@ import { OverlayModal } from '@/components/ui/overlay-modal';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface SheetPanelProps extends PropsWithChildren {
+type SheetPanelProps = {
   title: string;
   subtitle?: string;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
   onClose: () => void;
-}
+} & PropsWithChildren;
 
-interface BottomSheetProps extends SheetPanelProps {
+type BottomSheetProps = {
   visible: boolean;
   /** When true, closing asks before it discards the changes. */
   hasUnsavedChanges?: boolean;
-}
+} & SheetPanelProps;
 
 const ENTRY_OFFSET = 160;
 const CLOSE_DRAG_DISTANCE = 80;

@@ -17,7 +17,7 @@ const LABEL_COLORS = {
   inverse: 'primary',
 } as const satisfies Record<string, ForegroundColor>;
 
-interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
+type ButtonProps = {
   label: string;
   /** `plain` has no background; `inverse` sits on a primary card. */
   variant?: keyof typeof LABEL_COLORS;
@@ -25,7 +25,7 @@ interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   compact?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   loading?: boolean;
-}
+} & Omit<PressableScaleProps, 'children'>;
 
 export function Button({
   label,

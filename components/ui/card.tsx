@@ -5,13 +5,13 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/theme-context';
 
-interface CardProps extends ViewProps {
+type CardProps = {
   /** `hero` is the screen's one primary-coloured card: its content uses the `onPrimary` colour. */
   variant?: 'raised' | 'hero';
   /** Replaces the border and shadow with the tone's surface. */
   tone?: ToneName;
   onPress?: () => void;
-}
+} & ViewProps;
 
 export function Card({
   variant = 'raised',

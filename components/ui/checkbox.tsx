@@ -6,12 +6,12 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { RADII, SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface CheckboxProps {
+type CheckboxProps = {
   /** Read by screen readers. */
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
-}
+};
 
 /** The round mark alone, for a row that is itself the control. */
 export function CheckMark({ checked }: Pick<CheckboxProps, 'checked'>): ReactElement {

@@ -6,21 +6,21 @@ import { Field } from '@/components/ui/field';
 import type { IconName } from '@/constants/icons';
 import type { ToneName } from '@/constants/theme';
 
-export interface ChipOption<Value> {
+export type ChipOption<Value> = {
   value: Value;
   label: string;
   icon?: IconName;
   tone?: ToneName;
-}
+};
 
-interface ChipGroupProps<Value> {
+type ChipGroupProps<Value> = {
   label?: string;
   options: readonly ChipOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   error?: string;
   scrollable?: boolean;
-}
+};
 
 /** A single choice among chips. */
 export function ChipGroup<Value extends string | number | boolean | null>({

@@ -8,14 +8,14 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING, type ToneName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/theme-context';
 
-interface ChipProps extends Omit<PressableScaleProps, 'children'> {
+type ChipProps = {
   label: string;
   selected?: boolean;
   /** The colour of the icon, and of the whole chip once selected. */
   tone?: ToneName;
   icon?: IconName;
   trailingIcon?: IconName;
-}
+} & Omit<PressableScaleProps, 'children'>;
 
 export function Chip({
   label,
@@ -56,10 +56,10 @@ export function Chip({
   );
 }
 
-interface ChipRowProps extends PropsWithChildren {
+type ChipRowProps = {
   /** One line that scrolls through the screen's gutters, instead of wrapping. */
   scrollable?: boolean;
-}
+} & PropsWithChildren;
 
 export function ChipRow({ scrollable = false, children }: ChipRowProps): ReactElement {
   const styles = useStyles();

@@ -10,20 +10,20 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface DialogText {
+type DialogText = {
   title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-}
+};
 
-interface DialogProps extends DialogText {
+type DialogProps = {
   icon?: IconName;
   destructive?: boolean;
   loading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-}
+} & DialogText;
 
 /** The wording of the question asked before unsaved changes are discarded. */
 export function useDiscardDialogText(): DialogText {

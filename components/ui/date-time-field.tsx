@@ -10,20 +10,20 @@ import { useServices } from '@/contexts/services-context';
 import { fromLocalDate } from '@/lib/dates/calendar-date';
 import { capitalizeFirstLetter, formatLongDate, formatTime } from '@/lib/dates/format-date';
 
-interface DateTimeFieldProps extends FieldProps {
+type DateTimeFieldProps = {
   label: string;
   /** `YYYY-MM-DD` for a date, `HH:MM` for a time, or null while nothing is chosen. */
   value: string | null;
   /** Where the picker opens when `value` is null: today or 08:00 by default. */
   initialValue?: string;
   onChange: (value: string) => void;
-}
+} & FieldProps;
 
-interface PickerFieldProps extends DateTimeFieldProps {
+type PickerFieldProps = {
   mode: 'date' | 'time';
   initialValue: string;
   displayText: string;
-}
+} & DateTimeFieldProps;
 
 const DEFAULT_TIME = '08:00';
 

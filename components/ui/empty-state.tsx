@@ -7,13 +7,13 @@ import { Illustration, type IllustrationName } from '@/components/ui/illustratio
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
 
-interface EmptyStateAction {
+type EmptyStateAction = {
   label: string;
   icon?: IconName;
   onPress: () => void;
-}
+};
 
-interface EmptyStateProps extends PropsWithChildren {
+type EmptyStateProps = {
   illustration: IllustrationName;
   title: string;
   message: string;
@@ -21,7 +21,7 @@ interface EmptyStateProps extends PropsWithChildren {
   secondaryAction?: EmptyStateAction;
   /** A smaller picture, for one section of a screen. */
   compact?: boolean;
-}
+} & PropsWithChildren;
 
 export function EmptyState({
   illustration,

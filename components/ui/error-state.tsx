@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 
-interface ErrorStateProps {
+type ErrorStateProps = {
   /** What happened, in the user's words. */
   message: string;
   title?: string;
   offline?: boolean;
   compact?: boolean;
   onRetry: () => void;
-}
+};
 
 export function ErrorState({
   message,

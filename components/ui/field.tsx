@@ -7,13 +7,13 @@ import { Icon } from '@/components/ui/icon';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-export interface FieldProps {
+export type FieldProps = {
   label?: string;
   optional?: boolean;
   /** Shown under the control, unless there is an error. */
   hint?: string;
   error?: string;
-}
+};
 
 /** The label above a form control, and the hint or error under it. */
 export function Field({

@@ -8,13 +8,13 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface FloatingButtonProps {
+type FloatingButtonProps = {
   icon: IconName;
   label: string;
   /** Shows the label beside the icon; otherwise only screen readers get it. */
   extended?: boolean;
   onPress: () => void;
-}
+};
 
 const BUTTON_SIZE = 56;
 

@@ -7,17 +7,18 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SIZES, SPACING } from '@/constants/theme';
 
-interface HeaderProps {
+type HeaderProps = {
   title?: string;
   subtitle?: string;
   /** `IconButton`s, shown on the right. */
   actions?: ReactNode;
-}
+};
 
-interface StackHeaderProps extends HeaderProps, PropsWithChildren {
+type StackHeaderProps = {
   leadingButton?: 'back' | 'close';
   onBack?: () => void;
-}
+} & HeaderProps &
+  PropsWithChildren;
 
 /** Leaves the screen, for the home screen when a link opened it with no history. */
 export function navigateBack(): void {

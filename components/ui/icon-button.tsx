@@ -8,13 +8,13 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SIZES } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface IconButtonProps extends Omit<PressableScaleProps, 'children'> {
+type IconButtonProps = {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
   variant?: 'outlined' | 'plain' | 'primary';
   color?: ForegroundColor;
-}
+} & Omit<PressableScaleProps, 'children'>;
 
 export function IconButton({
   icon,

@@ -7,11 +7,11 @@ import { getSubjectAppearance } from '@/constants/subjects';
 import { RADII, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface IconTileProps {
+type IconTileProps = {
   icon: IconName;
   tone?: ToneName;
   size?: number;
-}
+};
 
 export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps): ReactElement {
   const { tones } = useTheme();

@@ -5,11 +5,11 @@ import { resolveForegroundColor, type ForegroundColor } from '@/components/ui/ap
 import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/contexts/theme-context';
 
-interface IconProps {
+type IconProps = {
   name: IconName;
   size?: number;
   color?: ForegroundColor;
-}
+};
 
 /** A decorative icon: screen readers skip it, so its parent carries the label. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {

@@ -3,13 +3,6 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import {
-  ErrorDrawing,
-  ModerationDrawing,
-  NoResultsDrawing,
-  OfflineDrawing,
-  SuccessDrawing,
-} from '@/components/ui/illustrations/status-drawings';
-import {
   AgendaDrawing,
   ChaptersDrawing,
   LibraryDrawing,
@@ -18,6 +11,13 @@ import {
   ProgressDrawing,
   ScanDrawing,
 } from '@/components/ui/illustrations/feature-drawings';
+import {
+  ErrorDrawing,
+  ModerationDrawing,
+  NoResultsDrawing,
+  OfflineDrawing,
+  SuccessDrawing,
+} from '@/components/ui/illustrations/status-drawings';
 import { useTheme } from '@/contexts/theme-context';
 
 const DRAWINGS = {

@@ -17,7 +17,7 @@ import type { IconName } from '@/constants/icons';
 import { SPACING, type ToneName } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-export interface ListRowProps extends Omit<PressableScaleProps, 'children'> {
+export type ListRowProps = {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -29,7 +29,7 @@ export interface ListRowProps extends Omit<PressableScaleProps, 'children'> {
   /** Replaces the chevron of a pressable row; null shows nothing. */
   trailing?: ReactNode;
   destructive?: boolean;
-}
+} & Omit<PressableScaleProps, 'children'>;
 
 /** A row without a background: put it in a `ListGroup`, or use `CardRow`. */
 export function ListRow({

@@ -7,12 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 
-interface NoticeProps extends PropsWithChildren {
+type NoticeProps = {
   message: string;
   title?: string;
   tone?: ToneName;
   icon?: IconName;
-}
+} & PropsWithChildren;
 
 /** A message within the content: a hint, a warning, or the reason why a save failed. */
 export function Notice({

@@ -3,10 +3,10 @@ import { Modal, Platform } from 'react-native';
 
 const IOS_DISMISSAL_DURATION_MS = 450;
 
-interface OverlayModalProps extends PropsWithChildren {
+type OverlayModalProps = {
   visible: boolean;
   onRequestClose: () => void;
-}
+} & PropsWithChildren;
 
 /** A transparent, edge-to-edge modal that fades in. */
 export function OverlayModal(modalProps: OverlayModalProps): ReactElement {

@@ -9,15 +9,12 @@ import Animated, {
 
 import { playHaptic, type HapticKind } from '@/components/ui/haptics';
 
-export interface PressableScaleProps extends Omit<
-  PressableProps,
-  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'
-> {
+export type PressableScaleProps = {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   haptic?: HapticKind;
   onPress?: () => void;
-}
+} & Omit<PressableProps, 'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'>;
 
 const PRESSED_SCALE_DELTA = 0.03;
 const PRESSED_OPACITY_DELTA = 0.15;

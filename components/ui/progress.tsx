@@ -6,19 +6,20 @@ import Svg, { Circle } from 'react-native-svg';
 import { DURATIONS_MS, RADII, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface ProgressProps {
+type ProgressProps = {
   /** From 0 to 1. */
   value: number;
   /** Read by screen readers. */
   label: string;
   /** `inverse` sits on a primary card. */
   tone?: ToneName | 'inverse';
-}
+};
 
-interface ProgressRingProps extends ProgressProps, PropsWithChildren {
+type ProgressRingProps = {
   size: number;
   strokeWidth?: number;
-}
+} & ProgressProps &
+  PropsWithChildren;
 
 function computePercentage(value: number): number {
   return Number.isNaN(value) ? 0 : 100 * Math.min(1, Math.max(0, value));

@@ -3,9 +3,9 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/contexts/theme-context';
 
-interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+type PullToRefreshProps = {
   onRefresh: () => Promise<unknown>;
-}
+} & Omit<RefreshControlProps, 'refreshing' | 'onRefresh'>;
 
 /** A list's `refreshControl`. It spins only for a pull, never for a background refetch. */
 export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps): ReactElement {

@@ -21,7 +21,7 @@ import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface ScreenProps extends PropsWithChildren {
+type ScreenProps = {
   /** A `TabHeader` or a `StackHeader`, pinned above the content. */
   header?: ReactNode;
   /** Pinned under the content and above the keyboard. */
@@ -32,7 +32,7 @@ interface ScreenProps extends PropsWithChildren {
   /** Enables pull to refresh; the indicator stays until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
-}
+} & PropsWithChildren;
 
 /** The gutters and spacing of a screen's content, as a `contentContainerStyle`. */
 export const SCREEN_CONTENT_STYLE: ViewStyle = {

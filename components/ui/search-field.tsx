@@ -7,12 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useTheme } from '@/contexts/theme-context';
 
-interface SearchFieldProps extends TextInputProps {
+type SearchFieldProps = {
   /** Also the accessibility label. */
   placeholder: string;
   value: string;
   onChangeText: (value: string) => void;
-}
+} & TextInputProps;
 
 export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const { t } = useTranslation('common');

@@ -5,13 +5,13 @@ import { AppText, type ForegroundColor } from '@/components/ui/app-text';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { SIZES, SPACING } from '@/constants/theme';
 
-interface SectionHeaderProps {
+type SectionHeaderProps = {
   title: string;
   /** `overline` is the small upper-case heading of a group in a list. */
   variant?: 'section' | 'overline';
   color?: ForegroundColor;
   action?: { label: string; onPress: () => void };
-}
+};
 
 export function SectionHeader({
   title,

@@ -19,12 +19,12 @@ import { Card } from '@/components/ui/card';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface SkeletonProps {
+type SkeletonProps = {
   width?: DimensionValue;
   height: number;
   radius?: number;
   style?: StyleProp<ViewStyle>;
-}
+};
 
 const PULSE_DURATION_MS = 800;
 const PULSE_OPACITY = 0.5;

@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/text-field';
 import { getSubjectAppearance, MAX_SUBJECT_LENGTH } from '@/constants/subjects';
 import { SPACING } from '@/constants/theme';
 
-interface SubjectPickerProps {
+type SubjectPickerProps = {
   /** The subjects to offer, usually the profile's. */
   subjects: readonly string[];
   /** The empty string while nothing is chosen. */
@@ -17,7 +17,7 @@ interface SubjectPickerProps {
   label?: string;
   error?: string;
   scrollable?: boolean;
-}
+};
 
 /** One subject among chips, or any other typed after "Autre". */
 export function SubjectPicker({

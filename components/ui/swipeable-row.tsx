@@ -11,12 +11,12 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface SwipeAction {
+type SwipeAction = {
   label: string;
   icon: IconName;
   tone: ToneName;
   onPress: () => void;
-}
+};
 
 /** A row that reveals actions on a swipe to the left. Every action must also be reachable by a tap. */
 export function SwipeableRow({

@@ -6,13 +6,10 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { DURATIONS_MS, RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'
-> {
+type SwitchRowProps = {
   value: boolean;
   onChange: (value: boolean) => void;
-}
+} & Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'>;
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;

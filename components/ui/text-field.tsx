@@ -6,12 +6,13 @@ import { Field, useInputStyles, type FieldProps } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { useTheme } from '@/contexts/theme-context';
 
-export interface TextFieldProps extends TextInputProps, FieldProps {
+export type TextFieldProps = {
   label: string;
   /** Shows the length of `value` against `maxLength`. */
   showCounter?: boolean;
   ref?: Ref<TextInput>;
-}
+} & TextInputProps &
+  FieldProps;
 
 /** A labelled text input. `secureTextEntry` adds a button that reveals the password. */
 export function TextField({

@@ -19,12 +19,12 @@ const DEFAULT_ICONS = {
   ochre: 'star',
 } as const satisfies Record<string, IconName>;
 
-export interface ToastContent {
+export type ToastContent = {
   message: string;
   /** `ochre` is for points. */
   tone?: keyof typeof DEFAULT_ICONS;
   icon?: IconName;
-}
+};
 
 /** Keeps the toast above a tab bar or a pinned button. */
 const BOTTOM_OFFSET = 84;

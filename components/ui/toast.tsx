@@ -13,19 +13,19 @@ import { AccessibilityInfo } from 'react-native';
 
 import { ToastView, type ToastContent } from '@/components/ui/toast-view';
 
-interface ToastOptions extends ToastContent {
+type ToastOptions = {
   /** Adds an "Annuler" button. */
   onUndo?: () => void;
   /** Called once when the toast times out or is replaced, and never after Undo. */
   onExpire?: () => void;
-}
+} & ToastContent;
 
-interface ToastApi {
+type ToastApi = {
   showToast: (options: ToastOptions) => void;
-}
+};
 
 const MESSAGE_DURATION_MS = 3500;
-const UNDO_DURATION_MS = 6000;
+export const UNDO_DURATION_MS = 6000;
 
 const ToastContext = createContext<ToastApi | null>(null);
 

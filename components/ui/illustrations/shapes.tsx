@@ -4,10 +4,10 @@ import { Circle, G, Path, Rect, type RectProps } from 'react-native-svg';
 import type { ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface Position {
+type Position = {
   x: number;
   y: number;
-}
+};
 
 /** A sheet of paper. */
 export function Paper(rectProps: RectProps): ReactElement {
