@@ -1,0 +1,34 @@
+import type { PlannerItem, PlannerItemPatch } from './planner-types';
+import { computeReviewSessions, type ScheduleContext } from './review-schedule';
+
+export type ItemChanges = Omit<PlannerItemPatch, 'planned_sessions'>;
+
+const RESCHEDULING_FIELDS = ['due_date', 'type', 'done'] as const;
+
+/**
+ * Returns the edit that gives `item` the values of `changes`: only the fields that differ, with
+ * the new planned sessions when one of them regenerates the sessions. Null when nothing differs.
+ */
+export function buildItemPatch(
+  item: PlannerItem,
+  changes: ItemChanges,
+  context: ScheduleContext,
+): PlannerItemPatch | null {
+  const patch = pickChangedFields<ItemChanges>(item, changes);
+  if (patch === null) return null;
+  const changedItem = { ...item, ...patch };
+  const isOrWasTest = item.type === 'test' || changedItem.type === 'test';
+  if (!isOrWasTest || !RESCHEDULING_FIELDS.some((field) => field in patch)) return patch;
+  return { ...patch, planned_sessions: computeReviewSessions(changedItem, context) };
+}
+
+/** Returns the entries of `changes` that differ from `current`, or null when there is none. */
+export function pickChangedFields<Fields extends object>(
+  current: Fields,
+  changes: Partial<Fields>,
+): Partial<Fields> | null {
+  const entries = Object.entries(changes).filter(
+    ([field, value]) => value !== undefined && value !== current[field as keyof Fields],
+  );
+  return entries.length === 0 ? null : (Object.fromEntries(entries) as Partial<Fields>);
+}

@@ -1,0 +1,44 @@
+import type { PendingReminder, PushGateway } from './push-gateway';
+
+export type ReminderScheduler = {
+  /** Makes the phone's pending reminders exactly `reminders`. Calls take effect in order. */
+  replaceReminders: (reminders: readonly PendingReminder[]) => Promise<void>;
+};
+
+export function createReminderScheduler(gateway: PushGateway): ReminderScheduler {
+  let lastRun: Promise<void> = Promise.resolve();
+  let registration: Promise<boolean> | undefined;
+
+  async function applyReminders(reminders: readonly PendingReminder[]): Promise<void> {
+    // Asked once per launch, when there is first something to remind of. Reminders are scheduled
+    // whatever the answer, so that they fire if permission is granted later in the settings.
+    if (reminders.length > 0) await (registration ??= gateway.register());
+
+    const pending = await gateway.listPending();
+    const expectedIds = new Set(reminders.map(({ sessionId }) => sessionId));
+    for (const { sessionId } of pending) {
+      if (!expectedIds.has(sessionId)) await gateway.cancel(sessionId);
+    }
+    for (const reminder of reminders) {
+      if (pending.some((other) => isSameReminder(other, reminder))) continue;
+      await gateway.schedule(reminder.sessionId, reminder.at, reminder.content);
+    }
+  }
+
+  return {
+    replaceReminders(reminders) {
+      const run = (): Promise<void> => applyReminders(reminders);
+      lastRun = lastRun.then(run, run);
+      return lastRun;
+    },
+  };
+}
+
+function isSameReminder(first: PendingReminder, second: PendingReminder): boolean {
+  return (
+    first.sessionId === second.sessionId &&
+    first.at.getTime() === second.at.getTime() &&
+    first.content.title === second.content.title &&
+    first.content.body === second.content.body
+  );
+}
