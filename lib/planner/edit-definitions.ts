@@ -1,0 +1,3 @@
+import type { EditDefinition } from '@/lib/sync/collection';
+
+export const PLANNER_EDIT_DEFINITIONS: readonly EditDefinition[] = [];

@@ -1,0 +1,31 @@
+import type { ApiClient } from '@/lib/api/api-client';
+import type { ApiRequest } from '@/lib/api/api-request';
+
+/** Server data that is fetched whole and kept on the phone under its own storage key. */
+export type Collection<Data> = {
+  key: string;
+  fetchData(api: ApiClient): Promise<Data>;
+};
+
+/** One kind of offline edit. `Payload` is stored as JSON, and every function is pure. */
+export type EditDefinition<Payload = unknown, Data = unknown, Reply = unknown> = {
+  /** Stored with each queued edit, so it never changes once released. */
+  kind: string;
+  getCollection(payload: Payload): Collection<Data>;
+  /** A refused edit blocks the later edits that have the same row id. */
+  getRowId(payload: Payload): string;
+  buildRequest(payload: Payload): ApiRequest<Reply>;
+  /** Shows the unsent edit. `data` may already hold it, when only the reply was lost. */
+  applyEdit(data: Data, payload: Payload): Data;
+  /** Stores the server's reply. */
+  applyReply(data: Data, reply: Reply, payload: Payload): Data;
+  /** Names the edited row for the student, with the route where a refused edit is corrected. */
+  describeEdit(payload: Payload, data: Data | undefined): { label: string; route: string };
+};
+
+/** Infers an edit's data and reply types from its functions. */
+export function defineEdit<Payload, Data, Reply>(
+  definition: EditDefinition<Payload, Data, Reply>,
+): EditDefinition<Payload, Data, Reply> {
+  return definition;
+}
