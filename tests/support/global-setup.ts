@@ -1,1 +1,5 @@
-export default async function setUp() {}
+import { startTestServer } from '../../dev/launcher/test-server';
+
+export default async function setUp() {
+  globalThis.stopTestServer = await startTestServer();
+}

@@ -1,0 +1,13 @@
+import { spawnSync } from 'node:child_process';
+
+import { MAINTENANCE_DATABASE } from './database';
+import { getDatabaseUrl, loadEnvironmentFile, SERVER_DIRECTORY } from './environment';
+
+loadEnvironmentFile();
+const { status, error } = spawnSync('go', ['test', '-race', './...'], {
+  cwd: SERVER_DIRECTORY,
+  stdio: 'inherit',
+  env: { BUVARD_TEST_DATABASE_URL: getDatabaseUrl(MAINTENANCE_DATABASE), ...process.env },
+});
+if (error) throw error;
+process.exitCode = status ?? 1;

@@ -1,0 +1,32 @@
+import { runSql } from '@/dev/launcher/database';
+import type { ServerAddresses } from '@/dev/launcher/server-process';
+
+import { createAccount, createModerator, type SeedAccount } from './create-account';
+import { DEMO_ACCOUNTS } from './demo-accounts';
+
+/** The empty student is created last, so its age tells whether a seed finished today. */
+async function isSeededToday({ databaseUrl }: ServerAddresses): Promise<boolean> {
+  const rows = await runSql(
+    databaseUrl,
+    'SELECT 1 FROM profiles WHERE login = $1 AND (created_at AT TIME ZONE time_zone)::date = (now() AT TIME ZONE time_zone)::date',
+    [DEMO_ACCOUNTS.emptyStudent.login],
+  );
+  return rows.length > 0;
+}
+
+/** Makes the demo accounts anew, dated from today, once a day. Other accounts are left alone. */
+export async function seedDemoData(server: ServerAddresses, { isForced }: { isForced: boolean }): Promise<void> {
+  if (!isForced && (await isSeededToday(server))) return;
+
+  const logins = Object.values(DEMO_ACCOUNTS).map(({ login }) => login);
+  await runSql(server.databaseUrl, 'DELETE FROM profiles WHERE login = ANY($1)', [logins]);
+
+  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const createStudent = ({ login }: { login: string }, displayName: string): Promise<SeedAccount> =>
+    createAccount(server, { login, display_name: displayName, time_zone: timeZone });
+
+  await createStudent(DEMO_ACCOUNTS.student, 'Plume');
+  await createAccount(server, { login: DEMO_ACCOUNTS.parent.login, role: 'parent', display_name: 'Parent de Plume' });
+  await createModerator(server, DEMO_ACCOUNTS.moderator.login);
+  await createStudent(DEMO_ACCOUNTS.emptyStudent, 'Nouveau');
+}
