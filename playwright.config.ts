@@ -6,7 +6,8 @@ import { findProgram } from './dev/launcher/prerequisites';
 loadEnvironmentFile();
 
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? ['chromium', 'chromium-browser', 'google-chrome'].map(findProgram).find(Boolean);
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome'].map(findProgram).find(Boolean);
 if (!chromiumPath) throw new Error('Chromium is missing: install it or set CHROMIUM_PATH in .env.');
 
 export default defineConfig({

@@ -8,6 +8,7 @@ declare global {
 
 /** The dev server runs on the computer that serves the bundle, which a phone already reaches. */
 export function getDevApiUrl(): string {
-  const host = Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  const host =
+    Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
   return globalThis.BUVARD_API_URL ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }

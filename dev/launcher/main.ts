@@ -76,7 +76,13 @@ async function main(): Promise<void> {
   await seedDemoData(addresses, { isForced: flags.reseed ?? false });
   printInstructions(addresses.apiUrl, expoPort);
 
-  const expoArguments = [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(expoPort)];
+  const expoArguments = [
+    require.resolve('expo/bin/cli'),
+    'start',
+    'dev',
+    '--port',
+    String(expoPort),
+  ];
   superviseProcess(
     spawn(process.execPath, expoArguments, {
       cwd: ROOT_DIRECTORY,

@@ -24,7 +24,10 @@ export async function startTestServer(): Promise<() => Promise<void>> {
 
   const databaseName = `buvard_test_${randomBytes(6).toString('hex')}`;
   const listenAddress = `127.0.0.1:${await findFreePort()}`;
-  const addresses = { apiUrl: `http://${listenAddress}`, databaseUrl: getDatabaseUrl(databaseName) };
+  const addresses = {
+    apiUrl: `http://${listenAddress}`,
+    databaseUrl: getDatabaseUrl(databaseName),
+  };
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'buvard-media-'));
   const log = openSync(TEST_SERVER_LOG, 'w');
   const server = await startServer({
@@ -48,6 +51,7 @@ export async function startTestServer(): Promise<() => Promise<void>> {
 /** Returns the addresses of the server that the test runner started. */
 export function getTestServer(): ServerAddresses {
   const json = process.env.BUVARD_TEST_SERVER;
-  if (json === undefined) throw new Error('BUVARD_TEST_SERVER is unset: startTestServer has not run');
+  if (json === undefined)
+    throw new Error('BUVARD_TEST_SERVER is unset: startTestServer has not run');
   return JSON.parse(json) as ServerAddresses;
 }

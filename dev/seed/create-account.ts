@@ -1,9 +1,10 @@
-import { execFileSync } from 'node:child_process';
 
-import { CLI_BINARY, type ServerAddresses } from '@/dev/launcher/server-process';
 import { ApiClient } from '@/lib/api/api-client';
 import type { Schema } from '@/lib/api/api-request';
 import { createHttpClient } from '@/lib/api/http-client';
+import { execFileSync } from 'node:child_process';
+
+import { CLI_BINARY, type ServerAddresses } from '@/dev/launcher/server-process';
 
 import { DEMO_PASSWORD } from './demo-accounts';
 
@@ -36,30 +37,44 @@ function toSeedAccount(server: ServerAddresses, reply: Schema<'AuthReply'>): See
 }
 
 /** Signs up a student of 4e in Paris, unless `fields` says otherwise. */
-export async function createAccount(server: ServerAddresses, fields: AccountFields): Promise<SeedAccount> {
+export async function createAccount(
+  server: ServerAddresses,
+  fields: AccountFields,
+): Promise<SeedAccount> {
   const studentFields = { grade: '4e', subjects: DEFAULT_SUBJECTS } as const;
-  const reply = await new ApiClient(createHttpClient(server.apiUrl)).request('post', '/auth/signup', {
-    body: {
-      role: 'student',
-      display_name: 'Plume',
-      time_zone: 'Europe/Paris',
-      ...(fields.role === 'parent' ? {} : studentFields),
-      ...fields,
-      password: DEMO_PASSWORD,
+  const reply = await new ApiClient(createHttpClient(server.apiUrl)).request(
+    'post',
+    '/auth/signup',
+    {
+      body: {
+        role: 'student',
+        display_name: 'Plume',
+        time_zone: 'Europe/Paris',
+        ...(fields.role === 'parent' ? {} : studentFields),
+        ...fields,
+        password: DEMO_PASSWORD,
+      },
     },
-  });
+  );
   return toSeedAccount(server, reply);
 }
 
 /** Runs `buvard create-moderator`, since sign-up never gives that role. */
-export async function createModerator(server: ServerAddresses, login: string): Promise<SeedAccount> {
+export async function createModerator(
+  server: ServerAddresses,
+  login: string,
+): Promise<SeedAccount> {
   execFileSync(CLI_BINARY, ['create-moderator', '--login', login, '--display-name', 'Modération'], {
     input: `${DEMO_PASSWORD}\n`,
     stdio: 'pipe',
     env: { ...process.env, DATABASE_URL: server.databaseUrl },
   });
-  const reply = await new ApiClient(createHttpClient(server.apiUrl)).request('post', '/auth/login', {
-    body: { login, password: DEMO_PASSWORD },
-  });
+  const reply = await new ApiClient(createHttpClient(server.apiUrl)).request(
+    'post',
+    '/auth/login',
+    {
+      body: { login, password: DEMO_PASSWORD },
+    },
+  );
   return toSeedAccount(server, reply);
 }

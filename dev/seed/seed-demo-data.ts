@@ -15,7 +15,10 @@ async function isSeededToday({ databaseUrl }: ServerAddresses): Promise<boolean>
 }
 
 /** Makes the demo accounts anew, dated from today, once a day. Other accounts are left alone. */
-export async function seedDemoData(server: ServerAddresses, { isForced }: { isForced: boolean }): Promise<void> {
+export async function seedDemoData(
+  server: ServerAddresses,
+  { isForced }: { isForced: boolean },
+): Promise<void> {
   if (!isForced && (await isSeededToday(server))) return;
 
   const logins = Object.values(DEMO_ACCOUNTS).map(({ login }) => login);
@@ -26,7 +29,11 @@ export async function seedDemoData(server: ServerAddresses, { isForced }: { isFo
     createAccount(server, { login, display_name: displayName, time_zone: timeZone });
 
   await createStudent(DEMO_ACCOUNTS.student, 'Plume');
-  await createAccount(server, { login: DEMO_ACCOUNTS.parent.login, role: 'parent', display_name: 'Parent de Plume' });
+  await createAccount(server, {
+    login: DEMO_ACCOUNTS.parent.login,
+    role: 'parent',
+    display_name: 'Parent de Plume',
+  });
   await createModerator(server, DEMO_ACCOUNTS.moderator.login);
   await createStudent(DEMO_ACCOUNTS.emptyStudent, 'Nouveau');
 }

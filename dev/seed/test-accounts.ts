@@ -2,7 +2,12 @@ import { randomBytes } from 'node:crypto';
 
 import { getTestServer } from '@/dev/launcher/test-server';
 
-import { createAccount, createModerator, type AccountFields, type SeedAccount } from './create-account';
+import {
+  createAccount,
+  createModerator,
+  type AccountFields,
+  type SeedAccount,
+} from './create-account';
 
 /** Tests share one server, so each account gets a login of its own. */
 export function createUniqueLogin(): string {

@@ -32,7 +32,9 @@ export class AppDriver {
       : {};
     await this.page.evaluate((values) => {
       localStorage.clear();
-      Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value)));
+      Object.entries(values).forEach(([key, value]) =>
+        localStorage.setItem(key, JSON.stringify(value)),
+      );
     }, entries);
     await this.page.goto(previewUrl + route);
   }
@@ -50,7 +52,10 @@ export class AppDriver {
       async (route) => {
         if (outcome === 'unreachable') await route.abort();
         if (outcome === 'error') {
-          await route.fulfill({ status: 500, json: { code: 'internal_error', message: 'simulated' } });
+          await route.fulfill({
+            status: 500,
+            json: { code: 'internal_error', message: 'simulated' },
+          });
         }
       },
     );
@@ -64,6 +69,8 @@ export class AppDriver {
   async pickFiles(button: Locator, filePaths: string[]) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await button.click();
-    await (await fileChooser).setFiles(filePaths.map((filePath) => path.resolve(ROOT_DIRECTORY, filePath)));
+    await (
+      await fileChooser
+    ).setFiles(filePaths.map((filePath) => path.resolve(ROOT_DIRECTORY, filePath)));
   }
 }

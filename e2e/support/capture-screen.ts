@@ -25,7 +25,9 @@ function doubleTextSize() {
 export async function captureScreen(page: Page, name: string) {
   async function writePicture(variant: string) {
     await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${variant}.png`) });
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${variant}.png`),
+    });
   }
 
   for (const viewport of [SMALL_PHONE, LARGE_PHONE]) {

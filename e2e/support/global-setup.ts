@@ -23,10 +23,16 @@ async function serveBrowserPreview() {
   const server = createServer((request, response) => {
     // An empty page of the same origin, from which a test fills the app's storage.
     if (request.url === '/blank') return response.setHeader('Content-Type', 'text/html').end();
-    const requestedPath = path.join(EXPORT_DIRECTORY, new URL(request.url, 'http://localhost').pathname);
+    const requestedPath = path.join(
+      EXPORT_DIRECTORY,
+      new URL(request.url, 'http://localhost').pathname,
+    );
     const isFile = path.extname(requestedPath) !== '' && existsSync(requestedPath);
     const filePath = isFile ? requestedPath : path.join(EXPORT_DIRECTORY, 'index.html');
-    response.setHeader('Content-Type', CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream');
+    response.setHeader(
+      'Content-Type',
+      CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream',
+    );
     createReadStream(filePath).pipe(response);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -23,14 +23,18 @@ export function useCollection<Data>(
   const query = useQuery({ ...cache.getQueryOptions(collection), ...options });
   const data = useMemo(
     () =>
-      query.data === undefined ? undefined : editQueue.applyQueuedEdits(collection.key, query.data, edits),
+      query.data === undefined
+        ? undefined
+        : editQueue.applyQueuedEdits(collection.key, query.data, edits),
     [collection.key, editQueue, edits, query.data],
   );
   return { data, error: query.error, refetch: query.refetch };
 }
 
 /** Returns the data of several collections, in their order, with the unsent edits applied. */
-export function useCollections<Data>(collections: readonly Collection<Data>[]): (Data | undefined)[] {
+export function useCollections<Data>(
+  collections: readonly Collection<Data>[],
+): (Data | undefined)[] {
   const { cache, editQueue } = useAccount();
   const edits = useQueuedEdits();
   const queries = useQueries({

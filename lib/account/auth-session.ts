@@ -1,7 +1,11 @@
 import { ApiClient } from '@/lib/api/api-client';
 import type { Schema } from '@/lib/api/api-request';
 import type { Credentials, TokenStore } from '@/lib/device/token-store';
-import { openAccountStore, type AccountStore, type AccountStoreOptions } from '@/lib/sync/account-store';
+import {
+  openAccountStore,
+  type AccountStore,
+  type AccountStoreOptions,
+} from '@/lib/sync/account-store';
 
 import { EDIT_DEFINITIONS } from './edit-definitions';
 import { profileCollection, type Profile } from './profile-collection';
@@ -42,7 +46,9 @@ export class AuthSession {
     // iOS keeps the keychain after an uninstall, but not the cached profile.
     const profile = account?.cache.getData(profileCollection);
     this.setState(
-      account && profile ? { status: 'signedIn', role: profile.role, account } : { status: 'signedOut' },
+      account && profile
+        ? { status: 'signedIn', role: profile.role, account }
+        : { status: 'signedOut' },
     );
   }
 
@@ -89,7 +95,8 @@ export class AuthSession {
       definitions: EDIT_DEFINITIONS,
       onUnauthorized: () => {
         // A late 401 for a closed account must not sign out the next one.
-        if (this.state.status === 'signedIn' && this.state.account === account) void this.endSession();
+        if (this.state.status === 'signedIn' && this.state.account === account)
+          void this.endSession();
       },
     });
     return account;

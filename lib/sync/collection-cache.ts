@@ -63,7 +63,10 @@ export class CollectionCache {
   }
 
   /** Applies a server reply. A fetch in flight may predate that reply, so it starts again. */
-  async updateData<Data>(collection: Collection<Data>, update: (data: Data) => Data): Promise<void> {
+  async updateData<Data>(
+    collection: Collection<Data>,
+    update: (data: Data) => Data,
+  ): Promise<void> {
     const queryKey = getQueryKey(collection.key);
     const previousState = this.queryClient.getQueryState(queryKey);
     await this.queryClient.cancelQueries({ queryKey });
@@ -76,7 +79,11 @@ export class CollectionCache {
       });
       await this.persistData(collection, updatedData);
     }
-    if (data === undefined || previousState?.fetchStatus !== 'idle' || previousState.isInvalidated) {
+    if (
+      data === undefined ||
+      previousState?.fetchStatus !== 'idle' ||
+      previousState.isInvalidated
+    ) {
       void this.queryClient.prefetchQuery({ ...this.getQueryOptions(collection), staleTime: 0 });
     }
   }

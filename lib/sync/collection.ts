@@ -7,6 +7,9 @@ export type Collection<Data> = {
   fetchData(api: ApiClient): Promise<Data>;
 };
 
+/** Names an edited row for the student, with the route where a refused edit is corrected. */
+export type EditDescription = { label: string; route: string };
+
 /** One kind of offline edit. `Payload` is stored as JSON, and every function is pure. */
 export type EditDefinition<Payload = unknown, Data = unknown, Reply = unknown> = {
   /** Stored with each queued edit, so it never changes once released. */
@@ -19,8 +22,8 @@ export type EditDefinition<Payload = unknown, Data = unknown, Reply = unknown> =
   applyEdit(data: Data, payload: Payload): Data;
   /** Stores the server's reply. */
   applyReply(data: Data, reply: Reply, payload: Payload): Data;
-  /** Names the edited row for the student, with the route where a refused edit is corrected. */
-  describeEdit(payload: Payload, data: Data | undefined): { label: string; route: string };
+  /** `data` is the collection just before this edit. */
+  describeEdit(payload: Payload, data: Data | undefined): EditDescription;
 };
 
 /** Infers an edit's data and reply types from its functions. */

@@ -24,6 +24,8 @@ export class DraftStore {
   async setDraft(name: string, draft: unknown): Promise<void> {
     this.drafts.set(name, draft);
     this.listeners.forEach((listener) => listener());
-    await (draft === undefined ? this.storage.deleteValue(name) : this.storage.writeValue(name, draft));
+    await (draft === undefined
+      ? this.storage.deleteValue(name)
+      : this.storage.writeValue(name, draft));
   }
 }

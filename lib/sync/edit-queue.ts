@@ -3,7 +3,7 @@ import { toApiError, type ApiError } from '@/lib/api/api-error';
 import { IDEMPOTENT_REQUEST } from '@/lib/api/http-client';
 
 import type { AccountStorage } from './account-storage';
-import type { Collection, EditDefinition } from './collection';
+import type { Collection, EditDefinition, EditDescription } from './collection';
 import type { CollectionCache } from './collection-cache';
 import {
   appendEdit,
@@ -99,10 +99,13 @@ export class EditQueue {
   applyQueuedEdits<Data>(collectionKey: string, data: Data, edits = this.edits): Data {
     return edits
       .filter((edit) => edit.collectionKey === collectionKey)
-      .reduce((edited, edit) => this.getDefinition(edit).applyEdit(edited, edit.payload) as Data, data);
+      .reduce(
+        (edited, edit) => this.getDefinition(edit).applyEdit(edited, edit.payload) as Data,
+        data,
+      );
   }
 
-  describeEdit(edit: QueuedEdit): ReturnType<EditDefinition['describeEdit']> {
+  describeEdit(edit: QueuedEdit): EditDescription {
     const definition = this.getDefinition(edit);
     const collection = definition.getCollection(edit.payload);
     const data = this.dependencies.cache.getData(collection);
@@ -181,7 +184,9 @@ export class EditQueue {
       return this.updateEdits((edits) => removeAcceptedEdit(edits, failedEdit));
     }
     return this.updateEdits((edits) =>
-      edits.map((edit) => (edit.id === failedEdit.id ? { ...edit, refusalCode: error.code } : edit)),
+      edits.map((edit) =>
+        edit.id === failedEdit.id ? { ...edit, refusalCode: error.code } : edit,
+      ),
     );
   }
 

@@ -7,7 +7,11 @@ import { ExpoRoot, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
-import { ServicesContext, type DateTimePickerProps, type Services } from '@/contexts/services-context';
+import {
+  ServicesContext,
+  type DateTimePickerProps,
+  type Services,
+} from '@/contexts/services-context';
 import type { SeedAccount } from '@/dev/seed/create-account';
 import { profileCollection } from '@/lib/account/profile-collection';
 import { AccountStorage } from '@/lib/sync/account-storage';
@@ -31,7 +35,8 @@ function setClock(now: string) {
   const offsetMs = RealDate.parse(now) - RealDate.now();
   const getNow = () => RealDate.now() + offsetMs;
   globalThis.Date = new Proxy(RealDate, {
-    construct: (target, values) => Reflect.construct(target, values.length > 0 ? values : [getNow()]),
+    construct: (target, values) =>
+      Reflect.construct(target, values.length > 0 ? values : [getNow()]),
     get: (target, name) => (name === 'now' ? getNow : Reflect.get(target, name)),
   });
 }

@@ -8,7 +8,10 @@ export type NetworkMode = 'online' | 'offline' | 'dropReplies';
 
 /** Returns the app's HTTP client for the test server, over a network that the test can cut. */
 export function createTestNetwork() {
-  const network = { mode: 'online' as NetworkMode, httpClient: createHttpClient(getTestServer().apiUrl) };
+  const network = {
+    mode: 'online' as NetworkMode,
+    httpClient: createHttpClient(getTestServer().apiUrl),
+  };
   const sendOverHttp = getAdapter('http');
   network.httpClient.defaults.adapter = async (config) => {
     if (network.mode === 'online') return sendOverHttp(config);
