@@ -12,8 +12,8 @@ const CONTENT_TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.css': 
 
 function exportBrowserPreview() {
   const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', 'dev', ...options], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
