@@ -3,7 +3,6 @@ package ocr
 import (
 	"context"
 	"image"
-	"slices"
 	"unicode"
 
 	"buvard/server/internal/raster"
@@ -19,9 +18,14 @@ const (
 // PreparePage decodes a JPEG or PNG photo and returns its page, flat and upright. It returns the
 // errors of raster.Decode for a bad photo.
 func (reader *Reader) PreparePage(ctx context.Context, photo []byte) (*raster.Page, error) {
+	page, _, err := reader.findUprightLines(ctx, photo)
+	return page, err
+}
+
+func (reader *Reader) findUprightLines(ctx context.Context, photo []byte) (*raster.Page, []raster.TextLine, error) {
 	decoded, err := raster.Decode(photo)
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
 	page := raster.NewPage(decoded)
 	ink := raster.RemoveRules(page.Ink)
@@ -29,21 +33,21 @@ func (reader *Reader) PreparePage(ctx context.Context, photo []byte) (*raster.Pa
 		page = page.Rotate(1)
 		ink = raster.RemoveRules(page.Ink)
 	}
-	isUpsideDown, err := reader.isUpsideDown(ctx, raster.FindTextLines(ink))
+	lines := raster.FindTextLines(ink)
+	isUpsideDown, err := reader.isUpsideDown(ctx, lines)
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
 	if isUpsideDown {
 		page = page.Rotate(2)
+		lines = raster.FindTextLines(raster.RemoveRules(page.Ink))
 	}
-	return page, nil
+	return page, lines, nil
 }
 
 func (reader *Reader) isUpsideDown(ctx context.Context, lines []raster.TextLine) (bool, error) {
-	lines = slices.Clone(lines)
-	slices.SortStableFunc(lines, func(left, right raster.TextLine) int { return right.Bounds.Dx() - left.Bounds.Dx() })
 	var crops []*image.Gray
-	for _, line := range lines[:min(len(lines), probeLineCount)] {
+	for _, line := range keepWidest(lines, probeLineCount) {
 		height := line.Bounds.Dy()
 		crop := line.Image.SubImage(image.Rect(0, 0, maxProbeElongation*height, height)).(*image.Gray)
 		crops = append(crops, crop, raster.RotateHalfTurn(crop))

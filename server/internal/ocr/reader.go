@@ -40,7 +40,7 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 }
 
 // newReading joins words. Its confidence is their mean, weighted by their length.
-func newReading(words []Word) Reading {
+func newReading(words []Word, isHandwritten bool) Reading {
 	texts := make([]string, len(words))
 	confidenceSum, characterCount := 0.0, 0
 	for index, word := range words {
@@ -49,5 +49,6 @@ func newReading(words []Word) Reading {
 		confidenceSum += word.Confidence * float64(length)
 		characterCount += length
 	}
-	return Reading{Text: strings.Join(texts, " "), Confidence: confidenceSum / float64(max(characterCount, 1)), Words: words}
+	confidence := confidenceSum / float64(max(characterCount, 1))
+	return Reading{Text: strings.Join(texts, " "), Confidence: confidence, Words: words, IsHandwritten: isHandwritten}
 }

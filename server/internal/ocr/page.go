@@ -1,0 +1,133 @@
+package ocr
+
+import (
+	"context"
+	"image"
+	"slices"
+	"strings"
+
+	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/raster"
+)
+
+// maxFragmentCount bounds the work on one photo. A dense two-column page has about 150 fragments.
+const maxFragmentCount = 400
+
+// Line is one line of a page.
+type Line struct {
+	// Text is empty for a line of writing that could not be read at all.
+	Text string
+	// Confidence is between 0 and 1.
+	Confidence    float64
+	BoundingBox   raster.BoundingBox
+	IsHandwritten bool
+}
+
+// Fragment is a run of words with no wide gap, such as a table cell's line or a note in a margin.
+// Its lengths are in pixels of the page.
+type Fragment struct {
+	Reading
+	Bounds image.Rectangle
+	// Centre is the row through the middle of the lower-case letters.
+	Centre int
+	// TextHeight is about the height of a lower-case letter.
+	TextHeight int
+}
+
+// ReadPage returns the lines of a JPEG or PNG photo in reading order, column by column. Print and
+// handwriting on the same row are separate lines. It returns the errors of raster.Decode for a bad
+// photo, and no line for a photo without writing.
+func (reader *Reader) ReadPage(ctx context.Context, photo []byte) ([]Line, error) {
+	page, fragments, err := reader.ReadFragments(ctx, photo)
+	if err != nil {
+		return nil, err
+	}
+	var lines []Line
+	for _, column := range splitColumns(fragments) {
+		for _, row := range GroupRows(column) {
+			for _, joined := range joinSameScript(row) {
+				lines = append(lines, Line{
+					Text:          joined.Text,
+					Confidence:    joined.Confidence,
+					BoundingBox:   page.LocateInPhoto(joined.Bounds),
+					IsHandwritten: joined.IsHandwritten,
+				})
+			}
+		}
+	}
+	return lines, nil
+}
+
+// ReadFragments returns the page of a photo and its fragments from top to bottom, for callers that
+// work out the layout themselves.
+func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.Page, []Fragment, error) {
+	page, lines, err := reader.findUprightLines(ctx, photo)
+	if err != nil {
+		return nil, nil, err
+	}
+	lines = keepWidest(lines, maxFragmentCount)
+	crops := make([]*image.Gray, len(lines))
+	for index, line := range lines {
+		crops[index] = line.Image
+	}
+	readings, err := reader.ReadLines(ctx, crops)
+	if err != nil {
+		return nil, nil, err
+	}
+	fragments := make([]Fragment, len(lines))
+	for index, line := range lines {
+		fragments[index] = Fragment{Reading: readings[index], Bounds: line.Bounds, Centre: line.Centre, TextHeight: line.TextHeight}
+	}
+	slices.SortStableFunc(fragments, func(left, right Fragment) int { return left.Centre - right.Centre })
+	return page, slices.DeleteFunc(fragments, isStrayMark), nil
+}
+
+// keepWidest returns the lineCount widest lines, widest first.
+func keepWidest(lines []raster.TextLine, lineCount int) []raster.TextLine {
+	sorted := slices.Clone(lines)
+	slices.SortStableFunc(sorted, func(left, right raster.TextLine) int { return right.Bounds.Dx() - left.Bounds.Dx() })
+	return sorted[:min(len(sorted), lineCount)]
+}
+
+// isStrayMark reports whether a fragment is a stain, an icon or a tick and not a piece of writing.
+func isStrayMark(fragment Fragment) bool {
+	const minLoneCharacterConfidence = 0.7
+	isNarrow := fragment.Bounds.Dx() < fragment.Bounds.Dy()
+	isLegible := strings.ContainsFunc(fragment.Text, frenchtext.IsWordCharacter) && fragment.Confidence >= minLoneCharacterConfidence
+	return isNarrow && !isLegible
+}
+
+// JoinFragments returns one fragment with the words of all, in the given order. fragments must not
+// be empty.
+func JoinFragments(fragments []Fragment) Fragment {
+	if len(fragments) == 1 {
+		return fragments[0]
+	}
+	joined := slices.MaxFunc(fragments, func(left, right Fragment) int { return left.Bounds.Dx() - right.Bounds.Dx() })
+	for _, fragment := range fragments {
+		joined.Bounds = joined.Bounds.Union(fragment.Bounds)
+	}
+	var words []Word
+	for _, fragment := range fragments {
+		shift := fragment.Bounds.Min.X - joined.Bounds.Min.X
+		for _, word := range fragment.Words {
+			word.Left, word.Right = word.Left+shift, word.Right+shift
+			words = append(words, word)
+		}
+	}
+	joined.Reading = newReading(words, joined.IsHandwritten)
+	return joined
+}
+
+// joinSameScript joins the neighbours of a row that are both printed or both handwritten.
+func joinSameScript(row []Fragment) []Fragment {
+	var joined []Fragment
+	start := 0
+	for end := 1; end <= len(row); end++ {
+		if end == len(row) || row[end].IsHandwritten != row[start].IsHandwritten {
+			joined = append(joined, JoinFragments(row[start:end]))
+			start = end
+		}
+	}
+	return joined
+}
