@@ -28,7 +28,7 @@ func IsSideways(ink *image.Gray) bool {
 	}
 	slices.Sort(sizes)
 	gapRadius := max(1, sizes[len(sizes)/2]/(3*shrinkFactor))
-	return measureElongation(transposeGray(glyphs), gapRadius) > measureElongation(glyphs, gapRadius)
+	return measureElongation(TransposeGray(glyphs), gapRadius) > measureElongation(glyphs, gapRadius)
 }
 
 // measureElongation joins the white boxes of glyphs across horizontal gaps, and returns the total
@@ -36,7 +36,7 @@ func IsSideways(ink *image.Gray) bool {
 func measureElongation(glyphs *image.Gray, gapRadius int) int {
 	const minWordElongation = 2
 	total := 0
-	for _, word := range FindComponents(invertGray(dilateGray(glyphs, gapRadius, 0))) {
+	for _, word := range FindComponents(InvertGray(dilateGray(glyphs, gapRadius, 0))) {
 		if width := word.Bounds.Dx() - 2*gapRadius; width >= minWordElongation*word.Bounds.Dy() {
 			total += width
 		}

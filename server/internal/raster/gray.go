@@ -66,8 +66,8 @@ func shrinkGray(source *image.Gray, factor int) *image.Gray {
 	return shrunk
 }
 
-// transposeGray swaps the axes, so that code written for rows also serves columns.
-func transposeGray(source *image.Gray) *image.Gray {
+// TransposeGray swaps the axes, so that code written for rows also serves columns.
+func TransposeGray(source *image.Gray) *image.Gray {
 	const tileHeight = 32 // Keeps the writes of a tile in the processor's cache.
 	width, height := source.Rect.Dx(), source.Rect.Dy()
 	transposed := newGray(height, width)
@@ -83,7 +83,8 @@ func transposeGray(source *image.Gray) *image.Gray {
 	return transposed
 }
 
-func invertGray(source *image.Gray) *image.Gray {
+// InvertGray returns the negative of source.
+func InvertGray(source *image.Gray) *image.Gray {
 	inverted := cloneGray(source)
 	for index, value := range inverted.Pix {
 		inverted.Pix[index] = white - value

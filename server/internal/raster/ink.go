@@ -26,9 +26,9 @@ const (
 // extractInk divides each pixel by its local background, which removes shadows and fills. Areas of
 // light text on a dark ground are inverted first.
 func extractInk(gray *image.Gray) *image.Gray {
-	ink := divideByBackground(gray)
+	ink := DivideByBackground(gray)
 	if isLight, hasLightText := findLightText(gray); hasLightText {
-		lightInk := divideByBackground(invertGray(gray))
+		lightInk := DivideByBackground(InvertGray(gray))
 		for y := range ink.Rect.Dy() {
 			row, lightRow := getRow(ink, y), getRow(lightInk, y)
 			blocks := getRow(isLight, y/polarityBlockSide)
@@ -42,12 +42,14 @@ func extractInk(gray *image.Gray) *image.Gray {
 	return ink
 }
 
-func divideByBackground(gray *image.Gray) *image.Gray {
+// DivideByBackground returns the dark strokes of gray on white, without its shadows and fills.
+// gray must have contiguous rows, which a sub-image does not.
+func DivideByBackground(gray *image.Gray) *image.Gray {
 	var reciprocals [white + 1]int
 	for level := range reciprocals {
 		reciprocals[level] = white << 16 / max(level, minBackground)
 	}
-	ink := closeGray(gray, strokeRadius, strokeRadius)
+	ink := CloseGray(gray, strokeRadius, strokeRadius)
 	for index, background := range ink.Pix {
 		ink.Pix[index] = uint8(white - int(background-gray.Pix[index])*reciprocals[background]>>16)
 	}
@@ -79,7 +81,7 @@ func findLightText(gray *image.Gray) (isLight *image.Gray, hasLightText bool) {
 	lightEnergy, darkEnergy := newGrid(width, height), newGrid(width, height)
 	// The corner of a fill also differs from the median, but only strokes vanish under a closing.
 	const radius = strokeRadius / polarityBlockSide
-	withoutDark, withoutLight := closeGray(samples, radius, radius), invertGray(closeGray(invertGray(samples), radius, radius))
+	withoutDark, withoutLight := CloseGray(samples, radius, radius), InvertGray(CloseGray(InvertGray(samples), radius, radius))
 	for index, median := range filterMedian(samples, medianRadius).Pix {
 		value := int(samples.Pix[index])
 		lightEnergy.values[index] = float32(max(value-int(max(median, withoutLight.Pix[index]))-minPolarityContrast, 0))

@@ -20,11 +20,11 @@ func dilateGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
 
 // erodeGray gives each pixel the darkest value within radiusX columns and radiusY rows.
 func erodeGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
-	return invertGray(dilateGray(invertGray(source), radiusX, radiusY))
+	return InvertGray(dilateGray(InvertGray(source), radiusX, radiusY))
 }
 
-// closeGray erases the dark shapes in which the window does not fit.
-func closeGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
+// CloseGray erases the dark shapes in which the window does not fit.
+func CloseGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
 	return erodeGray(dilateGray(source, radiusX, radiusY), radiusX, radiusY)
 }
 

@@ -24,7 +24,7 @@ const (
 // with no visible desk keeps the thumbnail's border.
 func findPaper(thumbnail *image.Gray) image.Rectangle {
 	width, height := thumbnail.Rect.Dx(), thumbnail.Rect.Dy()
-	transposed := transposeGray(thumbnail)
+	transposed := TransposeGray(thumbnail)
 	top, bottom := measureDesk(thumbnail), measureDesk(RotateHalfTurn(thumbnail))
 	left, right := measureDesk(transposed), measureDesk(RotateHalfTurn(transposed))
 	// A dark strip with strokes is a title banner, unless the desk shows on the other sides too.

@@ -52,7 +52,7 @@ type edgeSet struct {
 // coordinates of a pencil. It fits the vanishing points of every long edge (text lines, rules and
 // page borders), so it needs no visible page corner.
 func estimatePerspective(thumbnail *image.Gray) homography {
-	rowEdges, columnEdges := findEdges(thumbnail), findEdges(transposeGray(thumbnail))
+	rowEdges, columnEdges := findEdges(thumbnail), findEdges(TransposeGray(thumbnail))
 	rows, rowScore := rowEdges.fitPrimaryPencil()
 	columns, columnScore := columnEdges.fitPrimaryPencil()
 	if rowScore >= columnScore {

@@ -44,7 +44,7 @@ func RemoveRules(ink *image.Gray) *image.Gray {
 func findRules(ink, darkestNearby *image.Gray, direction image.Point, radius int) *image.Gray {
 	const noiseDarkness = 16
 	thickened := erodeGray(ink, ruleTolerance*direction.Y, ruleTolerance*direction.X)
-	rules := closeGray(thickened, radius*direction.X, radius*direction.Y)
+	rules := CloseGray(thickened, radius*direction.X, radius*direction.Y)
 	bareRules := cloneGray(rules)
 	for index, level := range rules.Pix {
 		if white-int(darkestNearby.Pix[index]) > 3*(white-int(level))/2+noiseDarkness {
