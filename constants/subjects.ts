@@ -3,7 +3,7 @@ import type { IconName } from '@/constants/icons';
 import { SUBJECT_TONE_NAMES, type SubjectToneName } from '@/constants/theme';
 import { foldText } from '@/lib/text/fold-text';
 
-export const MAX_SUBJECT_LENGTH = 40;
+export const MAX_SUBJECT_LENGTH = 60;
 
 export type SubjectAppearance = {
   /** Short name for chips and cards: "Histoire-Géo". */
