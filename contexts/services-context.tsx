@@ -3,6 +3,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 
 import type { FileStore } from '@/lib/device/file-store';
 import type { TokenStore } from '@/lib/device/token-store';
+import type { PushGateway } from '@/lib/reminders/push-gateway';
 
 export type DateTimePickerProps = {
   mode: 'date' | 'time';
@@ -17,6 +18,7 @@ export type Services = {
   httpClient: AxiosInstance;
   tokenStore: TokenStore;
   fileStore: FileStore;
+  pushGateway: PushGateway;
   /** Opens when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered above the result of a scan or of a predictive test. */

@@ -6,11 +6,9 @@ import type { Credentials } from '@/lib/device/token-store';
 
 import { AccountStorage, type KeyValueStorage } from './account-storage';
 import type { Collection, EditDefinition } from './collection';
-import { CollectionCache } from './collection-cache';
+import { CollectionCache, DEFAULT_STALE_TIME_MS } from './collection-cache';
 import { DraftStore } from './draft-store';
 import { EditQueue } from './edit-queue';
-
-const STALE_TIME_MS = 60_000;
 
 export type AccountStoreOptions = {
   credentials: Credentials;
@@ -50,7 +48,7 @@ export async function openAccountStore(options: AccountStoreOptions): Promise<Ac
         retry: false,
         networkMode: 'always',
         refetchOnReconnect: true,
-        staleTime: STALE_TIME_MS,
+        staleTime: DEFAULT_STALE_TIME_MS,
         gcTime: Infinity,
       },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -5,6 +5,8 @@ import type { ApiClient } from '@/lib/api/api-client';
 import type { AccountStorage } from './account-storage';
 import type { Collection } from './collection';
 
+export const DEFAULT_STALE_TIME_MS = 60_000;
+
 function getQueryKey(collectionKey: string): string[] {
   return ['collection', collectionKey];
 }
@@ -29,6 +31,7 @@ export class CollectionCache {
   getQueryOptions<Data>(collection: Collection<Data>): FetchQueryOptions<Data> {
     return {
       queryKey: getQueryKey(collection.key),
+      staleTime: collection.staleTime ?? DEFAULT_STALE_TIME_MS,
       queryFn: async ({ signal }) => {
         const data = await collection.fetchData(this.api);
         if (!signal.aborted) await this.persistData(collection, data);

@@ -4,6 +4,8 @@ import type { ApiRequest } from '@/lib/api/api-request';
 /** Server data that is fetched whole and kept on the phone under its own storage key. */
 export type Collection<Data> = {
   key: string;
+  /** How long a fetch stays fresh, in milliseconds. The default is one minute. */
+  staleTime?: number;
   fetchData(api: ApiClient): Promise<Data>;
 };
 

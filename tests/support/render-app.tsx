@@ -12,6 +12,7 @@ import {
   type DateTimePickerProps,
   type Services,
 } from '@/contexts/services-context';
+import { createFakePushGateway } from '@/dev/push.fake';
 import type { SeedAccount } from '@/dev/seed/create-account';
 import { profileCollection } from '@/lib/account/profile-collection';
 import { AccountStorage } from '@/lib/sync/account-storage';
@@ -69,6 +70,7 @@ export async function renderApp({ account, route = '/', now, services }: RenderA
     httpClient: network.httpClient,
     tokenStore: createMemoryTokenStore(credentials),
     fileStore: createReadOnlyFileStore(),
+    pushGateway: createFakePushGateway(),
     DateTimePicker: TestDateTimePicker,
     ...services,
   };
