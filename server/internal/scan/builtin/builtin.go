@@ -8,6 +8,7 @@ import (
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
 	"buvard/server/internal/scan/homework"
+	"buvard/server/internal/scan/timetable"
 )
 
 // Extractor reads timetables and homework with image geometry and an ocr.Reader. It is safe for
@@ -24,6 +25,8 @@ func NewExtractor(reader *ocr.Reader) *Extractor {
 // ExtractRows implements scan.Extractor. It returns the errors of raster.Decode for a bad photo.
 func (extractor *Extractor) ExtractRows(ctx context.Context, request scan.Request) ([]scan.Row, error) {
 	switch request.DocumentType {
+	case scan.DocumentTimetable:
+		return timetable.ExtractRows(ctx, extractor.reader, request)
 	case scan.DocumentHomework:
 		return homework.ExtractRows(ctx, extractor.reader, request)
 	default:

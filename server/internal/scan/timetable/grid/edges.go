@@ -1,0 +1,133 @@
+package grid
+
+import (
+	"image"
+
+	"buvard/server/internal/raster"
+)
+
+// Lengths are in page pixels, and contrasts in grey levels.
+const (
+	// minEdgeLength is longer than any straight stroke of a printed letter.
+	minEdgeLength = 26
+	// An edge needs minEdgeContrast, plus a share of the brightness since noise grows with it.
+	minEdgeContrast      = 4
+	brightnessPerLevel   = 64
+	smoothingRadius      = 2
+	edgeRadius           = 1
+	rampRadius           = 5
+	maxContrastVariation = 2
+	faintEdgeRatio       = 2
+	maxFaintContrast     = 13
+
+	// A rule is darker, over 2 × ruleRadius columns, than the rows ruleClearance above and below.
+	ruleRadius      = 20
+	ruleClearance   = 4
+	minRuleContrast = 22
+	// lightStrokeRadius is half of the thickest stroke of light text.
+	lightStrokeRadius = 3
+)
+
+// findHorizontalEdges marks the long and even horizontal edges of gray: both sides of a rule, and
+// the step between two fills. Each marked pixel holds the edge's contrast, the others 0.
+func findHorizontalEdges(gray *image.Gray) *image.Gray {
+	width, height := gray.Rect.Dx(), gray.Rect.Dy()
+	edges := image.NewGray(gray.Rect)
+	gradients := computeGradients(gray)
+	strongest := make([]int16, width)
+	for y := rampRadius + 1; y < height-rampRadius-1; y++ {
+		above, row, below := gradients[(y-1)*width:], gradients[y*width:], gradients[(y+1)*width:]
+		for _, sign := range []int16{1, -1} {
+			// The neighbouring rows count too, so that a run follows a slightly tilted edge.
+			for x := range strongest {
+				strongest[x] = max(sign*above[x], sign*row[x], sign*below[x])
+			}
+			visitEvenRuns(strongest, gray.Pix[y*width:], func(left, right int) {
+				for x := left; x < right; x++ {
+					if sign*row[x] == strongest[x] {
+						edges.Pix[y*width+x] = uint8(strongest[x])
+					}
+				}
+			})
+		}
+	}
+	markRules(edges, gray)
+	eraseFaintEdges(edges)
+	return edges
+}
+
+// eraseFaintEdges removes the edges that are much fainter than the page's typical one: folds,
+// shadows and writing that shows through the paper.
+func eraseFaintEdges(edges *image.Gray) {
+	var histogram [256]int32
+	for _, contrast := range edges.Pix {
+		histogram[contrast]++
+	}
+	histogram[0] = 0
+	minContrast := uint8(min(findMedianLevel(&histogram)/faintEdgeRatio, maxFaintContrast))
+	for index, contrast := range edges.Pix {
+		if contrast <= minContrast {
+			edges.Pix[index] = 0
+		}
+	}
+}
+
+// computeGradients returns the vertical gradient of gray, without the slow ramps of shadows.
+func computeGradients(gray *image.Gray) []int16 {
+	const windowLength = 2*smoothingRadius + 1
+	width, height := gray.Rect.Dx(), gray.Rect.Dy()
+	sums := make([]int16, len(gray.Pix))
+	for index := smoothingRadius; index < len(sums)-smoothingRadius; index++ {
+		for _, value := range gray.Pix[index-smoothingRadius:][:windowLength] {
+			sums[index] += int16(value)
+		}
+	}
+	gradients := make([]int16, len(sums))
+	for index := rampRadius * width; index < (height-rampRadius)*width; index++ {
+		step := sums[index+edgeRadius*width] - sums[index-edgeRadius*width]
+		ramp := (sums[index+rampRadius*width] - sums[index-rampRadius*width]) * edgeRadius / rampRadius
+		if step > 0 {
+			gradients[index] = max(step-max(ramp, 0), 0) / windowLength
+		} else {
+			gradients[index] = min(step-min(ramp, 0), 0) / windowLength
+		}
+	}
+	return gradients
+}
+
+// visitEvenRuns calls visit for each long run of similar contrast. The top of a printed word is
+// long too, but its contrast drops between letters.
+func visitEvenRuns(contrasts []int16, brightness []uint8, visit func(left, right int)) {
+	left, sum := 0, 0
+	for x, value := range contrasts {
+		contrast, length := int(value), x-left
+		isEdge := contrast >= minEdgeContrast+int(brightness[x])/brightnessPerLevel
+		isEven := contrast*length*maxContrastVariation >= sum && contrast*length <= sum*maxContrastVariation
+		if isEdge && isEven && x < len(contrasts)-1 {
+			sum += contrast
+			continue
+		}
+		if length >= minEdgeLength {
+			visit(left, x)
+		}
+		left, sum = x+1, 0
+	}
+}
+
+// markRules adds the thin dark rules, whose edges are uneven wherever writing touches them.
+func markRules(edges, gray *image.Gray) {
+	closed := raster.CloseGray(gray, ruleRadius, 0).Pix
+	// The gaps between light letters look like rules, but are no darker than the fill.
+	invertedFill := raster.CloseGray(raster.InvertGray(gray), lightStrokeRadius, lightStrokeRadius).Pix
+	offset := ruleClearance * gray.Stride
+	for index := offset; index < len(closed)-offset; index++ {
+		value := closed[index]
+		contrast := int(min(closed[index-offset], closed[index+offset])) - int(value)
+		if contrast < minRuleContrast || value > min(closed[index-gray.Stride], closed[index+gray.Stride]) {
+			continue
+		}
+		if fill := ^min(invertedFill[index-offset], invertedFill[index+offset]); int(fill)-int(value) >= minRuleContrast {
+			edges.Pix[index] = max(edges.Pix[index], uint8(contrast))
+		}
+	}
+}

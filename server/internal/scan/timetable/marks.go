@@ -1,0 +1,103 @@
+package timetable
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/frenchtext"
+)
+
+const (
+	weekA = "A"
+	weekB = "B"
+)
+
+// weekPatterns match a week rotation in a line as written. Their first group names the week.
+var weekPatterns = []*regexp.Regexp{
+	regexp.MustCompile(`(?i)[(\[]?\b(?:sem(?:aines?)?\.?\s*)?(impaire?s?|paire?s?)\b[)\]]?`),
+	regexp.MustCompile(`(?i)[(\[]?\b(?:se[mr]\pL{0,5}|quinz\pL*)[.,]?\s*([AB812])\b[)\]]?`),
+	regexp.MustCompile(`[(\[]?\b[Qq]\.?\s?([12AB])\b[)\]]?`),
+	regexp.MustCompile(`[(\[{]\s*(?:[Ss]\.?\s?)?([ABab48])\s*(?:[)\]}]|$)`),
+	regexp.MustCompile(`^\W*(?:S\.?\s?)?([AB])\s*(?:[:)]|$)`),
+}
+
+var (
+	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
+	// noticePattern matches, in folded text, what school software prints over a lesson.
+	noticePattern = regexp.MustCompile(
+		`absent|annul|changement|modifi|deplac|remplac|exceptionn|maintenu|dispens|de salle|^controle$|^evaluation$`,
+	)
+	cancellationPattern = regexp.MustCompile(`annul`)
+	// teacherPattern matches "Mme Durand", "M. DURAND", "J. Durand" and "DURAND J.".
+	teacherPattern = regexp.MustCompile(`^(?:(?i:mme|mlle|mr)\b|M\s|\p{Lu}\.\s?\pL{3})|\pL{3}\s\p{Lu}[.,]?$`)
+
+	roomWordPattern   = regexp.MustCompile(`(?i)(?:^|\s)(?:sa[l1i]{1,2}e|s\.)\s*:?\s*(\S.*)$`)
+	roomNumberPattern = regexp.MustCompile(`^[\pL$§]{0,6}[ .-]?\d{1,4}(?:[ .-]?(?:\pL|\d{1,3}|bis))?$`)
+	roomNamePattern   = regexp.MustCompile(
+		`^(?:gymnase|stade|piscine|dojo|plateau|terrain|cdi|amphi|labo|atelier \d|foyer|polyvalente|auditorium)`,
+	)
+	// misreadRoomPattern matches a room such as "S107" whose letter was read as a digit or a sign.
+	misreadRoomPattern    = regexp.MustCompile(`^(?:[$§]S?|S[$§]|[58]|S5)(\d{3})$`)
+	trailingDigitsPattern = regexp.MustCompile(`\d+$`)
+
+	// loneTimePattern is stricter than timePattern, since "1.12" and "B8H" are rooms.
+	loneTimePattern     = regexp.MustCompile(`(?i)^\W*\d{1,2} ?(?:h|:\d\d)`)
+	writtenTimesPattern = regexp.MustCompile(`(?i)(?:de )?\d{1,2} ?[h:.] ?(?:\d\d)?(?: ?[-–à/>] ?)?`)
+)
+
+// cutWeek returns the week rotation that text names, or "", and text without it. The first
+// fortnight (Q1) and even weeks are A.
+func cutWeek(text string) (week, rest string) {
+	for _, pattern := range weekPatterns {
+		if groups := pattern.FindStringSubmatchIndex(text); groups != nil {
+			week = weekB
+			if strings.ContainsAny(text[groups[2]:groups[2]+1], "Aa14Pp") {
+				week = weekA
+			}
+			return week, text[:groups[0]] + text[groups[1]:]
+		}
+	}
+	return "", text
+}
+
+// parseCornerMark returns the week that the reading of a repeated corner mark shows, or "".
+func parseCornerMark(text string) string {
+	countAny := func(characters string) int {
+		count := 0
+		for _, character := range frenchtext.Fold(text) {
+			if strings.ContainsRune(characters, character) {
+				count++
+			}
+		}
+		return count
+	}
+	votesForA, votesForB := countAny("a4"), countAny("b8")
+	if countAny("qo0") > 0 && countAny("q12") > 0 {
+		votesForA, votesForB = countAny("1il"), countAny("2z")
+	}
+	switch {
+	case votesForA > votesForB:
+		return weekA
+	case votesForB > votesForA:
+		return weekB
+	default:
+		return ""
+	}
+}
+
+// isBannerText reports whether text is a notice or the times of a lesson.
+func isBannerText(text string) bool {
+	return noticePattern.MatchString(frenchtext.Fold(text)) || len(parseTimes(text)) > 1
+}
+
+// parseRoom returns the room that a line names, without the word "Salle", or "".
+func parseRoom(text string) string {
+	text = strings.Trim(text, " .,;:-_|'‘’()")
+	if groups := roomWordPattern.FindStringSubmatch(text); groups != nil {
+		text = groups[1]
+	} else if !roomNumberPattern.MatchString(text) && !misreadRoomPattern.MatchString(text) &&
+		!roomNamePattern.MatchString(frenchtext.Fold(text)) {
+		return ""
+	}
+	return misreadRoomPattern.ReplaceAllString(text, "S$1")
+}
