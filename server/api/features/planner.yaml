@@ -228,7 +228,9 @@ components:
         scanned_title:
           type: string
           nullable: true
-          description: The title as the scan first read it.
+          description: The title as the scan first read it. The next two fields are kept likewise.
+        scanned_subject: { type: string, nullable: true }
+        scanned_due_date: { type: string, format: date, nullable: true }
         sessions:
           type: array
           description: Soonest first.
@@ -253,6 +255,8 @@ components:
         confidence: { type: number, format: double, minimum: 0, maximum: 1, nullable: true }
         chapter_id: { type: string, format: uuid, nullable: true }
         scanned_title: { type: string, maxLength: 1000, nullable: true }
+        scanned_subject: { type: string, maxLength: 1000, nullable: true }
+        scanned_due_date: { type: string, format: date, nullable: true }
         planned_sessions: { $ref: '#/components/schemas/PlannedSessionList' }
     PlannerItemPatch:
       type: object

@@ -1,0 +1,177 @@
+package planner
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/google/uuid"
+	"github.com/labstack/echo/v4"
+	"github.com/oapi-codegen/nullable"
+
+	"buvard/server/internal/apitypes"
+	"buvard/server/internal/auth"
+	"buvard/server/internal/edit"
+	"buvard/server/internal/model"
+	"buvard/server/internal/request"
+)
+
+func (h handlers) listItems(c echo.Context) error {
+	parameters, err := request.BindQuery[apitypes.ListItemsParams](c)
+	if err != nil {
+		return err
+	}
+	query := selectItemsWithSessions(h.GetDB(c), auth.GetCaller(c).ID)
+	if parameters.From != nil {
+		query = query.Where("due_date >= ?", parameters.From.Time)
+	}
+	if parameters.To != nil {
+		query = query.Where("due_date <= ?", parameters.To.Time)
+	}
+	items, err := readItems(query)
+	if err != nil {
+		return err
+	}
+	return c.JSON(http.StatusOK, apitypes.PlannerItemList{Items: items})
+}
+
+func (h handlers) getItem(c echo.Context) error {
+	id, err := request.ParseID(c, "id")
+	if err != nil {
+		return err
+	}
+	return h.replyItem(c, http.StatusOK, id)
+}
+
+func (h handlers) createItem(c echo.Context) error {
+	body, err := request.BindJSON[apitypes.PlannerItemCreate](c)
+	if err != nil {
+		return err
+	}
+	err = h.Edits.Apply(c, func(e edit.Edit) error {
+		if err := insertItem(e, body, apitypes.PlannerItemSourceManual); err != nil {
+			return err
+		}
+		return checkItemLimit(e)
+	})
+	if err != nil {
+		return err
+	}
+	return h.replyItem(c, http.StatusCreated, body.ID)
+}
+
+func (h handlers) updateItem(c echo.Context) error {
+	id, err := request.ParseID(c, "id")
+	if err != nil {
+		return err
+	}
+	body, err := request.BindJSON[apitypes.PlannerItemPatch](c)
+	if err != nil {
+		return err
+	}
+	if err := h.Edits.Apply(c, func(e edit.Edit) error { return applyItemPatch(e, id, body) }); err != nil {
+		return err
+	}
+	return h.replyItem(c, http.StatusOK, id)
+}
+
+func (h handlers) deleteItem(c echo.Context) error {
+	id, err := request.ParseID(c, "id")
+	if err != nil {
+		return err
+	}
+	err = h.Edits.Apply(c, func(e edit.Edit) error {
+		var sessionIDs []uuid.UUID
+		err := e.Tx.Model(&model.ReviewSession{}).Where("owner_id = ? AND test_id = ?", e.Owner.ID, id).Pluck("id", &sessionIDs).Error
+		if err != nil {
+			return err
+		}
+		if err := e.DeleteRow(id, &model.PlannerItem{}); err != nil {
+			return err
+		}
+		return e.AddTombstones(sessionIDs)
+	})
+	if err != nil {
+		return err
+	}
+	return c.NoContent(http.StatusNoContent)
+}
+
+func (h handlers) replyItem(c echo.Context, status int, id uuid.UUID) error {
+	item, err := readItem(h.GetDB(c), auth.GetCaller(c).ID, id)
+	if err != nil {
+		return err
+	}
+	return c.JSON(status, item)
+}
+
+func insertItem(e edit.Edit, body apitypes.PlannerItemCreate, source apitypes.PlannerItemSource) error {
+	chapterID, err := resolveChapter(e, body.ChapterID)
+	if err != nil {
+		return err
+	}
+	item := model.PlannerItem{
+		ID:             body.ID,
+		OwnerID:        e.Owner.ID,
+		Type:           body.Type,
+		Subject:        body.Subject,
+		Title:          body.Title,
+		DueDate:        body.DueDate.Time,
+		Done:           body.Done != nil && *body.Done,
+		Source:         source,
+		Confidence:     apitypes.ToPointer(body.Confidence),
+		ChapterID:      apitypes.ToPointer(chapterID),
+		ScannedTitle:   apitypes.ToPointer(body.ScannedTitle),
+		ScannedSubject: apitypes.ToPointer(body.ScannedSubject),
+	}
+	if date := apitypes.ToPointer(body.ScannedDueDate); date != nil {
+		item.ScannedDueDate = &date.Time
+	}
+	isCreated, err := e.CreateRow(item.ID, &item)
+	if err != nil || !isCreated || body.PlannedSessions == nil {
+		return err
+	}
+	return saveSessionSet(e, item, *body.PlannedSessions, needsRevision(item))
+}
+
+func applyItemPatch(e edit.Edit, id uuid.UUID, body apitypes.PlannerItemPatch) error {
+	chapterID, err := resolveChapter(e, body.ChapterID)
+	if err != nil {
+		return err
+	}
+	changes := edit.Changes{}
+	edit.Set(changes, "type", body.Type)
+	edit.Set(changes, "subject", body.Subject)
+	edit.Set(changes, "title", body.Title)
+	edit.Set(changes, "due_date", body.DueDate)
+	edit.Set(changes, "done", body.Done)
+	edit.SetNullable(changes, "chapter_id", chapterID)
+
+	var item model.PlannerItem
+	winners, err := e.UpdateRow(id, &item, changes)
+	if err != nil {
+		return err
+	}
+	return updateSessionSet(e, item, body.PlannedSessions, winners)
+}
+
+// resolveChapter checks that the owner has the chapter. A link to a chapter that was deleted
+// meanwhile becomes null, so that the rest of the edit is not lost.
+func resolveChapter(e edit.Edit, chapterID nullable.Nullable[uuid.UUID]) (nullable.Nullable[uuid.UUID], error) {
+	id := apitypes.ToPointer(chapterID)
+	if id == nil {
+		return chapterID, nil
+	}
+	var chapter struct{ ID uuid.UUID }
+	found := e.Tx.Raw("SELECT id FROM chapters WHERE id = ? AND owner_id = ? FOR KEY SHARE", id, e.Owner.ID).Scan(&chapter)
+	if found.Error != nil || found.RowsAffected > 0 {
+		return chapterID, found.Error
+	}
+	if err := edit.ExplainMissingRow(e.Tx, e.Owner.ID, *id); !errors.Is(err, edit.ErrRowDeleted) {
+		return nil, err
+	}
+	return nullable.NewNullNullable[uuid.UUID](), nil
+}
+
+func checkItemLimit(e edit.Edit) error {
+	return e.CheckRowLimit(&model.PlannerItem{}, "items", maxItemCount)
+}

@@ -1,0 +1,1 @@
+DROP TABLE row_versions, applied_edits, password_resets, auth_sessions, profiles;

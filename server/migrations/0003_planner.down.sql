@@ -1,0 +1,1 @@
+DROP TABLE review_sessions, planner_items, timetable_slots;

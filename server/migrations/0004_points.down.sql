@@ -1,0 +1,2 @@
+DROP INDEX profiles_unranked_idx;
+DROP TABLE weekly_totals, point_events;
