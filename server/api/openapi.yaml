@@ -97,6 +97,84 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Profile'}
         default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Changes the password, and ends the account's other sessions.
+      description: >-
+        Error codes: `wrong_password` (403), `password_too_long` (422).
+      x-roles: [student, parent, moderator]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordChangeRequest'}
+      responses:
+        '204': {description: The password is changed.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code to the recovery address, or else to a login that is an address.
+      description: >-
+        The code has 8 digits, lasts 30 minutes and allows 5 attempts. Error code: `mail_unavailable` (409), when the server has no SMTP settings.
+      security: []
+      x-roles: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetRequest'}
+      responses:
+        '202': {description: The reply is the same whether or not a mail is sent.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets a new password with a mailed code, ends every session and signs in.
+      description: >-
+        Error codes: `reset_code_invalid` and `password_too_long` (422).
+      security: []
+      x-roles: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetConfirmation'}
+      responses:
+        '200':
+          description: The account's token and profile.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AuthReply'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/export:
+    get:
+      operationId: exportData
+      summary: Returns everything that the server stores about the caller.
+      x-roles: [student, parent, moderator]
+      responses:
+        '200':
+          description: A document for the app to save or share as it is.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DataExport'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/deletion:
+    post:
+      operationId: requestDeletion
+      summary: Closes the account at once. Its rows and files are purged within 25 hours.
+      description: >-
+        Error code: `wrong_password` (403).
+      x-roles: [student, parent]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DeletionRequest'}
+      responses:
+        '204': {description: Every session and parent link of the account has ended.}
+        default: {$ref: '#/components/responses/Error'}
   /chapters:
     get:
       operationId: listChapters
@@ -861,6 +939,101 @@ paths:
       responses:
         '204': {description: The account is no longer suspended.}
         default: {$ref: '#/components/responses/Error'}
+  /parent-links:
+    get:
+      operationId: listParentLinks
+      summary: Lists the caller's unexpired codes and linked parents, oldest first.
+      x-roles: [student]
+      responses:
+        '200':
+          description: The links.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ParentLinkList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createParentLink
+      summary: Creates a code that one parent can redeem within 48 hours.
+      description: >-
+        A student has at most 6 open and linked links; the next gets `limit_reached` (409).
+      x-roles: [student]
+      responses:
+        '201':
+          description: The open link.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ParentLink'}
+        default: {$ref: '#/components/responses/Error'}
+  /parent-links/{id}:
+    delete:
+      operationId: revokeParentLink
+      summary: Cancels a code, or ends a link from either side.
+      x-roles: [student, parent]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: The link is revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /parent-links/{id}/mail:
+    post:
+      operationId: mailParentLink
+      summary: Mails an open code to a parent.
+      description: >-
+        Error codes: `mail_unavailable` (409), `parent_code_invalid` (422).
+      x-roles: [student]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ParentLinkMailRequest'}
+      responses:
+        '202': {description: The mail is queued.}
+        default: {$ref: '#/components/responses/Error'}
+  /parent-links/redeem:
+    post:
+      operationId: redeemParentLink
+      summary: Links the caller to the student who made a code.
+      description: >-
+        An unknown, used, revoked or expired code gets `parent_code_invalid` (422).
+      x-roles: [parent]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ParentLinkRedemption'}
+      responses:
+        '200':
+          description: The student.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LinkedStudent'}
+        default: {$ref: '#/components/responses/Error'}
+  /linked-students:
+    get:
+      operationId: listLinkedStudents
+      summary: Lists the caller's students with their aggregates, oldest link first.
+      x-roles: [parent]
+      responses:
+        '200':
+          description: The students.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LinkedStudentList'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/parent-summary:
+    get:
+      operationId: getParentSummary
+      summary: Shows a student exactly what a linked parent sees.
+      x-roles: [student]
+      responses:
+        '200':
+          description: The aggregates.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StudentSummary'}
+        default: {$ref: '#/components/responses/Error'}
   /items:
     get:
       operationId: listItems
@@ -1047,6 +1220,35 @@ paths:
         - $ref: '#/components/parameters/EditedAt'
       responses:
         '204': {description: The slot no longer exists.}
+        default: {$ref: '#/components/responses/Error'}
+  /progress:
+    get:
+      operationId: getProgress
+      summary: Reads the caller's points, level, week and subjects.
+      x-roles: [student]
+      responses:
+        '200':
+          description: The progress.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Progress'}
+        default: {$ref: '#/components/responses/Error'}
+  /rankings:
+    get:
+      operationId: getRanking
+      summary: Reads one week's ranking of the caller's grade.
+      x-roles: [student]
+      parameters:
+        - name: week
+          in: query
+          description: Any date of the week. The default is the caller's today.
+          schema: {type: string, format: date}
+      responses:
+        '200':
+          description: The top 50 and the caller's own rank.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ranking'}
         default: {$ref: '#/components/responses/Error'}
   /scan:
     post:
@@ -1278,6 +1480,41 @@ components:
         visible_in_ranking: {type: boolean}
         week_a_monday: {type: string, format: date, nullable: true}
         holidays: {$ref: '#/components/schemas/HolidayList'}
+    PasswordChangeRequest:
+      type: object
+      required: [current_password, new_password]
+      properties:
+        current_password: {type: string, minLength: 1}
+        new_password: {$ref: '#/components/schemas/NewPassword'}
+    PasswordResetRequest:
+      type: object
+      required: [login]
+      properties:
+        login: {type: string, minLength: 1, maxLength: 254}
+    PasswordResetConfirmation:
+      type: object
+      required: [login, code, new_password]
+      properties:
+        login: {type: string, minLength: 1, maxLength: 254}
+        code: {type: string, minLength: 1, maxLength: 20, description: Spaces are ignored.}
+        new_password: {$ref: '#/components/schemas/NewPassword'}
+    DeletionRequest:
+      type: object
+      required: [password]
+      properties:
+        password: {type: string, minLength: 1}
+    DataExport:
+      type: object
+      required: [exported_at, profile, tables]
+      properties:
+        exported_at: {type: string, format: date-time}
+        profile: {$ref: '#/components/schemas/Profile'}
+        tables:
+          type: object
+          description: The account's rows, by table. The file of a `media` row is at `/media/{id}`.
+          additionalProperties:
+            type: array
+            items: {type: object, additionalProperties: true}
     ChapterTitle: {type: string, minLength: 1, maxLength: 120, pattern: '\S'}
     ChapterStatus:
       type: string
@@ -1693,6 +1930,83 @@ components:
           description: The comments that a moderator hid, the latest decision first.
           items: {$ref: '#/components/schemas/QueuedComment'}
         suspended_accounts: {type: array, description: Every suspended account., items: {$ref: '#/components/schemas/Author'}}
+    ParentLinkStatus:
+      type: string
+      enum: [open, linked, revoked]
+    ParentLink:
+      type: object
+      required: [id, status, code, expires_at, parent_name, linked_at]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/ParentLinkStatus'}
+        code:
+          type: string
+          nullable: true
+          description: 8 capitals and digits without look-alikes. Null once it is redeemed.
+        expires_at: {type: string, format: date-time, description: When the code expires. A link never does.}
+        parent_name: {type: string, nullable: true}
+        linked_at: {type: string, format: date-time, nullable: true}
+    ParentLinkList:
+      type: object
+      required: [links]
+      properties:
+        links:
+          type: array
+          items: {$ref: '#/components/schemas/ParentLink'}
+    ParentLinkMailRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/EmailAddress'}
+    ParentLinkRedemption:
+      type: object
+      required: [code]
+      properties:
+        code:
+          type: string
+          description: Letter case, spaces and hyphens are ignored.
+          minLength: 1
+          maxLength: 40
+    LinkedStudent:
+      type: object
+      required: [link_id, student]
+      properties:
+        link_id: {type: string, format: uuid}
+        student: {$ref: '#/components/schemas/StudentSummary'}
+    LinkedStudentList:
+      type: object
+      required: [students]
+      properties:
+        students:
+          type: array
+          items: {$ref: '#/components/schemas/LinkedStudent'}
+    StudentSummary:
+      type: object
+      additionalProperties: false
+      required: [display_name, grade, subjects]
+      properties:
+        display_name: {type: string}
+        grade: {$ref: '#/components/schemas/Grade'}
+        subjects:
+          type: array
+          description: The student's own list, then any other subject with activity.
+          items: {$ref: '#/components/schemas/SubjectSummary'}
+    SubjectSummary:
+      type: object
+      additionalProperties: false
+      required: [subject, quiz_average, quiz_count, completed_session_count, upcoming_test_dates]
+      properties:
+        subject: {type: string}
+        quiz_average:
+          description: Null before the first quiz.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/QuizAverage'}]
+        quiz_count: {type: integer}
+        completed_session_count: {type: integer}
+        upcoming_test_dates:
+          type: array
+          description: From the student's today, soonest first.
+          items: {type: string, format: date}
     PlannerItemType:
       type: string
       enum: [homework, test]
@@ -1885,6 +2199,77 @@ components:
         week_rotation:
           nullable: true
           allOf: [{$ref: '#/components/schemas/WeekRotation'}]
+    Progress:
+      type: object
+      required: [points, level, level_points, points_per_level, status, today_points, daily_cap, week, subjects]
+      properties:
+        points: {type: integer}
+        level: {type: integer}
+        level_points: {type: integer, description: The points earned within the current level.}
+        points_per_level: {type: integer}
+        status: {$ref: '#/components/schemas/LevelStatus'}
+        today_points: {type: integer}
+        daily_cap: {type: integer}
+        week:
+          type: array
+          description: The current week, Monday first.
+          minItems: 7
+          maxItems: 7
+          items: {$ref: '#/components/schemas/DayPoints'}
+        subjects:
+          type: array
+          description: The subjects that have points, a quiz or a completed session, most points first.
+          items: {$ref: '#/components/schemas/SubjectProgress'}
+    LevelStatus:
+      type: string
+      description: Levels 1 to 4, 5 to 9, 10 to 19, and 20 or more.
+      enum: [beginner, regular, expert, master]
+    DayPoints:
+      type: object
+      required: [date, points]
+      properties:
+        date: {type: string, format: date}
+        points: {type: integer}
+    QuizAverage:
+      type: integer
+      description: Correct answers as a percentage of all answers, without "Refaire mes erreurs".
+      minimum: 0
+      maximum: 100
+    SubjectProgress:
+      type: object
+      required: [subject, points, quiz_average, quiz_count, completed_session_count]
+      properties:
+        subject: {type: string}
+        points: {type: integer}
+        quiz_average:
+          description: Null before the first quiz.
+          nullable: true
+          allOf: [{$ref: '#/components/schemas/QuizAverage'}]
+        quiz_count: {type: integer}
+        completed_session_count: {type: integer}
+    Ranking:
+      type: object
+      required: [week_start, grade, entries, own_rank, own_points]
+      properties:
+        week_start: {type: string, format: date, description: A Monday.}
+        grade: {$ref: '#/components/schemas/Grade'}
+        entries:
+          type: array
+          maxItems: 50
+          items: {$ref: '#/components/schemas/RankingEntry'}
+        own_rank:
+          type: integer
+          nullable: true
+          description: Null when the caller has no points that week, or has left the ranking.
+        own_points: {type: integer}
+    RankingEntry:
+      type: object
+      required: [rank, display_name, points, is_self]
+      properties:
+        rank: {type: integer, description: 'Ties share a rank: 1, 2, 2, 4.'}
+        display_name: {type: string}
+        points: {type: integer}
+        is_self: {type: boolean}
     ScanRequest:
       type: object
       properties:

@@ -81,6 +81,85 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Profile' }
         default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Changes the password, and ends the account's other sessions.
+      description: >-
+        Error codes: `wrong_password` (403), `password_too_long` (422).
+      x-roles: [student, parent, moderator]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChangeRequest' }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code to the recovery address, or else to a login that is an address.
+      description: >-
+        The code has 8 digits, lasts 30 minutes and allows 5 attempts. Error code:
+        `mail_unavailable` (409), when the server has no SMTP settings.
+      security: []
+      x-roles: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '202': { description: The reply is the same whether or not a mail is sent. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets a new password with a mailed code, ends every session and signs in.
+      description: >-
+        Error codes: `reset_code_invalid` and `password_too_long` (422).
+      security: []
+      x-roles: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetConfirmation' }
+      responses:
+        '200':
+          description: The account's token and profile.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuthReply' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/export:
+    get:
+      operationId: exportData
+      summary: Returns everything that the server stores about the caller.
+      x-roles: [student, parent, moderator]
+      responses:
+        '200':
+          description: A document for the app to save or share as it is.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataExport' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion:
+    post:
+      operationId: requestDeletion
+      summary: Closes the account at once. Its rows and files are purged within 25 hours.
+      description: >-
+        Error code: `wrong_password` (403).
+      x-roles: [student, parent]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeletionRequest' }
+      responses:
+        '204': { description: Every session and parent link of the account has ended. }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Login:
@@ -211,3 +290,38 @@ components:
         visible_in_ranking: { type: boolean }
         week_a_monday: { type: string, format: date, nullable: true }
         holidays: { $ref: '#/components/schemas/HolidayList' }
+    PasswordChangeRequest:
+      type: object
+      required: [current_password, new_password]
+      properties:
+        current_password: { type: string, minLength: 1 }
+        new_password: { $ref: '#/components/schemas/NewPassword' }
+    PasswordResetRequest:
+      type: object
+      required: [login]
+      properties:
+        login: { type: string, minLength: 1, maxLength: 254 }
+    PasswordResetConfirmation:
+      type: object
+      required: [login, code, new_password]
+      properties:
+        login: { type: string, minLength: 1, maxLength: 254 }
+        code: { type: string, minLength: 1, maxLength: 20, description: Spaces are ignored. }
+        new_password: { $ref: '#/components/schemas/NewPassword' }
+    DeletionRequest:
+      type: object
+      required: [password]
+      properties:
+        password: { type: string, minLength: 1 }
+    DataExport:
+      type: object
+      required: [exported_at, profile, tables]
+      properties:
+        exported_at: { type: string, format: date-time }
+        profile: { $ref: '#/components/schemas/Profile' }
+        tables:
+          type: object
+          description: The account's rows, by table. The file of a `media` row is at `/media/{id}`.
+          additionalProperties:
+            type: array
+            items: { type: object, additionalProperties: true }
