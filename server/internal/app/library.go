@@ -1,3 +1,7 @@
 package app
 
-func (server *Server) mountLibrary() {}
+import "buvard/server/internal/library"
+
+func (server *Server) mountLibrary() {
+	library.Mount(server.Environment, server.Media)
+}

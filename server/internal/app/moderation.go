@@ -1,3 +1,7 @@
 package app
 
-func (server *Server) mountModeration() {}
+import "buvard/server/internal/moderation"
+
+func (server *Server) mountModeration() {
+	moderation.Mount(server.Environment)
+}
