@@ -1,5 +1,3 @@
-import { toInstant, toWallClock } from '@/lib/dates/time-zone';
-
 import type {
   PlannedSession,
   PlannerItem,
@@ -53,20 +51,6 @@ export function applySessionPatch(
       : session,
   );
   return { ...test, sessions: sessions.sort(compareSessions) };
-}
-
-/** Moves the planned sessions so that `toZone` shows the wall-clock time that `fromZone` did. */
-export function applyTimeZoneChange(
-  item: PlannerItem,
-  fromZone: string,
-  toZone: string,
-): PlannerItem {
-  const sessions = item.sessions.map((session) => {
-    if (session.status !== 'planned') return session;
-    const start = toInstant(toWallClock(session.scheduled_at, fromZone), toZone);
-    return { ...session, scheduled_at: start.toISOString() };
-  });
-  return { ...item, sessions };
 }
 
 function buildSession(testId: string, planned: PlannedSession): ReviewSession {

@@ -1,15 +1,13 @@
-import type { components } from '@/lib/api/schema.generated';
+import type { Schema } from '@/lib/api/api-request';
 
-type Schemas = components['schemas'];
-
-export type Holiday = Schemas['Holiday'];
-export type PlannedSession = Schemas['PlannedSession'];
-export type PlannerItem = Schemas['PlannerItem'];
-export type PlannerItemType = Schemas['PlannerItemType'];
-export type ReviewSession = Schemas['ReviewSession'];
-export type TimetableSlot = Schemas['TimetableSlot'];
-export type WeekRotation = Schemas['WeekRotation'];
-
-export type PlannerItemCreate = Schemas['PlannerItemCreate'];
-export type PlannerItemPatch = Schemas['PlannerItemPatch'];
-export type ReviewSessionPatch = Schemas['ReviewSessionPatch'];
+export type Holiday = Schema<'Holiday'>;
+export type PlannedSession = Schema<'PlannedSession'>;
+export type PlannerItem = Schema<'PlannerItem'>;
+export type PlannerItemCreate = Schema<'PlannerItemCreate'>;
+export type PlannerItemPatch = Schema<'PlannerItemPatch'>;
+export type PlannerItemType = Schema<'PlannerItemType'>;
+export type ReviewSession = Schema<'ReviewSession'>;
+export type ReviewSessionPatch = Schema<'ReviewSessionPatch'>;
+export type TimetableSlot = Schema<'TimetableSlot'>;
+export type TimetableSlotPatch = Schema<'TimetableSlotPatch'>;
+export type WeekRotation = Schema<'WeekRotation'>;

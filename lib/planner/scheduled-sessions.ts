@@ -45,15 +45,3 @@ export function listSessionsInRange(
     )
     .sort((first, second) => compareSessions(first.session, second.session));
 }
-
-export function findSession(
-  items: readonly PlannerItem[],
-  sessionId: string,
-  timeZone: string,
-): ScheduledSession | undefined {
-  for (const test of items) {
-    const session = test.sessions.find(({ id }) => id === sessionId);
-    if (session) return toScheduledSession(test, session, timeZone);
-  }
-  return undefined;
-}

@@ -21,13 +21,16 @@ export type DatedClass = { date: CalendarDate; slot: TimetableSlot };
 /** Long enough to cross the summer holidays and then reach a class of every other week. */
 const LOOKAHEAD_DAY_COUNT = 90;
 
+export function countWeeksBetween(start: CalendarDate, end: CalendarDate): number {
+  return countDaysBetween(getMonday(start), getMonday(end)) / DAYS_PER_WEEK;
+}
+
 export function getWeekRotation(
   date: CalendarDate,
   weekAMonday: CalendarDate | null,
 ): WeekRotation | null {
   if (weekAMonday === null) return null;
-  const weekCount = countDaysBetween(getMonday(weekAMonday), getMonday(date)) / DAYS_PER_WEEK;
-  return weekCount % 2 === 0 ? 'A' : 'B';
+  return countWeeksBetween(weekAMonday, date) % 2 === 0 ? 'A' : 'B';
 }
 
 /** Returns the `week_a_monday` that makes the week of `date` a week `rotation`. */
@@ -43,7 +46,7 @@ export function findHoliday(holidays: readonly Holiday[], date: CalendarDate): H
   return holidays.find((holiday) => holiday.start_date <= date && date <= holiday.end_date);
 }
 
-export function compareSlots(first: TimetableSlot, second: TimetableSlot): number {
+function compareSlots(first: TimetableSlot, second: TimetableSlot): number {
   return (
     first.start_time.localeCompare(second.start_time) ||
     (first.week_rotation ?? '').localeCompare(second.week_rotation ?? '')

@@ -4,7 +4,7 @@ export type PendingReminder = { sessionId: string; at: Date; content: ReminderCo
 
 /** The phone's local notifications. A reminder has the id of its review session. */
 export type PushGateway = {
-  /** Asks for permission unless the user has already answered. Returns whether it is granted. */
+  /** Asks for permission if the system still allows it. Returns whether it is granted. */
   register: () => Promise<boolean>;
   /** Replaces any reminder of the same session. */
   schedule: (sessionId: string, at: Date, content: ReminderContent) => Promise<void>;

@@ -1,12 +1,13 @@
 import type { PendingReminder, PushGateway } from './push-gateway';
 
 export type ReminderScheduler = {
-  /** Makes the phone's pending reminders exactly `reminders`. Calls take effect in order. */
+  /** Makes the phone's pending reminders exactly `reminders`. The latest call wins. */
   replaceReminders: (reminders: readonly PendingReminder[]) => Promise<void>;
 };
 
 export function createReminderScheduler(gateway: PushGateway): ReminderScheduler {
   let lastRun: Promise<void> = Promise.resolve();
+  let latestReminders: readonly PendingReminder[] = [];
   let registration: Promise<boolean> | undefined;
 
   async function applyReminders(reminders: readonly PendingReminder[]): Promise<void> {
@@ -27,7 +28,10 @@ export function createReminderScheduler(gateway: PushGateway): ReminderScheduler
 
   return {
     replaceReminders(reminders) {
-      const run = (): Promise<void> => applyReminders(reminders);
+      latestReminders = reminders;
+      const run = async (): Promise<void> => {
+        if (reminders === latestReminders) await applyReminders(reminders);
+      };
       lastRun = lastRun.then(run, run);
       return lastRun;
     },

@@ -1,4 +1,5 @@
-import type { PlannerItem, PlannerItemPatch } from './planner-types';
+import type { SlotValues } from './form-values';
+import type { PlannerItem, PlannerItemPatch, TimetableSlotPatch } from './planner-types';
 import { computeReviewSessions, type ScheduleContext } from './review-schedule';
 
 export type ItemChanges = Omit<PlannerItemPatch, 'planned_sessions'>;
@@ -22,8 +23,15 @@ export function buildItemPatch(
   return { ...patch, planned_sessions: computeReviewSessions(changedItem, context) };
 }
 
+/** The two times travel together, so that edits from two phones never end a class before it starts. */
+export function buildSlotPatch(slot: SlotValues, values: SlotValues): TimetableSlotPatch | null {
+  const patch = pickChangedFields(slot, values);
+  if (!patch?.start_time && !patch?.end_time) return patch;
+  return { ...patch, start_time: values.start_time, end_time: values.end_time };
+}
+
 /** Returns the entries of `changes` that differ from `current`, or null when there is none. */
-export function pickChangedFields<Fields extends object>(
+function pickChangedFields<Fields extends object>(
   current: Fields,
   changes: Partial<Fields>,
 ): Partial<Fields> | null {

@@ -1,11 +1,12 @@
 import {
   buildHomework,
   buildScheduleContext,
+  buildSlot,
   buildTest,
   formatStarts,
 } from '@/tests/support/planner-builders';
 
-import { buildItemPatch } from './item-patch';
+import { buildItemPatch, buildSlotPatch } from './patches';
 
 const context = buildScheduleContext();
 
@@ -53,4 +54,18 @@ test('homework that becomes a test gets sessions', () => {
 
 test('a test that becomes homework loses its planned sessions', () => {
   expect(buildItemPatch(buildTest(), { type: 'homework' }, context)?.planned_sessions).toEqual([]);
+});
+
+test('an edit of a class holds only the changed fields', () => {
+  const slot = buildSlot({ room: '204' });
+
+  expect(buildSlotPatch(slot, { ...slot, room: null })).toEqual({ room: null });
+});
+
+test('an edit of one time of a class carries both times', () => {
+  const slot = buildSlot();
+
+  const patch = buildSlotPatch(slot, { ...slot, end_time: '10:00' });
+
+  expect(patch).toEqual({ start_time: '08:00', end_time: '10:00' });
 });

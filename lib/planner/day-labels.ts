@@ -1,0 +1,63 @@
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  type CalendarDate,
+} from '@/lib/dates/calendar-date';
+import {
+  capitalizeFirstLetter,
+  formatDate,
+  formatDayAndMonth,
+  formatLongDate,
+  formatTime,
+} from '@/lib/dates/format-date';
+import { i18n } from '@/lib/i18n/i18n';
+
+import type { TimetableSlot } from './planner-types';
+import type { DateRange } from './scheduled-sessions';
+import { countWeeksBetween } from './timetable';
+
+/** Returns "hier", "aujourd’hui", "demain", a weekday within the next six days, else a full date. */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === -1) return i18n.t('planner:day.yesterday');
+  if (dayCount === 0) return i18n.t('planner:day.today');
+  if (dayCount === 1) return i18n.t('planner:day.tomorrow');
+  if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return formatDate(date, 'EEEE');
+  return formatLongDate(date);
+}
+
+/** Returns "Mer. 13". */
+export function formatShortDay(date: CalendarDate): string {
+  return capitalizeFirstLetter(formatDate(date, 'EEE d'));
+}
+
+export function formatRelativeWeek(date: CalendarDate, today: CalendarDate): string {
+  const weekCount = countWeeksBetween(today, date);
+  if (weekCount === 0) return i18n.t('planner:week.current');
+  const count = Math.abs(weekCount);
+  return i18n.t(weekCount > 0 ? 'planner:week.future' : 'planner:week.past', { count });
+}
+
+/** Returns "11 – 17 janvier" or "25 janv. – 7 févr.". */
+export function formatDateRange({ from, to }: DateRange): string {
+  if (from === to) return formatDayAndMonth(to);
+  if (formatDate(from, 'yyyy-MM') === formatDate(to, 'yyyy-MM')) {
+    return `${formatDayAndMonth(from).split(' ')[0]} – ${formatDayAndMonth(to)}`;
+  }
+  return `${formatDate(from, 'd MMM')} – ${formatDate(to, 'd MMM')}`;
+}
+
+/** Returns "8:00 – 8:55". */
+export function formatSlotTimes(slot: Pick<TimetableSlot, 'start_time' | 'end_time'>): string {
+  return `${formatTime(slot.start_time)} – ${formatTime(slot.end_time)}`;
+}
+
+/** Returns "Salle B12" for a room's number, and a place such as "Gymnase" as it is. */
+export function formatRoom(room: string): string {
+  return /^[A-Z]{0,2}[ .-]?\d/i.test(room) ? i18n.t('timetable:roomNumber', { room }) : room;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
