@@ -11,7 +11,7 @@ import { createSlotEdit, deleteSlotEdit, updateSlotEdit } from '@/lib/planner/sl
 import { computeWeekAMonday } from '@/lib/planner/timetable';
 
 /** Each action resolves to true once its edit is on disk. */
-type TimetableActions = {
+export type TimetableActions = {
   createSlot: (values: SlotValues) => Promise<boolean>;
   updateSlot: (slot: TimetableSlot, values: SlotValues) => Promise<boolean>;
   deleteSlot: (slot: TimetableSlot) => Promise<boolean>;

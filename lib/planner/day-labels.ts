@@ -1,4 +1,5 @@
 import {
+  addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
   type CalendarDate,
@@ -10,11 +11,15 @@ import {
   formatLongDate,
   formatTime,
 } from '@/lib/dates/format-date';
+import type { WallClockDateTime } from '@/lib/dates/time-zone';
 import { i18n } from '@/lib/i18n/i18n';
 
-import type { TimetableSlot } from './planner-types';
+import type { Holiday, TimetableSlot } from './planner-types';
 import type { DateRange } from './scheduled-sessions';
 import { countWeeksBetween } from './timetable';
+import type { DayAgenda } from './week-agenda';
+
+const ANY_MONDAY = '2024-01-01';
 
 /** Returns "hier", "aujourd’hui", "demain", a weekday within the next six days, else a full date. */
 export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
@@ -45,6 +50,32 @@ export function formatDateRange({ from, to }: DateRange): string {
     return `${formatDayAndMonth(from).split(' ')[0]} – ${formatDayAndMonth(to)}`;
   }
   return `${formatDate(from, 'd MMM')} – ${formatDate(to, 'd MMM')}`;
+}
+
+/** Returns "lundi" for 1. */
+export function formatWeekday(weekday: number): string {
+  return formatDate(addDays(ANY_MONDAY, weekday - 1), 'EEEE');
+}
+
+export function formatHoliday({ name, start_date: from, end_date: to }: Holiday): string {
+  return joinDetails(name || i18n.t('timetable:holidays.title'), formatDateRange({ from, to }));
+}
+
+/** Returns "mercredi 13 janvier à 18:00". */
+export function formatSessionStart({ date, time }: WallClockDateTime): string {
+  return i18n.t('session:start', { date: formatLongDate(date), time: formatTime(time) });
+}
+
+/** Tells a screen reader what the dots and counts of a day show. */
+export function describeDay({ date, items, sessions }: DayAgenda): string {
+  const testCount = items.filter(({ type }) => type === 'test').length;
+  const homeworkCount = items.length - testCount;
+  return joinDetails(
+    formatLongDate(date),
+    homeworkCount > 0 && i18n.t('planner:day.homeworkCount', { count: homeworkCount }),
+    testCount > 0 && i18n.t('planner:day.testCount', { count: testCount }),
+    sessions.length > 0 && i18n.t('planner:day.sessionCount', { count: sessions.length }),
+  );
 }
 
 /** Returns "8:00 – 8:55". */

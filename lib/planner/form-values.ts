@@ -1,7 +1,8 @@
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import { fromMinutes, toMinutes, type WallClockTime } from '@/lib/dates/wall-clock-time';
 
 import type { PlannerItem, TimetableSlot, WeekRotation } from './planner-types';
+import { findNextClass, type Timetable } from './timetable';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_ROOM_LENGTH = 40;
@@ -45,14 +46,36 @@ export function parseSlotForm(form: SlotFormValues): SlotValues | null {
   return { subject, weekday, start_time, end_time, week_rotation, room: form.room.trim() || null };
 }
 
+export function toItemForm({ type, subject, title, due_date }: ItemValues): ItemFormValues {
+  return { type, subject, title, due_date };
+}
+
+type NewItemOptions = Pick<ItemValues, 'type' | 'subject'> & {
+  shownDate: CalendarDate;
+  today: CalendarDate;
+  timetable: Timetable;
+};
+
+/** A new item is due on the future day that is shown, else at the next class, else tomorrow. */
+export function createItemForm(options: NewItemOptions): ItemFormValues {
+  const { type, subject, shownDate, today, timetable } = options;
+  const proposedDate = findNextClass(timetable, today, subject)?.date ?? addDays(today, 1);
+  return { type, subject, title: '', due_date: shownDate > today ? shownDate : proposedDate };
+}
+
+/** Returns Monday for Sunday, or for anything that is not a weekday. */
+export function toSchoolWeekday(weekday: number): number {
+  return SCHOOL_WEEKDAYS.includes(weekday) ? weekday : 1;
+}
+
 export function toSlotForm(slot: SlotValues): SlotFormValues {
   const { subject, weekday, start_time, end_time, week_rotation } = slot;
   return { subject, weekday, start_time, end_time, week_rotation, room: slot.room ?? '' };
 }
 
-/** A new class starts when the last one of its day ends. Sunday becomes Monday. */
+/** A new class starts when the last one of its day ends. */
 export function createSlotForm(slots: readonly TimetableSlot[], weekday: number): SlotFormValues {
-  const schoolWeekday = SCHOOL_WEEKDAYS.includes(weekday) ? weekday : 1;
+  const schoolWeekday = toSchoolWeekday(weekday);
   const endTimes = slots
     .filter((slot) => slot.weekday === schoolWeekday)
     .map((slot) => slot.end_time);

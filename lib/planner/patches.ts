@@ -1,4 +1,4 @@
-import type { SlotValues } from './form-values';
+import type { ItemValues, SlotValues } from './form-values';
 import type { PlannerItem, PlannerItemPatch, TimetableSlotPatch } from './planner-types';
 import { computeReviewSessions, type ScheduleContext } from './review-schedule';
 
@@ -21,6 +21,11 @@ export function buildItemPatch(
   const isOrWasTest = item.type === 'test' || changedItem.type === 'test';
   if (!isOrWasTest || !RESCHEDULING_FIELDS.some((field) => field in patch)) return patch;
   return { ...patch, planned_sessions: computeReviewSessions(changedItem, context) };
+}
+
+/** Returns the values that the student changed in the form of `item`. */
+export function buildItemChanges(item: PlannerItem, values: ItemValues): ItemChanges {
+  return pickChangedFields<ItemValues>(item, values) ?? {};
 }
 
 /** The two times travel together, so that edits from two phones never end a class before it starts. */

@@ -3,7 +3,7 @@ import { toInstant, toWallClock, type WallClockDateTime } from '@/lib/dates/time
 import { fromMinutes, toMinutes, type WallClockTime } from '@/lib/dates/wall-clock-time';
 
 import { buildItem } from './item-changes';
-import { doRangesOverlap, type MinuteRange } from './overlap-layout';
+import { doRangesOverlap, getSessionRange, getSlotRange, type MinuteRange } from './overlap-layout';
 import type { PlannedSession, PlannerItem } from './planner-types';
 import { listSessionsInRange } from './scheduled-sessions';
 import { listSlotsOnDate, type Timetable } from './timetable';
@@ -25,7 +25,9 @@ export type ScheduleContext = {
   createId: () => string;
 };
 
-export type SchedulableItem = Pick<PlannerItem, 'id' | 'type' | 'due_date' | 'done'>;
+export type MoveProblem = 'pastDay' | 'pastTime' | 'afterTest';
+
+type SchedulableItem = Pick<PlannerItem, 'id' | 'type' | 'due_date' | 'done'>;
 
 /** Returns the planned sessions that `item` must have from now on, soonest first. */
 export function computeReviewSessions(
@@ -60,6 +62,17 @@ export function planNewItems<Item extends Omit<SchedulableItem, 'done'>>(
   });
 }
 
+/** Tells why a session cannot move to `start`. Once its test is past, any future time will do. */
+export function findMoveProblem(
+  start: WallClockDateTime,
+  dueDate: CalendarDate,
+  clock: WallClockDateTime,
+): MoveProblem | null {
+  if (start.date < clock.date) return 'pastDay';
+  if (start.date === clock.date && start.time < clock.time) return 'pastTime';
+  return dueDate >= clock.date && start.date > dueDate ? 'afterTest' : null;
+}
+
 function listPreferredStarts(
   dueDate: CalendarDate,
   { now, timeZone, reviewTime }: ScheduleContext,
@@ -79,16 +92,10 @@ function listBusyRanges(
   testId: string,
   { timetable, items, timeZone }: ScheduleContext,
 ): MinuteRange[] {
-  const classRanges = listSlotsOnDate(timetable, date).map((slot) => ({
-    start: toMinutes(slot.start_time),
-    end: toMinutes(slot.end_time),
-  }));
+  const classRanges = listSlotsOnDate(timetable, date).map(getSlotRange);
   const sessionRanges = listSessionsInRange(items, { from: date, to: date }, timeZone)
     .filter(({ session }) => session.test_id !== testId || session.status !== 'planned')
-    .map(({ session, time }) => ({
-      start: toMinutes(time),
-      end: toMinutes(time) + session.duration_min,
-    }));
+    .map(getSessionRange);
   return [...classRanges, ...sessionRanges];
 }
 

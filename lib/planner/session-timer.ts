@@ -12,6 +12,8 @@ export type SessionTimer = {
   resumedAtMs: number | null;
 };
 
+export type TimerState = 'ready' | 'running' | 'paused' | 'expired';
+
 export const UNSTARTED_TIMER: SessionTimer = { elapsedMs: 0, resumedAtMs: null };
 
 export function resumeTimer(timer: SessionTimer, nowMs: number): SessionTimer {
@@ -29,6 +31,18 @@ export function getRemainingSeconds(
 ): number {
   const elapsedSeconds = Math.floor(getElapsedMs(timer, nowMs) / MILLISECONDS_PER_SECOND);
   return Math.max(0, durationMin * SECONDS_PER_MINUTE - elapsedSeconds);
+}
+
+/** `timer` is undefined for a session that has not been started. */
+export function readTimer(
+  timer: SessionTimer | undefined,
+  durationMin: number,
+  nowMs: number,
+): { state: TimerState; remainingSeconds: number } {
+  const remainingSeconds = getRemainingSeconds(timer ?? UNSTARTED_TIMER, durationMin, nowMs);
+  if (!timer) return { state: 'ready', remainingSeconds };
+  if (remainingSeconds === 0) return { state: 'expired', remainingSeconds };
+  return { state: timer.resumedAtMs === null ? 'paused' : 'running', remainingSeconds };
 }
 
 /** Returns 1 for a full timer and 0 for an expired one. */

@@ -18,6 +18,8 @@ export type Timetable = {
 
 export type DatedClass = { date: CalendarDate; slot: TimetableSlot };
 
+export const WEEK_ROTATIONS: readonly WeekRotation[] = ['A', 'B'];
+
 /** Long enough to cross the summer holidays and then reach a class of every other week. */
 const LOOKAHEAD_DAY_COUNT = 90;
 
@@ -46,6 +48,20 @@ export function findHoliday(holidays: readonly Holiday[], date: CalendarDate): H
   return holidays.find((holiday) => holiday.start_date <= date && date <= holiday.end_date);
 }
 
+/** Keeps the holidays in date order, and each one once. */
+export function addHoliday(holidays: readonly Holiday[], holiday: Holiday): Holiday[] {
+  return [...removeHoliday(holidays, holiday), holiday].sort((first, second) =>
+    first.start_date.localeCompare(second.start_date),
+  );
+}
+
+export function removeHoliday(holidays: readonly Holiday[], removed: Holiday): Holiday[] {
+  return holidays.filter(
+    ({ name, start_date, end_date }) =>
+      name !== removed.name || start_date !== removed.start_date || end_date !== removed.end_date,
+  );
+}
+
 function compareSlots(first: TimetableSlot, second: TimetableSlot): number {
   return (
     first.start_time.localeCompare(second.start_time) ||
@@ -53,15 +69,17 @@ function compareSlots(first: TimetableSlot, second: TimetableSlot): number {
   );
 }
 
+export function listSlotsOnWeekday(slots: readonly TimetableSlot[], weekday: number): TimetableSlot[] {
+  return slots.filter((slot) => slot.weekday === weekday).sort(compareSlots);
+}
+
 /** Lists the classes of `date` by start time. While the week is unknown, both A and B count. */
 export function listSlotsOnDate(timetable: Timetable, date: CalendarDate): TimetableSlot[] {
   if (findHoliday(timetable.holidays, date)) return [];
-  const weekday = getWeekday(date);
   const rotation = getWeekRotation(date, timetable.weekAMonday);
-  return timetable.slots
-    .filter((slot) => slot.weekday === weekday)
-    .filter((slot) => rotation === null || (slot.week_rotation ?? rotation) === rotation)
-    .sort(compareSlots);
+  return listSlotsOnWeekday(timetable.slots, getWeekday(date)).filter(
+    (slot) => rotation === null || (slot.week_rotation ?? rotation) === rotation,
+  );
 }
 
 /** Lists the classes of the `dayCount` days that follow `today`, soonest first. */
