@@ -7,6 +7,7 @@ import { ToastProvider } from '@/components/ui/toast';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AuthProvider, useAuthState } from '@/contexts/auth-context';
 import { ThemeProvider } from '@/contexts/theme-context';
+import { useReminderSync } from '@/hooks/planner/use-reminder-sync';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
@@ -17,6 +18,7 @@ function RootStack(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = state.status !== 'restoring' && (areFontsLoaded || fontError !== null);
   const role = state.status === 'signedIn' ? state.role : null;
+  useReminderSync();
 
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();

@@ -53,24 +53,34 @@ function listRows(section: AgendaSection): Row[] {
     return emptyMessage ? [headerRow, { key: emptyMessage, emptyMessage }] : [];
   }
   const entryRows = entries.map((entry) =>
-    'session' in entry ? { key: entry.session.id, scheduled: entry } : { key: entry.id, item: entry },
+    'session' in entry
+      ? { key: entry.session.id, scheduled: entry }
+      : { key: entry.id, item: entry },
   );
   return [headerRow, ...entryRows];
 }
 
 /** The Planner's scrolling content: `header`, then sections of item and session cards. */
-export function AgendaList({ header, sections, today, ...handlers }: AgendaListProps): ReactElement {
+export function AgendaList({
+  header,
+  sections,
+  today,
+  ...handlers
+}: AgendaListProps): ReactElement {
   const { t } = useTranslation('planner');
 
   function renderRow(row: Row): ReactElement {
-    if ('section' in row) return <SectionHeader title={row.section.title} color={row.section.color} />;
+    if ('section' in row)
+      return <SectionHeader title={row.section.title} color={row.section.color} />;
     if ('emptyMessage' in row) {
       return (
         <CardRow icon="checkmark-done" title={t('empty.noWorkTitle')} subtitle={row.emptyMessage} />
       );
     }
     if ('scheduled' in row) {
-      return <SessionCard scheduled={row.scheduled} today={today} onOpen={handlers.onOpenSession} />;
+      return (
+        <SessionCard scheduled={row.scheduled} today={today} onOpen={handlers.onOpenSession} />
+      );
     }
     return (
       <ItemCard

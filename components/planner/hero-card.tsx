@@ -8,7 +8,12 @@ import { countDaysBetween } from '@/lib/dates/calendar-date';
 import { formatLongDate, formatTime } from '@/lib/dates/format-date';
 import type { WallClockDateTime } from '@/lib/dates/time-zone';
 import { toMinutes } from '@/lib/dates/wall-clock-time';
-import { formatRelativeDay, formatRoom, formatSlotTimes, joinDetails } from '@/lib/planner/day-labels';
+import {
+  formatRelativeDay,
+  formatRoom,
+  formatSlotTimes,
+  joinDetails,
+} from '@/lib/planner/day-labels';
 import type { Hero } from '@/lib/planner/hero';
 import type { PlannerItem, ReviewSession } from '@/lib/planner/planner-types';
 
@@ -34,7 +39,10 @@ function ClassHero({ hero, clock, onAddHomework }: HeroProps<'class'>): ReactEle
   const start = toMinutes(slot.start_time);
   const progress = (toMinutes(clock.time) - start) / (toMinutes(slot.end_time) - start);
   const overline = isInProgress
-    ? joinDetails(t('hero.classInProgress'), t('hero.classEnd', { time: formatTime(slot.end_time) }))
+    ? joinDetails(
+        t('hero.classInProgress'),
+        t('hero.classEnd', { time: formatTime(slot.end_time) }),
+      )
     : joinDetails(t('hero.nextClass'), date !== clock.date && formatRelativeDay(date, clock.date));
 
   return (
@@ -124,7 +132,11 @@ export function HeroCard({ hero, ...props }: HeroProps<Hero['kind']>): ReactElem
       overline={t('hero.freeOverline')}
       title={t('hero.freeTitle')}
       details={t('hero.freeMessage')}
-      action={{ label: t('hero.addHomework'), icon: 'pencil', onPress: () => props.onAddHomework() }}
+      action={{
+        label: t('hero.addHomework'),
+        icon: 'pencil',
+        onPress: () => props.onAddHomework(),
+      }}
     />
   );
 }

@@ -78,7 +78,12 @@ export function ItemSheet({
           },
         }}
       />
-      <SubjectField control={control} name="subject" subjects={subjects} onChange={proposeDueDate} />
+      <SubjectField
+        control={control}
+        name="subject"
+        subjects={subjects}
+        onChange={proposeDueDate}
+      />
       <Controller
         control={control}
         name="due_date"

@@ -32,7 +32,8 @@ export function PlannerHeader({
 }: PlannerHeaderProps): ReactElement {
   const { t } = useTranslation('planner');
   const isDayView = view === 'day';
-  const rotation = hasRotatingSlots(timetable.slots) && getWeekRotation(date, timetable.weekAMonday);
+  const rotation =
+    hasRotatingSlots(timetable.slots) && getWeekRotation(date, timetable.weekAMonday);
 
   return (
     <TabHeader

@@ -60,7 +60,8 @@ export function PlannerPlaceholder({
           secondaryAction={{ label: t('actions.addByHand'), onPress: onAddByHand }}
         />
       )}
-      {!isLoaded && (error ? <LoadFailure error={error} onRetry={onRefresh} /> : <PlannerSkeleton />)}
+      {!isLoaded &&
+        (error ? <LoadFailure error={error} onRetry={onRefresh} /> : <PlannerSkeleton />)}
     </ScrollView>
   );
 }

@@ -37,7 +37,12 @@ export function MoveSessionSheet({
         name="date"
         rules={{ deps: 'time', validate: createValidator('pastDay', 'afterTest') }}
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateField label={t('move.date')} value={value} error={error?.message} onChange={onChange} />
+          <DateField
+            label={t('move.date')}
+            value={value}
+            error={error?.message}
+            onChange={onChange}
+          />
         )}
       />
       <Controller
@@ -45,7 +50,12 @@ export function MoveSessionSheet({
         name="time"
         rules={{ validate: createValidator('pastTime') }}
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <TimeField label={t('move.time')} value={value} error={error?.message} onChange={onChange} />
+          <TimeField
+            label={t('move.time')}
+            value={value}
+            error={error?.message}
+            onChange={onChange}
+          />
         )}
       />
     </FormSheet>

@@ -23,12 +23,15 @@ export function SessionNotice({
   const start = formatSessionStart(scheduled);
 
   if (scheduled.date > today) {
-    return <Notice icon="time" title={t('notice.planned', { start })} message={t('notice.early')} />;
+    return (
+      <Notice icon="time" title={t('notice.planned', { start })} message={t('notice.early')} />
+    );
   }
   if (timerState === 'expired') {
     return <Notice tone="success" icon="checkmark-circle" message={t('notice.expired')} />;
   }
   if (timerState !== 'ready') return null;
-  if (scheduled.date < today) return <Notice tone="warning" message={t('notice.missed', { start })} />;
+  if (scheduled.date < today)
+    return <Notice tone="warning" message={t('notice.missed', { start })} />;
   return <Notice icon="time" message={t('notice.planned', { start })} />;
 }

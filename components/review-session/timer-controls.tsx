@@ -20,7 +20,8 @@ export function TimerControls({
   onFinish,
 }: TimerControlsProps): ReactElement {
   const { t } = useTranslation('session');
-  if (state === 'ready') return <Button icon="play" label={t('actions.start')} onPress={onResume} />;
+  if (state === 'ready')
+    return <Button icon="play" label={t('actions.start')} onPress={onResume} />;
 
   const isRunning = state === 'running';
   return (

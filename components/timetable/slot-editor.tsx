@@ -19,7 +19,12 @@ type SlotEditorProps = {
 };
 
 /** The sheet that adds a class to the saved timetable, or changes one. */
-export function SlotEditor({ target, slots, actions, ...sheetProps }: SlotEditorProps): ReactElement {
+export function SlotEditor({
+  target,
+  slots,
+  actions,
+  ...sheetProps
+}: SlotEditorProps): ReactElement {
   const { t } = useTranslation('timetable');
   if ('id' in target) {
     return (

@@ -21,7 +21,11 @@ type WeekdayScheduleProps = {
 const HOUR_HEIGHT = 64;
 
 /** One weekday of the timetable, with its A and B classes side by side. */
-export function WeekdaySchedule({ slots, weekday, onOpenSlot }: WeekdayScheduleProps): ReactElement {
+export function WeekdaySchedule({
+  slots,
+  weekday,
+  onOpenSlot,
+}: WeekdayScheduleProps): ReactElement {
   const { t } = useTranslation('timetable');
   const blocks = listSlotsOnWeekday(slots, weekday).map((slot) => ({
     key: slot.id,

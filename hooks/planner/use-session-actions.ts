@@ -34,7 +34,10 @@ export function useSessionActions(): SessionActions {
     openSession(session);
   }
 
-  async function updateSession(session: ReviewSession, patch: ReviewSessionPatch): Promise<boolean> {
+  async function updateSession(
+    session: ReviewSession,
+    patch: ReviewSessionPatch,
+  ): Promise<boolean> {
     const { id, test_id: testId } = session;
     const isSaved = await enqueueEdit(updateSessionEdit, { id, testId, patch });
     if (isSaved) timer.reset(id);

@@ -81,7 +81,14 @@ export function createSlotForm(slots: readonly TimetableSlot[], weekday: number)
     .map((slot) => slot.end_time);
   const start_time = endTimes.sort().at(-1) ?? '08:00';
   const end_time = computeEndTime({ start_time: null, end_time: null }, start_time);
-  return { subject: '', weekday: schoolWeekday, start_time, end_time, room: '', week_rotation: null };
+  return {
+    subject: '',
+    weekday: schoolWeekday,
+    start_time,
+    end_time,
+    room: '',
+    week_rotation: null,
+  };
 }
 
 /** Returns the end that keeps the class's duration when it moves to `newStart`. */

@@ -18,7 +18,7 @@ export const createSlotEdit = defineEdit({
   buildRequest: (body) => buildRequest('post', '/slots', { body }),
   applyEdit: (slots, slot) => addMissingRows(slots, [slot]),
   applyReply: (slots, reply) => upsertRow(slots, reply),
-  describeEdit: describeSlot,
+  describeEdit: (slot) => describeSlot(slot),
 });
 
 export const updateSlotEdit = defineEdit({

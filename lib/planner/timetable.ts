@@ -69,7 +69,10 @@ function compareSlots(first: TimetableSlot, second: TimetableSlot): number {
   );
 }
 
-export function listSlotsOnWeekday(slots: readonly TimetableSlot[], weekday: number): TimetableSlot[] {
+export function listSlotsOnWeekday(
+  slots: readonly TimetableSlot[],
+  weekday: number,
+): TimetableSlot[] {
   return slots.filter((slot) => slot.weekday === weekday).sort(compareSlots);
 }
 

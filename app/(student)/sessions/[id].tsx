@@ -66,7 +66,10 @@ function OpenSession({ scheduled }: SessionProps): ReactElement {
   return (
     <Screen
       header={
-        <SessionHeader scheduled={scheduled} onMove={canMove ? () => setIsMoving(true) : undefined} />
+        <SessionHeader
+          scheduled={scheduled}
+          onMove={canMove ? () => setIsMoving(true) : undefined}
+        />
       }
       footer={
         <TimerControls

@@ -40,7 +40,11 @@ export default function TimetableScreen(): ReactElement {
           title={t('title')}
           subtitle={slots.length > 0 ? t('classCount', { count: slots.length }) : undefined}
           actions={
-            <IconButton icon="camera-outline" label={t('scan')} onPress={() => router.push('/scan')} />
+            <IconButton
+              icon="camera-outline"
+              label={t('scan')}
+              onPress={() => router.push('/scan')}
+            />
           }
         />
       }
