@@ -15,6 +15,10 @@ const (
 	// minClippedLength is the shortest text that counts as the start of a longer alias.
 	minClippedLength = 4
 
+	// minCroppedLength is the shortest text that may be both clipped and misread.
+	minCroppedLength = 8
+
+	croppedScore   = 0.75
 	lookalikeScore = 0.9
 	clippedScore   = 0.85
 )
@@ -54,6 +58,8 @@ func scorePhrase(text, alias phrase) float64 {
 		return lookalikeScore
 	case isClipped(text, alias):
 		return clippedScore
+	case isCroppedOrMisreadClip(text, alias):
+		return croppedScore
 	case len(alias.key) < minFuzzyLength || len(text.key) > 2*len(alias.key):
 		return 0
 	}
@@ -74,4 +80,15 @@ func isClipped(text, alias phrase) bool {
 		return !endsOnWord
 	}
 	return len(text.words) > 1 && slices.EqualFunc(alias.words, text.words, strings.HasPrefix)
+}
+
+// isCroppedOrMisreadClip reports whether text is the middle of a much longer alias, as in a narrow
+// cell of centred text, or its start with one wrong letter.
+func isCroppedOrMisreadClip(text, alias phrase) bool {
+	length := len(text.lookalikeKey)
+	if length < minCroppedLength || 4*length > 3*len(alias.lookalikeKey) {
+		return false
+	}
+	return strings.Contains(alias.lookalikeKey, text.lookalikeKey) ||
+		frenchtext.ComputeEditDistance(text.lookalikeKey, alias.lookalikeKey[:length]) <= 1
 }

@@ -3,6 +3,7 @@ package timetable
 import (
 	"image"
 	"slices"
+	"strings"
 	"time"
 
 	"buvard/server/internal/frenchtext"
@@ -22,6 +23,8 @@ const (
 type dayHeader struct {
 	weekday time.Weekday
 	area    image.Rectangle
+	// isDated is true for "lundi 11", which belongs to one given week.
+	isDated bool
 }
 
 // dayColumn is the part of the table that belongs to one day.
@@ -49,7 +52,7 @@ func findDayHeaders(lines []line) []dayHeader {
 	var candidates, best []dayHeader
 	for _, candidate := range lines {
 		if weekday, isHeader := readWeekday(candidate); isHeader {
-			candidates = append(candidates, dayHeader{weekday, candidate.area})
+			candidates = append(candidates, dayHeader{weekday, candidate.area, strings.ContainsAny(candidate.Text, "0123456789")})
 		}
 	}
 	slices.SortStableFunc(candidates, func(left, right dayHeader) int { return left.area.Min.X - right.area.Min.X })
@@ -96,7 +99,7 @@ func completeHeaders(headers []dayHeader, lines []line) []dayHeader {
 		area := nearest.area.Add(image.Pt(pitch*int(weekday-nearest.weekday), 0))
 		isBetween := weekday >= headers[0].weekday && weekday <= headers[len(headers)-1].weekday
 		if isBetween || slices.ContainsFunc(lines, func(other line) bool { return other.area.Overlaps(area) }) {
-			completed = append(completed, dayHeader{weekday, area})
+			completed = append(completed, dayHeader{weekday: weekday, area: area})
 		}
 	}
 	return completed

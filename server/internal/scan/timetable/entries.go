@@ -39,12 +39,15 @@ type entry struct {
 	// subject has no Name when the writing is unreadable.
 	subject subject.Match
 	// area bounds the writing, in the table's frame.
-	area  image.Rectangle
-	room  string
-	week  string
-	times []clockTime
-	// hasUnreadMark is true when a corner mark is there but names no week.
+	area image.Rectangle
+	room string
+	// teacher is folded. It is never returned, but tells which lessons share a subject.
+	teacher string
+	week    string
+	times   []clockTime
+	// hasUnreadMark is true when a mark is there, in a corner or on a line of its own, but names no week.
 	hasUnreadMark bool
+	isHandwritten bool
 	hasGroup      bool
 	isCanceled    bool
 }
@@ -236,6 +239,7 @@ func findOwner(spans []subjectSpan, phrases []phrase, phraseIndex int) int {
 func (e *entry) addPhrase(added phrase, isSubject bool, matcher *subject.Matcher) {
 	e.area = e.area.Union(added.area)
 	e.times = append(e.times, added.times...)
+	e.isHandwritten = e.isHandwritten || isSubject && added.IsHandwritten
 	e.hasGroup = e.hasGroup || added.hasGroup
 	e.hasUnreadMark = e.hasUnreadMark || added.IsCornerMark && added.week == ""
 	e.isCanceled = e.isCanceled || added.isCanceled || isSubject && added.isStruckThrough()
@@ -243,11 +247,15 @@ func (e *entry) addPhrase(added phrase, isSubject bool, matcher *subject.Matcher
 		e.week = added.week
 	}
 	roomText := added.rest
-	if isSubject {
-		_, roomText, _ = matcher.MatchPrefix(added.rest)
+	if _, rest, isFound := matcher.MatchPrefix(added.rest); isSubject && (isFound || e.subject.Name != "") {
+		roomText = rest
 	}
 	if room := parseRoom(roomText); room != "" {
 		e.room = room
+	} else if teacherPattern.MatchString(roomText) {
+		e.teacher = strings.Join(frenchtext.FoldWords(roomText), " ")
+	} else if !isSubject && added.rest != "" && added.Bounds.Dx() < 2*added.Bounds.Dy() {
+		e.hasUnreadMark = true
 	}
 }
 

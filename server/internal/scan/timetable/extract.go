@@ -41,7 +41,7 @@ func ExtractRows(ctx context.Context, reader *ocr.Reader, request scan.Request) 
 	if err != nil {
 		return nil, fmt.Errorf("prepare timetable page: %w", err)
 	}
-	borders, foundLines := grid.Parse(page.Gray)
+	borders, foundLines := grid.Parse(page)
 	rows := []scan.Row{}
 	if len(foundLines) > maxLineCount {
 		return rows, nil
@@ -50,8 +50,12 @@ func ExtractRows(ctx context.Context, reader *ocr.Reader, request scan.Request) 
 	if err != nil {
 		return nil, fmt.Errorf("read %d timetable lines: %w", len(foundLines), err)
 	}
+	matcher := subject.NewMatcher(request.Subjects)
+	if err := rereadDoubtfulLines(ctx, reader, lines, matcher); err != nil {
+		return nil, fmt.Errorf("read doubtful timetable lines: %w", err)
+	}
 	oriented := orientTable(&table{bounds: page.Gray.Rect, borders: borders, lines: lines})
-	for _, found := range oriented.readLessons(subject.NewMatcher(request.Subjects)) {
+	for _, found := range oriented.readLessons(matcher) {
 		rows = append(rows, oriented.buildRow(found, page))
 	}
 	return rows, nil
@@ -72,7 +76,8 @@ func orientTable(upright *table) *table {
 }
 
 func (t *table) readLessons(matcher *subject.Matcher) []lesson {
-	columns := t.findDayColumns(findDayHeaders(t.lines))
+	headers := findDayHeaders(t.lines)
+	columns := t.findDayColumns(headers)
 	if len(columns) == 0 {
 		return nil
 	}
@@ -85,6 +90,9 @@ func (t *table) readLessons(matcher *subject.Matcher) []lesson {
 	if !hasTimes && (len(columns) < minUntimedDayCount || t.isTransposed) || !hasKnownSubjects(lessons, matcher) {
 		return nil
 	}
+	isDated := len(headers) > 0 && !slices.ContainsFunc(headers, func(header dayHeader) bool { return !header.isDated })
+	resolveSplitCells(lessons, isDated)
+	applyConsensus(lessons, matcher)
 	return lessons
 }
 

@@ -2,7 +2,6 @@ package timetable
 
 import (
 	"image"
-	"slices"
 
 	"buvard/server/internal/subject"
 )
@@ -14,9 +13,6 @@ const (
 	// A duration outside these bounds, in minutes, points to a missed or a false border.
 	minLessonDuration = 25
 	maxLessonDuration = 4*minutesPerHour + 15
-	// maxSplitWidth is the share of a day's width under which a cell is one part of a split.
-	maxSplitWidth = 0.72
-	minHalfWidth  = 0.4
 )
 
 // lesson is an entry with its position in the week.
@@ -32,22 +28,20 @@ type lesson struct {
 // findLessons returns the lessons of one day, from the first to the last.
 func (t *table) findLessons(column dayColumn, axis timeAxis, matcher *subject.Matcher) []lesson {
 	var lessons []lesson
-	var weekHeaders []lesson
+	var weekHeaders []weekHeader
 	for _, found := range mergeBanners(t.findCells(column)) {
 		entries := readEntries(found.lines, matcher)
 		if week, _ := cutWeek(found.lines[0].Text); len(entries) == 0 && len(lessons) == 0 && week != "" {
-			weekHeaders = append(weekHeaders, lesson{entry: entry{week: week}, cellArea: found.area})
+			weekHeaders = append(weekHeaders, weekHeader{week, found.area})
 		}
 		for _, placed := range divideCell(found.area, entries, axis) {
 			placed.column, placed.isGuessed = column, placed.isGuessed || column.isGuessed
+			placed.inheritWeek(weekHeaders)
 			placed.resolveTimes(axis)
 			if placed.subject.IsLesson && placed.isInsideTable(axis) {
 				lessons = append(lessons, placed)
 			}
 		}
-	}
-	for index := range lessons {
-		lessons[index].resolveWeek(weekHeaders, lessons)
 	}
 	return lessons
 }
@@ -116,38 +110,6 @@ func (l *lesson) isInsideTable(axis timeAxis) bool {
 	distance := max(axis.anchors[0].y-y, y-axis.anchors[len(axis.anchors)-1].y)
 	isClosed := l.cellArea.Min.Y > l.column.area.Min.Y && l.cellArea.Max.Y < l.column.area.Max.Y
 	return distance < 0 || isClosed && (l.subject.Score > unknownConfidence || l.cellArea.Dy() > 2*axis.pixelsPerHour/3)
-}
-
-// resolveWeek settles a lesson that fills only part of its day and names no week. It takes the
-// week of the column's header or the opposite of the other half's. Otherwise the split means
-// groups, which the student must check unless the cell says so.
-func (l *lesson) resolveWeek(weekHeaders, dayLessons []lesson) {
-	widthShare := float64(l.cellArea.Dx()) / float64(l.column.area.Dx())
-	if l.week != "" || widthShare > maxSplitWidth {
-		return
-	}
-	centre := findCentre(l.cellArea)
-	for _, header := range weekHeaders {
-		if centre.X >= header.cellArea.Min.X && centre.X < header.cellArea.Max.X {
-			l.week = header.week
-			return
-		}
-	}
-	otherHalf := slices.IndexFunc(dayLessons, func(other lesson) bool {
-		return other.week != "" && other.start == l.start && other.end == l.end
-	})
-	switch {
-	case widthShare >= minHalfWidth && otherHalf >= 0:
-		l.week = map[string]string{weekA: weekB, weekB: weekA}[dayLessons[otherHalf].week]
-		l.isGuessed = l.isGuessed || !l.hasUnreadMark
-	case widthShare >= minHalfWidth && l.hasUnreadMark:
-		l.week, l.isGuessed = weekA, true
-		if centre.X > findCentre(l.column.area).X {
-			l.week = weekB
-		}
-	case !l.hasGroup:
-		l.isGuessed = true
-	}
 }
 
 func (l *lesson) computeConfidence() float64 {

@@ -30,11 +30,15 @@ type Borders struct {
 }
 
 // Parse returns the borders and the lines of writing of a page whose table is aligned with the axes.
-func Parse(gray *image.Gray) (*Borders, []Line) {
-	horizontal, vertical := findSegments(gray), findSegments(raster.TransposeGray(gray))
+func Parse(page *raster.Page) (*Borders, []Line) {
+	gray, colors := page.Gray, sampleChroma(page)
+	findBothDirections := func() (horizontal, vertical []segment) {
+		return findSegments(gray, colors), findSegments(raster.TransposeGray(gray), colors.transpose())
+	}
+	horizontal, vertical := findBothDirections()
 	if isSquaredPaper(horizontal, vertical, gray.Rect) {
-		gray = removeRuling(gray, horizontal)
-		horizontal, vertical = findSegments(gray), findSegments(raster.TransposeGray(gray))
+		gray, colors = removeRuling(gray, horizontal), chroma{new(image.Gray), new(image.Gray)}
+		horizontal, vertical = findBothDirections()
 	}
 	borders := joinSegments(horizontal, vertical, gray.Rect)
 	return borders, findLines(gray, borders)
@@ -51,6 +55,8 @@ func joinSegments(horizontal, vertical []segment, bounds image.Rectangle) *Borde
 		vertical = keepJoinedSegments(vertical, borders.horizontal)
 		borders = draw()
 	}
+	trimOverhangs(horizontal, borders.vertical)
+	trimOverhangs(vertical, borders.horizontal)
 	extendSegments(horizontal, borders.vertical)
 	extendSegments(vertical, borders.horizontal)
 	return draw()

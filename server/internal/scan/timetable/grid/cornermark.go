@@ -22,7 +22,7 @@ const (
 	// A frame is wider than a letter, and its top side is inked all along.
 	minFrameWidth    = 13
 	frameThickness   = 3
-	minFrameCoverage = 0.85
+	minFrameCoverage = 0.8
 )
 
 // cutCornerMark finds a small isolated label in a corner of a cell's ink, and erases it there so
@@ -35,7 +35,8 @@ func cutCornerMark(ink, pageDarkInk *image.Gray) (raster.TextLine, bool) {
 	binary := raster.Binarize(ink)
 	clusters := clusterComponents(raster.FindComponents(binary), ink.Rect)
 	index := slices.IndexFunc(clusters, func(cluster image.Rectangle) bool {
-		return cluster.Dx() <= maxMarkWidth && cluster.Dy() <= maxMarkHeight && isInCorner(cluster, ink.Rect)
+		return cluster.Dx() <= maxMarkWidth && cluster.Dy() <= maxMarkHeight && isInCorner(cluster, ink.Rect) &&
+			measureDarkness(ink, cluster) >= minLineDarkness
 	})
 	if index < 0 {
 		return raster.TextLine{}, false
@@ -47,6 +48,10 @@ func cutCornerMark(ink, pageDarkInk *image.Gray) (raster.TextLine, bool) {
 	}
 	crop := image.NewGray(image.Rectangle{Max: area.Size()})
 	draw.Draw(crop, crop.Rect, source, area.Min, draw.Src)
+	darkness := max(measureDarkness(crop, crop.Rect), 1)
+	for index, value := range crop.Pix {
+		crop.Pix[index] = uint8(background - int(background-value)*background/darkness)
+	}
 	fillArea(ink, mark.Inset(-2))
 	return raster.TextLine{Bounds: area, Image: crop}, true
 }
@@ -78,7 +83,7 @@ func isInCorner(mark, cell image.Rectangle) bool {
 func isFramed(binary *image.Gray, mark image.Rectangle) bool {
 	inkedCount := 0
 	for x := mark.Min.X; x < mark.Max.X; x++ {
-		if binary.GrayAt(x, mark.Min.Y).Y == foreground || binary.GrayAt(x, mark.Min.Y+1).Y == foreground {
+		if binary.GrayAt(x, mark.Min.Y+1).Y == foreground || binary.GrayAt(x, mark.Min.Y+2).Y == foreground {
 			inkedCount++
 		}
 	}

@@ -17,6 +17,9 @@ const (
 	edgeRadius           = 1
 	rampRadius           = 5
 	maxContrastVariation = 2
+	// Along a border, neighbouring pixels differ by the noise and a small share of the contrast.
+	noiseLevel           = 3
+	contrastPerRoughness = 7
 	faintEdgeRatio       = 2
 	maxFaintContrast     = 13
 
@@ -30,7 +33,7 @@ const (
 
 // findHorizontalEdges marks the long and even horizontal edges of gray: both sides of a rule, and
 // the step between two fills. Each marked pixel holds the edge's contrast, the others 0.
-func findHorizontalEdges(gray *image.Gray) *image.Gray {
+func findHorizontalEdges(gray *image.Gray, colors chroma) *image.Gray {
 	width, height := gray.Rect.Dx(), gray.Rect.Dy()
 	edges := image.NewGray(gray.Rect)
 	gradients := computeGradients(gray)
@@ -43,6 +46,10 @@ func findHorizontalEdges(gray *image.Gray) *image.Gray {
 				strongest[x] = max(sign*above[x], sign*row[x], sign*below[x])
 			}
 			visitEvenRuns(strongest, gray.Pix[y*width:], func(left, right int) {
+				if isRough(gray, y-int(sign), left, right, int(strongest[(left+right)/2])) ||
+					isRough(gray, y+int(sign), left, right, int(strongest[(left+right)/2])) {
+					return
+				}
 				for x := left; x < right; x++ {
 					if sign*row[x] == strongest[x] {
 						edges.Pix[y*width+x] = uint8(strongest[x])
@@ -53,6 +60,7 @@ func findHorizontalEdges(gray *image.Gray) *image.Gray {
 	}
 	markRules(edges, gray)
 	eraseFaintEdges(edges)
+	markColorSteps(edges, gray, colors)
 	return edges
 }
 
@@ -114,20 +122,44 @@ func visitEvenRuns(contrasts []int16, brightness []uint8, visit func(left, right
 	}
 }
 
+// isRough reports whether the brightness varies along a row as it does through small, blurred text.
+func isRough(gray *image.Gray, y, left, right, contrast int) bool {
+	const distance = 2
+	row := gray.Pix[gray.PixOffset(left, y):][:right-left]
+	variation := 0
+	for x, value := range row[min(distance, len(row)):] {
+		variation += computeDifference(value, row[x])
+	}
+	return variation > len(row)*(noiseLevel+contrast/contrastPerRoughness)
+}
+
 // markRules adds the thin dark rules, whose edges are uneven wherever writing touches them.
 func markRules(edges, gray *image.Gray) {
 	closed := raster.CloseGray(gray, ruleRadius, 0).Pix
 	// The gaps between light letters look like rules, but are no darker than the fill.
 	invertedFill := raster.CloseGray(raster.InvertGray(gray), lightStrokeRadius, lightStrokeRadius).Pix
-	offset := ruleClearance * gray.Stride
-	for index := offset; index < len(closed)-offset; index++ {
+	width := gray.Stride
+	offset := ruleClearance * width
+	measureContrast := func(index int) int {
 		value := closed[index]
 		contrast := int(min(closed[index-offset], closed[index+offset])) - int(value)
-		if contrast < minRuleContrast || value > min(closed[index-gray.Stride], closed[index+gray.Stride]) {
-			continue
+		if contrast < minRuleContrast || value > min(closed[index-width], closed[index+width]) {
+			return 0
 		}
-		if fill := ^min(invertedFill[index-offset], invertedFill[index+offset]); int(fill)-int(value) >= minRuleContrast {
-			edges.Pix[index] = max(edges.Pix[index], uint8(contrast))
+		return min(contrast, int(^min(invertedFill[index-offset], invertedFill[index+offset]))-int(value))
+	}
+	for y := ruleClearance; y < gray.Rect.Dy()-ruleClearance; y++ {
+		for left := 0; left < width; left++ {
+			right, contrast := left, measureContrast(y*width+left)
+			for right < width && measureContrast(y*width+right) >= minRuleContrast {
+				right++
+			}
+			if right-left >= ruleRadius && !isRough(gray, y, left, right, contrast) {
+				for index := y*width + left; index < y*width+right; index++ {
+					edges.Pix[index] = max(edges.Pix[index], uint8(contrast))
+				}
+			}
+			left = right
 		}
 	}
 }

@@ -11,11 +11,8 @@ const (
 	// borderMargin covers the blur beside a border, in pixels.
 	borderMargin  = 1
 	minRegionSide = 12
-	// polarityTileSide is small enough for even lighting, and large enough to be mostly background.
-	polarityTileSide = 64
-	// minStrokeContrast is the difference from the background, in grey levels, that is writing.
-	minStrokeContrast = 18
-	minStrokeArea     = 20
+	// minLineDarkness, out of 255, leaves out noise and writing that shows through the paper.
+	minLineDarkness = 50
 )
 
 // Line is one line of writing inside one region of the page.
@@ -28,27 +25,32 @@ type Line struct {
 // findLines returns the lines of writing of gray. No line crosses a border, and each region between
 // borders may be dark on light or light on dark.
 func findLines(gray *image.Gray, borders *Borders) []Line {
-	darkInk := raster.DivideByBackground(gray)
-	lightInk := raster.DivideByBackground(raster.InvertGray(gray))
+	layers := newInkLayers(gray)
 	var lines []Line
 	for _, region := range borders.findRegions() {
-		skewness, strokeArea := measureStrokes(gray, region)
-		if strokeArea < minStrokeArea {
+		ink := layers.extractRegion(region)
+		if ink == nil {
 			continue
 		}
-		ink := darkInk
-		if skewness > 0 {
-			ink = lightInk
-		}
-		regionInk := copyRegion(ink, region)
-		if mark, isFound := cutCornerMark(regionInk, darkInk); isFound {
+		if mark, isFound := cutCornerMark(ink, layers.dark); isFound {
 			lines = append(lines, Line{TextLine: mark, IsCornerMark: true})
 		}
-		for _, line := range raster.FindTextLines(regionInk) {
-			lines = append(lines, Line{TextLine: line})
+		for _, line := range raster.FindTextLines(ink) {
+			if measureDarkness(ink, line.Bounds) >= minLineDarkness {
+				lines = append(lines, Line{TextLine: line})
+			}
 		}
 	}
 	return lines
+}
+
+// measureDarkness returns the darkness of the darkest pixel of an area of ink.
+func measureDarkness(ink *image.Gray, area image.Rectangle) int {
+	darkest := uint8(background)
+	for y := area.Min.Y; y < area.Max.Y; y++ {
+		darkest = min(darkest, slices.Min(getSpan(ink, raster.Run{Y: y, Left: area.Min.X, Right: area.Max.X})))
+	}
+	return background - int(darkest)
 }
 
 // findRegions returns the connected areas between the borders.
@@ -75,50 +77,4 @@ func fillArea(target *image.Gray, area image.Rectangle) {
 			row[x] = background
 		}
 	}
-}
-
-// copyRegion returns the pixels of source that lie in region, on a blank image of its bounds.
-func copyRegion(source *image.Gray, region raster.Component) *image.Gray {
-	copied := raster.NewBlankImage(region.Bounds)
-	for _, run := range region.Runs {
-		copy(copied.Pix[copied.PixOffset(run.Left, run.Y):][:run.Right-run.Left], source.Pix[source.PixOffset(run.Left, run.Y):])
-	}
-	return copied
-}
-
-// measureStrokes compares the pixels of region with the median of their tile. The skewness is
-// positive when the strokes are lighter than their background.
-func measureStrokes(gray *image.Gray, region raster.Component) (skewness, strokeArea int) {
-	bounds := region.Bounds
-	columnCount, rowCount := max(bounds.Dx()/polarityTileSide, 1), max(bounds.Dy()/polarityTileSide, 1)
-	histograms := make([][256]int32, columnCount*rowCount)
-	for _, run := range region.Runs {
-		tiles := histograms[(run.Y-bounds.Min.Y)*rowCount/bounds.Dy()*columnCount:]
-		for offset, value := range gray.Pix[gray.PixOffset(run.Left, run.Y):][:run.Right-run.Left] {
-			tiles[(run.Left+offset-bounds.Min.X)*columnCount/bounds.Dx()][value]++
-		}
-	}
-	for index := range histograms {
-		median := findMedianLevel(&histograms[index])
-		for level, count := range histograms[index] {
-			if difference := level - median; max(difference, -difference) >= minStrokeContrast {
-				skewness += int(count) * difference
-				strokeArea += int(count)
-			}
-		}
-	}
-	return skewness, strokeArea
-}
-
-func findMedianLevel(histogram *[256]int32) int {
-	var total, cumulative int32
-	for _, count := range histogram {
-		total += count
-	}
-	for level, count := range histogram {
-		if cumulative += count; 2*cumulative >= total {
-			return level
-		}
-	}
-	return len(histogram) - 1
 }

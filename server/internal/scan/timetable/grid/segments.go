@@ -13,7 +13,9 @@ const (
 	// maxThicknessRadius is half of the widest space between the two edges of one border.
 	maxThicknessRadius = 3
 	// junctionRadius is how far a border may stop from the one that it meets: a rounded corner.
-	junctionRadius   = 16
+	junctionRadius = 16
+	// maxOverhang is the longest stub past the last junction: the tick of a time label.
+	maxOverhang      = 60
 	minSegmentLength = 34
 	// A segment that meets other borders at one end only, or at none, must be this long.
 	minHalfJoinedLength = 170
@@ -27,8 +29,8 @@ type segment struct {
 }
 
 // findSegments joins the horizontal edges of gray into segments.
-func findSegments(gray *image.Gray) []segment {
-	edges := findHorizontalEdges(gray)
+func findSegments(gray *image.Gray, colors chroma) []segment {
+	edges := findHorizontalEdges(gray, colors)
 	joined := raster.CloseGray(edges, maxBreakRadius, maxThicknessRadius)
 	for index, contrast := range joined.Pix {
 		joined.Pix[index] = background
@@ -69,18 +71,47 @@ func drawSegments(segments []segment, bounds image.Rectangle) *image.Gray {
 	return mask
 }
 
-// findJunction returns the column of the perpendicular border nearest to point. crossMask is the
-// mask of the other direction, hence transposed.
+// findJunction returns the column of the perpendicular border nearest to point.
 func findJunction(point image.Point, crossMask *image.Gray) (x int, isFound bool) {
 	for distance := range junctionRadius + 1 {
 		for _, column := range []int{point.X - distance, point.X + distance} {
-			area := image.Rect(point.Y-junctionRadius, column, point.Y+junctionRadius+1, column+1).Intersect(crossMask.Rect)
-			if !area.Empty() && slices.Contains(crossMask.Pix[crossMask.PixOffset(area.Min.X, column):][:area.Dx()], foreground) {
+			if isCrossed(image.Pt(column, point.Y), crossMask) {
 				return column, true
 			}
 		}
 	}
 	return 0, false
+}
+
+// isCrossed reports whether a perpendicular border runs in the column of point, near its row.
+// crossMask is the mask of the other direction, hence transposed.
+func isCrossed(point image.Point, crossMask *image.Gray) bool {
+	area := image.Rect(point.Y-junctionRadius, point.X, point.Y+junctionRadius+1, point.X+1).Intersect(crossMask.Rect)
+	return !area.Empty() && slices.Contains(crossMask.Pix[crossMask.PixOffset(area.Min.X, point.X):][:area.Dx()], foreground)
+}
+
+// trimOverhangs cuts the stubs that pass the outermost junctions, which would erase part of a label.
+func trimOverhangs(segments []segment, crossMask *image.Gray) {
+	findCut := func(tip image.Point, direction int) int {
+		for distance := range maxOverhang {
+			if x := tip.X + direction*distance; isCrossed(image.Pt(x, tip.Y), crossMask) {
+				return x
+			}
+		}
+		return tip.X
+	}
+	for index := range segments {
+		trimmed := &segments[index]
+		left, right := findCut(trimmed.start, 1), findCut(trimmed.end, -1)
+		if 2*(right-left) < trimmed.Bounds.Dx() {
+			continue
+		}
+		trimmed.start.X, trimmed.end.X = left, right
+		for runIndex, run := range trimmed.Runs {
+			trimmed.Runs[runIndex].Left, trimmed.Runs[runIndex].Right = max(run.Left, left), min(run.Right, right+1)
+		}
+		trimmed.Runs = slices.DeleteFunc(trimmed.Runs, func(run raster.Run) bool { return run.Left >= run.Right })
+	}
 }
 
 // keepJoinedSegments drops the short segments that do not meet perpendicular ones: underlines,

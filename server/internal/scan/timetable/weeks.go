@@ -1,0 +1,71 @@
+package timetable
+
+import (
+	"image"
+	"slices"
+)
+
+const (
+	// maxSplitWidth is the share of a day's width under which a cell is one part of a split.
+	maxSplitWidth = 0.72
+	// minHalfWidth is the share under which the parts are more than two, hence groups.
+	minHalfWidth = 0.4
+)
+
+// weekHeader is a label such as "Sem. A" above one half of a day.
+type weekHeader struct {
+	week string
+	area image.Rectangle
+}
+
+func (l *lesson) measureWidthShare() float64 {
+	return float64(l.cellArea.Dx()) / float64(l.column.area.Dx())
+}
+
+// inheritWeek gives a half cell without a week that of the header above it.
+func (l *lesson) inheritWeek(headers []weekHeader) {
+	x := findCentre(l.cellArea).X
+	for _, header := range headers {
+		if l.week == "" && l.measureWidthShare() <= maxSplitWidth && x >= header.area.Min.X && x < header.area.Max.X {
+			l.week = header.week
+		}
+	}
+}
+
+// resolveSplitCells settles the half cells that name no week. isDated is true for the view of one
+// given week, which has no rotation.
+func resolveSplitCells(lessons []lesson, isDated bool) {
+	read := slices.Clone(lessons)
+	marksWeeks := slices.ContainsFunc(read, func(other lesson) bool { return other.week != "" })
+	for index := range lessons {
+		current := &lessons[index]
+		if share := current.measureWidthShare(); current.week != "" || share > maxSplitWidth || share < minHalfWidth {
+			continue
+		}
+		otherHalf, hasOtherHalf := findOtherHalf(read, index)
+		switch {
+		case otherHalf.week != "":
+			current.week = map[string]string{weekA: weekB, weekB: weekA}[otherHalf.week]
+			current.isGuessed = current.isGuessed || !current.hasUnreadMark
+		case current.hasUnreadMark && (marksWeeks || otherHalf.hasUnreadMark) && !isDated:
+			current.week, current.isGuessed = weekA, true
+			if findCentre(current.cellArea).X > findCentre(current.column.area).X {
+				current.week = weekB
+			}
+		default:
+			// On a page that marks no week at all, two halves may as well be weeks as groups.
+			isGroup := current.hasGroup || isDated || marksWeeks && hasOtherHalf && !current.isHandwritten
+			current.isGuessed = current.isGuessed || !isGroup
+		}
+	}
+}
+
+func findOtherHalf(lessons []lesson, index int) (lesson, bool) {
+	half := lessons[index]
+	for otherIndex, other := range lessons {
+		if otherIndex != index && other.column == half.column && other.start == half.start && other.end == half.end {
+			return other, true
+		}
+	}
+	return lesson{}, false
+}
