@@ -3,7 +3,7 @@ import type { ApiClient } from '@/lib/api/api-client';
 import { toApiError } from '@/lib/api/api-error';
 import { itemsCollection } from '@/lib/planner/collections';
 import type { PlannerItem } from '@/lib/planner/planner-types';
-import { findRow } from '@/lib/planner/rows';
+import { findRow } from '@/lib/sync/rows';
 
 import { useArchivedItems } from './use-archived-items';
 

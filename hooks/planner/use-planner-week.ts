@@ -4,8 +4,8 @@ import { useProfile } from '@/hooks/account/use-profile';
 import { useCollection } from '@/hooks/sync/use-collection';
 import { addDays, DAYS_PER_WEEK, getMonday, type CalendarDate } from '@/lib/dates/calendar-date';
 import { getFirstCachedDate, itemsCollection } from '@/lib/planner/collections';
-import { addMissingRows } from '@/lib/planner/rows';
 import type { PlannerData } from '@/lib/planner/week-agenda';
+import { addMissingRows } from '@/lib/sync/rows';
 
 import { useArchivedItems } from './use-archived-items';
 import { useTimetable } from './use-timetable';

@@ -1,8 +1,8 @@
 import { useProfile } from '@/hooks/account/use-profile';
 import { useCollection, type CollectionResult } from '@/hooks/sync/use-collection';
 import { itemsCollection } from '@/lib/planner/collections';
-import { findRow } from '@/lib/planner/rows';
 import { toScheduledSession, type ScheduledSession } from '@/lib/planner/scheduled-sessions';
+import { findRow } from '@/lib/sync/rows';
 
 import { useItem } from './use-item';
 

@@ -1,11 +1,11 @@
 import { buildRequest } from '@/lib/api/api-request';
 import { i18n } from '@/lib/i18n/i18n';
 import { defineEdit } from '@/lib/sync/collection';
+import { addMissingRows, findRow, removeRow, updateRow, upsertRow } from '@/lib/sync/rows';
 
 import { itemsCollection } from './collections';
 import { applyItemPatch, buildItem } from './item-changes';
 import type { PlannerItem, PlannerItemCreate, PlannerItemPatch } from './planner-types';
-import { addMissingRows, findRow, removeRow, updateRow, upsertRow } from './rows';
 
 export function describeItem(
   items: PlannerItem[] | undefined,

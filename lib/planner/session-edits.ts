@@ -1,11 +1,11 @@
 import { buildRequest } from '@/lib/api/api-request';
 import { defineEdit } from '@/lib/sync/collection';
+import { updateRow, upsertRow } from '@/lib/sync/rows';
 
 import { itemsCollection } from './collections';
 import { addSession, applySessionPatch } from './item-changes';
 import { describeItem } from './item-edits';
 import type { PlannedSession, ReviewSessionPatch } from './planner-types';
-import { updateRow, upsertRow } from './rows';
 
 // A session's row id is that of its test, so that it waits for the edit that planned it.
 

@@ -1,10 +1,10 @@
 import { buildRequest } from '@/lib/api/api-request';
 import { i18n } from '@/lib/i18n/i18n';
 import { defineEdit } from '@/lib/sync/collection';
+import { addMissingRows, findRow, removeRow, updateRow, upsertRow } from '@/lib/sync/rows';
 
 import { slotsCollection } from './collections';
 import type { TimetableSlot, TimetableSlotPatch } from './planner-types';
-import { addMissingRows, findRow, removeRow, updateRow, upsertRow } from './rows';
 
 function describeSlot(slot: TimetableSlot | undefined): { label: string; route: string } {
   if (!slot) return { label: i18n.t('timetable:title'), route: '/timetable' };

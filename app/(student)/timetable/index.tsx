@@ -43,7 +43,7 @@ export default function TimetableScreen(): ReactElement {
             <IconButton
               icon="camera-outline"
               label={t('scan')}
-              onPress={() => router.push('/scan')}
+              onPress={() => router.push('/scan?step=timetable')}
             />
           }
         />
