@@ -32,7 +32,7 @@ export function AwardProvider({ children }: { children: ReactNode }): ReactEleme
     (award) => {
       if (!award) return;
       showToast({
-        icon: 'sparkles',
+        tone: 'ochre',
         message: t(award.capped ? 'award.capped' : 'award.earned', { count: award.points }),
       });
       if (award.level_increased) setLevelAward(award);

@@ -19,7 +19,10 @@ export type EnqueueEdit = <Payload, Data, Reply>(
 export function useReportStorageFailure(): () => void {
   const { t } = useTranslation('sync');
   const { showToast } = useToast();
-  return useCallback(() => showToast({ message: t('storageFailed') }), [showToast, t]);
+  return useCallback(
+    () => showToast({ tone: 'danger', message: t('storageFailed') }),
+    [showToast, t],
+  );
 }
 
 export function useEnqueueEdit(): EnqueueEdit {
