@@ -3,7 +3,9 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { ThemeProvider, useTheme, useThemePreference } from './theme-context';
 
 function renderTheme() {
-  return renderHook(() => ({ ...useThemePreference(), scheme: useTheme().scheme }), { wrapper: ThemeProvider });
+  return renderHook(() => ({ ...useThemePreference(), scheme: useTheme().scheme }), {
+    wrapper: ThemeProvider,
+  });
 }
 
 test('the dark theme is still chosen after a restart', async () => {

@@ -9,7 +9,13 @@ import { useToday } from '@/hooks/dates/use-now';
 import { useTimetable } from '@/hooks/planner/use-timetable';
 import { useConfirmScan } from '@/hooks/scan/use-confirm-scan';
 import { getErrorText } from '@/lib/i18n/error-text';
-import { createDefaultAnswers, hasQuestions, listConfirmationQuestions, resolveWeekAMonday, type ConfirmationAnswers } from '@/lib/scan/confirmation-questions';
+import {
+  createDefaultAnswers,
+  hasQuestions,
+  listConfirmationQuestions,
+  resolveWeekAMonday,
+  type ConfirmationAnswers,
+} from '@/lib/scan/confirmation-questions';
 import type { ReviewRow } from '@/lib/scan/review-row';
 
 import { ConfirmationSheet } from './confirmation-sheet';
@@ -22,7 +28,12 @@ type ConfirmFooterProps = {
 };
 
 /** The review's main button. It first asks its questions, when there are any. */
-export function ConfirmFooter({ draftId, selectedRows, onCompleteRows, onFinish }: ConfirmFooterProps): ReactElement {
+export function ConfirmFooter({
+  draftId,
+  selectedRows,
+  onCompleteRows,
+  onFinish,
+}: ConfirmFooterProps): ReactElement {
   const { t } = useTranslation('scan');
   const { showToast } = useToast();
   const { timetable } = useTimetable();
@@ -58,7 +69,11 @@ export function ConfirmFooter({ draftId, selectedRows, onCompleteRows, onFinish 
   const renderButton = (rowCount: number, onPress: () => void): ReactElement => (
     <>
       {confirmation.error && <Notice tone="danger" message={getErrorText(confirmation.error)} />}
-      <Button label={t('review.confirm', { count: rowCount })} loading={confirmation.isPending} onPress={onPress} />
+      <Button
+        label={t('review.confirm', { count: rowCount })}
+        loading={confirmation.isPending}
+        onPress={onPress}
+      />
     </>
   );
 

@@ -30,14 +30,31 @@ const TIMETABLE_MODES = [
 ] as const;
 
 /** What only the student can say before the rows are saved. */
-export function ConfirmationSheet({ questions, answers, today, footer, onChange, onCompleteRows, onClose }: ConfirmationSheetProps): ReactElement {
+export function ConfirmationSheet({
+  questions,
+  answers,
+  today,
+  footer,
+  onChange,
+  onCompleteRows,
+  onClose,
+}: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation('scan');
   return (
     <BottomSheet visible title={t('confirmation.title')} footer={footer} onClose={onClose}>
       {questions.incompleteRowCount > 0 && (
         <>
-          <Notice tone="warning" message={t('confirmation.incomplete', { count: questions.incompleteRowCount })} />
-          <Button compact variant="tinted" icon="pencil" label={t('confirmation.completeRows', { count: questions.incompleteRowCount })} onPress={onCompleteRows} />
+          <Notice
+            tone="warning"
+            message={t('confirmation.incomplete', { count: questions.incompleteRowCount })}
+          />
+          <Button
+            compact
+            variant="tinted"
+            icon="pencil"
+            label={t('confirmation.completeRows', { count: questions.incompleteRowCount })}
+            onPress={onCompleteRows}
+          />
         </>
       )}
       {questions.replaceableSlotCount > 0 && (
@@ -50,7 +67,9 @@ export function ConfirmationSheet({ questions, answers, today, footer, onChange,
                 aria-checked={mode === answers.timetableMode}
                 icon={icon}
                 title={t(`confirmation.${mode}.title`)}
-                subtitle={t(`confirmation.${mode}.description`, { count: questions.replaceableSlotCount })}
+                subtitle={t(`confirmation.${mode}.description`, {
+                  count: questions.replaceableSlotCount,
+                })}
                 trailing={<CheckMark checked={mode === answers.timetableMode} />}
                 onPress={() => onChange({ ...answers, timetableMode: mode })}
               />

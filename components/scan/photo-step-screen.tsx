@@ -9,15 +9,30 @@ import type { ScanDraftControls } from '@/hooks/scan/use-scan-draft';
 import { useScanReading } from '@/hooks/scan/use-scan-reading';
 import { useIsOnline } from '@/hooks/sync/use-is-online';
 import { getErrorText } from '@/lib/i18n/error-text';
-import { addPhoto, isDraftEmpty, listPhotos, listUnreadPhotos, MAX_PHOTO_COUNTS, type DocumentType } from '@/lib/scan/scan-draft';
+import {
+  addPhoto,
+  isDraftEmpty,
+  listPhotos,
+  listUnreadPhotos,
+  MAX_PHOTO_COUNTS,
+  type DocumentType,
+} from '@/lib/scan/scan-draft';
 
 import { PhotoStep } from './photo-step';
 import { ReadingOverlay } from './reading-overlay';
 
-type PhotoStepScreenProps = { scan: ScanDraftControls; documentType: DocumentType; header: ReactNode };
+type PhotoStepScreenProps = {
+  scan: ScanDraftControls;
+  documentType: DocumentType;
+  header: ReactNode;
+};
 
 /** Steps 1 and 2 of a scan: collecting the photos, then having them read. */
-export function PhotoStepScreen({ scan, documentType, header }: PhotoStepScreenProps): ReactElement {
+export function PhotoStepScreen({
+  scan,
+  documentType,
+  header,
+}: PhotoStepScreenProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const isOnline = useIsOnline();
   const reading = useScanReading(scan);
@@ -38,20 +53,42 @@ export function PhotoStepScreen({ scan, documentType, header }: PhotoStepScreenP
   const hasFooter = documentType === 'timetable' || !isDraftEmpty(scan.draft);
   const footer = hasFooter && (
     <>
-      {reading.error && <Notice tone="danger" title={t('reading.failureTitle')} message={getErrorText(reading.error)} />}
-      {!reading.error && !isOnline && unreadCount > 0 && <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />}
+      {reading.error && (
+        <Notice
+          tone="danger"
+          title={t('reading.failureTitle')}
+          message={getErrorText(reading.error)}
+        />
+      )}
+      {!reading.error && !isOnline && unreadCount > 0 && (
+        <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />
+      )}
       <Button
         variant={photoCount > 0 || reading.error ? 'primary' : 'plain'}
         label={getForwardLabel()}
-        onPress={documentType === 'timetable' ? () => scan.showStep('homework') : reading.startReading}
+        onPress={
+          documentType === 'timetable' ? () => scan.showStep('homework') : reading.startReading
+        }
       />
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <PhotoStep draft={scan.draft} documentType={documentType} capture={capture} onSelectStep={scan.showStep} onRemovePhoto={(photo) => scan.discardPhotos([photo])} />
-      {reading.phase && <ReadingOverlay phase={reading.phase} photoCount={unreadCount} onCancel={reading.cancelReading} />}
+      <PhotoStep
+        draft={scan.draft}
+        documentType={documentType}
+        capture={capture}
+        onSelectStep={scan.showStep}
+        onRemovePhoto={(photo) => scan.discardPhotos([photo])}
+      />
+      {reading.phase && (
+        <ReadingOverlay
+          phase={reading.phase}
+          photoCount={unreadCount}
+          onCancel={reading.cancelReading}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,7 +9,13 @@ import { Field } from '@/components/ui/field';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { PhotoCapture } from '@/hooks/photo/use-photo-capture';
 import type { LocalPhoto } from '@/lib/photo/render-photo';
-import { DOCUMENT_TYPES, listPhotos, MAX_PHOTO_COUNTS, type DocumentType, type ScanDraft } from '@/lib/scan/scan-draft';
+import {
+  DOCUMENT_TYPES,
+  listPhotos,
+  MAX_PHOTO_COUNTS,
+  type DocumentType,
+  type ScanDraft,
+} from '@/lib/scan/scan-draft';
 
 type PhotoStepProps = {
   draft: ScanDraft;
@@ -22,7 +28,13 @@ type PhotoStepProps = {
 const STEP_ICONS = { timetable: 'grid-outline', homework: 'book-outline' } as const;
 
 /** The content of step 1 or 2: advice until there is a photo, then the photos. */
-export function PhotoStep({ draft, documentType, capture, onSelectStep, onRemovePhoto }: PhotoStepProps): ReactElement {
+export function PhotoStep({
+  draft,
+  documentType,
+  capture,
+  onSelectStep,
+  onRemovePhoto,
+}: PhotoStepProps): ReactElement {
   const { t } = useTranslation('scan');
   const photos = listPhotos(draft, documentType);
   const maxCount = MAX_PHOTO_COUNTS[documentType];
@@ -51,7 +63,9 @@ export function PhotoStep({ draft, documentType, capture, onSelectStep, onRemove
         </EmptyState>
       ) : (
         <>
-          {maxCount > 1 && <SectionHeader title={t('homework.pageCount', { count: photos.length, maxCount })} />}
+          {maxCount > 1 && (
+            <SectionHeader title={t('homework.pageCount', { count: photos.length, maxCount })} />
+          )}
           <PhotoGrid photos={photos} columnCount={Math.min(2, maxCount)} onRemove={onRemovePhoto} />
           {photos.length < maxCount && (
             <Field label={t('homework.addPage')}>

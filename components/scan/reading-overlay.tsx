@@ -30,7 +30,12 @@ export function ReadingOverlay({ phase, photoCount, onCancel }: ReadingOverlayPr
               {t(`reading.${phase}`)}
             </AppText>
           </View>
-          <Button variant="tinted" label={t('common:actions.cancel')} onPress={onCancel} style={styles.cancelButton} />
+          <Button
+            variant="tinted"
+            label={t('common:actions.cancel')}
+            onPress={onCancel}
+            style={styles.cancelButton}
+          />
         </Card>
       </View>
     </Spinner>
@@ -39,7 +44,14 @@ export function ReadingOverlay({ phase, photoCount, onCancel }: ReadingOverlayPr
 
 const styles = StyleSheet.create({
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
-  card: { width: '100%', maxWidth: 360, alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl, borderRadius: RADII.sheet },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xxl,
+    borderRadius: RADII.sheet,
+  },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   phase: { flexShrink: 1 },
   cancelButton: { alignSelf: 'stretch', marginTop: SPACING.md },

@@ -41,13 +41,24 @@ function ReviewSectionHeader({ heading }: { heading: SectionHeading }): ReactEle
   }
 }
 
-export function ReviewList({ kind, sections, notices, countSessions, onAdd, onEdit, onChange, onDelete }: ReviewListProps): ReactElement {
+export function ReviewList({
+  kind,
+  sections,
+  notices,
+  countSessions,
+  onAdd,
+  onEdit,
+  onChange,
+  onDelete,
+}: ReviewListProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
 
   function renderCard(row: ReviewRow, { type }: SectionHeading): ReactElement {
     const editRow = (): void => onEdit(row);
-    if (type === 'flagged') return <FlaggedRowCard row={row} onEdit={editRow} onChange={onChange} />;
-    if (type === 'duplicates' && row.kind === 'item') return <DuplicateRowCard row={row} onEdit={editRow} onChange={onChange} />;
+    if (type === 'flagged')
+      return <FlaggedRowCard row={row} onEdit={editRow} onChange={onChange} />;
+    if (type === 'duplicates' && row.kind === 'item')
+      return <DuplicateRowCard row={row} onEdit={editRow} onChange={onChange} />;
     return <ReadyRowCard row={row} sessionCount={countSessions(row)} onEdit={editRow} />;
   }
 
@@ -64,13 +75,31 @@ export function ReviewList({ kind, sections, notices, countSessions, onAdd, onEd
           {t(`review.emptyTab.${kind}`)}
         </AppText>
       }
-      ListFooterComponent={<Button variant="tinted" icon="add" label={t(`review.add.${kind}`)} onPress={onAdd} style={styles.addButton} />}
+      ListFooterComponent={
+        <Button
+          variant="tinted"
+          icon="add"
+          label={t(`review.add.${kind}`)}
+          onPress={onAdd}
+          style={styles.addButton}
+        />
+      }
       renderSectionHeader={({ section }) => <ReviewSectionHeader heading={section.heading} />}
       renderItem={({ item: row, section }) => (
         <SwipeableRow
           actions={[
-            { label: t('common:actions.edit'), icon: 'pencil', tone: 'primary', onPress: () => onEdit(row) },
-            { label: t('common:actions.delete'), icon: 'trash', tone: 'danger', onPress: () => onDelete(row) },
+            {
+              label: t('common:actions.edit'),
+              icon: 'pencil',
+              tone: 'primary',
+              onPress: () => onEdit(row),
+            },
+            {
+              label: t('common:actions.delete'),
+              icon: 'trash',
+              tone: 'danger',
+              onPress: () => onDelete(row),
+            },
           ]}
         >
           {renderCard(row, section.heading)}

@@ -15,7 +15,12 @@ import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 import { joinDetails } from '@/lib/planner/day-labels';
 import { isRowComplete, type ItemRow, type ReviewRow } from '@/lib/scan/review-row';
-import { formatRowDetails, formatRowDetailsWithDay, formatRowQuestion, formatRowTitle } from '@/lib/scan/row-text';
+import {
+  formatRowDetails,
+  formatRowDetailsWithDay,
+  formatRowQuestion,
+  formatRowTitle,
+} from '@/lib/scan/row-text';
 
 type RowCardProps<Row = ReviewRow> = {
   row: Row;
@@ -26,10 +31,18 @@ type RowCardProps<Row = ReviewRow> = {
 const ITEM_TYPES = ['homework', 'test'] as const;
 
 function RowTile({ row }: { row: ReviewRow }): ReactElement {
-  return row.values.subject ? <SubjectTile subject={row.values.subject} /> : <IconTile icon="help" tone="slate" />;
+  return row.values.subject ? (
+    <SubjectTile subject={row.values.subject} />
+  ) : (
+    <IconTile icon="help" tone="slate" />
+  );
 }
 
-export function ReadyRowCard({ row, sessionCount, onEdit }: Omit<RowCardProps, 'onChange'> & { sessionCount: number }): ReactElement {
+export function ReadyRowCard({
+  row,
+  sessionCount,
+  onEdit,
+}: Omit<RowCardProps, 'onChange'> & { sessionCount: number }): ReactElement {
   const { t } = useTranslation('scan');
   const isTest = row.kind === 'item' && row.values.type === 'test';
   return (
@@ -50,8 +63,18 @@ export function DuplicateRowCard({ row, onEdit, onChange }: RowCardProps<ItemRow
   const title = formatRowTitle(row);
   return (
     <Card style={styles.duplicateCard}>
-      <Checkbox label={t('row.addAgain', { title })} checked={row.isDuplicateAccepted} onChange={(isDuplicateAccepted) => onChange({ ...row, isDuplicateAccepted })} />
-      <ListRow title={title} subtitle={formatRowDetailsWithDay(row)} trailing={<Badge label={t('row.duplicate')} />} onPress={onEdit} style={styles.duplicateRow} />
+      <Checkbox
+        label={t('row.addAgain', { title })}
+        checked={row.isDuplicateAccepted}
+        onChange={(isDuplicateAccepted) => onChange({ ...row, isDuplicateAccepted })}
+      />
+      <ListRow
+        title={title}
+        subtitle={formatRowDetailsWithDay(row)}
+        trailing={<Badge label={t('row.duplicate')} />}
+        onPress={onEdit}
+        style={styles.duplicateRow}
+      />
     </Card>
   );
 }
@@ -64,8 +87,18 @@ export function FlaggedRowCard({ row, onEdit, onChange }: RowCardProps): ReactEl
   const details = joinDetails(formatRowDetailsWithDay(row), formatRowQuestion(row));
   return (
     <Card tone="warning" style={styles.flaggedCard}>
-      <PressableScale aria-label={[t('review.flagged'), title, details].join(', ')} onPress={onEdit} style={styles.flaggedContent}>
-        {row.source && <PhotoRegion source={{ uri: row.source.photoUri }} box={row.source.box} label={t('row.crop')} />}
+      <PressableScale
+        aria-label={[t('review.flagged'), title, details].join(', ')}
+        onPress={onEdit}
+        style={styles.flaggedContent}
+      >
+        {row.source && (
+          <PhotoRegion
+            source={{ uri: row.source.photoUri }}
+            box={row.source.box}
+            label={t('row.crop')}
+          />
+        )}
         <View style={styles.summary}>
           <RowTile row={row} />
           <View style={styles.texts}>
@@ -79,12 +112,29 @@ export function FlaggedRowCard({ row, onEdit, onChange }: RowCardProps): ReactEl
       <ChipRow>
         {row.kind === 'item' &&
           ITEM_TYPES.map((type) => (
-            <Chip key={type} role="radio" label={t(`row.types.${type}`)} selected={row.values.type === type} onPress={() => onChange({ ...row, values: { ...row.values, type } })} />
+            <Chip
+              key={type}
+              role="radio"
+              label={t(`row.types.${type}`)}
+              selected={row.values.type === type}
+              onPress={() => onChange({ ...row, values: { ...row.values, type } })}
+            />
           ))}
         {isRowComplete(row) ? (
-          <Chip icon="checkmark" label={t('row.approve')} haptic="light" onPress={() => onChange({ ...row, isVerified: true })} style={styles.mainAction} />
+          <Chip
+            icon="checkmark"
+            label={t('row.approve')}
+            haptic="light"
+            onPress={() => onChange({ ...row, isVerified: true })}
+            style={styles.mainAction}
+          />
         ) : (
-          <Chip icon="pencil" label={t('row.complete')} onPress={onEdit} style={styles.mainAction} />
+          <Chip
+            icon="pencil"
+            label={t('row.complete')}
+            onPress={onEdit}
+            style={styles.mainAction}
+          />
         )}
       </ChipRow>
     </Card>
@@ -95,7 +145,12 @@ const useStyles = createThemedStyles(({ tones }) =>
   StyleSheet.create({
     duplicateCard: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingLeft: 6 },
     duplicateRow: { flex: 1, paddingLeft: SPACING.xs },
-    flaggedCard: { gap: 10, padding: SPACING.md, borderWidth: 1, borderColor: tones.warning.foreground },
+    flaggedCard: {
+      gap: 10,
+      padding: SPACING.md,
+      borderWidth: 1,
+      borderColor: tones.warning.foreground,
+    },
     flaggedContent: { gap: 10 },
     summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     texts: { flex: 1 },

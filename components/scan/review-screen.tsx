@@ -75,8 +75,16 @@ export function ReviewScreen({ scan, header, onFinish }: ReviewScreenProps): Rea
     <View style={styles.notices}>
       {ResultNotice && <ResultNotice />}
       {unreadablePhotos.length > 0 && (
-        <Notice tone="warning" message={t('review.unreadablePhotos', { count: unreadablePhotos.length })}>
-          <Chip icon="camera" label={t('unreadable.retake')} onPress={retakePhotos} style={styles.retakeChip} />
+        <Notice
+          tone="warning"
+          message={t('review.unreadablePhotos', { count: unreadablePhotos.length })}
+        >
+          <Chip
+            icon="camera"
+            label={t('unreadable.retake')}
+            onPress={retakePhotos}
+            style={styles.retakeChip}
+          />
         </Notice>
       )}
     </View>

@@ -16,20 +16,30 @@ type ReviewTabsProps = {
 const ROW_KINDS = ['slot', 'item'] as const;
 
 /** Switches between classes and items. The hidden list shows a warning while it has amber rows. */
-export function ReviewTabs({ rows, duplicateIds, selectedKind, onSelect }: ReviewTabsProps): ReactElement {
+export function ReviewTabs({
+  rows,
+  duplicateIds,
+  selectedKind,
+  onSelect,
+}: ReviewTabsProps): ReactElement {
   const { t } = useTranslation('scan');
 
   function renderTab(kind: RowKind): ReactElement {
     const tabRows = rows.filter((row) => row.kind === kind);
     const selected = kind === selectedKind;
-    const hasWarning = !selected && tabRows.some((row) => isRowFlagged(row) && !duplicateIds.has(row.id));
+    const hasWarning =
+      !selected && tabRows.some((row) => isRowFlagged(row) && !duplicateIds.has(row.id));
     return (
       <Chip
         key={kind}
         role="tab"
         label={t(`review.tabs.${kind}`, { total: tabRows.length })}
         selected={selected}
-        {...(hasWarning && { icon: 'alert-circle', tone: 'warning', accessibilityHint: t('review.flagged') })}
+        {...(hasWarning && {
+          icon: 'alert-circle',
+          tone: 'warning',
+          accessibilityHint: t('review.flagged'),
+        })}
         onPress={() => onSelect(kind)}
       />
     );

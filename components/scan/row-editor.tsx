@@ -23,7 +23,10 @@ type RowEditorProps = {
 };
 
 /** The writing that a row was read from, and the tap equivalent of its Delete swipe. */
-function RowSource({ source, onDelete }: Pick<ReviewRow, 'source'> & { onDelete: () => void }): ReactElement {
+function RowSource({
+  source,
+  onDelete,
+}: Pick<ReviewRow, 'source'> & { onDelete: () => void }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const [isViewingPhoto, setIsViewingPhoto] = useState(false);
   const photo = source && { uri: source.photoUri };
@@ -31,10 +34,29 @@ function RowSource({ source, onDelete }: Pick<ReviewRow, 'source'> & { onDelete:
     <View style={styles.source}>
       {photo && <PhotoRegion source={photo} box={source.box} label={t('row.crop')} />}
       <View style={styles.actions}>
-        {photo && <Button compact variant="tinted" icon="expand" label={t('editor.viewPhoto')} onPress={() => setIsViewingPhoto(true)} style={styles.action} />}
-        <Button compact variant="danger" icon="trash" label={t('common:actions.delete')} onPress={onDelete} style={styles.action} />
+        {photo && (
+          <Button
+            compact
+            variant="tinted"
+            icon="expand"
+            label={t('editor.viewPhoto')}
+            onPress={() => setIsViewingPhoto(true)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          compact
+          variant="danger"
+          icon="trash"
+          label={t('common:actions.delete')}
+          onPress={onDelete}
+          style={styles.action}
+        />
       </View>
-      <PhotoViewer source={isViewingPhoto ? photo : null} onClose={() => setIsViewingPhoto(false)} />
+      <PhotoViewer
+        source={isViewingPhoto ? photo : null}
+        onClose={() => setIsViewingPhoto(false)}
+      />
     </View>
   );
 }
@@ -45,7 +67,9 @@ export function RowEditor({ row, rows, onSave, onDelete, onClose }: RowEditorPro
   const { timetable, subjects } = useTimetable();
   const today = useToday();
   const [isNew] = useState(() => !rows.some(({ id }) => id === row.id));
-  const scannedSubjects = rows.filter((other) => !isRowFlagged(other)).map(({ values }) => values.subject);
+  const scannedSubjects = rows
+    .filter((other) => !isRowFlagged(other))
+    .map(({ values }) => values.subject);
 
   function deleteRow(): void {
     onClose();
@@ -61,9 +85,23 @@ export function RowEditor({ row, rows, onSave, onDelete, onClose }: RowEditorPro
   };
 
   if (row.kind === 'slot') {
-    return <SlotSheet {...sheetProps} initialValues={row.values} onSubmit={(values) => onSave({ ...row, values: toSlotForm(values), isVerified: true })} />;
+    return (
+      <SlotSheet
+        {...sheetProps}
+        initialValues={row.values}
+        onSubmit={(values) => onSave({ ...row, values: toSlotForm(values), isVerified: true })}
+      />
+    );
   }
-  return <ItemSheet {...sheetProps} initialValues={row.values} timetable={timetable} today={today} onSubmit={(values) => onSave({ ...row, values, isVerified: true })} />;
+  return (
+    <ItemSheet
+      {...sheetProps}
+      initialValues={row.values}
+      timetable={timetable}
+      today={today}
+      onSubmit={(values) => onSave({ ...row, values, isVerified: true })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,15 @@ export function ScanHeader({ step, onBack, onDiscard }: ScanHeaderProps): ReactE
         subtitle={t('step', { position: STEP_POSITIONS[step] })}
         leadingButton={step === 'review' ? 'back' : 'close'}
         onBack={onBack}
-        actions={onDiscard && <IconButton icon="trash-outline" label={t('discard.action')} onPress={() => setIsConfirmingDiscard(true)} />}
+        actions={
+          onDiscard && (
+            <IconButton
+              icon="trash-outline"
+              label={t('discard.action')}
+              onPress={() => setIsConfirmingDiscard(true)}
+            />
+          )
+        }
       />
       <ConfirmDialog
         destructive

@@ -5,7 +5,9 @@ import { renderComponent } from '@/tests/support/render-component';
 
 async function requestClose(hasUnsavedChanges: boolean) {
   const onClose = jest.fn();
-  renderComponent(<BottomSheet visible title="Devoir" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose} />);
+  renderComponent(
+    <BottomSheet visible title="Devoir" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose} />,
+  );
   // Android's back button sends this event to the modal.
   fireEvent(await screen.findByText('Devoir'), 'requestClose');
   return onClose;

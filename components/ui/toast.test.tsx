@@ -11,7 +11,9 @@ async function showUndoToast() {
   const callbacks = { onUndo: jest.fn(), onExpire: jest.fn() };
   function DeleteButton() {
     const { showToast } = useToast();
-    return <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', ...callbacks })} />;
+    return (
+      <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', ...callbacks })} />
+    );
   }
   renderComponent(<DeleteButton />);
   fireEvent.press(await screen.findByRole('button', { name: 'Supprimer' }));

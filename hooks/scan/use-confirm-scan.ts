@@ -13,7 +13,9 @@ import { buildConfirmRequest, type Confirmation } from '@/lib/scan/scan-requests
 type ConfirmReply = Schema<'ScanConfirmReply'>;
 
 /** Saves the rows and their review sessions in one request, and shows them in the planner. */
-export function useConfirmScan(onConfirmed: (reply: ConfirmReply) => void): UseMutationResult<ConfirmReply, Error, Confirmation> {
+export function useConfirmScan(
+  onConfirmed: (reply: ConfirmReply) => void,
+): UseMutationResult<ConfirmReply, Error, Confirmation> {
   const { api, cache, editQueue } = useAccount();
   const enqueueEdit = useEnqueueEdit();
   const getScheduleContext = useScheduleContext();
@@ -22,7 +24,9 @@ export function useConfirmScan(onConfirmed: (reply: ConfirmReply) => void): UseM
     // A class that is still queued would otherwise outlive the timetable that is being replaced.
     await editQueue.flushEditQueue();
     const context = getScheduleContext();
-    const request = buildRequest('post', '/scan/confirm', { body: buildConfirmRequest(confirmation, context) });
+    const request = buildRequest('post', '/scan/confirm', {
+      body: buildConfirmRequest(confirmation, context),
+    });
     const reply = await api.sendRequest(request, IDEMPOTENT_REQUEST);
     await cache.updateData(slotsCollection, () => reply.slots);
     await cache.updateData(itemsCollection, (items) => addMissingRows(items, reply.items));

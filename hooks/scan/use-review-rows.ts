@@ -35,7 +35,12 @@ export function useReviewRows({ draft: { rows }, updateDraft }: ScanDraftControl
     selectedRows: listSelectedRows(rows, duplicateIds),
     countSessions(row) {
       if (row.kind === 'slot' || row.values.due_date === null) return 0;
-      const item = { id: row.id, type: row.values.type, due_date: row.values.due_date, done: false };
+      const item = {
+        id: row.id,
+        type: row.values.type,
+        due_date: row.values.due_date,
+        done: false,
+      };
       return computeReviewSessions(item, getScheduleContext()).length;
     },
     changeRow: (row) => updateDraft((draft) => saveRow(draft, row)),

@@ -34,7 +34,8 @@ export function useScanDraft(startsWithTimetable: boolean): ScanDraftControls {
   });
   // An Undo toast outlives the screen, and must not bring a discarded draft back.
   const isDiscardedRef = useRef(false);
-  const readDraft = (): ScanDraft => account.drafts.getDraft<ScanDraft>(DRAFT_NAME) ?? fallbackDraft;
+  const readDraft = (): ScanDraft =>
+    account.drafts.getDraft<ScanDraft>(DRAFT_NAME) ?? fallbackDraft;
 
   function updateDraft(update: (draft: ScanDraft) => ScanDraft): void {
     if (!isDiscardedRef.current) setDraft(update(readDraft()));

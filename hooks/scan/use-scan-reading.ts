@@ -44,9 +44,14 @@ export function useScanReading({ draft, updateDraft }: ScanDraftControls): ScanR
     const mediaUrls = await uploadPhotos(photos, signal);
     const uploads = photos.map((photo, index) => ({ ...photo, mediaUrl: mediaUrls[index] ?? '' }));
     if (!signal.aborted) setPhase('extracting');
-    const request = buildRequest('post', '/scan', { body: buildScanRequest(uploads, timetable, today) });
+    const request = buildRequest('post', '/scan', {
+      body: buildScanRequest(uploads, timetable, today),
+    });
     const { rows } = await api.sendRequest(request, { signal, timeout: SCAN_TIMEOUT_MS });
-    return uploads.map(({ uri, mediaUrl }) => ({ photoUri: uri, rows: rows.filter((row) => row.media_url === mediaUrl) }));
+    return uploads.map(({ uri, mediaUrl }) => ({
+      photoUri: uri,
+      rows: rows.filter((row) => row.media_url === mediaUrl),
+    }));
   }
 
   async function startReading(): Promise<void> {

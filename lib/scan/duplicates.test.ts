@@ -5,11 +5,17 @@ import { buildItemRow } from '@/tests/support/scan-builders';
 import { findDuplicateRowIds, listSelectedRows } from './duplicates';
 import type { ScanRow } from './review-row';
 
-const SAVED_FIELDS = { subject: 'Mathématiques', title: 'Faire les exercices 2 et 3 p. 48', due_date: '2027-01-18' };
+const SAVED_FIELDS = {
+  subject: 'Mathématiques',
+  title: 'Faire les exercices 2 et 3 p. 48',
+  due_date: '2027-01-18',
+};
 
 function isDuplicate(rowFields: Partial<ScanRow>, itemFields: Partial<PlannerItem> = {}) {
   const row = buildItemRow({ ...SAVED_FIELDS, ...rowFields });
-  return findDuplicateRowIds([row], [buildHomework({ ...SAVED_FIELDS, ...itemFields })]).has(row.id);
+  return findDuplicateRowIds([row], [buildHomework({ ...SAVED_FIELDS, ...itemFields })]).has(
+    row.id,
+  );
 }
 
 test.each([
@@ -49,7 +55,12 @@ test('a row matches an item as it was since edited', () => {
 });
 
 test('a duplicate is selected only once it is ticked', () => {
-  const [untickedRow, tickedRow] = [false, true].map((isDuplicateAccepted) => ({ ...buildItemRow(), isDuplicateAccepted }));
+  const [untickedRow, tickedRow] = [false, true].map((isDuplicateAccepted) => ({
+    ...buildItemRow(),
+    isDuplicateAccepted,
+  }));
 
-  expect(listSelectedRows([untickedRow, tickedRow], new Set([untickedRow.id, tickedRow.id]))).toEqual([tickedRow]);
+  expect(
+    listSelectedRows([untickedRow, tickedRow], new Set([untickedRow.id, tickedRow.id])),
+  ).toEqual([tickedRow]);
 });

@@ -12,7 +12,9 @@ const MIN_TITLE_SIMILARITY = 0.7;
 
 function listBigrams(text: string): Set<string> {
   const paddedText = ` ${text.replaceAll(' ', '')} `;
-  return new Set(Array.from({ length: paddedText.length - 1 }, (_, index) => paddedText.slice(index, index + 2)));
+  return new Set(
+    Array.from({ length: paddedText.length - 1 }, (_, index) => paddedText.slice(index, index + 2)),
+  );
 }
 
 /** Returns the Dice coefficient of the texts' bigrams, from 0 to 1. */
@@ -34,17 +36,30 @@ function areTitlesClose(firstTitle: string, secondTitle: string): boolean {
 /** An unread subject may be any subject. */
 function areSubjectsCompatible(first: string, second: string): boolean {
   if (first === '' || second === '') return true;
-  const [firstKey, secondKey] = [first, second].map((subject) => foldText(getSubjectAppearance(subject).abbreviation));
+  const [firstKey, secondKey] = [first, second].map((subject) =>
+    foldText(getSubjectAppearance(subject).abbreviation),
+  );
   return firstKey === secondKey;
 }
 
 function areVersionsClose(first: ItemVersion, second: ItemVersion): boolean {
-  return first.due_date === second.due_date && areSubjectsCompatible(first.subject, second.subject) && areTitlesClose(first.title, second.title);
+  return (
+    first.due_date === second.due_date &&
+    areSubjectsCompatible(first.subject, second.subject) &&
+    areTitlesClose(first.title, second.title)
+  );
 }
 
 function listItemVersions(item: PlannerItem): ItemVersion[] {
   if (item.scanned_title === null) return [item];
-  return [item, { title: item.scanned_title, subject: item.scanned_subject ?? '', due_date: item.scanned_due_date ?? null }];
+  return [
+    item,
+    {
+      title: item.scanned_title,
+      subject: item.scanned_subject ?? '',
+      due_date: item.scanned_due_date ?? null,
+    },
+  ];
 }
 
 function listRowVersions({ values, scannedValues }: ItemRow): ItemVersion[] {
@@ -52,13 +67,26 @@ function listRowVersions({ values, scannedValues }: ItemRow): ItemVersion[] {
 }
 
 /** Returns the ids of the rows that closely match a saved item, as first read or as since edited. */
-export function findDuplicateRowIds(rows: readonly ReviewRow[], items: readonly PlannerItem[]): Set<string> {
+export function findDuplicateRowIds(
+  rows: readonly ReviewRow[],
+  items: readonly PlannerItem[],
+): Set<string> {
   const savedVersions = items.flatMap(listItemVersions);
-  const isSaved = (version: ItemVersion): boolean => savedVersions.some((savedVersion) => areVersionsClose(version, savedVersion));
-  return new Set(rows.filter((row) => row.kind === 'item' && listRowVersions(row).some(isSaved)).map(({ id }) => id));
+  const isSaved = (version: ItemVersion): boolean =>
+    savedVersions.some((savedVersion) => areVersionsClose(version, savedVersion));
+  return new Set(
+    rows
+      .filter((row) => row.kind === 'item' && listRowVersions(row).some(isSaved))
+      .map(({ id }) => id),
+  );
 }
 
 /** Leaves out the duplicates that the student has not ticked. */
-export function listSelectedRows(rows: readonly ReviewRow[], duplicateIds: ReadonlySet<string>): ReviewRow[] {
-  return rows.filter((row) => row.kind === 'slot' || row.isDuplicateAccepted || !duplicateIds.has(row.id));
+export function listSelectedRows(
+  rows: readonly ReviewRow[],
+  duplicateIds: ReadonlySet<string>,
+): ReviewRow[] {
+  return rows.filter(
+    (row) => row.kind === 'slot' || row.isDuplicateAccepted || !duplicateIds.has(row.id),
+  );
 }

@@ -56,7 +56,11 @@ function truncateText(text: string | null, maxLength: number): string {
 }
 
 export function toReviewRow(row: ScanRow, id: string, photoUri: string): ReviewRow {
-  const base = { id, source: { photoUri, box: row.bounding_box, confidence: row.confidence }, isVerified: false };
+  const base = {
+    id,
+    source: { photoUri, box: row.bounding_box, confidence: row.confidence },
+    isVerified: false,
+  };
   const subject = truncateText(row.subject, MAX_SUBJECT_LENGTH);
   if (row.type === 'slot') {
     const values = {
@@ -69,14 +73,26 @@ export function toReviewRow(row: ScanRow, id: string, photoUri: string): ReviewR
     };
     return { ...base, kind: 'slot', values };
   }
-  const values = { type: row.type, subject, title: truncateText(row.title, MAX_TITLE_LENGTH), due_date: row.due_date };
+  const values = {
+    type: row.type,
+    subject,
+    title: truncateText(row.title, MAX_TITLE_LENGTH),
+    due_date: row.due_date,
+  };
   return { ...base, kind: 'item', values, scannedValues: values, isDuplicateAccepted: false };
 }
 
 export function createEmptyRow(kind: RowKind, id: string): ReviewRow {
   const base = { id, source: null, isVerified: false };
   if (kind === 'slot') {
-    const values = { subject: '', weekday: null, start_time: null, end_time: null, room: '', week_rotation: null };
+    const values = {
+      subject: '',
+      weekday: null,
+      start_time: null,
+      end_time: null,
+      room: '',
+      week_rotation: null,
+    };
     return { ...base, kind, values };
   }
   const values = { type: 'homework', subject: '', title: '', due_date: null } as const;

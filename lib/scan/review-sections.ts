@@ -11,14 +11,23 @@ export type SectionHeading =
 export type ReviewSection = { key: string; heading: SectionHeading; data: ReviewRow[] };
 
 /** The keys sort in display order. */
-function classifyRow(row: ReviewRow, duplicateIds: ReadonlySet<string>): Omit<ReviewSection, 'data'> {
+function classifyRow(
+  row: ReviewRow,
+  duplicateIds: ReadonlySet<string>,
+): Omit<ReviewSection, 'data'> {
   if (duplicateIds.has(row.id)) return { key: '2', heading: { type: 'duplicates' } };
   if (!isRowFlagged(row)) {
     if (row.kind === 'slot' && row.values.weekday) {
-      return { key: `1/${row.values.weekday}`, heading: { type: 'weekday', weekday: row.values.weekday } };
+      return {
+        key: `1/${row.values.weekday}`,
+        heading: { type: 'weekday', weekday: row.values.weekday },
+      };
     }
     if (row.kind === 'item' && row.values.due_date) {
-      return { key: `1/${row.values.due_date}`, heading: { type: 'date', date: row.values.due_date } };
+      return {
+        key: `1/${row.values.due_date}`,
+        heading: { type: 'date', date: row.values.due_date },
+      };
     }
   }
   return { key: '0', heading: { type: 'flagged' } };
@@ -30,8 +39,14 @@ function getSortKey(row: ReviewRow): string {
 }
 
 /** Groups the rows of one kind: amber rows first, then each day, then the rows already added. */
-export function buildReviewSections(rows: readonly ReviewRow[], kind: RowKind, duplicateIds: ReadonlySet<string>): ReviewSection[] {
-  const sortedRows = rows.filter((row) => row.kind === kind).sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+export function buildReviewSections(
+  rows: readonly ReviewRow[],
+  kind: RowKind,
+  duplicateIds: ReadonlySet<string>,
+): ReviewSection[] {
+  const sortedRows = rows
+    .filter((row) => row.kind === kind)
+    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
   const sections = new Map<string, ReviewSection>();
   for (const row of sortedRows) {
     const { key, heading } = classifyRow(row, duplicateIds);

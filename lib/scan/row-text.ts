@@ -3,7 +3,13 @@ import { formatLongDate, formatTime } from '@/lib/dates/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatRoom, formatSlotTimes, formatWeekday, joinDetails } from '@/lib/planner/day-labels';
 
-import { getMissingField, isRowComplete, type ItemRow, type ReviewRow, type SlotRow } from './review-row';
+import {
+  getMissingField,
+  isRowComplete,
+  type ItemRow,
+  type ReviewRow,
+  type SlotRow,
+} from './review-row';
 
 function formatSubject({ values }: ReviewRow): string {
   return getSubjectAppearance(values.subject).label;
@@ -20,7 +26,10 @@ function formatSlotDetails({ values }: SlotRow): string {
 
 function formatItemDetails(row: ItemRow, sessionCount: number): string {
   const typeText = i18n.t(`scan:row.types.${row.values.type}`).toLowerCase();
-  return joinDetails(formatSubject(row), sessionCount > 0 ? i18n.t('scan:row.sessionCount', { count: sessionCount }) : typeText);
+  return joinDetails(
+    formatSubject(row),
+    sessionCount > 0 ? i18n.t('scan:row.sessionCount', { count: sessionCount }) : typeText,
+  );
 }
 
 export function formatRowTitle(row: ReviewRow): string {
@@ -36,12 +45,20 @@ export function formatRowDetails(row: ReviewRow, sessionCount: number): string {
 /** The second line of a row that is listed apart from its day. */
 export function formatRowDetailsWithDay(row: ReviewRow): string {
   if (row.kind === 'item') {
-    return joinDetails(formatSubject(row), row.values.due_date && formatLongDate(row.values.due_date));
+    return joinDetails(
+      formatSubject(row),
+      row.values.due_date && formatLongDate(row.values.due_date),
+    );
   }
-  return joinDetails(row.values.weekday !== null && formatWeekday(row.values.weekday), formatSlotDetails(row));
+  return joinDetails(
+    row.values.weekday !== null && formatWeekday(row.values.weekday),
+    formatSlotDetails(row),
+  );
 }
 
 /** What an amber row asks of the student. */
 export function formatRowQuestion(row: ReviewRow): string {
-  return isRowComplete(row) ? i18n.t('scan:row.question') : i18n.t(`scan:row.missing.${getMissingField(row)}`);
+  return isRowComplete(row)
+    ? i18n.t('scan:row.question')
+    : i18n.t(`scan:row.missing.${getMissingField(row)}`);
 }

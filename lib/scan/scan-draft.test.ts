@@ -1,9 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildItemRow, buildItemScanRow, buildReviewDraft, PHOTO_URI } from '@/tests/support/scan-builders';
+import {
+  buildItemRow,
+  buildItemScanRow,
+  buildReviewDraft,
+  PHOTO_URI,
+} from '@/tests/support/scan-builders';
 
 import { createEmptyRow } from './review-row';
-import { addPhoto, addReadings, listUnreadablePhotos, listUnreadPhotos, removePhotos, removeRow, saveRow } from './scan-draft';
+import {
+  addPhoto,
+  addReadings,
+  listUnreadablePhotos,
+  listUnreadPhotos,
+  removePhotos,
+  removeRow,
+  saveRow,
+} from './scan-draft';
 
 const SECOND_PAGE = { uri: 'second-page.jpg' };
 
@@ -18,7 +31,10 @@ test('reading another page keeps the corrected rows of the first', () => {
   const draft = addPhoto(buildReviewDraft([correctedRow]), SECOND_PAGE, 'homework');
   const reading = { photoUri: SECOND_PAGE.uri, rows: [buildItemScanRow({ title: 'Poésie' })] };
 
-  expect(addReadings(draft, [reading], randomUUID).rows).toMatchObject([correctedRow, { values: { title: 'Poésie' } }]);
+  expect(addReadings(draft, [reading], randomUUID).rows).toMatchObject([
+    correctedRow,
+    { values: { title: 'Poésie' } },
+  ]);
 });
 
 test('a photo that gave no rows is unreadable', () => {

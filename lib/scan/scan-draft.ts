@@ -43,7 +43,11 @@ export function listUnreadablePhotos(draft: ScanDraft): ScanPhoto[] {
   return draft.photos.filter((photo) => photo.rowCount === 0);
 }
 
-export function addPhoto(draft: ScanDraft, photo: LocalPhoto, documentType: DocumentType): ScanDraft {
+export function addPhoto(
+  draft: ScanDraft,
+  photo: LocalPhoto,
+  documentType: DocumentType,
+): ScanDraft {
   return { ...draft, photos: [...draft.photos, { ...photo, documentType, rowCount: null }] };
 }
 
@@ -58,13 +62,22 @@ export function removePhotos(draft: ScanDraft, photos: readonly LocalPhoto[]): S
 }
 
 /** Adds the rows of newly read photos and opens the review. Earlier rows keep their corrections. */
-export function addReadings(draft: ScanDraft, readings: readonly PhotoReading[], createId: () => string): ScanDraft {
+export function addReadings(
+  draft: ScanDraft,
+  readings: readonly PhotoReading[],
+  createId: () => string,
+): ScanDraft {
   const rowCounts = new Map(readings.map(({ photoUri, rows }) => [photoUri, rows.length]));
-  const newRows = readings.flatMap(({ photoUri, rows }) => rows.map((row) => toReviewRow(row, createId(), photoUri)));
+  const newRows = readings.flatMap(({ photoUri, rows }) =>
+    rows.map((row) => toReviewRow(row, createId(), photoUri)),
+  );
   return {
     ...draft,
     step: 'review',
-    photos: draft.photos.map((photo) => ({ ...photo, rowCount: rowCounts.get(photo.uri) ?? photo.rowCount })),
+    photos: draft.photos.map((photo) => ({
+      ...photo,
+      rowCount: rowCounts.get(photo.uri) ?? photo.rowCount,
+    })),
     rows: [...draft.rows, ...newRows],
   };
 }

@@ -28,7 +28,9 @@ export function buildScanRequest(
   today: CalendarDate,
 ): Schema<'ScanRequest'> {
   const listUrls = (documentType: DocumentType): string[] =>
-    uploads.filter((upload) => upload.documentType === documentType).map(({ mediaUrl }) => mediaUrl);
+    uploads
+      .filter((upload) => upload.documentType === documentType)
+      .map(({ mediaUrl }) => mediaUrl);
   return {
     timetable_url: listUrls('timetable')[0],
     homework_urls: listUrls('homework'),
@@ -62,7 +64,10 @@ function listNewItems(rows: readonly ReviewRow[]): PlannerItemCreate[] {
 }
 
 /** Plans the tests' sessions around the timetable as it will be once the request is saved. */
-export function buildConfirmRequest({ id, rows, timetableMode, weekAMonday }: Confirmation, context: ScheduleContext): Schema<'ScanConfirmRequest'> {
+export function buildConfirmRequest(
+  { id, rows, timetableMode, weekAMonday }: Confirmation,
+  context: ScheduleContext,
+): Schema<'ScanConfirmRequest'> {
   const slots = listNewSlots(rows);
   const keptSlots = timetableMode === 'replace' && slots.length > 0 ? [] : context.timetable.slots;
   const timetable = { ...context.timetable, weekAMonday, slots: [...keptSlots, ...slots] };

@@ -27,13 +27,16 @@ export function buildItemScanRow(fields: Partial<ScanRow> = {}): ScanRow {
   return buildScanRow({ title: 'Exercices 2 et 3', due_date: '2027-01-18', ...fields });
 }
 
+export function buildSlotScanRow(fields: Partial<ScanRow> = {}): ScanRow {
+  return buildScanRow({ type: 'slot', day: 'lundi', time: '08:00', end_time: '09:00', ...fields });
+}
+
 export function buildItemRow(fields: Partial<ScanRow> = {}): ReviewRow {
   return toReviewRow(buildItemScanRow(fields), randomUUID(), PHOTO_URI);
 }
 
 export function buildSlotRow(fields: Partial<ScanRow> = {}): ReviewRow {
-  const scanRow = buildScanRow({ type: 'slot', day: 'lundi', time: '08:00', end_time: '09:00', ...fields });
-  return toReviewRow(scanRow, randomUUID(), PHOTO_URI);
+  return toReviewRow(buildSlotScanRow(fields), randomUUID(), PHOTO_URI);
 }
 
 /** Returns a draft whose one photo has been read as `rows`. */

@@ -33,7 +33,9 @@ export default function ScanScreen(): ReactElement {
 
   useHardwareBack(goBack);
 
-  const header = <ScanHeader step={step} onBack={goBack} onDiscard={isEmpty ? undefined : discardScan} />;
+  const header = (
+    <ScanHeader step={step} onBack={goBack} onDiscard={isEmpty ? undefined : discardScan} />
+  );
   if (step === 'review') return <ReviewScreen scan={scan} header={header} onFinish={finishScan} />;
   return <PhotoStepScreen scan={scan} documentType={step} header={header} />;
 }
