@@ -7,7 +7,7 @@ import { updateProfileEdit } from '@/lib/account/profile-collection';
 import { buildRequest, type Schema } from '@/lib/api/api-request';
 import { IDEMPOTENT_REQUEST } from '@/lib/api/http-client';
 import { itemsCollection, slotsCollection } from '@/lib/planner/collections';
-import { addMissingRows } from '@/lib/planner/rows';
+import { addMissingRows } from '@/lib/sync/rows';
 import { buildConfirmRequest, type Confirmation } from '@/lib/scan/scan-requests';
 
 type ConfirmReply = Schema<'ScanConfirmReply'>;
