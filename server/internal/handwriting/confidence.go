@@ -1,0 +1,55 @@
+package handwriting
+
+import (
+	"math"
+	"unicode/utf8"
+)
+
+// Coefficients of a logistic regression of "the word is right", fitted on the validation lines.
+const (
+	confidenceIntercept = 0.3
+	posteriorWeight     = 0.6
+	likelihoodWeight    = 0.2
+	// Bounds keep one extreme feature from deciding alone.
+	minRivalShare        = 1e-4
+	minWordLogLikelihood = -15
+)
+
+// wordEvidence holds the features of the regression.
+type wordEvidence struct {
+	// posteriorLogOdds compares the word with the other readings of its frames.
+	posteriorLogOdds float64
+	// logLikelihood is the network's own support for the word, without the language model.
+	logLikelihood float64
+}
+
+// measureEvidence decodes the frames of one word alone, so that the whole beam holds its rivals.
+func (r *Recognizer) measureEvidence(frames [][]float64, classIndices []int) wordEvidence {
+	key := r.alphabet.foldText(classIndices)
+	var matching, total float64
+	for _, reading := range searchReadings(frames, r.alphabet, r.model) {
+		total += reading.getProbability()
+		if r.alphabet.foldText(reading.listClasses()) == key {
+			matching += reading.getProbability()
+		}
+	}
+	posterior := min(max(matching/total, minRivalShare), 1-minRivalShare)
+	logLikelihood := computeLogLikelihood(foldFrames(frames, r.alphabet), encodeFolded(r.alphabet.formatText(classIndices)))
+	return wordEvidence{math.Log(posterior / (1 - posterior)), max(logLikelihood, minWordLogLikelihood)}
+}
+
+func (e wordEvidence) computeConfidence() float64 {
+	logOdds := confidenceIntercept + posteriorWeight*e.posteriorLogOdds + likelihoodWeight*e.logLikelihood
+	return 1 / (1 + math.Exp(-logOdds))
+}
+
+// averageConfidence weights each word by its length.
+func averageConfidence(words []Word) float64 {
+	sum, characterCount := 0.0, 0
+	for _, word := range words {
+		length := utf8.RuneCountInString(word.Text)
+		sum += word.Confidence * float64(length)
+		characterCount += length
+	}
+	return sum / float64(max(characterCount, 1))
+}
