@@ -28,6 +28,8 @@ var (
 	sharedUnitPattern = regexp.MustCompile(`^(\d{1,2})( ?[-/a] ?\d{1,2}h)`)
 	// lostSeparatorPattern matches "8h30" with its "h" dropped or read as another character.
 	lostSeparatorPattern = regexp.MustCompile(`\b(1\d|0?[6-9])[^\-/]?([0-5][05])\b`)
+	// digitRangePattern matches a range of two full times, whatever became of its separators.
+	digitRangePattern = regexp.MustCompile(`^\W*(\d{1,2})[^\d]{0,2}([0-5]\d)[^\d]{0,4}(\d{1,2})[^\d]{0,2}([0-5]\d)\W*$`)
 	// digitLookalikes undoes the usual misreadings in a text that is known to hold only times.
 	digitLookalikes = strings.NewReplacer(
 		"o", "0", "d", "0", "q", "0", "l", "1", "i", "1", "t", "1", "|", "1", "s", "5", "z", "2", "g", "9",
@@ -41,7 +43,14 @@ func (time clockTime) String() string {
 
 // parseTimes returns the times of the school day in text, in order: "8h", "08:30", "8h-9h25".
 func parseTimes(text string) []clockTime {
-	rest := sharedUnitPattern.ReplaceAllString(frenchtext.Fold(text), "${1}h$2")
+	folded := frenchtext.Fold(text)
+	if groups := digitRangePattern.FindStringSubmatch(folded); groups != nil {
+		start, end := newClockTime(groups[1], groups[2]), newClockTime(groups[3], groups[4])
+		if start != noTime && start < end && end-start <= maxLessonDuration {
+			return []clockTime{start, end}
+		}
+	}
+	rest := sharedUnitPattern.ReplaceAllString(folded, "${1}h$2")
 	var times []clockTime
 	for {
 		groups := timePattern.FindStringSubmatchIndex(rest)

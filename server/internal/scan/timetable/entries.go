@@ -63,7 +63,7 @@ func parsePhrase(written line) phrase {
 	folded := frenchtext.Fold(written.Text)
 	switch {
 	case written.IsCornerMark:
-		parsed.week = parseCornerMark(written.Text)
+		parsed.week = parseCornerMark(written)
 	case noticePattern.MatchString(folded):
 		parsed.isCanceled = cancellationPattern.MatchString(folded)
 	default:
@@ -75,6 +75,9 @@ func parsePhrase(written line) phrase {
 		parsed.rest = groupPattern.ReplaceAllString(parsed.rest, "")
 		if times := parseTimes(parsed.rest); len(times) > 1 || len(times) == 1 && loneTimePattern.MatchString(parsed.rest) {
 			parsed.times, parsed.rest = times, writtenTimesPattern.ReplaceAllString(parsed.rest, "")
+			if countLetters(parsed.rest) == 0 && len(times) > 1 {
+				parsed.rest = ""
+			}
 		}
 		parsed.rest = strings.Trim(parsed.rest, " :-|")
 	}
@@ -132,13 +135,27 @@ func findSubjectSpans(phrases []phrase, matcher *subject.Matcher) []subjectSpan 
 	isFirstText := true
 	for index := 0; index < len(phrases); index++ {
 		span := matchSubjectAt(phrases, index, matcher)
-		isAccepted := span.match.Score >= minLaterSubjectScore || isFirstText && span.match.Score > 0
+		if span.match.Score == 0 && startsWeekAlternative(phrases, index) {
+			span.match = describeUnknownSubject(phrases[index].rest, phrases[index].line, matcher)
+		}
+		isAccepted := startsWeekAlternative(phrases, index) || span.match.Score >= minLaterSubjectScore || isFirstText && span.match.Score > 0
 		if isAccepted && (len(spans) == 0 || startsAnotherLesson(phrases, spans[len(spans)-1], index)) {
 			spans, index = append(spans, span), span.end-1
 		}
 		isFirstText = isFirstText && countLetters(phrases[index].rest) < minUnknownLength && len(spans) == 0
 	}
 	return spans
+}
+
+// startsWeekAlternative reports whether a phrase is one of "Sem. A : Latin" and "Sem. B : Grec".
+func startsWeekAlternative(phrases []phrase, index int) bool {
+	isMarkedSubject := func(candidate phrase) bool {
+		return candidate.week != "" && countLetters(candidate.rest) >= minUnknownLength &&
+			parseRoom(candidate.rest) == "" && !teacherPattern.MatchString(candidate.rest)
+	}
+	return isMarkedSubject(phrases[index]) && slices.ContainsFunc(phrases, func(other phrase) bool {
+		return isMarkedSubject(other) && other.week != phrases[index].week
+	})
 }
 
 func startsAnotherLesson(phrases []phrase, previous subjectSpan, index int) bool {
@@ -155,8 +172,8 @@ func startsAnotherLesson(phrases []phrase, previous subjectSpan, index int) bool
 func matchSubjectAt(phrases []phrase, first int, matcher *subject.Matcher) subjectSpan {
 	best := subjectSpan{first: first, end: first + 1}
 	text, bestRank := "", 0.0
-	for index := first; index < min(first+maxSubjectLineCount, len(phrases)) && phrases[index].rest != ""; index++ {
-		if index > first && parseRoom(phrases[index].rest) != "" {
+	for index := first; index < min(first+maxSubjectLineCount, len(phrases)) && countLetters(phrases[index].rest) > 0; index++ {
+		if index > first && (parseRoom(phrases[index].rest) != "" || startsWeekAlternative(phrases, index)) {
 			break
 		}
 		text += " " + phrases[index].rest

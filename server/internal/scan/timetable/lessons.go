@@ -38,7 +38,7 @@ func (t *table) findLessons(column dayColumn, axis timeAxis, matcher *subject.Ma
 			placed.column, placed.isGuessed = column, placed.isGuessed || column.isGuessed
 			placed.inheritWeek(weekHeaders)
 			placed.resolveTimes(axis)
-			if placed.subject.IsLesson && placed.isInsideTable(axis) {
+			if placed.subject.IsLesson && placed.isInsideTable(axis) && !placed.isStrayText() {
 				lessons = append(lessons, placed)
 			}
 		}
@@ -88,6 +88,9 @@ func (l *lesson) resolveTimes(axis timeAxis) {
 	if l.end <= l.start {
 		l.end = noTime
 	}
+	if isOpenBelow := l.cellArea.Max.Y >= l.column.area.Max.Y; isOpenBelow && len(l.times) < 2 {
+		end.isGuessed = true
+	}
 	duration := l.end - l.start
 	l.isGuessed = l.isGuessed || start.isGuessed || end.isGuessed || duration < minLessonDuration || duration > maxLessonDuration
 }
@@ -117,4 +120,9 @@ func (l *lesson) computeConfidence() float64 {
 		return min(l.subject.Score, guessedConfidence)
 	}
 	return min(l.subject.Score, maxConfidence)
+}
+
+// isStrayText is true for unreadable text in a strip too thin for a lesson, such as a break's label.
+func (l *lesson) isStrayText() bool {
+	return l.end != noTime && l.end-l.start < minLessonDuration && l.subject.Score <= unknownConfidence
 }

@@ -21,6 +21,14 @@ var weekPatterns = []*regexp.Regexp{
 	regexp.MustCompile(`^\W*(?:S\.?\s?)?([AB])\s*(?:[:)]|$)`),
 }
 
+// These patterns match the folded reading of a corner mark. A frame reads as "l", "i" or "t".
+var (
+	letterAPattern = regexp.MustCompile(`^[lit]?(?:a[lit]?)+$`)
+	letterBPattern = regexp.MustCompile(`^[lit]?(?:[b8][lit]?)+$`)
+	firstFortnightPattern = regexp.MustCompile(`q[1il]|^(?:[o0][1il]|s?a)+$`)
+	secondFortnightPattern = regexp.MustCompile(`q[2z]|^(?:[o0a]2|s?b)+$`)
+)
+
 var (
 	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
 	// noticePattern matches, in folded text, what school software prints over a lesson.
@@ -60,25 +68,17 @@ func cutWeek(text string) (week, rest string) {
 	return "", text
 }
 
-// parseCornerMark returns the week that the reading of a repeated corner mark shows, or "".
-func parseCornerMark(text string) string {
-	countAny := func(characters string) int {
-		count := 0
-		for _, character := range frenchtext.Fold(text) {
-			if strings.ContainsRune(characters, character) {
-				count++
-			}
-		}
-		return count
+// parseCornerMark returns the week that a corner mark shows, or "". Its reading may repeat it.
+func parseCornerMark(mark line) string {
+	text := strings.Join(frenchtext.FoldWords(mark.Text), "")
+	patternA, patternB := letterAPattern, letterBPattern
+	if isTwoCharacters := 4*mark.Bounds.Dx() > 5*mark.Bounds.Dy(); isTwoCharacters {
+		patternA, patternB = firstFortnightPattern, secondFortnightPattern
 	}
-	votesForA, votesForB := countAny("a4"), countAny("b8")
-	if countAny("qo0") > 0 && countAny("q12") > 0 {
-		votesForA, votesForB = countAny("1il"), countAny("2z")
-	}
-	switch {
-	case votesForA > votesForB:
+	switch isA, isB := patternA.MatchString(text), patternB.MatchString(text); {
+	case isA && !isB:
 		return weekA
-	case votesForB > votesForA:
+	case isB && !isA:
 		return weekB
 	default:
 		return ""

@@ -45,6 +45,9 @@ func cutCornerMark(ink, pageDarkInk *image.Gray) (raster.TextLine, bool) {
 	source, area := ink, mark.Inset(-2).Intersect(ink.Rect)
 	if isFramed(binary, mark) {
 		source, area = pageDarkInk, image.Rectangle{Min: mark.Min.Add(image.Pt(frameThickness, frameThickness)), Max: mark.Max}
+	} else if isRoundedCorner(binary, mark) {
+		fillArea(ink, area)
+		return raster.TextLine{}, false
 	}
 	crop := image.NewGray(image.Rectangle{Max: area.Size()})
 	draw.Draw(crop, crop.Rect, source, area.Min, draw.Src)
@@ -88,4 +91,11 @@ func isFramed(binary *image.Gray, mark image.Rectangle) bool {
 		}
 	}
 	return mark.Dx() >= minFrameWidth && float64(inkedCount) >= minFrameCoverage*float64(mark.Dx())
+}
+
+// isRoundedCorner reports whether mark is the page's background, seen past the corner of a block.
+func isRoundedCorner(binary *image.Gray, mark image.Rectangle) bool {
+	cell := binary.Rect
+	return (mark.Min.X == cell.Min.X || mark.Max.X == cell.Max.X) && (mark.Min.Y == cell.Min.Y || mark.Max.Y == cell.Max.Y) &&
+		mark.Dx() < minFrameWidth
 }

@@ -21,7 +21,8 @@ const (
 	noiseLevel           = 3
 	contrastPerRoughness = 7
 	faintEdgeRatio       = 2
-	maxFaintContrast     = 13
+	maxFaintContrast = 16
+	minBrightness = 64
 
 	// A rule is darker, over 2 × ruleRadius columns, than the rows ruleClearance above and below.
 	ruleRadius      = 20
@@ -59,19 +60,21 @@ func findHorizontalEdges(gray *image.Gray, colors chroma) *image.Gray {
 		}
 	}
 	markRules(edges, gray)
-	eraseFaintEdges(edges)
+	eraseFaintEdges(edges, gray)
 	markColorSteps(edges, gray, colors)
 	return edges
 }
 
 // eraseFaintEdges removes the edges that are much fainter than the page's typical one: folds,
-// shadows and writing that shows through the paper.
-func eraseFaintEdges(edges *image.Gray) {
+// shadows and writing that shows through the paper. Contrasts are compared as if on white.
+func eraseFaintEdges(edges, gray *image.Gray) {
 	var histogram [256]int32
-	for _, contrast := range edges.Pix {
-		histogram[contrast]++
+	for index, contrast := range edges.Pix {
+		if contrast > 0 {
+			edges.Pix[index] = uint8(min(int(contrast)*background/max(int(gray.Pix[index]), minBrightness), background))
+			histogram[edges.Pix[index]]++
+		}
 	}
-	histogram[0] = 0
 	minContrast := uint8(min(findMedianLevel(&histogram)/faintEdgeRatio, maxFaintContrast))
 	for index, contrast := range edges.Pix {
 		if contrast <= minContrast {

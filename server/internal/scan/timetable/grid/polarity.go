@@ -14,8 +14,10 @@ const (
 	tileReachY = 1
 	// minStrokeContrast is the difference from the background, in grey levels, that is writing.
 	minStrokeContrast = 18
+	// strokeReach is the distance from the middle of a stroke to the background beside it.
+	strokeReach = 4
 	// minStrokeEnergy is the summed contrast of the smallest letter.
-	minStrokeEnergy = 500
+	minStrokeEnergy = 300
 )
 
 // inkLayers holds the strokes of a page under both assumptions, each dark on white.
@@ -101,12 +103,12 @@ func (layers inkLayers) measureStrokes(tiles tiling) (lightExcess []int, totalEn
 	}
 	lightExcess = make([]int, len(histograms))
 	tiles.visitSpans(func(tileIndex int, span raster.Run) {
-		dark, light := getSpan(layers.dark, span), getSpan(layers.light, span)
-		for x, value := range getSpan(layers.gray, span) {
-			difference := int(value) - medians[tileIndex]
-			if contrast := min(-difference, background-int(dark[x])); contrast >= minStrokeContrast {
+		row := getSpan(layers.gray, span)
+		for x := strokeReach; x < len(row)-strokeReach; x++ {
+			value, left, right := int(row[x]), int(row[x-strokeReach]), int(row[x+strokeReach])
+			if contrast := min(medians[tileIndex], left, right) - value; contrast >= minStrokeContrast {
 				lightExcess[tileIndex], totalEnergy = lightExcess[tileIndex]-contrast, totalEnergy+contrast
-			} else if contrast := min(difference, background-int(light[x])); contrast >= minStrokeContrast {
+			} else if contrast := value - max(medians[tileIndex], left, right); contrast >= minStrokeContrast {
 				lightExcess[tileIndex], totalEnergy = lightExcess[tileIndex]+contrast, totalEnergy+contrast
 			}
 		}
