@@ -1,0 +1,116 @@
+package fact
+
+import (
+	"slices"
+	"strings"
+
+	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/grammar"
+	"buvard/server/internal/generator/outline"
+	"buvard/server/internal/subject"
+)
+
+var (
+	languageSubjects     = []string{"Anglais", "Espagnol", "Allemand", "Italien", "Latin"}
+	quantitativeSubjects = []string{"Mathématiques", "Physique-Chimie", "NSI", "SNT", "Technologie"}
+)
+
+// extractor reads the sections of one lesson.
+type extractor struct {
+	vocabulary *vocabulary
+	title      string
+	language   string
+	// isQuantitative reports a subject whose numbers are worked examples rather than facts.
+	isQuantitative bool
+	section        outline.Section
+}
+
+// Analyze extracts the facts of lesson. Its time is linear in the length of the text.
+func Analyze(lesson generator.Lesson) Analysis {
+	sections := outline.Parse(lesson.Text)
+	match, _ := subject.NewMatcher(nil).Match(lesson.Subject)
+	reader := extractor{
+		vocabulary:     indexVocabulary(sections),
+		title:          lesson.Title,
+		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
+	}
+	if slices.Contains(languageSubjects, match.Name) {
+		reader.language = strings.ToLower(match.Name)
+	}
+	var facts []Fact
+	for _, section := range sections {
+		reader.section = section
+		for _, found := range reader.extractSection() {
+			found.Heading = section.Heading
+			facts = append(facts, found)
+		}
+	}
+	reader.vocabulary.markDefinedTerms(facts)
+	return Analysis{
+		Title:      lesson.Title,
+		Facts:      removeFlawedFacts(reader.chooseGaps(facts)),
+		KeyPhrases: reader.vocabulary.listKeyPhrases(),
+		People:     reader.vocabulary.people,
+		Language:   reader.language,
+		WordCount:  reader.vocabulary.wordCount,
+	}
+}
+
+func (reader *extractor) extractSection() []Fact {
+	var facts []Fact
+	for index, block := range reader.section.Blocks {
+		switch {
+		case block.Rows != nil:
+			facts = append(facts, reader.extractTable(block.Rows)...)
+		case block.Items != nil:
+			facts = append(facts, reader.extractList(index)...)
+		default:
+			facts = append(facts, reader.extractParagraph(block.Paragraph)...)
+		}
+	}
+	return reader.addHeadingFact(facts)
+}
+
+// extractParagraph reads a paragraph or a list item.
+func (reader *extractor) extractParagraph(text string) []Fact {
+	if pairs := reader.extractTranslationLine(text); pairs != nil {
+		return pairs
+	}
+	sentences := grammar.SplitSentences(text)
+	if entry, sentenceCount := reader.extractEntry(sentences); sentenceCount > 0 {
+		return append([]Fact{entry}, reader.extractSentences(sentences[sentenceCount:])...)
+	}
+	return reader.extractSentences(sentences)
+}
+
+// Lengths past which a question or an answer no longer fits a card, in bytes.
+const (
+	maxQuestionLength = 290
+	maxAnswerLength   = 340
+)
+
+// removeFlawedFacts drops each fact that is oversized, gives its answer away or repeats another.
+func removeFlawedFacts(facts []Fact) []Fact {
+	seenKeys := map[string]bool{}
+	return slices.DeleteFunc(facts, func(current Fact) bool {
+		if len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
+			!grammar.IsBalanced(current.Question) || givesAnswerAway(current) {
+			return true
+		}
+		key := frenchtext.Fold(current.Question)
+		if current.Kind == Definition {
+			key = getPhraseKey(current.Term)
+		}
+		isRepeated := seenKeys[key]
+		seenKeys[key] = true
+		return isRepeated
+	})
+}
+
+func givesAnswerAway(current Fact) bool {
+	if current.Kind == Translation || current.Kind == Property {
+		return frenchtext.Fold(current.Term) == frenchtext.Fold(current.Answer)
+	}
+	return grammar.Mentions(current.Question, current.Answer)
+}

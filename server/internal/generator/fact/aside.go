@@ -1,0 +1,168 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator/grammar"
+)
+
+var (
+	parenthesisPattern = regexp.MustCompile(` \(([^()]+)\)`)
+	// glossPattern captures the explanation that follows a term after a comma.
+	glossPattern        = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? )[^:;(),]+)(?:,|$)`)
+	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
+	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|appelée?s?|nommée?s?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
+)
+
+// extractAsides returns the definitions and dates that a sentence gives in passing.
+func (reader *extractor) extractAsides(current statement) []Fact {
+	var facts []Fact
+	text := current.text
+	for _, match := range parenthesisPattern.FindAllStringSubmatchIndex(text, -1) {
+		if found, isFound := reader.readParenthesis(text[:match[0]], text[match[2]:match[3]]); isFound {
+			facts = append(facts, found)
+		}
+	}
+	for _, match := range glossPattern.FindAllStringSubmatchIndex(text, -1) {
+		if found, isFound := reader.readGloss(text, match); isFound {
+			facts = append(facts, found)
+		}
+	}
+	if found, isFound := reader.readIntroducedName(current); isFound {
+		facts = append(facts, found)
+	}
+	for index := range facts {
+		facts[index].Source, facts[index].Priority = current.source, HighPriority
+	}
+	return facts
+}
+
+// findTrailingPhrase returns the noun phrase that ends text, and what precedes its article.
+func findTrailingPhrase(text string) (phrase grammar.NounPhrase, before string, isFound bool) {
+	text = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(text)
+	phrases := grammar.FindNounPhrases(text)
+	if len(phrases) == 0 || phrases[len(phrases)-1].End != len(text) {
+		return grammar.NounPhrase{}, "", false
+	}
+	phrase = phrases[len(phrases)-1]
+	before = strings.TrimSpace(text[:phrase.Start])
+	return phrase, strings.TrimSpace(before[:len(before)-len(phrase.Article)]), true
+}
+
+// isNounComplement reports whether phrase completes an earlier noun, as in "la hausse des prix".
+// An aside after it may then be about either noun.
+func isNounComplement(phrase grammar.NounPhrase, before string) bool {
+	return phrase.Article == "du" || phrase.Article == "des" || strings.HasSuffix(before, " de") || strings.HasSuffix(before, " d'")
+}
+
+func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
+	if acronymPattern.MatchString(content) {
+		return readAcronym(content, before)
+	}
+	phrase, opening, isFound := findTrailingPhrase(before)
+	if !isFound {
+		return Fact{}, false
+	}
+	term := formatWithArticle(phrase)
+	if date, isDate := grammar.ParseDate(content); isDate {
+		isNamedEvent := phrase.IsProper && len(grammar.FindPeople(term)) == 0 || eventNouns.HasNoun(grammar.GetHeadNoun(term))
+		return reader.newLabelledEvent(term, date), isNamedEvent && grammar.CountWords(phrase.Core) > 1 && !isNounComplement(phrase, opening)
+	}
+	if acronymPattern.MatchString(phrase.Core) {
+		return readAcronym(phrase.Core, content)
+	}
+	meaning := glossPrefixPattern.ReplaceAllString(content, "")
+	head := grammar.GetHeadNoun(meaning)
+	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") && !grammar.GetFirstToken(meaning).IsCapitalized() &&
+		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && grammar.CountWords(meaning) > 1
+	return reader.newDefinition(term, meaning), isCategory && isGlossable(phrase, opening) ||
+		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) && !strings.ContainsAny(meaning, "0123456789")
+}
+
+var relativeClausePattern = regexp.MustCompile(` (?:qui|que|qu'|dont|où|par le(?:squel|quel)|par laquelle)\b.*|(?: où .*)`)
+
+func cutAtRelativeClause(text string) string { return relativeClausePattern.ReplaceAllString(text, "") }
+
+// isGlossable reports whether phrase is technical enough for an aside to be its definition.
+func isGlossable(phrase grammar.NounPhrase, before string) bool {
+	head := grammar.GetHeadNoun(phrase.Core)
+	isEverydayNoun := grammar.CountWords(phrase.Core) == 1 && grammar.CategoryNouns.HasNoun(head)
+	return !isNounComplement(phrase, before) && !grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head) &&
+		!isEverydayNoun && grammar.GetFirstToken(phrase.Core).Lower == head
+}
+
+var acronymPattern = regexp.MustCompile(`^\p{Lu}{2,6}$`)
+
+// readAcronym finds in text the run of words whose initials spell acronym.
+func readAcronym(acronym, text string) (Fact, bool) {
+	var words []grammar.Token
+	initials := ""
+	for _, token := range grammar.Tokenize(text) {
+		if folded := frenchtext.Fold(token.Text); token.IsContentWord() && folded != "" {
+			words, initials = append(words, token), initials+folded[:1]
+		}
+	}
+	letters := frenchtext.Fold(acronym)
+	index := strings.LastIndex(initials, letters)
+	if index < 0 {
+		return Fact{}, false
+	}
+	expansion := text[words[index].Start:words[index+len(letters)-1].End]
+	return Fact{Kind: Note, Term: acronym, Question: "Que signifie le sigle " + acronym + " ?", Answer: expansion}, true
+}
+
+func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
+	phrase, opening, isFound := findTrailingPhrase(text[:match[0]])
+	const explicitGroup, appositionGroup = 2, 6
+	start, end := max(match[2], match[4], match[6]), max(match[3], match[5], match[7])
+	meaning := cutAtMainVerb(text[start:end])
+	if !isFound || grammar.CountWords(meaning) < minMeaningWordCount || !grammar.IsSelfContained("La chose est "+meaning) {
+		return Fact{}, false
+	}
+	first := grammar.GetFirstToken(meaning)
+	isNominal := first.IsDeterminer() && !first.IsPreposition()
+	found := reader.newDefinition(formatWithArticle(phrase), meaning)
+	if match[explicitGroup] >= 0 {
+		isClear := !isNounComplement(phrase, opening) || reader.vocabulary.computeSalience(phrase) >= MinKeyPhraseSalience
+		return found, isNominal && isClear && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(phrase.Core))
+	}
+	// A bare apposition could be the next item of a list, or the subject after an opening phrase.
+	const minAppositionWordCount = 6
+	isApposition := match[appositionGroup] < 0 || grammar.CountWords(meaning) >= minAppositionWordCount &&
+		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !strings.Contains(cutAtRelativeClause(meaning), " et l") &&
+		(grammar.HasFiniteVerb(opening) && end == len(text) && !strings.Contains(opening, ",") || opening == "")
+	return found, isApposition && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && isGlossable(phrase, opening)
+}
+
+// cutAtMainVerb ends a gloss where the sentence around it resumes.
+func cutAtMainVerb(gloss string) string {
+	parts := strings.Split(gloss, ", ")
+	for index := 1; index < len(parts); index++ {
+		first := grammar.GetFirstToken(parts[index])
+		if grammar.HasFiniteVerb("qui "+first.Text) && first.IsContentWord() || first.Lower == "et" || first.Lower == "mais" || grammar.HasFiniteVerb(parts[index]) {
+			return strings.Join(parts[:index], ", ")
+		}
+	}
+	return strings.TrimSpace(gloss)
+}
+
+// readIntroducedName reads "des soldats appelés « poilus »" as a name to find in its sentence.
+func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
+	match := introducedAsPattern.FindStringSubmatchIndex(current.text)
+	if match == nil || !current.isSelfContained {
+		return Fact{}, false
+	}
+	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
+	before := current.text[:match[0]]
+	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") || strings.HasSuffix(before, " ce") || strings.HasPrefix(name, "aussi") {
+		return Fact{}, false
+	}
+	found := reader.newDefinition(name, current.text)
+	found.Kind, found.Question = Note, "Qu'appelle-t-on "+found.Term+" ?"
+	if article, _ := grammar.SplitArticle(found.Term); article == "" {
+		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
+	}
+	return found, true
+}

@@ -1,0 +1,142 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+	"buvard/server/internal/generator/outline"
+)
+
+const (
+	maxTermWordCount    = 7
+	minMeaningWordCount = 3
+	// maxCardLength, in bytes, is the answer and detail past which the detail is left out.
+	maxCardLength = 300
+)
+
+// newDefinition returns the definition of term, which may have its article.
+func (reader *extractor) newDefinition(term, meaning string) Fact {
+	term = strings.Trim(term, `«»" `)
+	if !grammar.IsBalanced(term) {
+		term = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(term)
+	}
+	found := Fact{Kind: Definition, Answer: grammar.TrimPunctuation(meaning), Priority: TopPriority}
+	var hasArticle bool
+	found.Term, hasArticle = reader.vocabulary.addArticle(term)
+	_, isPerson := matchSubjectPerson(term)
+	isName := !hasArticle && grammar.GetFirstToken(term).IsCapitalized() && reader.vocabulary.surnames[term]
+	switch {
+	case isPerson || isName:
+		found.Kind, found.Term, found.Question = Note, term, "Qui est "+grammar.Decapitalize(term)+" ?"
+	case !hasArticle:
+		found.Question = "Que désigne " + grammar.Quote(term) + " ?"
+		if grammar.IsInfinitive(grammar.GetFirstToken(term)) {
+			found.Question = "Que signifie " + grammar.Quote(grammar.Decapitalize(term)) + " ?"
+		}
+	case grammar.GetAgreement(found.Term).IsPlural:
+		found.Question = "Que sont " + found.Term + " ?"
+	default:
+		found.Question = grammar.PrependWord("Qu'est-ce que", found.Term) + " ?"
+	}
+	return found
+}
+
+// withDetail adds detail to found when both fit a card.
+func withDetail(found Fact, detail string) Fact {
+	if len(found.Answer)+len(detail) <= maxCardLength {
+		found.Detail = detail
+	}
+	return found
+}
+
+// isTerm reports whether text is short and precise enough to be defined.
+func isTerm(text string) bool {
+	first := grammar.GetFirstToken(text)
+	article, core := grammar.SplitArticle(text)
+	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
+	return isOpenedByArticle && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
+		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
+}
+
+var (
+	definingVerbPattern = regexp.MustCompile(`^(?:désignent|désigne|signifie|se définit comme|se définissent comme|` +
+		`(?:est|sont|peut être|peut se) défini[er]?s? comme|renvoie à l'idée d[e']|(?:correspond|correspondent)(?: à|( aux?))) ?`)
+	// restatementPattern matches "X, c'est Y".
+	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
+	synonymPattern     = regexp.MustCompile(`^(?:ou|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?))\b`)
+)
+
+// extractDirectDefinition reads a sentence whose subject is the term: "Une norme est une règle…".
+func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool) {
+	term, meaning, isFound := reader.cutDirectDefinition(current)
+	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount || !grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
+		return Fact{}, false
+	}
+	detail := current.continuation
+	if synonymPattern.MatchString(current.clause.Apposition) {
+		detail = strings.TrimSpace(grammar.FormatSentence(term+", "+current.clause.Apposition) + " " + detail)
+	}
+	return withDetail(reader.newDefinition(term, meaning), detail), true
+}
+
+func cutAtClause(text string) string { return grammar.SplitOutsideNesting(text, clauseSeparators)[0] }
+
+// scopeLeadPattern matches an opening phrase that leaves a definition true: "En économie,".
+var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour les )`)
+
+func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
+	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
+		return grammar.Decapitalize(match[1]), match[2], true
+	}
+	clause := current.clause
+	if !current.hasClause || clause.HasPronounSubject() || !scopeLeadPattern.MatchString(clause.Lead) {
+		return "", "", false
+	}
+	predicate := clause.GetPredicate()
+	if match := definingVerbPattern.FindStringSubmatch(predicate); match != nil {
+		meaning = predicate[len(match[0]):]
+		if article := map[string]string{" au": "le ", " aux": "les "}[match[1]]; article != "" {
+			meaning = article + meaning
+		}
+		return clause.Subject, meaning, !strings.HasPrefix(clause.Verb, "correspond") || reader.isDefiningAttribute(clause.Subject, meaning)
+	}
+	isPresentCopula := clause.Clitics == "" && (clause.Verb == "est" || clause.Verb == "sont")
+	meaning = domainPattern.ReplaceAllString(clause.Complement, "")
+	return clause.Subject, meaning, isPresentCopula && reader.isDefiningAttribute(clause.Subject, meaning)
+}
+
+var (
+	domainPattern      = regexp.MustCompile(`^en \pL+ `)
+	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\b(?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?|très)\b`)
+)
+
+// isDefiningAttribute tells "Un séisme est une secousse du sol" from "La ville est un enjeu majeur".
+func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
+	const minAttributeWordCount = 5
+	attributeArticle, attributeCore := grammar.SplitArticle(attribute)
+	subjectArticle, subjectCore := grammar.SplitArticle(subject)
+	head := grammar.GetHeadNoun(attribute)
+	opening := strings.Join(strings.Fields(attribute)[:min(minAttributeWordCount, grammar.CountWords(attribute))], " ")
+	if attributeArticle == "" || grammar.GetFirstToken(attribute).IsPreposition() || superlativePattern.MatchString(opening+" ") {
+		return false
+	}
+	if _, isPerson := matchSubjectPerson(subject); isPerson {
+		return grammar.PersonNouns[head]
+	}
+	isAnnounced := reader.section.Rubric == outline.DefinitionRubric || getPhraseKey(subject) == getPhraseKey(reader.section.Heading)
+	isJudgement := grammar.EvaluationNouns.HasNoun(head) || grammar.EvaluationNouns[grammar.GetFirstToken(attributeCore).Lower]
+	isGeneric := subjectArticle == "un" || subjectArticle == "une"
+	subjectHead := grammar.GetHeadNoun(subject)
+	isPlace := grammar.GetFirstToken(subjectCore).IsCapitalized() && placeNouns.HasNoun(head)
+	switch {
+	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace,
+		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric && strings.Contains(subjectCore, " d"):
+		return false
+	case isAnnounced:
+		return !isJudgement || reader.section.Rubric == outline.DefinitionRubric
+	}
+	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || grammar.CategoryNouns.HasNoun(head))
+}
+
+var placeNouns = grammar.NewWordSet("pays état puissance ville région territoire espace république démocratie monarchie dictature")

@@ -1,0 +1,139 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+	"buvard/server/internal/generator/outline"
+)
+
+const (
+	minItemCount = 2
+	maxItemCount = 8
+)
+
+var (
+	itemSeparators = grammar.NewWordSet(", ; et")
+	// countedNounPattern captures the phrase that announces a list: "trois types de risques".
+	countedNounPattern = regexp.MustCompile(`(?:^| )(?:les |ses )?((deux|trois|quatre|cinq|six|sept|huit|[2-8]|plusieurs|différent[e]?s) \pL.*)$`)
+	existentialPattern = regexp.MustCompile(`^(?:Il existe|Il y a|On (?:distingue|compte|trouve|peut distinguer|identifie|retient))$`)
+	itemCounts         = map[string]int{"deux": 2, "trois": 3, "quatre": 4, "cinq": 5, "six": 6, "sept": 7, "huit": 8, "2": 2, "3": 3, "4": 4, "5": 5, "6": 6, "7": 7, "8": 8}
+)
+
+// askForList words the question that introduction, the words before a colon, answers with a list.
+func askForList(introduction string) (question string, announcedCount int, isFound bool) {
+	introduction = grammar.RemoveAsides(grammar.TrimPunctuation(grammar.RemoveConnectors(introduction)))
+	match := countedNounPattern.FindStringSubmatchIndex(introduction)
+	if match == nil || !grammar.IsSelfContained(introduction) {
+		return "", 0, false
+	}
+	opening, phrase, count := introduction[:match[0]], introduction[match[2]:], introduction[match[4]:match[5]]
+	phrase = strings.TrimPrefix(phrase, "plusieurs ")
+	which := grammar.Agreement{Gender: grammar.GetAgreement("les " + phrase).Gender, IsPlural: true}
+	switch {
+	case which.Gender == grammar.UnknownGender && existentialPattern.MatchString(opening):
+		question = "Cite les " + phrase + "."
+	case existentialPattern.MatchString(opening) && grammar.CountWords(phrase) > 2:
+		question = which.Inflect("Quel", "Quelle") + " sont les " + phrase + " ?"
+	case existentialPattern.MatchString(opening) || !grammar.HasFiniteVerb(opening):
+		return "", 0, false
+	case which.Gender == grammar.UnknownGender:
+		question = introduction + ". Cite-les."
+	default:
+		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
+	}
+	return question, itemCounts[count], !strings.Contains(phrase, ",")
+}
+
+// extractInlineEnumeration reads "Il existe trois types de X : a, b et c".
+func (*extractor) extractInlineEnumeration(current statement) (Fact, bool) {
+	introduction, list, hasColon := grammar.CutAtColon(current.text)
+	if !hasColon {
+		return Fact{}, false
+	}
+	question, _, isFound := askForList(introduction)
+	var items []string
+	for _, item := range grammar.SplitOutsideNesting(list, itemSeparators) {
+		if item != "" {
+			items = append(items, item)
+		}
+	}
+	_, isClause := grammar.ParseClause(list)
+	found := Fact{Kind: Enumeration, Question: question, Answer: list, Priority: TopPriority}
+	return found, isFound && len(items) >= minItemCount && !isClause
+}
+
+// extractList reads the list at blockIndex as a whole, then each of its items.
+func (reader *extractor) extractList(blockIndex int) []Fact {
+	block := reader.section.Blocks[blockIndex]
+	introduction := ""
+	if blockIndex > 0 {
+		if sentences := grammar.SplitSentences(reader.section.Blocks[blockIndex-1].Paragraph); len(sentences) > 0 {
+			introduction = sentences[len(sentences)-1]
+		}
+	}
+	var itemFacts []Fact
+	for _, item := range block.Items {
+		// A numbered list holds steps, or the answers to questions that the text leaves out.
+		if !block.IsOrdered || strings.HasSuffix(item, ".") && !grammar.IsInfinitive(grammar.GetFirstToken(item)) || strings.Contains(item, " : ") {
+			itemFacts = append(itemFacts, reader.extractParagraph(item)...)
+		}
+	}
+	found, isFound := reader.readList(block, introduction, blockIndex == 0 && len(itemFacts) == 0)
+	if !isFound {
+		return itemFacts
+	}
+	return append([]Fact{found}, itemFacts...)
+}
+
+func (reader *extractor) readList(block outline.Block, introduction string, isUnderHeading bool) (Fact, bool) {
+	items := shortenItems(block.Items)
+	if len(items) < minItemCount || len(items) > maxItemCount {
+		return Fact{}, false
+	}
+	found := Fact{Kind: Enumeration, Items: items, Answer: "• " + strings.Join(items, "\n• "), Priority: HighPriority}
+	found.Source = strings.TrimSpace(introduction + " " + strings.Join(items, " ; "))
+	heading := reader.section.Heading
+	if block.IsOrdered && grammar.IsInfinitive(grammar.GetFirstToken(items[0])) && heading != "" && !strings.HasSuffix(heading, "?") {
+		found.Kind, found.Term, found.Question = Procedure, heading, heading+" : quelles sont les étapes à suivre ?"
+		return found, true
+	}
+	if question, announcedCount, isFound := askForList(introduction); isFound && strings.HasSuffix(introduction, ":") {
+		found.Question = question
+		return found, announcedCount == 0 || announcedCount == len(items)
+	}
+	if label := grammar.TrimPunctuation(introduction); strings.HasSuffix(introduction, ":") && reader.isLessonStatement(introduction) && grammar.IsSelfContained(label) {
+		found.Question = "Complète la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
+		if isTerm(label) {
+			found.Question = reader.askForNote(label)
+		}
+		return found, isTerm(label) || grammar.HasFiniteVerb(label)
+	}
+	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.isWorkedExample(found.Answer) {
+		found.Question, found.Priority = reader.askForHeading(), MediumPriority
+		return found, true
+	}
+	return Fact{}, false
+}
+
+// shortenItems keeps the name of each item when the whole list is too long for a card. It returns
+// nil for a list of questions.
+func shortenItems(items []string) []string {
+	const maxListLength = 260
+	isTooLong := len(strings.Join(items, "")) > maxListLength
+	shortened := make([]string, len(items))
+	for index, item := range items {
+		if strings.HasSuffix(item, "?") {
+			return nil
+		}
+		if isTooLong {
+			name, _, _ := grammar.CutAtColon(grammar.RemoveAsides(item))
+			item = relativeTailPattern.ReplaceAllString(name, "")
+		}
+		shortened[index] = grammar.TrimPunctuation(item)
+	}
+	return shortened
+}
+
+var relativeTailPattern = regexp.MustCompile(`(?:, (?:qui|c'est-à-dire|avec|notamment) |\. ).*`)

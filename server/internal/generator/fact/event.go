@@ -1,0 +1,118 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+var eventNouns = grammar.NewWordSet(`bataille traité guerre révolution révolte loi édit accord crise conférence congrès
+	armistice attentat assassinat chute prise mort sacre couronnement création fondation naissance invention découverte
+	abolition proclamation signature déclaration débarquement libération indépendance appel construction élection massacre
+	génocide blocus krach coup serment nuit ouverture exécution entrée fin début capitulation rafle siège règne concile
+	arrivée victoire défaite adoption réforme unification réunification invasion interdiction persécution publication`)
+
+// newLabelledEvent asks for the date of an event that a noun phrase or a timeline entry names.
+func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact {
+	found := Fact{Kind: Event, Term: label, Date: date, Answer: date.String(), Priority: TopPriority}
+	if clause, isClause := grammar.ParseClause(label); isClause {
+		found.Question = clause.FormatQuestion(date.GetInterrogative())
+		return found
+	}
+	name, hasArticle := reader.vocabulary.addArticle(label)
+	head := grammar.GetFirstToken(label).Lower
+	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle && eventNouns[head] && article != "" {
+		name, hasArticle = grammar.PrependWord(article, lowerFirstWord(label)), true
+	}
+	switch {
+	case !hasArticle || !grammar.IsNounPhrase(grammar.RemoveAsides(name)) || head == strings.ToLower(label) && eventNouns[head] && reader.section.Heading != "":
+		found.Question = reader.addContext("à quelle date correspond " + grammar.Quote(label) + " ?")
+	case date.Precision == grammar.RangePrecision:
+		found.Question = "Quelles sont les dates " + grammar.PrependWord("de", name) + " ?"
+	case grammar.GetAgreement(name).IsPlural:
+		found.Question = "De quand datent " + name + " ?"
+	default:
+		found.Question = "De quand date " + name + " ?"
+	}
+	return found
+}
+
+// addContext prefixes a question with the heading that it depends on.
+func (reader *extractor) addContext(question string) string {
+	const maxContextWordCount = 8
+	heading := reader.section.Heading
+	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount {
+		heading = reader.title
+	}
+	if heading == "" || grammar.Mentions(question, heading) {
+		return grammar.Capitalize(question)
+	}
+	return heading + " : " + question
+}
+
+// extractEvent asks when the action of a dated sentence takes place.
+func (reader *extractor) extractEvent(current statement) (Fact, bool) {
+	text := grammar.RemoveAsides(cutAtClause(current.text))
+	dates := grammar.FindDates(text)
+	if len(dates) == 0 || reader.isQuantitative && dates[0].Preposition != "en" || !isSelfContainedPart(current, text) {
+		return Fact{}, false
+	}
+	date := dates[0]
+	found := Fact{Kind: Event, Date: date, Answer: date.String(), Priority: HighPriority}
+	if clause, isFound := removeDate(current, date); isFound {
+		found.Term = grammar.Capitalize(clause.FormatStatement())
+		found.Question = clause.FormatQuestion(date.GetInterrogative())
+		if !grammar.Mentions(found.Question+" "+found.Answer, current.text) {
+			found = withDetail(found, grammar.FormatSentence(current.text))
+		}
+		return found, true
+	}
+	if date.Precision == grammar.RangePrecision || !grammar.HasFiniteVerb(text) || date.Start == 0 && !current.hasClause || current.hasClause && len(dates) > 1 && date.Start == 0 {
+		return Fact{}, false
+	}
+	found.Answer = date.Text
+	found.Question = "Complète avec la date : " + grammar.Quote(grammar.FormatSentence(text[:date.End-len(date.Text)]+Blank+text[date.End:]))
+	return found, true
+}
+
+// isSelfContainedPart reports whether the opening part of a statement stands alone.
+func isSelfContainedPart(current statement, part string) bool {
+	return current.isSelfContained || grammar.IsSelfContained(part) && grammar.IsBalanced(part) &&
+		current.hasClause && !isVagueSubject(current.clause.Subject)
+}
+
+// statePattern matches a predicate that describes a lasting state, which no single date answers.
+var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
+
+// removeDate returns the main clause without date, provided that date belongs to the main verb.
+func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
+	clause := current.clause
+	if !current.hasClause || clause.HasPronounSubject() || statePattern.MatchString(clause.GetPredicate()) && !strings.HasPrefix(date.Preposition, "depuis") {
+		return clause, false
+	}
+	clause.Complement = clause.CutComplement()
+	complementDates := grammar.FindDates(clause.Complement)
+	if leadDate, isDate := grammar.ParseDate(strings.Split(clause.Lead, ", ")[0]); isDate && leadDate.Text == date.Text {
+		return clause, len(complementDates) == 0 && isSpecificAction(clause)
+	}
+	if len(complementDates) != 1 || complementDates[0].Text != date.Text || date.Preposition == "" && !grammar.GetFirstToken(date.Text).IsPreposition() {
+		return clause, false
+	}
+	before, after := clause.Complement[:complementDates[0].Start], clause.Complement[complementDates[0].End:]
+	for index, token := range grammar.Tokenize(before) {
+		isAuxiliaryComplement := index <= 1 && (clause.HasCopula() || clause.Verb == "a" || clause.Verb == "ont")
+		if token.IsSubordinator() && token.Lower != "comme" || grammar.IsParticiple(token) && !isAuxiliaryComplement && token.Text == token.Lower && !eventNouns[token.Lower] {
+			return clause, false
+		}
+	}
+	clause.Complement = strings.Join(strings.Fields(strings.Trim(before, ", ")+" "+strings.TrimLeft(after, ", ")), " ")
+	isBare := date.Precision == grammar.RangePrecision && clause.Complement == "" && clause.Verb != "dure"
+	return clause, !isBare && !strings.HasPrefix(after, " et ") && !strings.HasPrefix(after, " à ") || strings.HasPrefix(after, " à ") && len(complementDates) == 1 && !isBare
+}
+
+// isSpecificAction rejects a clause such as "tout change", which many dates would answer.
+func isSpecificAction(clause grammar.Clause) bool {
+	const minStemCount = 3
+	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount
+}

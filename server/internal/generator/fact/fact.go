@@ -1,0 +1,139 @@
+// Package fact finds what a lesson asks a student to remember, and words a question for each fact.
+package fact
+
+import (
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// Kind says what a Fact's Term and Answer are.
+type Kind int
+
+// Kinds of facts.
+const (
+	// Definition: Answer is the meaning of Term.
+	Definition Kind = iota
+	// Note: Answer is what the lesson says under the label Term, without defining it.
+	Note
+	// Event: Answer is the Date of the event Term.
+	Event
+	// Actor: Answer is the name of the Person who acts.
+	Actor
+	// Thesis: Answer is what the Person claims or is quoted as saying.
+	Thesis
+	// Cause: Answer is the reason or the aim that Question asks for.
+	Cause
+	// Relation: Answer completes a verb such as "permet" or "repose sur", which is Term.
+	Relation
+	// Enumeration: Items are the members of Term.
+	Enumeration
+	// Procedure: Items are ordered steps.
+	Procedure
+	// Property: Answer is a condition, a consequence or a formula.
+	Property
+	// Translation: Answer is Term in the other language.
+	Translation
+	// Figure: Answer is a quantity left out of a sentence.
+	Figure
+	// Gap: Answer is the key Phrase left out of a sentence.
+	Gap
+)
+
+// Fact is one thing to remember, with a French question that asks for it and stands alone.
+type Fact struct {
+	Kind     Kind
+	Question string
+	Answer   string
+	// Detail is what a card shows under Answer, if anything.
+	Detail string
+	Term   string
+	// Source is the sentence, line or table row of the lesson that states the fact.
+	Source string
+	// Heading is the heading above Source.
+	Heading string
+	// Priority ranks facts when a lesson has more than a study set holds.
+	Priority Priority
+
+	// GapSentence is the sentence of a Gap or a Figure, with a Blank in place of Answer.
+	GapSentence string
+	Items       []string
+	Date        grammar.Date
+	Person      grammar.Person
+	Phrase      grammar.NounPhrase
+}
+
+// Priority is how much a fact matters. Higher values matter more.
+type Priority int
+
+// Priorities.
+const (
+	// QuizOnlyPriority marks a second question about a sentence that already has a card.
+	QuizOnlyPriority Priority = iota
+	LowPriority
+	MediumPriority
+	HighPriority
+	TopPriority
+)
+
+// Blank replaces the answer in a sentence to complete.
+const Blank = "_____"
+
+// Analysis is the result of reading a lesson.
+type Analysis struct {
+	Title string
+	// Facts are in the order of the lesson.
+	Facts []Fact
+	// KeyPhrases are the lesson's salient noun phrases, most salient first.
+	KeyPhrases []KeyPhrase
+	// People are those whom the lesson names, each once.
+	People []grammar.Person
+	// Language is the French name of the language taught ("anglais"), or empty.
+	Language  string
+	WordCount int
+}
+
+// FilterByKind returns the facts of the given kinds, in the order of the lesson.
+func (analysis Analysis) FilterByKind(kinds ...Kind) []Fact {
+	var facts []Fact
+	for _, current := range analysis.Facts {
+		for _, kind := range kinds {
+			if current.Kind == kind {
+				facts = append(facts, current)
+			}
+		}
+	}
+	return facts
+}
+
+// KeyPhrase is a noun phrase and how strongly the lesson marks it as one of its notions.
+type KeyPhrase struct {
+	grammar.NounPhrase
+	Salience int
+}
+
+// AskForAuthor words the question that asks whose idea claim is.
+func AskForAuthor(claim string) string {
+	return "À qui doit-on l'idée suivante ? " + grammar.Quote(grammar.FormatSentence(claim))
+}
+
+// FormatCompletion words the instruction to fill the Blank of sentence.
+func FormatCompletion(sentence string) string {
+	return "Complète : " + grammar.Quote(grammar.FormatSentence(sentence))
+}
+
+// FormatAnswer returns Answer with the capital and the stop that it needs to be shown alone.
+func (current Fact) FormatAnswer() string {
+	switch {
+	case current.Kind == Translation, current.Kind == Gap, current.Kind == Figure, current.Kind == Actor, strings.Contains(current.Answer, "\n"):
+		return current.Answer
+	case current.Kind == Event, current.Kind == Property && strings.HasPrefix(current.Answer, current.Term+" = "):
+		return grammar.Capitalize(current.Answer)
+	}
+	return grammar.FormatSentence(current.Answer)
+}
+
+// FillGapSentence returns GapSentence with filler in place of its Blank.
+func (current Fact) FillGapSentence(filler string) string {
+	return strings.Replace(current.GapSentence, Blank, filler, 1)
+}

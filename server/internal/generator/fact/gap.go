@@ -1,0 +1,125 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+const (
+	minGapSentenceWordCount = 6
+	maxGapSentenceLength    = 230
+	// minClueCount is how many content words must remain around a blank to identify it.
+	minClueCount = 3
+)
+
+// selectGapSentence returns the statement, or its first clause, when it can be shown with a blank.
+func selectGapSentence(current statement) (string, bool) {
+	text := current.text
+	if len(text) > maxGapSentenceLength {
+		text = grammar.RemoveAsides(text)
+	}
+	if len(text) > maxGapSentenceLength || !current.isSelfContained {
+		text = cutAtClause(text)
+	}
+	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !grammar.GetFirstToken(text).IsSubordinator()
+	return text, isStatement && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minGapSentenceWordCount &&
+		isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
+}
+
+// figurePattern captures a quantity: a number, then the unit that makes it one.
+var figurePattern = regexp.MustCompile(
+	`(?:^|[ (])((?:\d{1,3}(?: \d{3})+|\d+(?:,\d+)?)(?: ?%| millions?| milliards?)|\d{1,3}(?: \d{3})+|(\d+(?:,\d+)?) (?:km|m |mètres|kilomètres|ans|jours|heures|°C|habitants|hab|États|pays|euros|€|membres|régions|départements|syllabes|vers |chromosomes))`)
+
+// extractFigure leaves a quantity out of its sentence.
+func (reader *extractor) extractFigure(current statement) (Fact, bool) {
+	text, isUsable := selectGapSentence(current)
+	match := figurePattern.FindStringSubmatchIndex(text)
+	if !isUsable || match == nil || reader.isQuantitative {
+		return Fact{}, false
+	}
+	start, end := match[2], match[3]
+	if match[4] >= 0 {
+		end = match[5]
+	}
+	for _, date := range grammar.FindDates(text) {
+		if date.Start <= start && start < date.End {
+			return Fact{}, false
+		}
+	}
+	sentence := grammar.FormatSentence(text[:start] + Blank + text[end:])
+	question := "Complète avec le bon chiffre : " + grammar.Quote(sentence)
+	return Fact{Kind: Figure, Question: question, GapSentence: sentence, Answer: text[start:end], Priority: HighPriority}, true
+}
+
+// markGapCandidate returns a Gap whose Question is the whole sentence. chooseGaps picks the blank
+// once the lesson's defined terms are known.
+func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
+	text, isUsable := selectGapSentence(current)
+	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !reader.isWorkedExample(text)
+}
+
+// chooseGaps blanks the most salient phrase of each candidate, and drops those that have none.
+func (reader *extractor) chooseGaps(facts []Fact) []Fact {
+	var completed []Fact
+	answerCounts := map[string]int{}
+	for _, current := range facts {
+		if current.Kind != Gap {
+			completed = append(completed, current)
+			continue
+		}
+		sentence := current.Question
+		phrase, salience := reader.findBestGap(sentence, answerCounts)
+		if salience < MinKeyPhraseSalience {
+			continue
+		}
+		if current.Priority != QuizOnlyPriority {
+			answerCounts[getPhraseKey(phrase.Core)]++
+		}
+		if current.Priority == LowPriority && salience > definedTermWeight {
+			current.Priority = MediumPriority
+		}
+		current.Phrase, current.Answer, current.Term = phrase, phrase.Core, formatWithArticle(phrase)
+		current.GapSentence = grammar.FormatSentence(sentence[:phrase.Start] + Blank + sentence[phrase.End:])
+		current.Question = FormatCompletion(current.GapSentence)
+		completed = append(completed, current)
+	}
+	return completed
+}
+
+// Penalties on the salience of a phrase that would make a poor blank.
+const (
+	titlePenalty      = 4
+	repetitionPenalty = 3
+)
+
+func (reader *extractor) findBestGap(sentence string, answerCounts map[string]int) (best grammar.NounPhrase, bestSalience int) {
+	for _, phrase := range grammar.FindNounPhrases(sentence) {
+		before, after := sentence[:phrase.Start], sentence[phrase.End:]
+		if grammar.SharesStem(phrase.Core, before+" "+after) && grammar.Mentions(before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
+			len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) || isListItem(before, after) {
+			continue
+		}
+		salience := reader.vocabulary.computeSalience(phrase) - repetitionPenalty*answerCounts[getPhraseKey(phrase.Core)]
+		if grammar.Mentions(reader.title, phrase.Core) {
+			salience -= titlePenalty
+		}
+		if salience >= bestSalience {
+			best, bestSalience = phrase, salience
+		}
+	}
+	return best, bestSalience
+}
+
+func isInsideAside(before string) bool {
+	return strings.Count(before, "(") > strings.Count(before, ")")
+}
+
+var exampleOpeningPattern = regexp.MustCompile(`(?:comme|notamment|par exemple|tel(?:le)?s? que) [^.:;]*$`)
+
+// isListItem reports whether the phrase between before and after is one example among others.
+func isListItem(before, after string) bool {
+	return exampleOpeningPattern.MatchString(before) && (strings.HasPrefix(after, ",") || strings.HasPrefix(after, " ou ") || strings.Contains(before, " ou ")) ||
+		strings.HasPrefix(after, "...") || strings.HasPrefix(after, ", etc")
+}

@@ -1,0 +1,77 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+const namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
+
+var (
+	// meaningFirstPatterns capture a meaning, then the name that it is given.
+	meaningFirstPatterns = []*regexp.Regexp{
+		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
+		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela) ?` + namedTermExpression),
+		regexp.MustCompile(`^(.+?) : (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? )[^,:;.()]+?)(?: ?[,(].*)?$`),
+	}
+	// backReferencePattern captures a name given to what the previous sentence describes.
+	backReferencePattern = regexp.MustCompile(
+		`^(?:C'est ce (?:que l'|qu')on (?:appelle|nomme) |On parle (?:alors |ici |donc )?d[e'] ?|On appelle cela |(?:C'est|Ce sont) (?:(l[ea]s? |l')))` + namedTermExpression)
+	// nameFirstPatterns capture a name, then its meaning.
+	nameFirstPatterns = []*regexp.Regexp{
+		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? ((?:l[ea]s? |l'|une? |toute?s? |tous |ce qu).+)$`),
+		regexp.MustCompile(`^On parle d[e'] ?(.+?) ((?:lorsqu|quand |si |s'il|pour désigner ).+)$`),
+		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
+	}
+	synonymGlossPattern = regexp.MustCompile(`^([^,]+), (?:aussi appelée?s?|appelée?s? aussi|également appelée?s?) ([^,()]+?)(?: \([^)]*\))?, `)
+)
+
+// extractNamedDefinition reads a sentence that gives a name: "On appelle X…", "… : c'est X".
+func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) {
+	for _, pattern := range nameFirstPatterns {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) && !grammar.GetFirstToken(match[1]).IsNumber() {
+			found := reader.newDefinition(match[1], strings.TrimPrefix(match[2], "pour désigner "))
+			if grammar.GetFirstToken(found.Answer).IsSubordinator() || strings.HasPrefix(found.Answer, "s'") {
+				found.Question = "Quand parle-t-on " + grammar.PrependWord("de", match[1]) + " ?"
+			}
+			return found, true
+		}
+	}
+	for _, pattern := range meaningFirstPatterns {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[2]) {
+			return reader.newDescribedName(match[2], match[1])
+		}
+	}
+	if match := backReferencePattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[1]+match[2]) {
+		found, isFound := reader.newDescribedName(match[1]+match[2], current.previous)
+		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
+		return found, isFound
+	}
+	if match := synonymGlossPattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) && current.hasClause {
+		found := reader.newDefinition(grammar.Decapitalize(match[1]), current.text)
+		return found, true
+	}
+	return Fact{}, false
+}
+
+var possessivePattern = regexp.MustCompile(`^(?:son|sa|leur) `)
+
+// isGivenName tells "c'est la périurbanisation" from "c'est le début de la crise".
+func isGivenName(text string) bool {
+	const maxNameWordCount = 5
+	text = possessivePattern.ReplaceAllString(text, "")
+	head := grammar.GetHeadNoun(text)
+	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") &&
+		!grammar.EvaluationNouns.HasNoun(head) && (!grammar.VagueNouns.HasNoun(head) || head == "effet")
+}
+
+// newDescribedName defines name by the words that lead to it, which may be a whole clause.
+func (reader *extractor) newDescribedName(name, description string) (Fact, bool) {
+	found := reader.newDefinition(possessivePattern.ReplaceAllString(name, ""), grammar.Decapitalize(description))
+	if _, isClause := grammar.ParseClause(description); isClause && found.Kind == Definition {
+		found.Question = "Qu'appelle-t-on " + found.Term + " ?"
+	}
+	return found, grammar.CountWords(description) >= minMeaningWordCount && grammar.IsSelfContained(description)
+}

@@ -1,0 +1,116 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// matchSubjectPerson returns the person whom subject names, after an optional title: "le général de Gaulle".
+func matchSubjectPerson(subject string) (grammar.Person, bool) {
+	people := grammar.FindPeople(subject)
+	if len(people) != 1 || people[0].End != len(subject) {
+		return grammar.Person{}, false
+	}
+	title := strings.TrimSpace(subject[:people[0].Start])
+	isTitle := grammar.PersonNouns[grammar.GetHeadNoun(title)] && !strings.HasSuffix(title, " de") && !strings.HasSuffix(title, "d'")
+	return people[0], title == "" || isTitle
+}
+
+// extractActor asks who does what a sentence says of a person.
+func (*extractor) extractActor(current statement) (Fact, bool) {
+	const minPredicateStemCount = 3
+	clause := current.clause
+	person, isPerson := matchSubjectPerson(clause.Subject)
+	if !current.hasClause || !isPerson || clause.IsNegative() {
+		return Fact{}, false
+	}
+	clause.Complement = clause.CutComplement()
+	predicate := clause.GetPredicate()
+	if clause.Lead != "" {
+		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
+	}
+	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
+	if len(grammar.ListStems(predicate)) < minPredicateStemCount || !grammar.IsSelfContained(clause.FormatStatement()) ||
+		!grammar.IsSelfContained(clause.Lead) || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
+		return Fact{}, false
+	}
+	found := Fact{Kind: Actor, Person: person, Question: question, Answer: person.Name, Priority: HighPriority}
+	if person.Gender == grammar.Feminine && clause.HasCopula() {
+		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
+	}
+	if !grammar.Mentions(question+" "+person.Name, current.text) {
+		found = withDetail(found, grammar.FormatSentence(current.text))
+	}
+	return found, true
+}
+
+var (
+	attributionPattern = regexp.MustCompile(`^(?:Selon|Pour|D'après|Chez) ([^,]+)(?:, (?:dans|en) [^,]+)?(?:, (.+))?$`)
+	reportingPattern   = regexp.MustCompile(`^(?:affirme|pense|soutient|considère|estime|montre|explique|souligne|écrit|observe|remarque|` +
+		`constate|démontre|rappelle|suppose|défend l'idée|a montré|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
+)
+
+// extractThesis reads "Selon Kant, …" and "Kant affirme que…".
+func (*extractor) extractThesis(current statement) (Fact, bool) {
+	author, claim := current.clause.Subject, ""
+	if match := attributionPattern.FindStringSubmatch(grammar.RemoveAsides(current.text)); match != nil {
+		author, claim = match[1], match[2]
+	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
+		claim = match[1]
+	}
+	person, isPerson := matchSubjectPerson(author)
+	if !isPerson || claim == "" || !grammar.IsSelfContained(claim) {
+		return Fact{}, false
+	}
+	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
+	clause, isClause := grammar.ParseClause(claim)
+	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && !isVagueSubject(clause.Subject) {
+		found.Term = clause.Subject
+		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
+		return found, true
+	}
+	found.Kind, found.Answer = Actor, person.Name
+	found.Question = AskForAuthor(claim)
+	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim, person.Surname)
+}
+
+var (
+	quotationPattern = regexp.MustCompile(`« ([^»]+) »|"([^"]+)"`)
+	// signaturePattern matches what stands between a quotation and the name that signs it.
+	signaturePattern = regexp.MustCompile(`^[ .,]*(?:[(-]|écrit|dit|affirme|disait|selon) ?$`)
+)
+
+// extractQuotation asks for the author of a quotation that the sentence attributes to one person.
+func (*extractor) extractQuotation(current statement) (Fact, bool) {
+	const minQuotationWordCount = 5
+	match := quotationPattern.FindStringSubmatchIndex(current.text)
+	if match == nil {
+		return Fact{}, false
+	}
+	quotation := grammar.TrimPunctuation(strings.Trim(current.text[match[0]:match[1]], `«»" `))
+	before, after := current.text[:match[0]], current.text[match[1]:]
+	authors := grammar.FindPeople(after)
+	if len(authors) == 0 || !signaturePattern.MatchString(after[:authors[0].Start]) {
+		authors = grammar.FindPeople(before)
+		isIntroduced := strings.HasSuffix(before, ": ") || strings.HasSuffix(before, "que ") || strings.HasSuffix(before, ", ")
+		if len(authors) != 1 || !isIntroduced || !isSpeaker(current, authors[0]) {
+			return Fact{}, false
+		}
+	}
+	found := Fact{
+		Kind: Actor, Person: authors[0], Answer: authors[0].Name, Priority: TopPriority,
+		Question: "De qui est la citation " + grammar.Quote(quotation) + " ?",
+	}
+	if grammar.CountWords(before) > minQuotationWordCount && current.isSelfContained {
+		found = withDetail(found, grammar.FormatSentence(current.text))
+	}
+	return found, grammar.CountWords(quotation) >= minQuotationWordCount
+}
+
+func isSpeaker(current statement, person grammar.Person) bool {
+	opening := strings.TrimSpace(current.text[:person.Start])
+	return opening == "" || strings.HasSuffix(current.clause.Subject, person.Name) || attributionPattern.MatchString(opening+" x") ||
+		strings.HasPrefix(opening, "Comme l")
+}

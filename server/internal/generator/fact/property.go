@@ -1,0 +1,105 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+	"buvard/server/internal/generator/outline"
+)
+
+var (
+	implicationPattern = regexp.MustCompile(`^((?:[^,]+, )?(?:[Ss]i |[Ss]'il|Lorsque? |Lorsqu'|Quand ).+?)(,? alors|,) (.+)$`)
+	thenPattern        = regexp.MustCompile(`^(.*(?:[Ss]i |[Ss]'il).+?)(,? alors) (.+)$`)
+	correlationPattern = regexp.MustCompile(`^((?:Plus|Moins) [^,]+, )((?:plus|moins) .+)$`)
+	conditionPattern   = regexp.MustCompile(`,? ((?:si et seulement si |si |s'ils? |lorsque |lorsqu'|quand |à condition ).+)$`)
+	methodPattern      = regexp.MustCompile(`^Pour ([^,]+), ((?:on |il faut |il suffit ).+)$`)
+	instrumentPattern  = regexp.MustCompile(`^On utilise (.+?) (pour .+)$`)
+	digitPattern       = regexp.MustCompile(`[1-9]`)
+)
+
+// isWorkedExample reports whether text is a calculation of a subject whose numbers are examples.
+func (reader *extractor) isWorkedExample(text string) bool {
+	return reader.isQuantitative && reader.section.Rubric == outline.PlainRubric && digitPattern.MatchString(text)
+}
+
+// extractProperty reads an implication, a condition or a method.
+func (reader *extractor) extractProperty(current statement) (Fact, bool) {
+	text := current.text
+	found := Fact{Kind: Property, Priority: HighPriority}
+	if match := instrumentPattern.FindStringSubmatch(text); match != nil && isTerm(match[1]) {
+		found.Question, found.Answer = reader.addContext("à quoi sert "+match[1]+" ?"), "à "+strings.TrimPrefix(match[2], "pour ")
+		return found, !grammar.GetAgreement(match[1]).IsPlural && startsWithInfinitive(match[2])
+	}
+	if !current.isSelfContained || strings.HasSuffix(current.source, ":") || strings.Contains(text, "suivante") {
+		return Fact{}, false
+	}
+	if match := methodPattern.FindStringSubmatch(text); match != nil && startsWithInfinitive("pour "+match[1]) {
+		found.Question, found.Answer = "Comment "+match[1]+" ?", match[2]
+		return found, true
+	}
+	if match := correlationPattern.FindStringSubmatch(text); match != nil {
+		found.Question, found.Answer = FormatCompletion(match[1]+Blank), match[2]
+		return found, true
+	}
+	if condition, consequence, isFound := cutImplication(text); isFound && (reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
+		found.Question, found.Answer = FormatCompletion(condition+" "+Blank), consequence
+		return found, grammar.HasFiniteVerb(consequence) || reader.isQuantitative
+	}
+	return readCondition(current)
+}
+
+func cutImplication(text string) (condition, consequence string, isFound bool) {
+	for _, pattern := range []*regexp.Regexp{thenPattern, implicationPattern} {
+		if match := pattern.FindStringSubmatch(text); match != nil {
+			return match[1] + match[2], match[3], grammar.IsBalanced(match[1])
+		}
+	}
+	return "", "", false
+}
+
+// readCondition asks for the condition in "Un produit est nul si l'un de ses facteurs est nul".
+func readCondition(current statement) (Fact, bool) {
+	clause := current.clause
+	complement := " " + clause.Complement
+	match := conditionPattern.FindStringSubmatchIndex(complement)
+	if !current.hasClause || match == nil || clause.HasPronounSubject() || strings.HasSuffix(complement[:match[0]], "même") {
+		return Fact{}, false
+	}
+	condition := complement[match[2]:]
+	clause.Complement = strings.TrimSpace(complement[:match[0]])
+	interrogative := "À quelle condition"
+	if strings.HasPrefix(condition, "lorsqu") || strings.HasPrefix(condition, "quand") {
+		interrogative = "Quand"
+	}
+	found := Fact{Kind: Property, Answer: condition, Priority: HighPriority}
+	found.Question = prependLead(clause.Lead, clause.FormatQuestion(interrogative))
+	return found, clause.CutComplement() == clause.Complement && !hasSubordinateClause(clause.Complement) &&
+		isCompleteClause(clause) && !clause.IsNegative() && grammar.HasFiniteVerb(condition)
+}
+
+var (
+	// formulaPattern matches an equality between words or letters: "v = d / t", "Profit = recettes - coûts".
+	formulaPattern  = regexp.MustCompile(`^(?:.*: )?(\pL[\pL\pN' ]{0,40}|\pL\(\pL\)) = ([^=<>]+)$`)
+	operatorPattern = regexp.MustCompile(`[+×÷/*²√]| [-x] `)
+)
+
+// extractFormula reads a general formula, and leaves calculations out.
+func (reader *extractor) extractFormula(current statement) (Fact, bool) {
+	match := formulaPattern.FindStringSubmatch(grammar.TrimPunctuation(current.source))
+	if match == nil || !operatorPattern.MatchString(match[2]) || grammar.HasFiniteVerb(match[1]) || strings.Contains(match[2], ", ") {
+		return Fact{}, false
+	}
+	name, formula := match[1], match[1]+" = "+match[2]
+	if !strings.ContainsFunc(match[2], func(character rune) bool { return character >= 'A' && character != '×' && character != '÷' }) {
+		return Fact{}, false
+	}
+	const maxSymbolLength = 4
+	found := Fact{Kind: Property, Term: name, Answer: formula, Priority: TopPriority}
+	if term, hasArticle := reader.vocabulary.addArticle(name); hasArticle && len(name) > maxSymbolLength {
+		found.Question = "Quelle formule donne " + term + " ?"
+		return found, true
+	}
+	found.Question = reader.addContext("quelle formule donne " + grammar.Quote(name) + " ?")
+	return found, name != "x" && (len(name) > maxSymbolLength || !strings.Contains(name, " "))
+}

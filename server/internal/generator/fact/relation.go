@@ -1,0 +1,139 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// causeMarkers pair the words that introduce a reason, an aim or a means with the words that ask for it.
+var causeMarkers = []struct {
+	pattern       *regexp.Regexp
+	interrogative string
+}{
+	{regexp.MustCompile(`,? ((?:car|parce que?|parce qu'|puisque|puisqu'|en raison d|à cause d|du fait d)\b.+|à cause d.+|en raison d.+)$`), "Pourquoi"},
+	{regexp.MustCompile(`,? ((?:afin d|afin qu|dans le but d).+)$`), "Dans quel but"},
+	{regexp.MustCompile(`,? (pour (?:mieux |se |s'|ne pas )?\pL+(?:er|ir|re) .+)$`), "Dans quel but"},
+	{regexp.MustCompile(`,? (grâce (?:à|aux?) .+)$`), "Grâce à quoi"},
+}
+
+// degreePattern matches a clause in which "pour" introduces a consequence rather than an aim.
+var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|essentiel\pL*|indispensables?|faut|connue?s?|utiles?|difficultés?|moyens?)(?: |$)`)
+
+// extractCause asks why, to what end or thanks to what something happens.
+func (reader *extractor) extractCause(current statement) (Fact, bool) {
+	const minReasonWordCount = 4
+	clause := current.clause
+	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || isVagueSubject(clause.Subject) {
+		return Fact{}, false
+	}
+	complement := " " + cutAtClause(clause.Complement)
+	for _, marker := range causeMarkers {
+		match := marker.pattern.FindStringSubmatchIndex(complement)
+		if match == nil {
+			continue
+		}
+		reason := complement[match[2]:]
+		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
+		isAim := strings.HasPrefix(reason, "pour ")
+		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
+			isAim && (degreePattern.MatchString(clause.GetPredicate()) || clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) || !startsWithInfinitive(reason)) {
+			return Fact{}, false
+		}
+		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
+		found := Fact{
+			Kind: Cause, Term: marker.interrogative, Question: question, Priority: HighPriority,
+			Answer: carPattern.ReplaceAllStringFunc(reason, func(opening string) string {
+				return grammar.PrependWord("parce que", strings.TrimPrefix(opening, "car "))
+			}),
+		}
+		return found, grammar.CountWords(reason) >= minReasonWordCount && grammar.IsSelfContained(clause.Lead) &&
+			grammar.IsSelfContained(clause.FormatStatement()+" "+reason) && !reader.isWorkedExample(current.text)
+	}
+	return Fact{}, false
+}
+
+var (
+	carPattern           = regexp.MustCompile(`^car \S+`)
+	aimOpeningPattern    = regexp.MustCompile(`^pour (?:mieux |se |s'|ne pas )?`)
+	danglingWordsPattern = regexp.MustCompile(`(?:^| )(?:notamment|surtout|aussi|seulement|pas|non|principalement|essentiellement|partie|et|ou|mais)$`)
+)
+
+func startsWithInfinitive(aim string) bool {
+	return grammar.IsInfinitive(grammar.GetFirstToken(aimOpeningPattern.ReplaceAllString(aim, "")))
+}
+
+func hasSubordinateClause(text string) bool {
+	for _, token := range grammar.Tokenize(text) {
+		if token.IsSubordinator() {
+			return true
+		}
+	}
+	return false
+}
+
+// isCompleteClause reports whether clause still makes sense once its last complement is cut off.
+func isCompleteClause(clause grammar.Clause) bool {
+	needsComplement := clause.HasCopula() || clause.Verb == "a" || clause.Verb == "ont" || clause.Verb == "fait"
+	return !danglingWordsPattern.MatchString(clause.Complement) && (clause.Complement != "" || !needsComplement)
+}
+
+// prependLead puts the opening phrase of a sentence back before the question made from it.
+func prependLead(lead, question string) string {
+	if lead == "" {
+		return question
+	}
+	return grammar.Capitalize(grammar.RemoveAsides(lead)) + ", " + lowerFirstWord(question)
+}
+
+// relationVerbs are verbs whose complement is worth asking for, by the preposition that they govern.
+var relationVerbs = []struct {
+	verbPattern   *regexp.Regexp
+	interrogative string
+}{
+	{regexp.MustCompile(`^(permet(?:tent)?|entraîne(?:nt)?|provoque(?:nt)?|engendre(?:nt)?|favorise(?:nt)?|garanti(?:t|ssent)|interdi(?:t|sent)|` +
+		`dénonce(?:nt)?|critique(?:nt)?|défend(?:ent)?|revendique(?:nt)?|réclame(?:nt)?|prône(?:nt)?|rejette(?:nt)?|privilégie(?:nt)?|` +
+		`mesure(?:nt)?|regroupe(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
+		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?) ` +
+		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
+	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
+	{regexp.MustCompile(`^(se caractérise(?:nt)?|se tradui(?:t|sent)|se manifeste(?:nt)?|s'explique(?:nt)?|se mesure(?:nt)?|` +
+		`(?:est|sont) (?:caractérisé|marqué|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},
+	{regexp.MustCompile(`^(dépend(?:ent)?|résulte(?:nt)?|se compose(?:nt)?|provien(?:t|nent)|découle(?:nt)?|s'accompagne(?:nt)?|souffre(?:nt)?|` +
+		`bénéficie(?:nt)?|s'inspire(?:nt)?|(?:est|sont) (?:composé|constitué|formé)e?s?) ((?:de |d'|du |des ).+)$`), "De quoi"},
+	{regexp.MustCompile(`^(sert|servent|vise(?:nt)?|s'oppose(?:nt)?|condui(?:t|sent)|abouti(?:t|ssent)|contribue(?:nt)?|correspond(?:ent)?|met(?:tent)? fin|` +
+		`(?:est|sont) (?:lié|liée|liés|liées|dû|due|dus|dues)) ((?:à |aux? ).+)$`), "À quoi"},
+	{regexp.MustCompile(`^(consiste(?:nt)?) ((?:à|en) .+)$`), "En quoi"},
+	{regexp.MustCompile(`^(lutte(?:nt)?|protège(?:nt)?) (contre .+)$`), "Contre quoi"},
+	{regexp.MustCompile(`^(se situe(?:nt)?|se trouve(?:nt)?|se concentre(?:nt)?|se localise(?:nt)?|(?:est|sont) (?:situé|localisé)e?s?) ((?:dans|sur|en|à|aux?|le long|près|autour|entre) .+)$`), "Où"},
+	{regexp.MustCompile(`^(se calcule(?:nt)?|s'obtien(?:t|nent)|se forme(?:nt)?) (en \pL+ant .+)$`), "Comment"},
+	{regexp.MustCompile(`^(a lieu|ont lieu|se produi(?:t|sent)|apparaî?i?t|survient) ((?:quand |lorsqu).+)$`), "Quand"},
+}
+
+var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet) (?:de |d')?(.+)$`)
+
+// extractRelation asks for the complement of a verb such as "permet" or "repose sur".
+func (reader *extractor) extractRelation(current statement) (Fact, bool) {
+	const minComplementStemCount, maxSubjectWordCount = 2, 8
+	clause := current.clause
+	if !current.hasClause || !current.isSelfContained || clause.HasPronounSubject() || grammar.CountWords(clause.Subject) > maxSubjectWordCount ||
+		strings.HasSuffix(current.source, ":") || reader.isWorkedExample(current.text) {
+		return Fact{}, false
+	}
+	found := Fact{Kind: Relation, Priority: MediumPriority}
+	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
+		agreement := grammar.Agreement{Gender: grammar.GuessGender(match[1])}
+		found.Term, found.Answer = match[1], match[2]
+		found.Question = agreement.Inflect("Quel", "Quelle") + " est " + grammar.PrependWord(agreement.Inflect("le", "la"), match[1]) +
+			" " + grammar.PrependWord("de", clause.Subject) + " ?"
+	}
+	for _, relation := range relationVerbs {
+		if match := relation.verbPattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
+			found.Term, found.Answer = relation.interrogative, match[2]
+			found.Question = grammar.PrependWord(relation.interrogative, match[1]) + " " + clause.Subject + " ?"
+		}
+	}
+	found.Question = prependLead(clause.Lead, found.Question)
+	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount
+}

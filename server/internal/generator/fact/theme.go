@@ -1,0 +1,84 @@
+package fact
+
+import (
+	"slices"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// Theme is a part of the lesson with enough facts to write a paragraph about.
+type Theme struct {
+	Title string
+	// Sentences are the lesson's own statements of the facts.
+	Sentences []string
+	Keywords  []string
+}
+
+const (
+	minThemeSentenceCount = 3
+	maxThemeSentenceCount = 5
+	maxThemeKeywordCount  = 4
+)
+
+// ListThemes groups the facts that are stated in full sentences by their heading.
+func (analysis Analysis) ListThemes() []Theme {
+	var themes []Theme
+	for _, current := range analysis.Facts {
+		title := current.Heading
+		if title == "" {
+			title = analysis.Title
+		}
+		if title == "" || current.Kind == Translation || !strings.HasSuffix(current.Source, ".") || len(current.Source) > maxAnswerLength {
+			continue
+		}
+		if len(themes) == 0 || themes[len(themes)-1].Title != title {
+			themes = append(themes, Theme{Title: title})
+		}
+		themes[len(themes)-1].addFact(current)
+	}
+	return slices.DeleteFunc(themes, func(theme Theme) bool { return len(theme.Sentences) < minThemeSentenceCount })
+}
+
+func (theme *Theme) addFact(current Fact) {
+	if !slices.Contains(theme.Sentences, current.Source) {
+		if len(theme.Sentences) == maxThemeSentenceCount {
+			return
+		}
+		theme.Sentences = append(theme.Sentences, current.Source)
+	}
+	_, term := grammar.SplitArticle(current.Term)
+	keyword := map[Kind]string{Definition: term, Gap: term, Actor: current.Person.Name, Thesis: current.Person.Name}[current.Kind]
+	if keyword != "" && len(theme.Keywords) < maxThemeKeywordCount && !grammar.Mentions(theme.Title+" "+strings.Join(theme.Keywords, " "), keyword) {
+		theme.Keywords = append(theme.Keywords, keyword)
+	}
+}
+
+// FormatKeywordHint returns a sentence, with its leading space, that starts with verb and lists
+// the keywords. It returns "" when there are fewer than two.
+func (theme Theme) FormatKeywordHint(verb string) string {
+	if len(theme.Keywords) < 2 {
+		return ""
+	}
+	return " " + verb + " les mots suivants : " + strings.Join(theme.Keywords, ", ") + "."
+}
+
+// SortDistinctEvents returns, oldest first, the named events whose dates put them in one certain order.
+func SortDistinctEvents(events []Fact) []Fact {
+	events = slices.DeleteFunc(slices.Clone(events), func(event Fact) bool {
+		isPoint := event.Date.Precision < grammar.CenturyPrecision && !strings.HasPrefix(event.Date.Preposition, "jusqu") && event.Date.Preposition != "depuis"
+		return event.Term == "" || !isPoint || strings.ContainsAny(event.Term, "0123456789")
+	})
+	slices.SortStableFunc(events, func(left, right Fact) int { return left.Date.Compare(right.Date) })
+	var distinct []Fact
+	for _, event := range events {
+		if len(distinct) == 0 || isCertainlyBefore(distinct[len(distinct)-1].Date, event.Date) {
+			distinct = append(distinct, event)
+		}
+	}
+	return distinct
+}
+
+func isCertainlyBefore(earlier, later grammar.Date) bool {
+	return earlier.Year < later.Year || earlier.Month > 0 && earlier.Month < later.Month || earlier.Day > 0 && earlier.Day < later.Day
+}

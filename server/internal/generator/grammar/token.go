@@ -1,0 +1,93 @@
+package grammar
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+// Token is a word, a number or a punctuation mark. An elided word keeps its apostrophe.
+type Token struct {
+	Text  string
+	Lower string
+	// Start and End are byte offsets in the tokenized text.
+	Start, End int
+}
+
+var tokenPattern = regexp.MustCompile(
+	`(?i:aujourd'hui|c'est-à-dire|(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)')|\d+[,.]\d+|[\pL\pN]+(?:[-/][\pL\pN]+)*|\S`)
+
+// Tokenize splits text, whose apostrophes are straight, into tokens.
+func Tokenize(text string) []Token {
+	spans := tokenPattern.FindAllStringIndex(text, -1)
+	tokens := make([]Token, len(spans))
+	for index, span := range spans {
+		word := text[span[0]:span[1]]
+		tokens[index] = Token{Text: word, Lower: strings.ToLower(word), Start: span[0], End: span[1]}
+	}
+	return tokens
+}
+
+// GetFirstToken returns the first token of text, or the zero Token.
+func GetFirstToken(text string) Token {
+	firstField, _, _ := strings.Cut(text, " ")
+	return GetToken(Tokenize(firstField), 0)
+}
+
+// GetToken returns tokens[index], or the zero Token when index is out of range.
+func GetToken(tokens []Token, index int) Token {
+	if index < 0 || index >= len(tokens) {
+		return Token{}
+	}
+	return tokens[index]
+}
+
+func (token Token) getFirstRune() rune {
+	character, _ := utf8.DecodeRuneInString(token.Text)
+	return character
+}
+
+// IsWord reports whether the token starts with a letter.
+func (token Token) IsWord() bool { return unicode.IsLetter(token.getFirstRune()) }
+
+// IsCapitalized reports whether the token starts with a capital letter.
+func (token Token) IsCapitalized() bool { return unicode.IsUpper(token.getFirstRune()) }
+
+// IsNumber reports whether the token is a number, in digits or in letters.
+func (token Token) IsNumber() bool {
+	return unicode.IsDigit(token.getFirstRune()) || numberWords[token.Lower]
+}
+
+// IsDeterminer reports whether the token is an article or a possessive, demonstrative or indefinite determiner.
+func (token Token) IsDeterminer() bool { return determiners[token.Lower] }
+
+// IsPreposition reports whether the token is a preposition, contracted or not.
+func (token Token) IsPreposition() bool {
+	return prepositions[token.Lower] || token.Lower == "au" || token.Lower == "aux" || token.Lower == "du"
+}
+
+// IsSubordinator reports whether the token opens a relative, subordinate or interrogative clause.
+func (token Token) IsSubordinator() bool { return subordinators[token.Lower] }
+
+var mannerAdverbPattern = regexp.MustCompile(`(?:amment|emment|(?:iqu|al|ell|iv|eus|air|abl|ibl|èr|èt|ct|nt|rt|pid|mpl|ibr|arg|ur|in|st|il|ut|ss)ement|[^l]ément|ument|aiment)$`)
+
+var mannerAdverbHomographs = NewWordSet(`document monument argument instrument complément supplément
+	département comportement appartement établissement investissement accroissement vieillissement
+	élargissement affaiblissement enrichissement refroidissement ralentissement glissement classement
+	dépassement abaissement étalement soulèvement mouvement renouvellement affrontement consentement
+	recrutement raisonnement enracinement confinement ajustement tremblement rassemblement avertissement`)
+
+// IsAdverb reports whether the token is an adverb.
+func (token Token) IsAdverb() bool {
+	return adverbs[token.Lower] ||
+		strings.HasSuffix(token.Lower, "ment") && mannerAdverbPattern.MatchString(token.Lower) &&
+			!mannerAdverbHomographs[token.Lower] && !finiteVerbs[token.Lower]
+}
+
+// IsContentWord reports whether the token is a noun, an adjective or a verb.
+func (token Token) IsContentWord() bool {
+	word := token.Lower
+	return token.IsWord() && !determiners[word] && !prepositions[word] && !conjunctions[word] &&
+		!subordinators[word] && !pronouns[word] && !token.IsAdverb()
+}

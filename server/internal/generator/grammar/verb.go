@@ -1,0 +1,168 @@
+package grammar
+
+import (
+	"regexp"
+	"strings"
+)
+
+// finiteVerbs holds third-person forms, which are all that a lesson's statements use.
+var finiteVerbs, infinitives = conjugateLexicon()
+
+func conjugateLexicon() (finiteForms, infinitiveForms WordSet) {
+	finiteForms = WordSet{}
+	infinitiveForms = NewWordSet(strings.Join(readLexiconLines("regular-verbs.txt"), " "))
+	for infinitive := range infinitiveForms {
+		for _, form := range conjugateRegularVerb(infinitive) {
+			finiteForms[form] = true
+		}
+	}
+	for _, line := range readLexiconLines("irregular-verbs.txt") {
+		family, endings, _ := strings.Cut(line, ":")
+		fields := strings.Fields(family)
+		for _, prefix := range fields[1:] {
+			prefix = strings.TrimPrefix(prefix, "-")
+			infinitiveForms[prefix+fields[0]] = true
+			for ending := range strings.FieldsSeq(endings) {
+				finiteForms[prefix+ending] = true
+			}
+		}
+	}
+	return finiteForms, infinitiveForms
+}
+
+var mutableStemVowelPattern = regexp.MustCompile(`[eé]([bcdfgjlmnprstv]|br|gr|tr|gl|gn|ch|gu)$`)
+
+// conjugateRegularVerb also returns misspelt forms ("appèle" beside "appelle"), which no text holds.
+func conjugateRegularVerb(infinitive string) []string {
+	if stem, isSecondGroup := strings.CutSuffix(infinitive, "ir"); isSecondGroup {
+		return appendEndings(nil, stem, "it issent issait issaient irent ira iront")
+	}
+	stem := strings.TrimSuffix(infinitive, "er")
+	forms := appendEndings(nil, stem, "e ent èrent era eront erait")
+	switch {
+	case strings.HasSuffix(stem, "c"):
+		forms = appendEndings(forms, strings.TrimSuffix(stem, "c")+"ç", "a ait aient")
+	case strings.HasSuffix(stem, "g"):
+		forms = appendEndings(forms, stem+"e", "a ait aient")
+	default:
+		forms = appendEndings(forms, stem, "a ait aient")
+	}
+	if strings.HasSuffix(stem, "el") || strings.HasSuffix(stem, "et") {
+		forms = appendEndings(forms, stem+stem[len(stem)-1:], "e ent")
+	}
+	if beforeY, endsWithY := strings.CutSuffix(stem, "y"); endsWithY {
+		forms = appendEndings(forms, beforeY+"i", "e ent")
+	}
+	return appendEndings(forms, mutableStemVowelPattern.ReplaceAllString(stem, "è$1"), "e ent")
+}
+
+func appendEndings(forms []string, stem, endings string) []string {
+	for ending := range strings.FieldsSeq(endings) {
+		forms = append(forms, stem+ending)
+	}
+	return forms
+}
+
+var (
+	auxiliaries    = NewWordSet("est sont était étaient fut furent a ont avait avaient sera seront")
+	verbOnlyClitic = NewWordSet("ne n' se s' on il elle ils elles qui y c'")
+	objectArticles = NewWordSet("le la l' les leur en")
+)
+
+// IsFiniteVerb reports whether tokens[index] is a conjugated verb, given its neighbours.
+func IsFiniteVerb(tokens []Token, index int) bool {
+	token, previous, next := GetToken(tokens, index), GetToken(tokens, index-1), GetToken(tokens, index+1)
+	if !finiteVerbs[token.Text] {
+		return isUnlistedVerb(token, previous, next)
+	}
+	switch {
+	case verbOnlyClitic[previous.Lower]:
+		return true
+	case objectArticles[previous.Lower]:
+		return verbOnlyClitic[GetToken(tokens, index-2).Lower]
+	case token.Text == "a":
+		// In mathematics, "a" is a variable.
+		return next.IsWord() && !finiteVerbs[next.Text] && next.Lower != "et" && len(next.Text) > 1
+	case previous.IsDeterminer() || previous.IsPreposition() || auxiliaries[previous.Text]:
+		return false
+	case auxiliaries[token.Text]:
+		return true
+	case index == 0 || previous.IsNumber() && !next.IsDeterminer() || startsNounPhrase(tokens, index-1):
+		return false
+	case verbHomographs[token.Text]:
+		return isHomographUsedAsVerb(token, next)
+	}
+	return !auxiliaries[next.Text]
+}
+
+// startsNounPhrase reports whether tokens[index] is an adjective between a determiner and its noun.
+func startsNounPhrase(tokens []Token, index int) bool {
+	previous := GetToken(tokens, index-1)
+	return prenominalAdjectives[GetToken(tokens, index).Lower] && (index == 0 || previous.IsDeterminer() || previous.IsPreposition())
+}
+
+var verbComplementOpeners = NewWordSet("que qu' partie face appel référence alors donc ainsi aussi souvent également")
+
+func isHomographUsedAsVerb(token, next Token) bool {
+	isObjectNext := next.IsDeterminer() && (!next.IsPreposition() || token.Text == "fait")
+	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && IsInfinitive(next) ||
+		token.Text == "conduit" && next.IsPreposition() && next.Lower != "par"
+}
+
+// isUnlistedVerb recognises a verb that the lexicon lacks by the pronoun before it or by its ending.
+func isUnlistedVerb(token, previous, next Token) bool {
+	if !token.IsContentWord() || token.IsCapitalized() || IsInfinitive(token) || strings.HasSuffix(token.Text, "ant") {
+		return false
+	}
+	switch previous.Lower {
+	case "se", "s'", "ne", "n'", "on", "il", "ils", "je", "j'":
+		return true
+	}
+	isPluralEnding := strings.HasSuffix(token.Text, "ent") && !strings.HasSuffix(token.Text, "ment")
+	return isPluralEnding && previous.IsContentWord() && strings.HasSuffix(previous.Text, "s") && next.IsDeterminer()
+}
+
+// HasFiniteVerb reports whether text holds a conjugated verb.
+func HasFiniteVerb(text string) bool {
+	tokens := Tokenize(text)
+	for index := range tokens {
+		if IsFiniteVerb(tokens, index) {
+			return true
+		}
+	}
+	return false
+}
+
+// IsInfinitive reports whether token is the infinitive of a listed verb.
+func IsInfinitive(token Token) bool {
+	return infinitives[token.Lower] && !nonInfinitives[token.Lower] || token.Lower == "être"
+}
+
+// IsImperative reports whether token is the "vous" imperative of a verb.
+func IsImperative(token Token) bool {
+	return strings.HasSuffix(token.Lower, "ez") && len(token.Lower) > len("assez")
+}
+
+var (
+	participleEndingPattern = regexp.MustCompile(`^(.+)(?:ée?s?|ant)$|^(.+i)e?s?$`)
+	irregularParticiples    = regexp.MustCompile(
+		`^(?:.*(?:mis|pris|duit|struit|crit|venu|tenu|connu|paru|perdu|vendu|rendu|battu|couvert|ouvert)|fait|dit|élu|né|issu|dû|du|vu|reçu|conçu|perçu|vaincu|détruit|ayant|étant|permettant|faisant)e?s?$`)
+)
+
+// IsParticiple reports whether token is a past or present participle.
+func IsParticiple(token Token) bool {
+	if !token.IsContentWord() {
+		return false
+	}
+	match := participleEndingPattern.FindStringSubmatch(token.Lower)
+	return match != nil && (infinitives[match[1]+"er"] || infinitives[match[2]+"r"]) ||
+		irregularParticiples.MatchString(token.Lower)
+}
+
+// IsPluralVerb reports whether the third-person verb form is plural.
+func IsPluralVerb(form string) bool {
+	if strings.HasSuffix(form, "ient") {
+		return !strings.HasSuffix(form, "vient") && !strings.HasSuffix(form, "tient")
+	}
+	return strings.HasSuffix(form, "ent") || strings.HasSuffix(form, "ont")
+}

@@ -1,0 +1,66 @@
+package outline
+
+import (
+	"regexp"
+
+	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator/grammar"
+)
+
+// Rubric is what a label such as "Définition" says of the blocks under it.
+type Rubric int
+
+// Rubrics.
+const (
+	PlainRubric Rubric = iota
+	DefinitionRubric
+	PropertyRubric
+	MethodRubric
+	// exampleRubric hides the blocks up to the next empty line.
+	exampleRubric
+	// ignoredRubric hides the blocks up to the next heading.
+	ignoredRubric
+)
+
+var rubricPatterns = []struct {
+	rubric  Rubric
+	pattern *regexp.Regexp
+}{
+	{DefinitionRubric, regexp.MustCompile(`^(?:definitions?(?: \w+)?|def\.?|vocabulaire(?: \w+)*|lexique|glossaire|(?:mots?|notions?)[- ]cles?|notions)$`)},
+	{PropertyRubric, regexp.MustCompile(`^(?:proprietes?|theoremes?|regles?|formules?|corollaire|proposition|reciproque)$`)},
+	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
+	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|` +
+		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
+		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|devoirs?|travail a faire|a faire)$`)},
+	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|questions?|corrections?|corriges?|sommaire|` +
+		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz)$`)},
+	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
+		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|cours|le cours|transition|notations?|astuce|` +
+		`(?:dates?|reperes?|personnages?|chiffres?)(?:[- ](?:cles?|chronologiques?|importante?s?|a retenir))?|chronologie)$`)},
+}
+
+type rubricLine struct {
+	rubric Rubric
+	// rest is the text after the label and its colon.
+	rest    string
+	isFound bool
+}
+
+const maxRubricLabelLength = 45
+
+var rubricNumberPattern = regexp.MustCompile(`(?: n°)? ?\d+$`)
+
+// parseRubric reads a line that is a label alone, or a label, a colon and some text.
+func parseRubric(text string) rubricLine {
+	label, rest, _ := grammar.CutAtColon(text)
+	if len(label) > maxRubricLabelLength {
+		return rubricLine{}
+	}
+	label = rubricNumberPattern.ReplaceAllString(frenchtext.Fold(grammar.TrimPunctuation(label)), "")
+	for _, candidate := range rubricPatterns {
+		if candidate.pattern.MatchString(label) {
+			return rubricLine{rubric: candidate.rubric, rest: rest, isFound: true}
+		}
+	}
+	return rubricLine{}
+}

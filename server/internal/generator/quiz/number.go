@@ -1,0 +1,121 @@
+package quiz
+
+import (
+	"math"
+	"regexp"
+	"slices"
+	"strconv"
+	"strings"
+
+	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/grammar"
+)
+
+// latestYear keeps a shifted date from falling in the future, where it would be plainly wrong.
+const latestYear = 2024
+
+// listWrongDates returns nearby dates of the lesson, then the right date shifted in time.
+func (writer *Writer) listWrongDates(current fact.Fact) []string {
+	const maxYearGap, shiftPenalty = 60, 0.5
+	answer := current.Date
+	var candidates []candidate
+	for _, other := range writer.factsByKind[fact.Event] {
+		yearGap := math.Abs(float64(other.Date.Year - answer.Year))
+		isAlike := other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap
+		if isAlike && other.Date.Compare(answer) != 0 && !strings.Contains(current.Source+current.Question, other.Date.Text) &&
+			!grammar.SharesStem(other.Term, current.Term) {
+			candidates = append(candidates, candidate{other.Date.Text, yearGap / maxYearGap})
+		}
+	}
+	for _, stepCount := range []int{-7, -5, -3, -2, 2, 3, 4, 6} {
+		if shifted, isValid := shiftDate(answer, stepCount); isValid && !strings.Contains(current.Question, shifted) {
+			candidates = append(candidates, candidate{shifted, shiftPenalty})
+		}
+	}
+	return writer.rankCandidates(candidates)
+}
+
+var (
+	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|-\d{2}\b|\d+ a[vp]`)
+	integerPattern = regexp.MustCompile(`\d+(?: \d{3})*`)
+	centuryPattern = regexp.MustCompile(`^[IVX]+e`)
+)
+
+func shiftDate(date grammar.Date, stepCount int) (string, bool) {
+	if date.Precision == grammar.CenturyPrecision {
+		numeral := centuryPattern.FindString(date.Text)
+		index := slices.Index(grammar.RomanNumerals, strings.TrimSuffix(numeral, "e")) + (stepCount+stepCount%2)/2
+		if numeral == "" || strings.HasPrefix(date.Text, "Ier") || index < 1 || index >= len(grammar.RomanNumerals) {
+			return "", false
+		}
+		return grammar.RomanNumerals[index] + strings.TrimPrefix(date.Text, strings.TrimSuffix(numeral, "e")), true
+	}
+	isValid := true
+	shifted := yearPattern.ReplaceAllStringFunc(date.Text, func(year string) string {
+		return integerPattern.ReplaceAllStringFunc(year, func(digits string) string {
+			value := int(parseNumber(digits)) + stepCount*computeYearStep(date.Year)
+			isValid = isValid && value > 0 && (date.Year < 0 || value <= max(latestYear, date.Year))
+			if strings.Contains(digits, " ") {
+				return formatNumber(float64(value))
+			}
+			return strconv.Itoa(value)
+		})
+	})
+	return shifted, isValid && shifted != date.Text
+}
+
+// computeYearStep grows with the age of a date, and keeps a round date round.
+func computeYearStep(year int) int {
+	const modernEraStart, earlyStep, roundStep, millennium = 1700, 7, 100, 1000
+	switch {
+	case year >= modernEraStart:
+		return 1
+	case year <= -10*millennium:
+		return millennium
+	case year%roundStep == 0:
+		return roundStep
+	}
+	return earlyStep
+}
+
+var numberPattern = regexp.MustCompile(`\d+(?: \d{3})*(?:,\d+)?`)
+
+// listWrongFigures scales a quantity, keeping its unit and its number of significant digits.
+func (writer *Writer) listWrongFigures(answer string) []string {
+	const maxPercentage = 100
+	digits := numberPattern.FindString(answer)
+	value := parseNumber(digits)
+	unit := computeRoundingUnit(digits)
+	var candidates []candidate
+	for _, factor := range []float64{0.25, 0.4, 0.55, 0.75, 1.3, 1.6, 2, 3} {
+		scaled := math.Round(value*factor/unit) * unit
+		changesPlural := (scaled >= 2) != (value >= 2) && !strings.Contains(answer, "%")
+		if scaled > 0 && !changesPlural && (!strings.Contains(answer, "%") || scaled < max(maxPercentage, value)) {
+			candidates = append(candidates, candidate{text: strings.Replace(answer, digits, formatNumber(scaled), 1)})
+		}
+	}
+	return writer.rankCandidates(candidates)
+}
+
+// computeRoundingUnit returns the place of the last significant digit, halved for a round number.
+func computeRoundingUnit(digits string) float64 {
+	if _, decimals, hasDecimals := strings.Cut(digits, ","); hasDecimals {
+		return math.Pow10(-len(decimals))
+	}
+	digits = strings.ReplaceAll(digits, " ", "")
+	return max(1, math.Pow10(len(digits)-len(strings.TrimRight(digits, "0")))/2)
+}
+
+func parseNumber(digits string) float64 {
+	value, _ := strconv.ParseFloat(strings.NewReplacer(" ", "", ",", ".").Replace(digits), 64)
+	return value
+}
+
+func formatNumber(value float64) string {
+	const maxDecimalCount, groupSize = 3, 3
+	integer, decimals, _ := strings.Cut(strconv.FormatFloat(value, 'f', maxDecimalCount, 64), ".")
+	for index := len(integer) - groupSize; index > 0; index -= groupSize {
+		integer = integer[:index] + " " + integer[index:]
+	}
+	return strings.TrimRight(integer+","+strings.TrimRight(decimals, "0"), ",")
+}

@@ -1,0 +1,47 @@
+package quiz
+
+import (
+	"slices"
+	"strings"
+
+	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/grammar"
+)
+
+// draftPersonQuestion offers other people of the lesson, then listed people of the same field.
+// All are given by surname, so that a first name does not single one out.
+func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draft {
+	answer := current.Person
+	if grammar.Mentions(prompt, answer.Surname) {
+		return draft{}
+	}
+	field := answer.Field
+	if index := slices.IndexFunc(writer.analysis.People, func(person grammar.Person) bool { return person.Field != "" }); field == "" && index >= 0 {
+		field = writer.analysis.People[index].Field
+	}
+	const outsiderPenalty = 1.5
+	lessonPeople := writer.analysis.People[:min(len(writer.analysis.People), maxPeerCount)]
+	var candidates []candidate
+	for index, person := range slices.Concat(lessonPeople, grammar.ListPeopleInField(field)) {
+		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) || areNapoleon(person, answer)
+		isGenderRevealed := strings.HasPrefix(prompt, "Quelle femme") || answer.Gender == grammar.Masculine
+		if isSamePerson || strings.Contains(current.Source+prompt, person.Surname) || isGenderRevealed && person.Gender != answer.Gender {
+			continue
+		}
+		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field)
+		candidates = append(candidates, candidate{grammar.Capitalize(person.Surname), distance})
+	}
+	return draft{prompt, grammar.Capitalize(answer.Surname), writer.rankCandidates(candidates)}
+}
+
+func hasRegnalNumber(person grammar.Person) bool {
+	return person.Field == "" && person.Surname == person.Name
+}
+
+// areNapoleon reports the one person of the curriculum whom lessons call by two unrelated names.
+func areNapoleon(left, right grammar.Person) bool {
+	isNapoleon := func(person grammar.Person) bool {
+		return strings.Contains(person.Name, "Napoléon") || strings.Contains(person.Name, "Bonaparte")
+	}
+	return isNapoleon(left) && isNapoleon(right)
+}

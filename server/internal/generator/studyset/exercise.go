@@ -1,0 +1,173 @@
+package studyset
+
+import (
+	"fmt"
+	"math/rand/v2"
+	"slices"
+	"strings"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/grammar"
+)
+
+const (
+	maxFactExerciseCount = 10
+	// maxSeriesCount is how many exercises of one type a chapter gets.
+	maxSeriesCount            = 2
+	maxTranslationSeriesCount = 6
+	minSeriesLength           = 2
+	shortSeriesLength         = 3
+	longSeriesLength          = 5
+)
+
+// writeFactExercises alternates the types of exercises that the facts allow.
+func writeFactExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
+	var cardFacts []fact.Fact
+	for _, current := range analysis.Facts {
+		if current.Priority > fact.QuizOnlyPriority {
+			cardFacts = append(cardFacts, current)
+		}
+	}
+	analysis.Facts = cardFacts
+	exercisesByType := [][]generator.Exercise{
+		writeSeries(analysis.FilterByKind(fact.Definition), shortSeriesLength, maxSeriesCount, writeDefinitionExercise),
+		writeChronologyExercises(analysis.FilterByKind(fact.Event), random),
+		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), shortSeriesLength, maxSeriesCount, writeQuestionExercise),
+		writeTranslationExercises(analysis, random),
+		writeOrderingExercises(analysis.FilterByKind(fact.Procedure), random),
+		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Note), shortSeriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Gap), longSeriesLength, 1, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
+		writeParagraphExercises(analysis),
+	}
+	var exercises []generator.Exercise
+	for round := range maxTranslationSeriesCount {
+		for _, ofType := range exercisesByType {
+			if round < len(ofType) {
+				exercises = fillTo(exercises, ofType[round:round+1], maxFactExerciseCount)
+			}
+		}
+	}
+	return exercises
+}
+
+// writeSeries groups facts by seriesLength and writes an exercise for each of the first groups.
+func writeSeries(facts []fact.Fact, seriesLength, seriesCount int, write func([]fact.Fact) generator.Exercise) []generator.Exercise {
+	var exercises []generator.Exercise
+	for series := range slices.Chunk(facts, seriesLength) {
+		if len(series) >= minSeriesLength && len(exercises) < seriesCount {
+			exercises = append(exercises, write(series))
+		}
+	}
+	return exercises
+}
+
+// formatLettered returns one line per item, "a) …", with the text that format gives it.
+func formatLettered[Item any](items []Item, format func(Item) string) string {
+	lines := make([]string, len(items))
+	for index, item := range items {
+		lines[index] = fmt.Sprintf("%c) %s", 'a'+index, strings.ReplaceAll(strings.ReplaceAll(strings.TrimPrefix(format(item), "• "), "\n• ", " ; "), "\n", " ; "))
+	}
+	return strings.Join(lines, "\n")
+}
+
+func getQuestion(current fact.Fact) string { return current.Question }
+
+func shuffle[Item any](items []Item, random *rand.Rand) []Item {
+	shuffled := slices.Clone(items)
+	random.Shuffle(len(shuffled), func(left, right int) { shuffled[left], shuffled[right] = shuffled[right], shuffled[left] })
+	return shuffled
+}
+
+// scramble returns items in an order that is not theirs.
+func scramble(items []string, random *rand.Rand) []string {
+	shuffled := shuffle(items, random)
+	if slices.Equal(shuffled, items) {
+		slices.Reverse(shuffled)
+	}
+	return shuffled
+}
+
+func writeDefinitionExercise(definitions []fact.Fact) generator.Exercise {
+	return generator.Exercise{
+		Statement: "Définis chaque terme en une phrase.\n" + formatLettered(definitions, func(current fact.Fact) string { return grammar.Capitalize(current.Term) }),
+		Answer: formatLettered(definitions, func(current fact.Fact) string {
+			return grammar.FormatSentence(current.Term + " : " + grammar.Decapitalize(current.Answer))
+		}),
+	}
+}
+
+func writeQuestionExercise(facts []fact.Fact) generator.Exercise {
+	return generator.Exercise{
+		Statement: "Réponds en t'appuyant sur le cours.\n" + formatLettered(facts, getQuestion),
+		Answer:    formatLettered(facts, fact.Fact.FormatAnswer),
+	}
+}
+
+func writeGapExercise(gaps []fact.Fact, random *rand.Rand) generator.Exercise {
+	var answers []string
+	for _, gap := range gaps {
+		answers = append(answers, gap.Answer)
+	}
+	return generator.Exercise{
+		Statement: "Complète les phrases avec : " + strings.Join(scramble(answers, random), " ; ") + ".\n" + formatLettered(gaps, func(gap fact.Fact) string { return gap.GapSentence }),
+		Answer:    formatLettered(gaps, func(gap fact.Fact) string { return gap.FillGapSentence(gap.Answer) }),
+	}
+}
+
+func writeTranslationExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
+	pairs := slices.DeleteFunc(analysis.FilterByKind(fact.Translation), func(pair fact.Fact) bool { return pair.Priority == fact.LowPriority })
+	return writeSeries(pairs, longSeriesLength, maxTranslationSeriesCount, func(series []fact.Fact) generator.Exercise {
+		series = shuffle(series, random)
+		return generator.Exercise{
+			Statement: "Traduis en " + analysis.Language + ".\n" + formatLettered(series, func(pair fact.Fact) string { return pair.Answer }),
+			Answer:    formatLettered(series, func(pair fact.Fact) string { return pair.Answer + " → " + pair.Term }),
+		}
+	})
+}
+
+func writeChronologyExercises(events []fact.Fact, random *rand.Rand) []generator.Exercise {
+	const minEventCount = 3
+	var exercises []generator.Exercise
+	for series := range slices.Chunk(fact.SortDistinctEvents(events), longSeriesLength) {
+		if len(series) < minEventCount || len(exercises) == maxSeriesCount {
+			break
+		}
+		var labels, steps []string
+		for index, event := range series {
+			labels = append(labels, grammar.FormatSentence(event.Term))
+			steps = append(steps, fmt.Sprintf("%d. %s : %s", index+1, grammar.Capitalize(event.Answer), labels[index]))
+		}
+		exercises = append(exercises, generator.Exercise{
+			Statement: "Remets ces événements dans l'ordre chronologique, puis date-les.\n" + formatLettered(scramble(labels, random), grammar.Capitalize),
+			Answer:    strings.Join(steps, "\n"),
+		})
+	}
+	return exercises
+}
+
+func writeOrderingExercises(procedures []fact.Fact, random *rand.Rand) []generator.Exercise {
+	var exercises []generator.Exercise
+	for _, procedure := range procedures[:min(len(procedures), maxSeriesCount)] {
+		var steps []string
+		for index, step := range procedure.Items {
+			steps = append(steps, fmt.Sprintf("%d. %s", index+1, grammar.FormatSentence(step)))
+		}
+		exercises = append(exercises, generator.Exercise{
+			Statement: procedure.Term + " : remets les étapes dans l'ordre.\n" + formatLettered(scramble(procedure.Items, random), grammar.FormatSentence),
+			Answer:    strings.Join(steps, "\n"),
+		})
+	}
+	return exercises
+}
+
+func writeParagraphExercises(analysis fact.Analysis) []generator.Exercise {
+	var exercises []generator.Exercise
+	for _, theme := range analysis.ListThemes() {
+		exercises = fillTo(exercises, []generator.Exercise{{
+			Statement: "Rédige un paragraphe sur le sujet " + grammar.Quote(theme.Title) + "." + theme.FormatKeywordHint("Utilise"),
+			Answer:    "Ton paragraphe doit contenir ces idées :\n" + strings.Join(theme.Sentences, "\n"),
+		}}, maxSeriesCount)
+	}
+	return exercises
+}

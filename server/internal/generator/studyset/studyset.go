@@ -1,0 +1,110 @@
+// Package studyset selects the cards, quiz questions and exercises of a chapter from its facts.
+package studyset
+
+import (
+	"math/rand/v2"
+	"slices"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/quiz"
+)
+
+// Build returns the study set of a lesson.
+func Build(analysis fact.Analysis, random *rand.Rand) generator.StudySet {
+	cardFacts := selectCardFacts(analysis)
+	flashcards := make([]generator.Flashcard, len(cardFacts))
+	for index, current := range cardFacts {
+		flashcards[index] = generator.Flashcard{Front: current.Question, Back: formatBack(current)}
+	}
+	return generator.StudySet{
+		Flashcards:    flashcards,
+		QuizQuestions: selectQuizQuestions(analysis, random),
+		Exercises:     writeFactExercises(analysis, random),
+	}
+}
+
+const (
+	// maxCardCount is what a student can learn for one test. Vocabulary lists may exceed it.
+	maxCardCount = 60
+	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to minCardTarget.
+	wordsPerCard  = 25
+	minCardTarget = 14
+)
+
+// sortByPriority returns the indexes of facts, most important first and otherwise in lesson order.
+func sortByPriority(facts []fact.Fact) []int {
+	indexes := make([]int, len(facts))
+	for index := range indexes {
+		indexes[index] = index
+	}
+	slices.SortStableFunc(indexes, func(left, right int) int { return int(facts[right].Priority - facts[left].Priority) })
+	return indexes
+}
+
+// selectCardFacts returns the most important facts in lesson order, then the remaining vocabulary.
+func selectCardFacts(analysis fact.Analysis) []fact.Fact {
+	fillTarget := max(minCardTarget, analysis.WordCount/wordsPerCard)
+	var mainIndexes, vocabularyIndexes []int
+	for _, index := range sortByPriority(analysis.Facts) {
+		current := analysis.Facts[index]
+		isEligible := current.Priority > fact.LowPriority || current.Priority == fact.LowPriority && len(mainIndexes) < fillTarget
+		switch {
+		case isEligible && len(mainIndexes) < maxCardCount:
+			mainIndexes = append(mainIndexes, index)
+		case current.Kind == fact.Translation:
+			vocabularyIndexes = append(vocabularyIndexes, index)
+		}
+	}
+	var selected []fact.Fact
+	for _, index := range slices.Concat(slices.Sorted(slices.Values(mainIndexes)), slices.Sorted(slices.Values(vocabularyIndexes))) {
+		selected = append(selected, analysis.Facts[index])
+	}
+	return selected
+}
+
+func formatBack(current fact.Fact) string {
+	if current.Detail == "" {
+		return current.FormatAnswer()
+	}
+	return current.FormatAnswer() + "\n" + current.Detail
+}
+
+const (
+	maxQuestionCount = 30
+	// Gap questions are the weakest, so they only fill a quiz up to gapQuestionTarget.
+	gapQuestionTarget = 15
+	// A fact gives a second question only when the quiz has fewer than minQuestionTarget.
+	minQuestionTarget = 12
+	// maxAttemptCount bounds the facts tried, which keeps a long lesson linear.
+	maxAttemptCount = 150
+)
+
+func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.QuizQuestion {
+	writer := quiz.NewWriter(analysis, random)
+	var preferred, gaps, spare []generator.QuizQuestion
+	askedSources := map[string]bool{}
+	indexes := sortByPriority(analysis.Facts)
+	for _, index := range indexes[:min(len(indexes), maxAttemptCount)] {
+		current := analysis.Facts[index]
+		for _, question := range writer.WriteQuestions(current) {
+			switch {
+			case askedSources[current.Source]:
+				spare = append(spare, question)
+			case current.Kind == fact.Gap:
+				gaps = append(gaps, question)
+			default:
+				preferred = append(preferred, question)
+			}
+			askedSources[current.Source] = true
+		}
+	}
+	random.Shuffle(len(preferred), func(left, right int) { preferred[left], preferred[right] = preferred[right], preferred[left] })
+	questions := fillTo(nil, preferred, maxQuestionCount)
+	return fillTo(fillTo(questions, gaps, gapQuestionTarget), spare, minQuestionTarget)
+}
+
+// fillTo appends extras to items until items has targetCount.
+func fillTo[Item any](items, extras []Item, targetCount int) []Item {
+	return append(items, extras[:min(len(extras), max(0, targetCount-len(items)))]...)
+}
