@@ -6,6 +6,7 @@ import (
 
 	"buvard/server/internal/config"
 	"buvard/server/internal/generator"
+	generatorbuiltin "buvard/server/internal/generator/builtin"
 	"buvard/server/internal/mail"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
@@ -37,6 +38,7 @@ func NewDependencies(settings config.Config) (Dependencies, error) {
 	}
 	dependencies := Dependencies{
 		Extractor:  scanbuiltin.NewExtractor(reader),
+		Generator:  generatorbuiltin.NewGenerator(),
 		PageReader: reader,
 		Now:        time.Now,
 	}
