@@ -61,7 +61,7 @@ def add_ruling(ink: FloatArray, random: Random) -> FloatArray:
         return ink * (1 - ruling * random.uniform(0.4, 1))
     if random.random() < 0.5:
         ruling *= np.clip(sample_smooth_field(height, width, 15, random), 0, 1)
-    return np.maximum(ink, ruling * random.uniform(0.1, 0.5))
+    return np.asarray(np.maximum(ink, ruling * random.uniform(0.1, 0.5)), np.float32)
 
 
 def add_underline(ink: FloatArray, random: Random) -> None:

@@ -46,6 +46,15 @@ func encodeFolded(text string) []int {
 	return classIndices
 }
 
+// decodeGreedily returns the text of the path that takes the most probable class of each frame.
+func decodeGreedily(frames [][]float64) []int {
+	path := make([]int, len(frames))
+	for frame, probabilities := range frames {
+		path[frame] = findMaximumIndex(probabilities, 0, len(probabilities)-1)
+	}
+	return slices.DeleteFunc(slices.Compact(path), func(classIndex int) bool { return classIndex == blankClass })
+}
+
 // listStates returns the CTC states of a text: its classes, with a blank around each.
 func listStates(classIndices []int) []int {
 	states := make([]int, 2*len(classIndices)+1)
@@ -101,13 +110,13 @@ func alignClasses(frames [][]float64, classIndices []int) []int {
 	stepSizes := make([]uint8, len(frames)*len(states))
 	for frame, probabilities := range frames {
 		for state := len(states) - 1; state >= 0; state-- {
-			best := findBestState(scores, getFirstPredecessor(states, state), state)
+			best := findMaximumIndex(scores, getFirstPredecessor(states, state), state)
 			stepSizes[frame*len(states)+state] = uint8(state - best)
 			scores[state] = scores[best] + math.Log(probabilities[states[state]])
 		}
 	}
 	firstFrames := make([]int, len(classIndices))
-	state := findBestState(scores, max(len(states)-2, 0), len(states)-1)
+	state := findMaximumIndex(scores, max(len(states)-2, 0), len(states)-1)
 	for frame := len(frames) - 1; frame >= 0; frame-- {
 		if states[state] != blankClass {
 			firstFrames[state/2] = frame
@@ -117,11 +126,12 @@ func alignClasses(frames [][]float64, classIndices []int) []int {
 	return firstFrames
 }
 
-func findBestState(scores []float64, first, last int) int {
+// findMaximumIndex searches values from first to last inclusive.
+func findMaximumIndex(values []float64, first, last int) int {
 	best := last
-	for state := first; state < last; state++ {
-		if scores[state] > scores[best] {
-			best = state
+	for index := first; index < last; index++ {
+		if values[index] > values[best] {
+			best = index
 		}
 	}
 	return best

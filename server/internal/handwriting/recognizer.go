@@ -6,6 +6,7 @@ import (
 	_ "embed"
 	"fmt"
 	"image"
+	"sort"
 	"strings"
 	"sync"
 )
@@ -35,7 +36,9 @@ type Result struct {
 	Confidence float64
 	Words      []Word
 
-	foldedFrames  [][]float64
+	foldedFrames [][]float64
+	// frameColumns holds the image column at which each frame starts.
+	frameColumns  []int
 	logLikelihood float64
 }
 
@@ -73,6 +76,9 @@ func (r *Recognizer) RecognizeLine(line *image.Gray) Result {
 	}
 	frames := r.network.computeProbabilities(normalized.plane)
 	result := Result{foldedFrames: foldFrames(frames, r.alphabet)}
+	for frame := range frames {
+		result.frameColumns = append(result.frameColumns, normalized.getSourceColumn(frame))
+	}
 	var texts []string
 	for _, span := range r.decodeWords(frames) {
 		text := r.model.restoreAccents(r.alphabet.formatText(span.classIndices))
@@ -95,6 +101,14 @@ func (r *Recognizer) RecognizeLine(line *image.Gray) Result {
 // scores. Callers use it to choose from a closed list.
 func (r Result) ScoreText(candidate string) float64 {
 	return min(computeLogLikelihood(r.foldedFrames, encodeFolded(candidate))-r.logLikelihood, 0)
+}
+
+// ScoreSpan is ScoreText for the part of the line between the image columns left and right, such
+// as a Word's bounds. It is relative to the network's own reading of that part.
+func (r Result) ScoreSpan(candidate string, left, right int) float64 {
+	start, end := sort.SearchInts(r.frameColumns, left), sort.SearchInts(r.frameColumns, right+1)
+	frames := r.foldedFrames[start:max(start, end)]
+	return min(computeLogLikelihood(frames, encodeFolded(candidate))-computeLogLikelihood(frames, decodeGreedily(frames)), 0)
 }
 
 // wordSpan is a decoded word.

@@ -84,14 +84,12 @@ func TestForwardPassMatchesTheTrainingCode(t *testing.T) {
 	for _, expected := range readReferences(t) {
 		line, _ := normalizeLine(readLine(t, expected.File))
 		var maxima []float64
-		var path []int
-		for _, probabilities := range recognizer.network.computeProbabilities(line.plane) {
+		frames := recognizer.network.computeProbabilities(line.plane)
+		for _, probabilities := range frames {
 			maxima = append(maxima, slices.Max(probabilities))
-			path = append(path, slices.Index(probabilities, slices.Max(probabilities)))
 		}
-		collapsed := slices.DeleteFunc(slices.Compact(path), func(index int) bool { return index == blankClass })
 		assert.InDeltaSlice(t, expected.MaxProbabilities, maxima, 0.002, expected.File)
-		assert.Equal(t, expected.GreedyText, recognizer.alphabet.formatText(collapsed))
+		assert.Equal(t, expected.GreedyText, recognizer.alphabet.formatText(decodeGreedily(frames)))
 	}
 }
 
@@ -142,6 +140,18 @@ func TestScoreIgnoresCaseAccentsAndPunctuation(t *testing.T) {
 func TestScoreRanksCandidatesByResemblance(t *testing.T) {
 	result := recognizeFile(t, "one-word.png")
 	assert.IsDecreasing(t, []float64{result.ScoreText("Anglais"), result.ScoreText("Anglet"), result.ScoreText("Musique")})
+}
+
+func TestSpanScoreAcceptsEachWordWithinItsBounds(t *testing.T) {
+	result := recognizeFile(t, "script.png")
+	for _, word := range result.Words {
+		assert.InDelta(t, 0, result.ScoreSpan(word.Text, word.Left, word.Right), 0.5, word.Text)
+	}
+}
+
+func TestSpanScoreRejectsAWordFromElsewhereInTheLine(t *testing.T) {
+	result := recognizeFile(t, "script.png")
+	assert.Less(t, result.ScoreSpan("page", result.Words[0].Left, result.Words[0].Right), -10.0)
 }
 
 func TestScoreOfAnImpossibleCandidateIsFinite(t *testing.T) {
