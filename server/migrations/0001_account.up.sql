@@ -32,9 +32,10 @@ CREATE TABLE auth_sessions (
 CREATE INDEX auth_sessions_owner_idx ON auth_sessions (owner_id);
 
 CREATE TABLE password_resets (
-    owner_id      uuid PRIMARY KEY REFERENCES profiles (id) ON DELETE CASCADE,
-    code          text NOT NULL,
-    failure_count integer NOT NULL,
+    id            uuid PRIMARY KEY,
+    owner_id      uuid NOT NULL UNIQUE REFERENCES profiles (id) ON DELETE CASCADE,
+    code_hash     text NOT NULL,
+    attempt_count integer NOT NULL,
     expires_at    timestamptz NOT NULL
 );
 

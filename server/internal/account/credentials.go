@@ -75,6 +75,6 @@ func checkPasswordSize(field, password string) error {
 	return nil
 }
 
-func isPasswordCorrect(profile model.Profile, password string) bool {
-	return bcrypt.CompareHashAndPassword([]byte(profile.PasswordHash), []byte(password)) == nil
+func matchesHash(hash, secret string) bool {
+	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(secret)) == nil
 }

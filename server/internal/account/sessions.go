@@ -90,7 +90,7 @@ func (h handlers) logIn(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	if !exists || !isPasswordCorrect(profile, body.Password) {
+	if !exists || !matchesHash(profile.PasswordHash, body.Password) {
 		return errInvalidCredentials
 	}
 	h.forgetGuesses(c, login)

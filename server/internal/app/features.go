@@ -8,7 +8,9 @@ import (
 	"buvard/server/internal/account"
 	"buvard/server/internal/apierror"
 	"buvard/server/internal/media"
+	"buvard/server/internal/parentlink"
 	"buvard/server/internal/planner"
+	"buvard/server/internal/progress"
 	"buvard/server/internal/scan"
 )
 
@@ -17,7 +19,11 @@ func (server *Server) mountFeatures() {
 	server.Jobs.AddCronTask("delete_expired_sessions", "10 3 * * *", server.Auth.DeleteExpiredSessions)
 	server.Jobs.AddCronTask("delete_old_edit_ids", "15 3 * * *", server.Edits.DeleteOldEditIDs)
 
-	account.Mount(server.Environment, account.Options{BcryptCost: server.Config.BcryptCost})
+	account.Mount(server.Environment, account.Options{
+		BcryptCost: server.Config.BcryptCost,
+		Media:      server.Media,
+		Mailer:     server.Dependencies.Mailer,
+	})
 	media.Mount(server.Environment, server.Media)
 	planner.Mount(server.Environment)
 	scan.Mount(server.Environment, scan.Options{
@@ -25,6 +31,8 @@ func (server *Server) mountFeatures() {
 		Media:       server.Media,
 		Concurrency: server.Config.ScanConcurrency,
 	})
+	progress.Mount(server.Environment)
+	parentlink.Mount(server.Environment, server.Dependencies.Mailer)
 	server.mountChapter()
 	server.mountPredictiveTest()
 	server.mountLibrary()

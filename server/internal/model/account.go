@@ -103,8 +103,10 @@ type AuthSession struct {
 
 // PasswordReset is the mailed code that an account may currently use.
 type PasswordReset struct {
-	OwnerID      uuid.UUID `gorm:"primaryKey"`
-	Code         string
-	FailureCount int
+	ID      uuid.UUID
+	OwnerID uuid.UUID
+	// CodeHash is empty until the code is mailed.
+	CodeHash     string
+	AttemptCount int
 	ExpiresAt    time.Time
 }

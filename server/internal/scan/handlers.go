@@ -137,6 +137,17 @@ func (h handlers) extractPhotos(ctx context.Context, photos []photo, template Re
 	ctx, cancel := context.WithTimeout(ctx, scanTimeout)
 	defer cancel()
 
+	rows := []replyRow{}
+	// A student without a saved timetable has only the scanned one to date "pour le prochain cours".
+	if photos[0].documentType == DocumentTimetable && len(template.UpcomingClasses) == 0 {
+		slots, err := h.extractPhoto(ctx, photos[0], template)
+		if err != nil {
+			return nil, err
+		}
+		template.UpcomingClasses = projectClasses(slots, template.ReferenceDate)
+		rows, photos = append(rows, slots...), photos[1:]
+	}
+
 	rowsByPhoto := make([][]replyRow, len(photos))
 	group, ctx := errgroup.WithContext(ctx)
 	// A scan of many pages queues only a few at a time, so that other students' scans go in between.
@@ -150,7 +161,7 @@ func (h handlers) extractPhotos(ctx context.Context, photos []photo, template Re
 	if err := group.Wait(); err != nil {
 		return nil, err
 	}
-	return append([]replyRow{}, slices.Concat(rowsByPhoto...)...), nil
+	return append(rows, slices.Concat(rowsByPhoto...)...), nil
 }
 
 func (h handlers) extractPhoto(ctx context.Context, photo photo, extraction Request) (rows []replyRow, err error) {
@@ -174,16 +185,4 @@ func (h handlers) extractPhoto(ctx context.Context, photo photo, extraction Requ
 		rows = append(rows, replyRow{Row: row, MediaURL: media.FormatURL(photo.media.ID)})
 	}
 	return rows, err
-}
-
-func convertUpcomingClasses(classes *[]apitypes.UpcomingClass) []UpcomingClass {
-	if classes == nil {
-		return nil
-	}
-	converted := make([]UpcomingClass, len(*classes))
-	for index, class := range *classes {
-		converted[index] = UpcomingClass{Subject: class.Subject, Date: class.Date.Time}
-	}
-	slices.SortStableFunc(converted, func(first, second UpcomingClass) int { return first.Date.Compare(second.Date) })
-	return converted
 }

@@ -4,7 +4,9 @@ package servertest
 
 import (
 	"context"
+	"io/fs"
 	"log/slog"
+	"os"
 	"testing"
 	"time"
 
@@ -87,6 +89,14 @@ func (server *Server) CountRows(table, condition string, arguments ...any) int {
 	var rowCount int64
 	require.NoError(server.t, server.DB.Table(table).Where(condition, arguments...).Count(&rowCount).Error)
 	return int(rowCount)
+}
+
+// ListMediaFiles returns the path of every stored file, relative to the media directory.
+func (server *Server) ListMediaFiles() []string {
+	server.t.Helper()
+	paths, err := fs.Glob(os.DirFS(server.Config.MediaDirectory), "*/*")
+	require.NoError(server.t, err)
+	return paths
 }
 
 // WaitUntil polls condition, in the calling goroutine, until it holds.

@@ -1,0 +1,1 @@
+DROP TABLE parent_link_mails, parent_links;
