@@ -24,6 +24,8 @@ type extractor struct {
 	// isQuantitative reports a subject whose numbers are worked examples rather than facts.
 	isQuantitative bool
 	section        outline.Section
+	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
+	hypothesis string
 }
 
 // Analyze extracts the facts of lesson. Its time is linear in the length of the text.
@@ -32,7 +34,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 	match, _ := subject.NewMatcher(nil).Match(lesson.Subject)
 	reader := extractor{
 		vocabulary:     indexVocabulary(sections),
-		title:          lesson.Title,
+		title:          outline.NormalizeTitle(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
 	}
 	if slices.Contains(languageSubjects, match.Name) {
@@ -40,6 +42,9 @@ func Analyze(lesson generator.Lesson) Analysis {
 	}
 	var facts []Fact
 	for _, section := range sections {
+		if section.Heading != reader.section.Heading {
+			reader.hypothesis = ""
+		}
 		reader.section = section
 		for _, found := range reader.extractSection() {
 			found.Heading = section.Heading
@@ -48,7 +53,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 	}
 	reader.vocabulary.markDefinedTerms(facts)
 	return Analysis{
-		Title:      lesson.Title,
+		Title:      reader.title,
 		Facts:      removeFlawedFacts(reader.chooseGaps(facts)),
 		KeyPhrases: reader.vocabulary.listKeyPhrases(),
 		People:     reader.vocabulary.people,

@@ -11,13 +11,14 @@ import (
 var (
 	parenthesisPattern = regexp.MustCompile(` \(([^()]+)\)`)
 	// glossPattern captures the explanation that follows a term after a comma.
-	glossPattern        = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? )[^:;(),]+)(?:,|$)`)
+	glossPattern        = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
 	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
-	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|appelée?s?|nommée?s?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
+	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
 )
 
 // extractAsides returns the definitions and dates that a sentence gives in passing.
-func (reader *extractor) extractAsides(current statement) []Fact {
+// isDefined says that the sentence as a whole is already a definition.
+func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact {
 	var facts []Fact
 	text := current.text
 	for _, match := range parenthesisPattern.FindAllStringSubmatchIndex(text, -1) {
@@ -30,7 +31,7 @@ func (reader *extractor) extractAsides(current statement) []Fact {
 			facts = append(facts, found)
 		}
 	}
-	if found, isFound := reader.readIntroducedName(current); isFound {
+	if found, isFound := reader.readIntroducedName(current); isFound && !isDefined {
 		facts = append(facts, found)
 	}
 	for index := range facts {
@@ -54,7 +55,15 @@ func findTrailingPhrase(text string) (phrase grammar.NounPhrase, before string, 
 // isNounComplement reports whether phrase completes an earlier noun, as in "la hausse des prix".
 // An aside after it may then be about either noun.
 func isNounComplement(phrase grammar.NounPhrase, before string) bool {
-	return phrase.Article == "du" || phrase.Article == "des" || strings.HasSuffix(before, " de") || strings.HasSuffix(before, " d'")
+	tokens := grammar.Tokenize(before)
+	lastIndex := len(tokens) - 1
+	if last := grammar.GetToken(tokens, lastIndex); last.Lower == "de" || last.Lower == "d'" {
+		lastIndex--
+	} else if phrase.Article != "du" && phrase.Article != "des" {
+		return false
+	}
+	governor := grammar.GetToken(tokens, lastIndex)
+	return governor.IsContentWord() && !grammar.IsFiniteVerb(tokens, lastIndex) && !grammar.IsInfinitive(governor)
 }
 
 func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
@@ -81,7 +90,7 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) && !strings.ContainsAny(meaning, "0123456789")
 }
 
-var relativeClausePattern = regexp.MustCompile(` (?:qui|que|qu'|dont|où|par le(?:squel|quel)|par laquelle)\b.*|(?: où .*)`)
+var relativeClausePattern = regexp.MustCompile(` (?:qui |que |qu'|dont |où |\pL+ (?:lequel|laquelle|lesquel)).*`)
 
 func cutAtRelativeClause(text string) string { return relativeClausePattern.ReplaceAllString(text, "") }
 
@@ -106,7 +115,7 @@ func readAcronym(acronym, text string) (Fact, bool) {
 	}
 	letters := frenchtext.Fold(acronym)
 	index := strings.LastIndex(initials, letters)
-	if index < 0 {
+	if index < 0 || len(initials) != len(words) {
 		return Fact{}, false
 	}
 	expansion := text[words[index].Start:words[index+len(letters)-1].End]
@@ -132,8 +141,9 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	const minAppositionWordCount = 6
 	isApposition := match[appositionGroup] < 0 || grammar.CountWords(meaning) >= minAppositionWordCount &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !strings.Contains(cutAtRelativeClause(meaning), " et l") &&
-		(grammar.HasFiniteVerb(opening) && end == len(text) && !strings.Contains(opening, ",") || opening == "")
-	return found, isApposition && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && isGlossable(phrase, opening)
+		(grammar.HasFiniteVerb(opening[strings.LastIndex(opening, ",")+1:]) && end == len(text) || opening == "")
+	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
+	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) && isGlossable(phrase, opening)
 }
 
 // cutAtMainVerb ends a gloss where the sentence around it resumes.
@@ -156,13 +166,10 @@ func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
 	}
 	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
 	before := current.text[:match[0]]
-	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") || strings.HasSuffix(before, " ce") || strings.HasPrefix(name, "aussi") {
+	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") || strings.HasSuffix(before, " ce") {
 		return Fact{}, false
 	}
 	found := reader.newDefinition(name, current.text)
-	found.Kind, found.Question = Note, "Qu'appelle-t-on "+found.Term+" ?"
-	if article, _ := grammar.SplitArticle(found.Term); article == "" {
-		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
-	}
+	found.Kind, found.Question = Note, "Qu'appelle-t-on "+reader.formatTopic(name)+" ?"
 	return found, true
 }

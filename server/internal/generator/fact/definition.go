@@ -30,7 +30,10 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 	case isPerson || isName:
 		found.Kind, found.Term, found.Question = Note, term, "Qui est "+grammar.Decapitalize(term)+" ?"
 	case !hasArticle:
-		found.Question = "Que désigne " + grammar.Quote(term) + " ?"
+		found.Question = "Que désigne le terme " + grammar.Quote(term) + " ?"
+		if grammar.CountWords(term) > 1 {
+			found.Question = "Que désigne l'expression " + grammar.Quote(term) + " ?"
+		}
 		if grammar.IsInfinitive(grammar.GetFirstToken(term)) {
 			found.Question = "Que signifie " + grammar.Quote(grammar.Decapitalize(term)) + " ?"
 		}
@@ -55,7 +58,7 @@ func isTerm(text string) bool {
 	first := grammar.GetFirstToken(text)
 	article, core := grammar.SplitArticle(text)
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
-	return isOpenedByArticle && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
+	return isOpenedByArticle && (first.IsWord() || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }
 
@@ -64,21 +67,26 @@ var (
 		`(?:est|sont|peut être|peut se) défini[er]?s? comme|renvoie à l'idée d[e']|(?:correspond|correspondent)(?: à|( aux?))) ?`)
 	// restatementPattern matches "X, c'est Y".
 	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
-	synonymPattern     = regexp.MustCompile(`^(?:ou|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?))\b`)
+	synonymPattern     = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
 )
 
 // extractDirectDefinition reads a sentence whose subject is the term: "Une norme est une règle…".
 func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool) {
 	term, meaning, isFound := reader.cutDirectDefinition(current)
-	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount || !grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
+	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative || !grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
 		return Fact{}, false
 	}
-	detail := current.continuation
-	if synonymPattern.MatchString(current.clause.Apposition) {
-		detail = strings.TrimSpace(grammar.FormatSentence(term+", "+current.clause.Apposition) + " " + detail)
+	detail := ""
+	if isContinuation(current.next) {
+		detail = current.next
+	}
+	if match := synonymPattern.FindStringSubmatch(current.clause.Apposition); match != nil {
+		detail = strings.TrimSpace(formatSynonyms(match[1]) + " " + detail)
 	}
 	return withDetail(reader.newDefinition(term, meaning), detail), true
 }
+
+func formatSynonyms(synonyms string) string { return "On dit aussi : " + synonyms + "." }
 
 func cutAtClause(text string) string { return grammar.SplitOutsideNesting(text, clauseSeparators)[0] }
 
@@ -102,6 +110,9 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 		return clause.Subject, meaning, !strings.HasPrefix(clause.Verb, "correspond") || reader.isDefiningAttribute(clause.Subject, meaning)
 	}
 	isPresentCopula := clause.Clitics == "" && (clause.Verb == "est" || clause.Verb == "sont")
+	if isPresentCopula && reader.isNameOf(clause.Complement, clause.Subject) {
+		return clause.Complement, clause.Subject, true
+	}
 	meaning = domainPattern.ReplaceAllString(clause.Complement, "")
 	return clause.Subject, meaning, isPresentCopula && reader.isDefiningAttribute(clause.Subject, meaning)
 }
@@ -134,9 +145,18 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric && strings.Contains(subjectCore, " d"):
 		return false
 	case isAnnounced:
-		return !isJudgement || reader.section.Rubric == outline.DefinitionRubric
+		return !isJudgement || isGeneric || reader.section.Rubric == outline.DefinitionRubric
 	}
 	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || grammar.CategoryNouns.HasNoun(head))
 }
 
 var placeNouns = grammar.NewWordSet("pays état puissance ville région territoire espace république démocratie monarchie dictature")
+
+// isNameOf reports whether attribute names what subject describes, as in "Un nombre supérieur à 0
+// est un nombre positif" and, under the heading "Ordonnée à l'origine", "Le paramètre b est l'ordonnée à l'origine".
+func (reader *extractor) isNameOf(attribute, subject string) bool {
+	const maxNameWordCount = 4
+	isAnnounced := getPhraseKey(attribute) == getPhraseKey(reader.section.Heading)
+	hasSameHead := grammar.GetHeadNoun(attribute) == grammar.GetHeadNoun(subject) && grammar.CountWords(attribute) <= maxNameWordCount
+	return reader.isQuantitative && grammar.GetFirstToken(attribute).IsDeterminer() && (isAnnounced || hasSameHead)
+}

@@ -10,7 +10,8 @@ import (
 
 var (
 	entrySeparatorPattern = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
-	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')|cela correspond à |cela désigne |désigne )`)
+	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
+	synonymsPattern       = regexp.MustCompile(`^,? ou (\pL{4}.*)$`)
 	alternativesPattern   = regexp.MustCompile(`,? ou .*|, qui .*`)
 )
 
@@ -31,7 +32,7 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 		return Fact{}, 0
 	}
 	found.Source = sentences[0]
-	if len(sentences) > 1 && continuationPattern.MatchString(sentences[1]) {
+	if len(sentences) > 1 && found.Detail == "" && isContinuation(sentences[1]) {
 		found = withDetail(found, sentences[1])
 	}
 	return found, 1
@@ -57,13 +58,18 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 	}
 	if date, isDate := grammar.ParseDate(grammar.RemoveAsides(content)); isDate {
 		found := reader.newLabelledEvent(term, date)
+		if attributeLabels.HasNoun(strings.ToLower(term)) {
+			found.Term, found.Question = "", reader.askForNote(term)
+		}
 		if date.Start == 0 && len(content) > date.End+1 {
 			found = withDetail(found, label+" : "+content)
 		}
 		return found, true
 	}
 	found, isFound := reader.readDescription(term, content, isGlossary)
-	if term != label && found.Detail == "" {
+	if match := synonymsPattern.FindStringSubmatch(strings.TrimPrefix(label, term)); match != nil {
+		found = withDetail(found, formatSynonyms(match[1]))
+	} else if term != label {
 		found = withDetail(found, grammar.Capitalize(label))
 	}
 	return found, isFound
@@ -78,8 +84,13 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	clause, isClause := grammar.ParseClause(meaning)
 	termHead := grammar.GetHeadNoun(term)
 	isAnnounced := isGlossary || reader.section.Rubric == outline.DefinitionRubric
+	if isClause && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() && clause.HasCopula() && isAnnounced {
+		term, meaning, isClause = clause.Subject, clause.Complement, false
+	}
 	isGenericLabel := grammar.CountWords(term) <= 2 && (grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
-	isNominal := !first.IsPreposition() && (!isClause || !first.IsDeterminer()) && (grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns[head])
+	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
+	isNominal := !first.IsPreposition() && !isClause && !isList && (grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
+		grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	isDescribed := isClause && grammar.Mentions(clause.Subject, term) && definingVerbPattern.MatchString(clause.GetPredicate())
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
@@ -93,7 +104,7 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	if _, isPerson := matchSubjectPerson(term); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+term+" ?", HighPriority
 	}
-	return found, grammar.CountWords(content) > 1 || reader.section.Rubric != outline.PlainRubric
+	return found, grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
 }
 
 // attributeLabels name an aspect of the subject under discussion rather than a notion.
@@ -107,8 +118,13 @@ func (reader *extractor) askForNote(label string) string {
 
 // formatTopic writes a label so that it can follow a preposition.
 func (reader *extractor) formatTopic(label string) string {
-	if topic, hasArticle := reader.vocabulary.addArticle(label); hasArticle {
-		return topic
+	topic, hasArticle := reader.vocabulary.addArticle(label)
+	if !hasArticle {
+		return grammar.Quote(label)
 	}
-	return grammar.Quote(label)
+	article, core := grammar.SplitArticle(topic)
+	if definite, isIndefinite := map[string]string{"un": "le", "une": "la", "des": "les"}[article]; isIndefinite && topic != grammar.Decapitalize(label) {
+		return grammar.PrependWord(definite, core)
+	}
+	return topic
 }

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -43,7 +44,7 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 	default:
 		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
 	}
-	return question, itemCounts[count], !strings.Contains(phrase, ",")
+	return question, itemCounts[count], !strings.Contains(phrase, ",") && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
 }
 
 // extractInlineEnumeration reads "Il existe trois types de X : a, b et c".
@@ -77,7 +78,7 @@ func (reader *extractor) extractList(blockIndex int) []Fact {
 	for _, item := range block.Items {
 		// A numbered list holds steps, or the answers to questions that the text leaves out.
 		if !block.IsOrdered || strings.HasSuffix(item, ".") && !grammar.IsInfinitive(grammar.GetFirstToken(item)) || strings.Contains(item, " : ") {
-			itemFacts = append(itemFacts, reader.extractParagraph(item)...)
+			itemFacts = append(itemFacts, reader.extractParagraph(closeSentence(item))...)
 		}
 	}
 	found, isFound := reader.readList(block, introduction, blockIndex == 0 && len(itemFacts) == 0)
@@ -95,7 +96,10 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 	found := Fact{Kind: Enumeration, Items: items, Answer: "• " + strings.Join(items, "\n• "), Priority: HighPriority}
 	found.Source = strings.TrimSpace(introduction + " " + strings.Join(items, " ; "))
 	heading := reader.section.Heading
-	if block.IsOrdered && grammar.IsInfinitive(grammar.GetFirstToken(items[0])) && heading != "" && !strings.HasSuffix(heading, "?") {
+	isImperative := !slices.ContainsFunc(items, func(item string) bool {
+		return !startsWithInfinitive(lowerFirstWord(strings.TrimPrefix(item, "Ne pas ")))
+	})
+	if block.IsOrdered && isImperative && heading != "" && !strings.HasSuffix(heading, "?") {
 		found.Kind, found.Term, found.Question = Procedure, heading, heading+" : quelles sont les étapes à suivre ?"
 		return found, true
 	}
@@ -108,9 +112,11 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		if isTerm(label) {
 			found.Question = reader.askForNote(label)
 		}
-		return found, isTerm(label) || grammar.HasFiniteVerb(label)
+		const maxItemWordCount = 12
+		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
+		return found, !hasLongItem && (isTerm(label) || grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2)
 	}
-	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.isWorkedExample(found.Answer) {
+	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.section.IsContinuation && !reader.isWorkedExample(found.Answer) {
 		found.Question, found.Priority = reader.askForHeading(), MediumPriority
 		return found, true
 	}
@@ -136,4 +142,12 @@ func shortenItems(items []string) []string {
 	return shortened
 }
 
-var relativeTailPattern = regexp.MustCompile(`(?:, (?:qui|c'est-à-dire|avec|notamment) |\. ).*`)
+var relativeTailPattern = regexp.MustCompile(`(?:, (?:qui|c'est-à-dire|avec|notamment) |\. | afin d| pour qu).*`)
+
+// closeSentence ends with a stop a list item that the lesson ends with a separator.
+func closeSentence(item string) string {
+	if trimmed := strings.TrimRight(item, " ,;:"); trimmed != item {
+		return trimmed + "."
+	}
+	return item
+}

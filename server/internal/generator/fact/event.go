@@ -13,6 +13,8 @@ var eventNouns = grammar.NewWordSet(`bataille traité guerre révolution révolt
 	génocide blocus krach coup serment nuit ouverture exécution entrée fin début capitulation rafle siège règne concile
 	arrivée victoire défaite adoption réforme unification réunification invasion interdiction persécution publication`)
 
+var actionNounPattern = regexp.MustCompile(`(?:[tsx]ion|ement)$`)
+
 // newLabelledEvent asks for the date of an event that a noun phrase or a timeline entry names.
 func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact {
 	found := Fact{Kind: Event, Term: label, Date: date, Answer: date.String(), Priority: TopPriority}
@@ -20,13 +22,16 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 		found.Question = clause.FormatQuestion(date.GetInterrogative())
 		return found
 	}
+	if aside := grammar.RemoveAsides(label); aside != label {
+		found.Detail, label = grammar.FormatSentence(label), aside
+	}
 	name, hasArticle := reader.vocabulary.addArticle(label)
 	head := grammar.GetFirstToken(label).Lower
-	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle && eventNouns[head] && article != "" {
+	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle && (eventNouns[head] || actionNounPattern.MatchString(head)) && article != "" {
 		name, hasArticle = grammar.PrependWord(article, lowerFirstWord(label)), true
 	}
 	switch {
-	case !hasArticle || !grammar.IsNounPhrase(grammar.RemoveAsides(name)) || head == strings.ToLower(label) && eventNouns[head] && reader.section.Heading != "":
+	case !hasArticle || !grammar.IsNounPhrase(grammar.RemoveAsides(name)) || grammar.CountWords(label) == 1 && eventNouns[head]:
 		found.Question = reader.addContext("à quelle date correspond " + grammar.Quote(label) + " ?")
 	case date.Precision == grammar.RangePrecision:
 		found.Question = "Quelles sont les dates " + grammar.PrependWord("de", name) + " ?"
@@ -53,28 +58,51 @@ func (reader *extractor) addContext(question string) string {
 
 // extractEvent asks when the action of a dated sentence takes place.
 func (reader *extractor) extractEvent(current statement) (Fact, bool) {
-	text := grammar.RemoveAsides(cutAtClause(current.text))
-	dates := grammar.FindDates(text)
-	if len(dates) == 0 || reader.isQuantitative && dates[0].Preposition != "en" || !isSelfContainedPart(current, text) {
+	_, date, isDated := reader.findFirstDate(current)
+	clause, isRemoved := removeDate(current, date)
+	if !isDated || !isRemoved {
 		return Fact{}, false
 	}
-	date := dates[0]
-	found := Fact{Kind: Event, Date: date, Answer: date.String(), Priority: HighPriority}
-	if clause, isFound := removeDate(current, date); isFound {
-		found.Term = grammar.Capitalize(clause.FormatStatement())
-		found.Question = clause.FormatQuestion(date.GetInterrogative())
-		if !grammar.Mentions(found.Question+" "+found.Answer, current.text) {
-			found = withDetail(found, grammar.FormatSentence(current.text))
-		}
-		return found, true
+	found := Fact{
+		Kind: Event, Date: date, Answer: date.String(), Priority: HighPriority,
+		Term: grammar.Capitalize(clause.FormatStatement()), Question: clause.FormatQuestion(date.GetInterrogative()),
 	}
-	if date.Precision == grammar.RangePrecision || !grammar.HasFiniteVerb(text) || date.Start == 0 && !current.hasClause || current.hasClause && len(dates) > 1 && date.Start == 0 {
-		return Fact{}, false
-	}
-	found.Answer = date.Text
-	found.Question = "Complète avec la date : " + grammar.Quote(grammar.FormatSentence(text[:date.End-len(date.Text)]+Blank+text[date.End:]))
-	return found, true
+	return withSentence(found, current), true
 }
+
+// withSentence shows the whole sentence under the answer when the question leaves part of it out.
+func withSentence(found Fact, current statement) Fact {
+	if grammar.Mentions(found.Question+" "+found.Answer, current.text) {
+		return found
+	}
+	return withDetail(found, grammar.FormatSentence(current.text))
+}
+
+// extractDateGap leaves out a date that no direct question can ask for.
+func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
+	text, date, isDated := reader.findFirstDate(current)
+	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
+		!grammar.HasFiniteVerb(text) || date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
+		return Fact{}, false
+	}
+	sentence := grammar.FormatSentence(text[:date.End-len(date.Text)] + Blank + text[date.End:])
+	return Fact{
+		Kind: Event, Date: date, Answer: date.Text, GapSentence: sentence, Priority: HighPriority,
+		Question: "Complète avec la date : " + grammar.Quote(sentence),
+	}, true
+}
+
+// findFirstDate returns the part of a statement that stands alone, and its first date.
+func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
+	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
+	dates := grammar.FindDates(text)
+	if len(dates) == 0 {
+		return "", grammar.Date{}, false
+	}
+	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && isSelfContainedPart(current, text)
+}
+
+var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
 
 // isSelfContainedPart reports whether the opening part of a statement stands alone.
 func isSelfContainedPart(current statement, part string) bool {
@@ -84,6 +112,9 @@ func isSelfContainedPart(current statement, part string) bool {
 
 // statePattern matches a predicate that describes a lasting state, which no single date answers.
 var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
+
+// nounOfTimePattern matches words that make one phrase with the date after them: "à la fin du".
+var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|nuit|jusqu'|avant|après|et|du|de|dès|s'étend|va) ?$`)
 
 // removeDate returns the main clause without date, provided that date belongs to the main verb.
 func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
@@ -107,8 +138,7 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		}
 	}
 	clause.Complement = strings.Join(strings.Fields(strings.Trim(before, ", ")+" "+strings.TrimLeft(after, ", ")), " ")
-	isBare := date.Precision == grammar.RangePrecision && clause.Complement == "" && clause.Verb != "dure"
-	return clause, !isBare && !strings.HasPrefix(after, " et ") && !strings.HasPrefix(after, " à ") || strings.HasPrefix(after, " à ") && len(complementDates) == 1 && !isBare
+	return clause, !strings.HasPrefix(after, " et ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before)
 }
 
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.

@@ -55,7 +55,7 @@ type Fact struct {
 	// Priority ranks facts when a lesson has more than a study set holds.
 	Priority Priority
 
-	// GapSentence is the sentence of a Gap or a Figure, with a Blank in place of Answer.
+	// GapSentence is set when Question is a sentence to complete. It has a Blank in place of Answer.
 	GapSentence string
 	Items       []string
 	Date        grammar.Date
@@ -110,6 +110,8 @@ func (analysis Analysis) FilterByKind(kinds ...Kind) []Fact {
 type KeyPhrase struct {
 	grammar.NounPhrase
 	Salience int
+	// Heading is that of the section where the phrase first occurs.
+	Heading string
 }
 
 // AskForAuthor words the question that asks whose idea claim is.
@@ -125,9 +127,9 @@ func FormatCompletion(sentence string) string {
 // FormatAnswer returns Answer with the capital and the stop that it needs to be shown alone.
 func (current Fact) FormatAnswer() string {
 	switch {
-	case current.Kind == Translation, current.Kind == Gap, current.Kind == Figure, current.Kind == Actor, strings.Contains(current.Answer, "\n"):
+	case current.Kind == Translation, current.Kind == Actor, current.GapSentence != "", strings.Contains(current.Answer, "\n"):
 		return current.Answer
-	case current.Kind == Event, current.Kind == Property && strings.HasPrefix(current.Answer, current.Term+" = "):
+	case current.Kind == Event, current.Kind == Property && strings.Contains(current.Answer, " = "):
 		return grammar.Capitalize(current.Answer)
 	}
 	return grammar.FormatSentence(current.Answer)

@@ -14,16 +14,19 @@ const (
 	minClueCount = 3
 )
 
+var examplesPattern = regexp.MustCompile(` \((?:ex|par exemple)[^()]*\)`)
+
 // selectGapSentence returns the statement, or its first clause, when it can be shown with a blank.
 func selectGapSentence(current statement) (string, bool) {
-	text := current.text
+	text := examplesPattern.ReplaceAllString(current.text, "")
 	if len(text) > maxGapSentenceLength {
 		text = grammar.RemoveAsides(text)
 	}
 	if len(text) > maxGapSentenceLength || !current.isSelfContained {
 		text = cutAtClause(text)
 	}
-	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !grammar.GetFirstToken(text).IsSubordinator()
+	first := grammar.GetFirstToken(text)
+	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !first.IsSubordinator() && (!first.IsContentWord() || len(grammar.FindPeople(text)) > 0)
 	return text, isStatement && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minGapSentenceWordCount &&
 		isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
@@ -57,7 +60,7 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 // once the lesson's defined terms are known.
 func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
 	text, isUsable := selectGapSentence(current)
-	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !reader.isWorkedExample(text)
+	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !reader.isWorkedExample(text) && !strings.Contains(text, "=")
 }
 
 // chooseGaps blanks the most salient phrase of each candidate, and drops those that have none.
@@ -71,6 +74,10 @@ func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 		}
 		sentence := current.Question
 		phrase, salience := reader.findBestGap(sentence, answerCounts)
+		// A page of mathematics or physics has few sentences, and each of them counts.
+		if reader.isQuantitative && salience > 0 {
+			salience++
+		}
 		if salience < MinKeyPhraseSalience {
 			continue
 		}
@@ -90,8 +97,15 @@ func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 
 // Penalties on the salience of a phrase that would make a poor blank.
 const (
-	titlePenalty      = 4
-	repetitionPenalty = 3
+	titlePenalty        = 4
+	repetitionPenalty   = 3
+	coordinationPenalty = 2
+)
+
+var (
+	// incompletePattern matches the rest of a name that the blank would cut in two.
+	incompletePattern  = regexp.MustCompile(`^ (?:des |du |de l|«|")`)
+	coordinatedPattern = regexp.MustCompile(` (?:et|ou) (?:à |de |par )?\S+ ?$`)
 )
 
 func (reader *extractor) findBestGap(sentence string, answerCounts map[string]int) (best grammar.NounPhrase, bestSalience int) {
@@ -102,6 +116,12 @@ func (reader *extractor) findBestGap(sentence string, answerCounts map[string]in
 			continue
 		}
 		salience := reader.vocabulary.computeSalience(phrase) - repetitionPenalty*answerCounts[getPhraseKey(phrase.Core)]
+		if incompletePattern.MatchString(after) && grammar.CountWords(phrase.Core) == 1 || strings.HasPrefix(after, "(") {
+			continue
+		}
+		if strings.HasPrefix(after, " et l") || strings.HasPrefix(after, ", l") && grammar.HasFiniteVerb(before) || coordinatedPattern.MatchString(before) {
+			salience -= coordinationPenalty
+		}
 		if grammar.Mentions(reader.title, phrase.Core) {
 			salience -= titlePenalty
 		}

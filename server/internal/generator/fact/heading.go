@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -31,27 +32,48 @@ var (
 func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 	section := reader.section
 	term := definitionQuestionPattern.ReplaceAllString(grammar.RemoveAsides(section.Heading), "$1")
-	if len(section.Blocks) == 0 || section.Blocks[0].Paragraph == "" || !isTerm(term) || reader.language != "" {
+	sentences := reader.listOpeningSentences()
+	isStale := section.IsContinuation && section.Rubric != outline.DefinitionRubric && !reader.isQuantitative
+	if len(sentences) == 0 || !isTerm(term) || reader.language != "" || isStale || slices.ContainsFunc(facts, func(existing Fact) bool {
+		return existing.Source == sentences[0] && isSufficientUnderHeading(existing, term)
+	}) {
 		return facts
 	}
-	sentences := grammar.SplitSentences(section.Blocks[0].Paragraph)
-	if len(sentences) == 0 || strings.HasSuffix(sentences[0], ":") || !reader.isLessonStatement(sentences[0]) {
-		return facts
-	}
-	for _, existing := range facts {
-		if existing.Kind == Definition && existing.Source == sentences[0] {
-			return facts
-		}
-	}
-	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(sentences[0]))
+	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
 	if !isFound {
 		return facts
 	}
 	found.Source = sentences[0]
-	if len(sentences) > 1 && reader.isLessonStatement(sentences[1]) && found.Kind == Note {
+	if len(sentences) > 1 && reader.isLessonStatement(sentences[1]) && (found.Kind == Note || isContinuation(sentences[1])) {
 		found = withDetail(found, sentences[1])
 	}
 	return append([]Fact{found}, demoteFactsFrom(facts, found.Source)...)
+}
+
+// listOpeningSentences returns the first paragraph of the section. A sentence that opens a list ends with the list.
+func (reader *extractor) listOpeningSentences() []string {
+	blocks := reader.section.Blocks
+	if len(blocks) == 0 {
+		return nil
+	}
+	sentences := grammar.SplitSentences(blocks[0].Paragraph)
+	if len(sentences) == 0 || !reader.isLessonStatement(sentences[0]) {
+		return nil
+	}
+	if strings.HasSuffix(sentences[0], ":") && reader.section.Rubric != outline.DefinitionRubric {
+		return nil
+	}
+	return sentences
+}
+
+// isSufficientUnderHeading reports whether existing, made from the first sentence under the
+// heading term, is a better card than the heading would give.
+func isSufficientUnderHeading(existing Fact, term string) bool {
+	const maxOwnLabelWordCount = 3
+	isEntry := existing.Kind == Definition || existing.Kind == Note
+	hasOwnLabel := isEntry && grammar.CountWords(existing.Term) <= maxOwnLabelWordCount && !strings.ContainsAny(existing.Source[:1], `"«`)
+	return existing.Priority >= HighPriority && grammar.Mentions(existing.Question, term) || hasOwnLabel && !strings.Contains(existing.Source, " = ") ||
+		existing.Kind == Enumeration || existing.Kind == Property && existing.GapSentence == "" && grammar.SharesStem(term, existing.Question)
 }
 
 func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
@@ -65,22 +87,41 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	isFragment := !isClause || !grammar.GetFirstToken(sentence).IsDeterminer() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(sentence))
 	isBox := section.ParentHeading != "" || section.Rubric == outline.DefinitionRubric
 	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord()
-	if !isBox && !presentativePattern.MatchString(sentence) && (!isFragment || !startsWithNoun || grammar.HasFiniteVerb(cutAtRelativeClause(sentence))) {
+	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
+	if !isGloss && !presentativePattern.MatchString(sentence) && !(reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))) {
 		return Fact{}, false
 	}
-	if isFragment || presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric && !grammar.SharesStem(term, sentence) {
+	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) || presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric && !grammar.SharesStem(term, sentence) {
 		if found, isFound := reader.readDescription(term, sentence, false); isFound && found.Kind != Note || strings.HasPrefix(found.Question, "Qui ") {
 			return found, true
 		}
 	}
 	found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: HighPriority}
-	return found, grammar.IsSelfContained(term+" est "+sentence) && !reader.isWorkedExample(sentence) && grammar.CountWords(sentence) >= minMeaningWordCount
+	const minNoteWordCount = 5
+	isSubstantial := grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
+	return found, isSubstantial && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
+		!judgementHeadingPattern.MatchString(term)
 }
 
-// demoteFactsFrom keeps the gaps made from source for the quiz, since another card now covers source.
+// judgementHeadingPattern matches a heading such as "Un royaume en crise", which sums up a part rather than naming a notion.
+var judgementHeadingPattern = regexp.MustCompile(`^(?:Une?|Des) `)
+
+// isShortSection reports whether two sentences are a fair answer to "what does the section say?".
+func (reader *extractor) isShortSection() bool {
+	const maxSentenceCount = 3
+	return len(grammar.SplitSentences(reader.section.Blocks[0].Paragraph)) <= maxSentenceCount &&
+		(len(reader.section.Blocks) == 1 || reader.section.ParentHeading != "" || reader.isQuantitative)
+}
+
+func opensWith(sentence, term string) bool {
+	clause, isClause := grammar.ParseClause(sentence)
+	return isClause && grammar.Mentions(clause.Subject, term)
+}
+
+// demoteFactsFrom keeps the facts made from source for the quiz, since another card now covers source.
 func demoteFactsFrom(facts []Fact, source string) []Fact {
 	for index := range facts {
-		if facts[index].Source == source && facts[index].Priority < TopPriority {
+		if facts[index].Source == source {
 			facts[index].Priority = QuizOnlyPriority
 		}
 	}

@@ -7,6 +7,9 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
+// maxTerseMeaningLength, in bytes, is a meaning so short that the next sentence must explain it.
+const maxTerseMeaningLength = 40
+
 const namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
 
 var (
@@ -14,7 +17,7 @@ var (
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela) ?` + namedTermExpression),
-		regexp.MustCompile(`^(.+?) : (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? )[^,:;.()]+?)(?: ?[,(].*)?$`),
+		regexp.MustCompile(`^(.+?) : (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
 	backReferencePattern = regexp.MustCompile(
@@ -25,33 +28,28 @@ var (
 		regexp.MustCompile(`^On parle d[e'] ?(.+?) ((?:lorsqu|quand |si |s'il|pour désigner ).+)$`),
 		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
 	}
-	synonymGlossPattern = regexp.MustCompile(`^([^,]+), (?:aussi appelée?s?|appelée?s? aussi|également appelée?s?) ([^,()]+?)(?: \([^)]*\))?, `)
 )
 
 // extractNamedDefinition reads a sentence that gives a name: "On appelle X…", "… : c'est X".
 func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) {
 	for _, pattern := range nameFirstPatterns {
 		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) && !grammar.GetFirstToken(match[1]).IsNumber() {
-			found := reader.newDefinition(match[1], strings.TrimPrefix(match[2], "pour désigner "))
-			if grammar.GetFirstToken(found.Answer).IsSubordinator() || strings.HasPrefix(found.Answer, "s'") {
-				found.Question = "Quand parle-t-on " + grammar.PrependWord("de", match[1]) + " ?"
-			}
-			return found, true
+			return reader.newDescribedName(match[1], strings.TrimPrefix(match[2], "pour désigner "))
 		}
 	}
 	for _, pattern := range meaningFirstPatterns {
 		if match := pattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[2]) {
-			return reader.newDescribedName(match[2], match[1])
+			found, isFound := reader.newDescribedName(match[2], match[1])
+			if len(found.Answer) < maxTerseMeaningLength {
+				found = withDetail(found, current.next)
+			}
+			return found, isFound
 		}
 	}
 	if match := backReferencePattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[1]+match[2]) {
 		found, isFound := reader.newDescribedName(match[1]+match[2], current.previous)
 		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
 		return found, isFound
-	}
-	if match := synonymGlossPattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) && current.hasClause {
-		found := reader.newDefinition(grammar.Decapitalize(match[1]), current.text)
-		return found, true
 	}
 	return Fact{}, false
 }
@@ -60,18 +58,36 @@ var possessivePattern = regexp.MustCompile(`^(?:son|sa|leur) `)
 
 // isGivenName tells "c'est la périurbanisation" from "c'est le début de la crise".
 func isGivenName(text string) bool {
-	const maxNameWordCount = 5
+	const maxNameWordCount = 6
 	text = possessivePattern.ReplaceAllString(text, "")
 	head := grammar.GetHeadNoun(text)
-	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") &&
+	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") && !superlativePattern.MatchString(text+" ") &&
 		!grammar.EvaluationNouns.HasNoun(head) && (!grammar.VagueNouns.HasNoun(head) || head == "effet")
 }
 
 // newDescribedName defines name by the words that lead to it, which may be a whole clause.
 func (reader *extractor) newDescribedName(name, description string) (Fact, bool) {
-	found := reader.newDefinition(possessivePattern.ReplaceAllString(name, ""), grammar.Decapitalize(description))
-	if _, isClause := grammar.ParseClause(description); isClause && found.Kind == Definition {
+	name = possessivePattern.ReplaceAllString(name, "")
+	if noun, isPlural := strings.CutPrefix(name, "des "); isPlural {
+		name = "les " + noun
+	}
+	if rest := occurrencePattern.FindStringSubmatch(description); rest != nil {
+		description = grammar.PrependWord("le fait que", rest[1])
+	}
+	found := reader.newDefinition(name, grammar.Decapitalize(description))
+	_, isClause := grammar.ParseClause(description)
+	article, core := grammar.SplitArticle(found.Term)
+	switch {
+	case found.Kind != Definition:
+	case conditionOpeningPattern.MatchString(found.Answer):
+		found.Question = "Quand parle-t-on " + grammar.PrependWord("de", core) + " ?"
+	case isClause && article != "":
 		found.Question = "Qu'appelle-t-on " + found.Term + " ?"
 	}
 	return found, grammar.CountWords(description) >= minMeaningWordCount && grammar.IsSelfContained(description)
 }
+
+var (
+	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:que |qu')(.+)$`)
+	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il)[^,]*$`)
+)

@@ -40,10 +40,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 	if person.Gender == grammar.Feminine && clause.HasCopula() {
 		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
 	}
-	if !grammar.Mentions(question+" "+person.Name, current.text) {
-		found = withDetail(found, grammar.FormatSentence(current.text))
-	}
-	return found, true
+	return withSentence(found, current), true
 }
 
 var (
@@ -52,6 +49,8 @@ var (
 		`constate|démontre|rappelle|suppose|défend l'idée|a montré|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
 )
 
+const maxClaimLength = 220
+
 // extractThesis reads "Selon Kant, …" and "Kant affirme que…".
 func (*extractor) extractThesis(current statement) (Fact, bool) {
 	author, claim := current.clause.Subject, ""
@@ -59,6 +58,9 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		author, claim = match[1], match[2]
 	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
 		claim = match[1]
+	}
+	if len(claim) > maxClaimLength || !grammar.IsSelfContained(claim) {
+		claim = cutAtClause(claim)
 	}
 	person, isPerson := matchSubjectPerson(author)
 	if !isPerson || claim == "" || !grammar.IsSelfContained(claim) {
@@ -104,7 +106,7 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 		Question: "De qui est la citation " + grammar.Quote(quotation) + " ?",
 	}
 	if grammar.CountWords(before) > minQuotationWordCount && current.isSelfContained {
-		found = withDetail(found, grammar.FormatSentence(current.text))
+		found = withSentence(found, current)
 	}
 	return found, grammar.CountWords(quotation) >= minQuotationWordCount
 }

@@ -39,15 +39,53 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 		return found, true
 	}
 	if match := correlationPattern.FindStringSubmatch(text); match != nil {
-		found.Question, found.Answer = FormatCompletion(match[1]+Blank), match[2]
-		return found, true
+		return newCompletion(match[1], match[2]), true
 	}
 	if condition, consequence, isFound := cutImplication(text); isFound && (reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
-		found.Question, found.Answer = FormatCompletion(condition+" "+Blank), consequence
-		return found, grammar.HasFiniteVerb(consequence) || reader.isQuantitative
+		isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric || grammar.HasFiniteVerb(consequence) && grammar.CountWords(consequence) <= maxConsequenceWordCount
+		return newCompletion(condition+" ", consequence), isRule && !impersonalPredicatePattern.MatchString(strings.TrimPrefix(consequence, "il "))
 	}
 	return readCondition(current)
 }
+
+const maxConsequenceWordCount = 12
+
+// newCompletion asks for the end of a sentence.
+func newCompletion(opening, ending string) Fact {
+	sentence := grammar.FormatSentence(opening + Blank)
+	return Fact{Kind: Property, Question: FormatCompletion(sentence), GapSentence: sentence, Answer: ending, Priority: HighPriority}
+}
+
+// extractRule asks for the end of a general statement of mathematics or physics, where every
+// sentence that is not an example is to be learnt.
+func (reader *extractor) extractRule(current statement) (Fact, bool) {
+	const minWordCount, maxWordCount = 5, 24
+	wordCount := grammar.CountWords(current.text)
+	if !reader.isQuantitative || !current.isSelfContained || reader.isWorkedExample(current.text) || wordCount < minWordCount || wordCount > maxWordCount ||
+		strings.HasSuffix(current.source, ":") {
+		return Fact{}, false
+	}
+	if match := solutionPattern.FindStringSubmatch(current.text); match != nil {
+		found := Fact{Kind: Property, Answer: match[1], Priority: HighPriority, Question: reader.addContext("quelle est la solution de " + match[2] + " ?")}
+		return found, true
+	}
+	clause := current.clause
+	if !current.hasClause || !clause.HasCopula() || symbolPattern.MatchString(clause.Complement) || clause.HasPronounSubject() {
+		return Fact{}, false
+	}
+	ending := strings.TrimPrefix(clause.Complement, adverbOpeningPattern.FindString(clause.Complement))
+	opening, isSuffix := strings.CutSuffix(current.text, ending)
+	const maxEndingWordCount = 4
+	found := newCompletion(opening, ending)
+	found.Priority = MediumPriority
+	isSpecific := grammar.CountWords(clause.Subject) > 2 || clause.IsNegative() || reader.hypothesis != ""
+	return found, isSuffix && ending != "" && isSpecific && grammar.CountWords(ending) <= maxEndingWordCount
+}
+
+var (
+	solutionPattern      = regexp.MustCompile(`^(\pL = [^=]+) est (?:la )?solution de (l'équation .+)$`)
+	adverbOpeningPattern = regexp.MustCompile(`^(?:(?:toujours|jamais|pas) )+`)
+)
 
 func cutImplication(text string) (condition, consequence string, isFound bool) {
 	for _, pattern := range []*regexp.Regexp{thenPattern, implicationPattern} {
@@ -81,7 +119,7 @@ func readCondition(current statement) (Fact, bool) {
 var (
 	// formulaPattern matches an equality between words or letters: "v = d / t", "Profit = recettes - coûts".
 	formulaPattern  = regexp.MustCompile(`^(?:.*: )?(\pL[\pL\pN' ]{0,40}|\pL\(\pL\)) = ([^=<>]+)$`)
-	operatorPattern = regexp.MustCompile(`[+×÷/*²√]| [-x] `)
+	operatorPattern = regexp.MustCompile(`[+×÷*²√]| [-x/] |(?:^| )\pL{1,2}/\pL{1,2}(?: |$)|\)/`)
 )
 
 // extractFormula reads a general formula, and leaves calculations out.
@@ -96,8 +134,8 @@ func (reader *extractor) extractFormula(current statement) (Fact, bool) {
 	}
 	const maxSymbolLength = 4
 	found := Fact{Kind: Property, Term: name, Answer: formula, Priority: TopPriority}
-	if term, hasArticle := reader.vocabulary.addArticle(name); hasArticle && len(name) > maxSymbolLength {
-		found.Question = "Quelle formule donne " + term + " ?"
+	if _, hasArticle := reader.vocabulary.addArticle(name); hasArticle && len(name) > maxSymbolLength {
+		found.Question = "Quelle formule donne " + reader.formatTopic(name) + " ?"
 		return found, true
 	}
 	found.Question = reader.addContext("quelle formule donne " + grammar.Quote(name) + " ?")

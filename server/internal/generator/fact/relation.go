@@ -25,7 +25,8 @@ var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|
 func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount = 4
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || isVagueSubject(clause.Subject) {
+	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || isVagueSubject(clause.Subject) ||
+		grammar.HasFiniteVerb(clause.Lead) {
 		return Fact{}, false
 	}
 	complement := " " + cutAtClause(clause.Complement)
@@ -61,7 +62,9 @@ var (
 )
 
 func startsWithInfinitive(aim string) bool {
-	return grammar.IsInfinitive(grammar.GetFirstToken(aimOpeningPattern.ReplaceAllString(aim, "")))
+	tokens := grammar.Tokenize(aimOpeningPattern.ReplaceAllString(aim, ""))
+	first := grammar.GetToken(tokens, 0)
+	return grammar.IsInfinitive(first) || first.IsContentWord() && strings.HasSuffix(first.Text, "er") && grammar.GetToken(tokens, 1).IsDeterminer()
 }
 
 func hasSubordinateClause(text string) bool {
@@ -95,8 +98,12 @@ var relationVerbs = []struct {
 	{regexp.MustCompile(`^(permet(?:tent)?|entraîne(?:nt)?|provoque(?:nt)?|engendre(?:nt)?|favorise(?:nt)?|garanti(?:t|ssent)|interdi(?:t|sent)|` +
 		`dénonce(?:nt)?|critique(?:nt)?|défend(?:ent)?|revendique(?:nt)?|réclame(?:nt)?|prône(?:nt)?|rejette(?:nt)?|privilégie(?:nt)?|` +
 		`mesure(?:nt)?|regroupe(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
-		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?) ` +
+		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
+		`transmet(?:tent)?|diffuse(?:nt)?|influence(?:nt)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|offre(?:nt)?|aboli(?:t|ssent)|` +
+		`autorise(?:nt)?|accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
+		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|distingue(?:nt)?|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
+	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) .+ d[e'].+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
 	{regexp.MustCompile(`^(se caractérise(?:nt)?|se tradui(?:t|sent)|se manifeste(?:nt)?|s'explique(?:nt)?|se mesure(?:nt)?|` +
 		`(?:est|sont) (?:caractérisé|marqué|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},
@@ -110,6 +117,9 @@ var relationVerbs = []struct {
 	{regexp.MustCompile(`^(se calcule(?:nt)?|s'obtien(?:t|nent)|se forme(?:nt)?) (en \pL+ant .+)$`), "Comment"},
 	{regexp.MustCompile(`^(a lieu|ont lieu|se produi(?:t|sent)|apparaî?i?t|survient) ((?:quand |lorsqu).+)$`), "Quand"},
 }
+
+// indefiniteSubjectPattern matches a subject that does not say which things it is about.
+var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|plusieurs|quelques|des |de |d')`)
 
 var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet) (?:de |d')?(.+)$`)
 
@@ -135,5 +145,9 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		}
 	}
 	found.Question = prependLead(clause.Lead, found.Question)
-	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount
+	if clause.Apposition != "" {
+		found = withSentence(found, current)
+	}
+	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject)
+	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !grammar.HasFiniteVerb(clause.Lead)
 }

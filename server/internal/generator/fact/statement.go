@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -15,8 +16,10 @@ type statement struct {
 	text string
 	// previous is the text of the sentence before, in the same paragraph.
 	previous string
-	// continuation is the next sentence when it goes on about the same subject.
-	continuation    string
+	// next is the sentence after, in the same paragraph.
+	next string
+	// definedTerm is the term that the sentence defines, once the rules have run.
+	definedTerm     string
 	clause          grammar.Clause
 	hasClause       bool
 	isSelfContained bool
@@ -37,8 +40,10 @@ var sentenceRules = []sentenceRule{
 	(*extractor).extractFigure,
 	(*extractor).extractEvent,
 	(*extractor).extractCause,
+	(*extractor).extractDateGap,
 	(*extractor).extractActor,
 	(*extractor).extractRelation,
+	(*extractor).extractRule,
 	(*extractor).markGapCandidate,
 }
 
@@ -49,34 +54,72 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 	var facts []Fact
 	var previous statement
 	for index, sentence := range sentences {
+		if hypothesisPattern.MatchString(sentence) && !digitPattern.MatchString(sentence) {
+			reader.hypothesis = sentence
+		}
 		if len(sentence) > maxSentenceLength || !reader.isLessonStatement(sentence) {
 			previous = statement{}
 			continue
 		}
 		current := prepareStatement(sentence, previous)
-		if index+1 < len(sentences) && continuationPattern.MatchString(sentences[index+1]) {
-			current.continuation = sentences[index+1]
+		if index+1 < len(sentences) && reader.isLessonStatement(sentences[index+1]) {
+			current.next = sentences[index+1]
 		}
-		facts = append(facts, reader.applyRules(current)...)
-		previous = current
+		sentenceFacts := reader.applyRules(current)
+		if len(sentenceFacts) > 0 && sentenceFacts[0].Kind == Definition {
+			current.definedTerm = sentenceFacts[0].Term
+		}
+		facts, previous = append(facts, sentenceFacts...), current
 	}
 	return facts
 }
 
-var continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est|Cette|Ce) [^?]*$`)
+var (
+	hypothesisPattern   = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
+	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
+)
+
+// isContinuation reports whether sentence goes on about the subject of the one before it.
+func isContinuation(sentence string) bool {
+	predicate, startsWithIl := strings.CutPrefix(sentence, "Il ")
+	return continuationPattern.MatchString(sentence) && (!startsWithIl || !impersonalPredicatePattern.MatchString(predicate))
+}
 
 func (reader *extractor) applyRules(current statement) []Fact {
 	facts := reader.applySentenceRules(current)
-	// What follows a colon or a semicolon is often a statement of its own.
-	if parts := grammar.SplitOutsideNesting(current.text, clauseSeparators); len(parts) > 1 && !isAnsweredInFull(facts, parts[len(parts)-1]) {
+	if parts := splitClauses(current); len(parts) > 1 && !isAnsweredInFull(facts, parts[len(parts)-1]) {
 		previous := prepareStatement(parts[0], statement{})
 		for _, part := range parts[1:] {
 			previous = prepareStatement(part, previous)
 			previous.source = current.source
-			facts = append(facts, reader.applySentenceRules(previous)...)
+			facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(previous), func(found Fact) bool { return found.Kind == Gap })...)
 		}
 	}
-	return append(facts, reader.extractAsides(current)...)
+	asides := reader.extractAsides(current, len(facts) > 0 && facts[0].Kind == Definition)
+	if len(asides) > 0 && len(facts) > 0 && facts[0].Kind == Gap {
+		facts[0].Priority = QuizOnlyPriority
+	}
+	return append(facts, asides...)
+}
+
+var coordinationPattern = regexp.MustCompile(`^,? (?:et|mais|puis|tandis que|alors que) (.+)$`)
+
+// splitClauses cuts a statement at its colons and semicolons, or before a coordinated clause.
+func splitClauses(current statement) []string {
+	parts := grammar.SplitOutsideNesting(current.text, clauseSeparators)
+	if len(parts) > 1 || !current.hasClause {
+		return parts
+	}
+	remainder, isPrefix := strings.CutPrefix(current.clause.Complement, current.clause.CutComplement())
+	match := coordinationPattern.FindStringSubmatch(remainder)
+	if !isPrefix || match == nil {
+		return parts
+	}
+	// A second verb with the same subject is worth a question of its own when it has a date.
+	if _, isClause := grammar.ParseClause(match[1]); !isClause && len(grammar.FindDates(match[1])) > 0 {
+		match[1] = current.clause.Subject + " " + match[1]
+	}
+	return []string{strings.TrimSuffix(current.text, remainder), match[1]}
 }
 
 var clauseSeparators = grammar.NewWordSet(": ;")
@@ -95,6 +138,9 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 		}
 		if found.Source == "" {
 			found.Source = current.source
+		}
+		if found.Kind == Property && reader.hypothesis != "" && symbolPattern.MatchString(current.text) {
+			found.Question = reader.hypothesis + " " + found.Question
 		}
 		if len(facts) > 0 {
 			found.Priority = QuizOnlyPriority
@@ -116,12 +162,13 @@ var (
 		`\pL+(?:ons|ez)\b(?:-| l| d| u| m| qu|,))`)
 	metaPattern = regexp.MustCompile(`(?i)\b(?:nous (?:allons|verrons|avons vu|étudierons|reparlerons)|on (?:va|verra|voit|étudie|introduit|plonge)|` +
 		`(?:ce|le|du|au|prochain) (?:chapitre|cours|programme de)\b|(?:la|cette) (?:leçon|page|séance|vidéo)|le document|par exemple,|https?:|www\.)`)
-	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source)\b[^()]*\)| ?\[\d+\]`)
+	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|nous en)\b[^()]*\)| ?\[\d+\]`)
 	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".
-	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= ?-?\d+[,./]?\d* ?[a-z]|= -?[1-9]|\b(?:notre|nos) |« [^»]* ».*« `)
+	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= -?[1-9]|\b(?:notre|nos) |«`)
 )
 
 func (reader *extractor) isLessonStatement(sentence string) bool {
+	sentence = referencePattern.ReplaceAllString(sentence, "")
 	first := grammar.GetFirstToken(sentence)
 	isNounInOns := first.IsDeterminer() || strings.HasSuffix(first.Lower, "tions")
 	isQuestion := strings.HasSuffix(strings.TrimRight(sentence, "."), "?")
@@ -131,9 +178,10 @@ func (reader *extractor) isLessonStatement(sentence string) bool {
 
 func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
+	text = resolveAttribution(text, previous)
 	current := statement{source: sentence, text: text, previous: previous.text}
 	current.clause, current.hasClause = grammar.ParseClause(text)
-	if antecedent, isFound := findAntecedent(current, previous); isFound {
+	if antecedent, isFound := resolveSubject(current, previous); isFound {
 		current.clause.Subject = antecedent
 		current.text = grammar.Capitalize(strings.TrimPrefix(current.clause.Lead+", "+current.clause.FormatStatement(), ", "))
 	}
@@ -149,34 +197,4 @@ func isVagueSubject(subject string) bool {
 	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") || strings.HasPrefix(core, "deuxi")
 	return head == "" && subject != "on" && subject != "il" ||
 		article != "" && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) || isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
-}
-
-var impersonalPredicatePattern = regexp.MustCompile(
-	`^(?:ne |n')?(?:y |en |faut|fallait|existe|s'agit|s'agissait|suffit|semble|reste|arrive que|convient|vaut mieux|se peut|peut (?:se produire|y avoir|arriver|s'agir|exister)|ne peut pas y|doit pas y|doit y|(?:est|devient|était|serait) (?:\S+ ){1,2}(?:de |d'|que |qu'))`)
-
-// findAntecedent returns the subject of previous when the pronoun subject of current can only stand for it.
-func findAntecedent(current, previous statement) (string, bool) {
-	if !current.hasClause || !previous.hasClause || !current.clause.HasPronounSubject() || previous.clause.HasPronounSubject() ||
-		current.clause.Subject == "il" && impersonalPredicatePattern.MatchString(current.clause.GetPredicate()) {
-		return "", false
-	}
-	subject, agreement := previous.clause.Subject, previous.clause.GetSubjectAgreement()
-	if agreement.GetPronoun() != current.clause.Subject || !grammar.IsSelfContained(subject) {
-		return "", false
-	}
-	_, isPerson := matchSubjectPerson(subject)
-	if isPerson {
-		return subject, len(grammar.FindPeople(previous.clause.Complement)) == 0
-	}
-	// The nouns of a definition describe its subject, so they do not compete with it.
-	if previous.clause.HasCopula() || definingVerbPattern.MatchString(previous.clause.GetPredicate()) {
-		return subject, len(grammar.FindPeople(previous.text)) == 0
-	}
-	for _, phrase := range grammar.FindNounPhrases(previous.clause.Complement) {
-		isCompatible := phrase.Agreement.Gender == agreement.Gender || phrase.Agreement.Gender == grammar.UnknownGender
-		if isCompatible && phrase.Agreement.IsPlural == agreement.IsPlural {
-			return "", false
-		}
-	}
-	return subject, len(grammar.FindPeople(previous.text)) == 0
 }

@@ -11,12 +11,20 @@ import (
 
 var (
 	// meaningHeaders and attributeHeaders, folded, title a column that describes the first one.
-	meaningHeaders   = grammar.NewWordSet("definition signification sens description explication")
+	meaningHeaders    = grammar.NewWordSet("definition signification sens description explication")
+	definitionHeaders = grammar.NewWordSet("definition sens")
+	// aspectHeaders title a first column whose cells are aspects of one notion, not terms to define.
+	aspectHeaders    = grammar.NewWordSet("type etape condition caracteristique critere domaine symbole valeur")
 	attributeHeaders = grammar.NewWordSet(`role fonction domaine caracteristique effet exemple date epoque periode evenement
 		debut fin auteur oeuvre unite symbole formule capitale lieu consequence these idee mode`)
 	// identifierPattern matches a column name of a database, whose rows are example data.
 	identifierPattern = regexp.MustCompile(`_|\p{Ll}\p{Lu}`)
 )
+
+// documentHeaderPattern matches the header of a table that analyses a document seen in class.
+var documentHeaderPattern = regexp.MustCompile(`(?i)^titre\t|\bdoc(?:ument)?s?\b`)
+
+const maxHeaderWordCount = 6
 
 func isHeaderIn(headers grammar.WordSet, cell string) bool {
 	words := frenchtext.FoldWords(cell)
@@ -34,10 +42,12 @@ func (reader *extractor) extractTable(rows [][]string) []Fact {
 	_, isDated := grammar.ParseDate(header[0])
 	hasKeyColumn := header[0] == "" || isHeaderIn(meaningHeaders, header[1]) || isHeaderIn(attributeHeaders, header[1])
 	switch {
-	case identifierPattern.MatchString(strings.Join(header, " ")):
+	case identifierPattern.MatchString(strings.Join(header, " ")), documentHeaderPattern.MatchString(strings.Join(header, "\t")):
 		return nil
 	case len(header) == 2 && !hasKeyColumn && (isDated || grammar.CountWords(header[1]) > 2*grammar.CountWords(header[0])+1):
 		return reader.extractRows([]string{"", ""}, rows)
+	case slices.ContainsFunc(header, func(cell string) bool { return grammar.CountWords(cell) > maxHeaderWordCount }):
+		return nil
 	case len(header) == 2 && !hasKeyColumn:
 		return reader.extractComparison(header, rows[1:])
 	}
@@ -60,23 +70,45 @@ func (reader *extractor) extractRows(header []string, rows [][]string) []Fact {
 
 func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 	_, isDated := grammar.ParseDate(row[0])
-	isMeaning := isHeaderIn(meaningHeaders, header[1])
-	if len(row) == 2 || isDated || isMeaning {
-		isGlossary := isMeaning && frenchtext.Fold(header[1]) != "description" && frenchtext.Fold(header[1]) != "signification"
-		found, isFound := reader.readEntry(row[0], row[1], isGlossary)
-		if found.Kind == Note && isHeaderIn(attributeHeaders, header[1]) {
-			found.Answer = header[1] + " : " + found.Answer
+	if len(row) > 2 && !isDated && !isHeaderIn(meaningHeaders, header[1]) {
+		found := Fact{Kind: Note, Term: row[0], Question: reader.askForNote(row[0]), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
+		if header[0] == "" {
+			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		if len(row) > 2 {
-			found = withDetail(found, formatCells(header[2:], row[2:]))
-		}
-		return found, isFound
+		return found, isTerm(row[0])
 	}
-	found := Fact{Kind: Note, Term: row[0], Question: reader.askForNote(row[0]), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
-	if header[0] == "" {
-		found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
+	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
+	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {
+		found.Kind, found.Priority, found.Question = Note, MediumPriority, reader.askForCell(header, row[0])
 	}
-	return found, isTerm(row[0])
+	if len(row) > 2 {
+		found = withDetail(found, formatCells(header[2:], row[2:]))
+	}
+	return found, isFound
+}
+
+// askForCell asks for the second cell of the row whose first cell is key, in the words of the header.
+func (reader *extractor) askForCell(header []string, key string) string {
+	topic, attribute := reader.formatTopic(key), lowerFirstWord(header[1])
+	keyName := lowerFirstWord(header[0])
+	if article := getNounAgreement(keyName).Inflect("le", "la"); isHeaderIn(aspectHeaders, keyName) && len(article) == len("le") && grammar.CountWords(keyName) == 1 {
+		topic = grammar.PrependWord(article, keyName) + " " + grammar.Quote(key)
+	}
+	which := getNounAgreement(attribute).Inflect("quel", "quelle")
+	switch {
+	case attribute == "signification" && grammar.GetAgreement(topic).IsPlural:
+		return reader.addContext("que signifient " + topic + " ?")
+	case attribute == "signification":
+		return reader.addContext("que signifie " + topic + " ?")
+	case isHeaderIn(attributeHeaders, attribute) && which != "":
+		return reader.addContext(which + " " + attribute + " associe-t-on " + grammar.PrependWord("à", topic) + " ?")
+	}
+	return reader.addContext("que faut-il retenir sur " + topic + " ?")
+}
+
+func getNounAgreement(phrase string) grammar.Agreement {
+	head := grammar.GetHeadNoun(phrase)
+	return grammar.Agreement{Gender: grammar.GuessGender(head), IsPlural: strings.HasSuffix(head, "s")}
 }
 
 func formatCells(header, cells []string) string {

@@ -15,8 +15,10 @@ import (
 type phraseUsage struct {
 	phrase          grammar.NounPhrase
 	occurrenceCount int
-	isInHeading     bool
-	isDefined       bool
+	// heading is that of the section where the phrase first occurs.
+	heading     string
+	isInHeading bool
+	isDefined   bool
 }
 
 // vocabulary indexes the noun phrases and the people of a lesson.
@@ -44,7 +46,7 @@ func indexVocabulary(sections []outline.Section) *vocabulary {
 	for _, section := range sections {
 		for _, block := range section.Blocks {
 			for _, text := range slices.Concat([]string{block.Paragraph}, block.Items, slices.Concat(block.Rows...)) {
-				index.addText(text)
+				index.addText(text, section.Heading)
 			}
 		}
 	}
@@ -59,10 +61,12 @@ func indexVocabulary(sections []outline.Section) *vocabulary {
 	return index
 }
 
-func (index *vocabulary) addText(text string) {
+func (index *vocabulary) addText(text, heading string) {
 	index.wordCount += grammar.CountWords(text)
 	for _, phrase := range grammar.FindNounPhrases(text) {
-		index.addPhrase(phrase).occurrenceCount++
+		usage := index.addPhrase(phrase)
+		usage.occurrenceCount++
+		usage.heading = cmp.Or(usage.heading, heading)
 	}
 	for _, person := range grammar.FindPeople(text) {
 		if !index.surnames[person.Surname] {
@@ -89,6 +93,9 @@ func (index *vocabulary) markDefinedTerms(facts []Fact) {
 	}
 }
 
+// symbolPattern matches a mathematical name such as "f" or "yA".
+var symbolPattern = regexp.MustCompile(`(?:^| )(?:[b-xz]|\p{Ll}\p{Lu})(?:[ (,.]|$)|(?:^| )a [=<>]`)
+
 var abstractNounPattern = regexp.MustCompile(`(?:isme|ation|ité|ence|ance|ie)$`)
 
 // addArticle returns term with the article that the lesson gives it, or that its ending implies.
@@ -96,12 +103,15 @@ func (index *vocabulary) addArticle(term string) (string, bool) {
 	if article, core := grammar.SplitArticle(term); article != "" {
 		return grammar.JoinArticle(article, core), true
 	}
+	if grammar.IsInfinitive(grammar.GetFirstToken(term)) && !grammar.CategoryNouns[strings.ToLower(term)] && !strings.HasPrefix(strings.ToLower(term), "pouvoir ") {
+		return term, false
+	}
 	if usage := index.usages[getPhraseKey(term)]; usage != nil && frenchtext.Fold(usage.phrase.Core) == frenchtext.Fold(term) {
 		return formatWithArticle(usage.phrase), true
 	}
 	head, lowerTerm := grammar.GetFirstToken(term), lowerFirstWord(term)
 	isCommonAbstraction := abstractNounPattern.MatchString(head.Lower) && !strings.HasSuffix(head.Lower, "ie")
-	isCompound := grammar.CountWords(term) > 1 && grammar.CategoryNouns[head.Lower]
+	isCompound := grammar.CountWords(term) > 1 && (grammar.CategoryNouns[head.Lower] || eventNouns[head.Lower] || grammar.EvaluationNouns[head.Lower])
 	article := grammar.Agreement{Gender: grammar.GuessGender(head.Lower)}.Inflect("le", "la")
 	if article == "" || !isCommonAbstraction && !isCompound || !grammar.IsNounPhrase(term) {
 		return term, false
@@ -139,7 +149,7 @@ func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
 	head, wordCount := grammar.GetHeadNoun(phrase.Core), grammar.CountWords(phrase.Core)
 	const minCoreLength = 3
 	if usage == nil || wordCount > maxPhraseWordCount || len(phrase.Core) < minCoreLength ||
-		grammar.IsRomanOrdinal(grammar.GetFirstToken(phrase.Core)) && head == "siècle" || strings.Contains(phrase.Core, "siècle") ||
+		strings.Contains(phrase.Core, "siècle") || symbolPattern.MatchString(phrase.Core) ||
 		grammar.VagueNouns.HasNoun(head) && !usage.isDefined && !phrase.IsProper {
 		return 0
 	}
@@ -153,6 +163,7 @@ func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
 		{phrase.IsProper, properNounWeight},
 		{usage.isInHeading, headingWeight},
 		{wordCount > 1 && startsWithHead, compoundWeight},
+		{wordCount > 1 && usage.occurrenceCount == 1 && !isTechnicalCompound(phrase.Core), -compoundWeight},
 		{abstractNounPattern.MatchString(strings.TrimSuffix(head, "s")), abstractNounWeight},
 	} {
 		if sign.isPresent {
@@ -169,9 +180,17 @@ func (index *vocabulary) listKeyPhrases() []KeyPhrase {
 	var phrases []KeyPhrase
 	for _, usage := range index.usageOrder {
 		if salience := index.computeSalience(usage.phrase); salience > 0 && usage.occurrenceCount > 0 {
-			phrases = append(phrases, KeyPhrase{NounPhrase: usage.phrase, Salience: salience})
+			phrases = append(phrases, KeyPhrase{NounPhrase: usage.phrase, Salience: salience, Heading: usage.heading})
 		}
 	}
 	slices.SortStableFunc(phrases, func(left, right KeyPhrase) int { return right.Salience - left.Salience })
 	return phrases[:min(len(phrases), maxKeyPhraseCount)]
+}
+
+var relationalAdjectivePattern = regexp.MustCompile(
+	`(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?)s?$`)
+
+// isTechnicalCompound tells a term such as "exode rural" from a description such as "séparation nette".
+func isTechnicalCompound(phrase string) bool {
+	return relationalAdjectivePattern.MatchString(phrase) || strings.Contains(phrase, " d") || phrase != strings.ToLower(phrase)
 }

@@ -117,7 +117,18 @@ func (clause Clause) hasValidSubject() bool {
 		return IsPluralVerb(clause.Verb)
 	}
 	isCollective := strings.Contains(clause.Subject, " et ") || strings.Contains(clause.Subject, " des ")
+	if first.IsContentWord() && !first.IsNumber() && !IsInfinitive(first) {
+		return isName(clause.Subject)
+	}
 	return !first.IsDeterminer() || !IsPluralVerb(clause.Verb) || isCollective
+}
+
+// isName reports whether a subject without a determiner is a proper noun or a symbol. A common
+// noun there belongs to a label or to a note, not to a sentence.
+func isName(subject string) bool {
+	tokens := Tokenize(subject)
+	const maxShortNameTokenCount = 2
+	return len(tokens) <= maxShortNameTokenCount && !CategoryNouns.HasNoun(tokens[0].Lower) || tokens[len(tokens)-1].IsCapitalized() && !CategoryNouns.HasNoun(tokens[0].Lower)
 }
 
 var feminineParticiplePattern = regexp.MustCompile(`^\pL+(?:ée|ie|ue|ise|ite)s?$`)
@@ -197,7 +208,7 @@ func (clause Clause) CutComplement() string {
 	return strings.TrimSpace(complement)
 }
 
-var commentOpeners = NewWordSet("mais car puis ce c' c'est-à-dire soit alors tandis notamment donc et")
+var commentOpeners = NewWordSet("mais car puis ce c' c'est-à-dire soit alors tandis notamment donc et même bien")
 
 func endsMainClause(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)

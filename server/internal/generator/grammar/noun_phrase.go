@@ -177,14 +177,14 @@ var complementAdjectives = NewWordSet(`capable susceptible propre proche nécess
 // IsNounPhrase reports whether text is one noun phrase with its complements, and nothing more.
 func IsNounPhrase(text string) bool {
 	tokens := Tokenize(text)
-	if len(tokens) == 0 || tokens[0].IsPreposition() && tokens[0].Lower != "de" || tokens[0].IsAdverb() {
+	if len(tokens) == 0 || tokens[0].IsPreposition() && tokens[0].Lower != "de" || tokens[0].IsAdverb() || tokens[0].Text == "." {
 		return false
 	}
 	for index, token := range tokens {
 		previous := GetToken(tokens, index-1)
 		// An article after a noun betrays a verb that the lexicon lacks.
 		isStrayArticle := articles[token.Lower] && !token.IsPreposition() && token.Lower != "des" &&
-			previous.IsContentWord() && !token.IsCapitalized() && !previous.IsCapitalized()
+			previous.IsContentWord() && !IsInfinitive(previous) && !IsParticiple(previous) && !token.IsCapitalized() && !previous.IsCapitalized()
 		isPunctuation := !token.IsWord() && !token.IsNumber() && !strings.Contains(`«»"%.'`, token.Text)
 		if isStrayArticle || isPunctuation || token.IsSubordinator() || pronouns[token.Lower] && !previous.IsPreposition() && !previous.IsDeterminer() ||
 			IsFiniteVerb(tokens, index) {

@@ -16,6 +16,8 @@ type Person struct {
 	Gender  Gender
 	// Field groups people who could be mistaken for each other. It is empty for an unlisted person.
 	Field string
+	// Rank is the position in Field, which is roughly chronological.
+	Rank int
 	// Start and End are the byte offsets of Name.
 	Start, End int
 }
@@ -37,9 +39,9 @@ var (
 func readListedPeople() map[string]Person {
 	people := map[string]Person{}
 	for field, entries := range readLexiconSections("people.txt") {
-		for entry := range strings.FieldsSeq(entries) {
+		for rank, entry := range strings.Fields(entries) {
 			surname, isWoman := strings.CutSuffix(strings.ReplaceAll(entry, "_", " "), "*")
-			person := Person{Name: Capitalize(surname), Surname: surname, Gender: Masculine, Field: field}
+			person := Person{Name: Capitalize(surname), Surname: surname, Gender: Masculine, Field: field, Rank: rank}
 			if isWoman {
 				person.Gender = Feminine
 			}

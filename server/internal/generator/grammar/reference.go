@@ -8,15 +8,16 @@ import (
 
 var (
 	// deicticWords always point outside the sentence, to the text before or to the classroom.
-	deicticWords = NewWordSet(`cet cette ces cela ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là ici là
+	deicticWords = NewWordSet(`cela ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là ici là
 		ci-dessus ci-dessous ci-contre précédent précédente précédents précédemment suivant suivante suivants suivantes
 		doc je j' tu vous votre vos mon ma mes ton ta tes`)
 	// anaphoricWords need a noun earlier in the sentence.
-	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' celui celle ceux celles
+	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' ce celui celle ceux celles
 		autre autres tel telle tels telles chacun chacune`)
+	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
-	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y a|faut|existe|suffit|convient|` +
+	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y a|faut|existe|suffit|convient|arrive qu|(?:doit|peut)(?: pas)? y avoir|` +
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
 	quotationPattern    = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
 	relativeTimePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|l'année d'après`)
@@ -30,27 +31,30 @@ func IsSelfContained(text string) bool {
 		return false
 	}
 	tokens := Tokenize(text)
-	hasAntecedent, hasSeenVerb := false, false
+	seenNouns := WordSet{}
+	hasSeenVerb := false
 	for index, token := range tokens {
 		next := GetToken(tokens, index+1)
-		isImpersonal := impersonalPattern.MatchString(text[token.Start:]) || token.Lower == "y" && next.Lower == "a"
+		isImpersonal := token.Lower == "il" && impersonalPattern.MatchString(text[token.Start:]) ||
+			token.Lower == "y" && (next.Lower == "a" || next.Lower == "avoir")
 		switch {
-		case deicticWords[token.Lower], token.Lower == "ce" && next.IsContentWord() && next.Lower != "sont":
+		case token.isNominalized, isImpersonal, strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
+		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
+			if !seenNouns[next.Lower] {
+				return false
+			}
+		case deicticWords[token.Lower]:
 			return false
-		case isImpersonal, strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
-		case anaphoricWords[token.Lower] || token.Lower == "ce":
-			if !hasAntecedent || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
+		case anaphoricWords[token.Lower], isObjectPronoun(tokens, index):
+			if len(seenNouns) == 0 || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
 				return false
 			}
 		case IsFiniteVerb(tokens, index):
-			if !hasSeenVerb && isObjectPronoun(tokens, index-1) {
-				return false
-			}
 			hasSeenVerb = true
 		case token.Text == ":":
-			hasSeenVerb = hasAntecedent
-		case token.IsContentWord() && !slices.Contains(monthNames, token.Lower):
-			hasAntecedent = true
+			hasSeenVerb = len(seenNouns) > 0
+		case token.IsContentWord() && !IsInfinitive(token) && !slices.Contains(monthNames, token.Lower):
+			seenNouns[token.Lower] = true
 		}
 	}
 	return true
@@ -59,14 +63,20 @@ func IsSelfContained(text string) bool {
 // isUnboundBeforeVerb reports whether the anaphoric word at index, ahead of the main verb, is a
 // pronoun or opens the subject. Neither can stand for a noun of an opening phrase.
 func isUnboundBeforeVerb(tokens []Token, index int) bool {
-	previous := GetToken(tokens, index-1)
-	if tokens[index].Lower == "c'" || tokens[index].Lower == "ce" {
-		return GetToken(tokens, 0).IsPreposition()
+	token, previous := tokens[index], GetToken(tokens, index-1)
+	switch {
+	case token.Lower == "c'" || token.Lower == "ce":
+		return tokens[0].IsPreposition()
+	case pronouns[token.Lower] || objectArticles[token.Lower] && token.Lower != "leur":
+		return !previous.IsSubordinator() && !previous.IsPreposition()
 	}
-	return pronouns[tokens[index].Lower] && !previous.IsSubordinator() && !previous.IsPreposition() ||
-		previous.Text == "," || previous.IsDeterminer()
+	// A possessive is bound in "le roi et ses ministres", and not in "l'étude de ses os".
+	return previous.Text == "," || previous.IsDeterminer() || previous.Lower == "de" && tokens[0].IsDeterminer()
 }
 
+// isObjectPronoun tells the "le" of "il le voit" and of "pour le voir" from the article.
 func isObjectPronoun(tokens []Token, index int) bool {
-	return objectArticles[GetToken(tokens, index).Lower]
+	next := GetToken(tokens, index+1)
+	return objectArticles[tokens[index].Lower] &&
+		(IsFiniteVerb(tokens, index+1) || IsInfinitive(next) && !CategoryNouns[next.Lower])
 }

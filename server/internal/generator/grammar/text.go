@@ -46,7 +46,7 @@ func TrimPunctuation(text string) string {
 // FormatSentence returns text with a capital letter and a final stop.
 func FormatSentence(text string) string {
 	text = Capitalize(strings.Trim(text, " ,;:"))
-	if last, _ := utf8.DecodeLastRuneInString(text); strings.ContainsRune(".!?…", last) {
+	if last, _ := utf8.DecodeLastRuneInString(text); strings.ContainsRune(".!?…", last) || strings.HasSuffix(text, `."`) || strings.HasSuffix(text, ". »") {
 		return text
 	}
 	return text + "."
@@ -63,9 +63,9 @@ func Quote(text string) string {
 var nestedQuoteReplacer = strings.NewReplacer("« ", "“", " »", "”", "«", "“", "»", "”")
 
 var (
-	asidePattern = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\d -]{4,}\)`)
-	// Other words in h, such as "héros" and "hausse", start with an aspirate one.
-	vowelSoundPattern = regexp.MustCompile(`^(?:[aeiou]|h(?:om|um|ist|ab|yp|yd|eur|iv|er[bim]|or[im]|on[no]|el|ui|itler|armo|egem|emi))`)
+	asidePattern     = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\d -]{4,}\)`)
+	vowelPattern     = regexp.MustCompile(`^[aeiouh]`)
+	aspirateHPattern = regexp.MustCompile(`^(?:haus|haut|hain|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
 
 // RemoveAsides removes parenthesised words and dates, and keeps the parentheses of a formula.
@@ -73,7 +73,8 @@ func RemoveAsides(text string) string { return asidePattern.ReplaceAllString(tex
 
 // StartsWithVowelSound reports whether a word before text elides.
 func StartsWithVowelSound(text string) bool {
-	return vowelSoundPattern.MatchString(frenchtext.Fold(GetFirstToken(text).Text))
+	word := frenchtext.Fold(GetFirstToken(text).Text)
+	return vowelPattern.MatchString(word) && !aspirateHPattern.MatchString(word)
 }
 
 // PrependWord joins word and text with the elision or contraction that French requires:

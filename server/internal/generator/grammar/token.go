@@ -13,10 +13,17 @@ type Token struct {
 	Lower string
 	// Start and End are byte offsets in the tokenized text.
 	Start, End int
+	// isNominalized reports a function word used as a noun: "le bien", "le moi".
+	isNominalized bool
 }
 
 var tokenPattern = regexp.MustCompile(
 	`(?i:aujourd'hui|c'est-à-dire|(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)')|\d+[,.]\d+|[\pL\pN]+(?:[-/][\pL\pN]+)*|\S`)
+
+var (
+	nominalizableWords = NewWordSet("bien mal moi ça")
+	singularArticles   = NewWordSet("le un du au")
+)
 
 // Tokenize splits text, whose apostrophes are straight, into tokens.
 func Tokenize(text string) []Token {
@@ -25,6 +32,7 @@ func Tokenize(text string) []Token {
 	for index, span := range spans {
 		word := text[span[0]:span[1]]
 		tokens[index] = Token{Text: word, Lower: strings.ToLower(word), Start: span[0], End: span[1]}
+		tokens[index].isNominalized = nominalizableWords[tokens[index].Lower] && singularArticles[GetToken(tokens, index-1).Lower]
 	}
 	return tokens
 }
@@ -80,7 +88,7 @@ var mannerAdverbHomographs = NewWordSet(`document monument argument instrument c
 
 // IsAdverb reports whether the token is an adverb.
 func (token Token) IsAdverb() bool {
-	return adverbs[token.Lower] ||
+	return adverbs[token.Lower] && !token.isNominalized ||
 		strings.HasSuffix(token.Lower, "ment") && mannerAdverbPattern.MatchString(token.Lower) &&
 			!mannerAdverbHomographs[token.Lower] && !finiteVerbs[token.Lower]
 }
@@ -88,6 +96,6 @@ func (token Token) IsAdverb() bool {
 // IsContentWord reports whether the token is a noun, an adjective or a verb.
 func (token Token) IsContentWord() bool {
 	word := token.Lower
-	return token.IsWord() && !determiners[word] && !prepositions[word] && !conjunctions[word] &&
+	return token.isNominalized || token.IsWord() && !determiners[word] && !prepositions[word] && !conjunctions[word] &&
 		!subordinators[word] && !pronouns[word] && !token.IsAdverb()
 }

@@ -80,6 +80,8 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 		return true
 	case objectArticles[previous.Lower]:
 		return verbOnlyClitic[GetToken(tokens, index-2).Lower]
+	case token.Text == "entre":
+		return next.Lower == "en" || next.Lower == "dans" || next.Lower == "à"
 	case token.Text == "a":
 		// In mathematics, "a" is a variable.
 		return next.IsWord() && !finiteVerbs[next.Text] && next.Lower != "et" && len(next.Text) > 1

@@ -25,6 +25,11 @@ var (
 	markdownRulePattern = regexp.MustCompile(`^[-|:= _*]{3,}$`)
 )
 
+// NormalizeTitle spells a one-line text as Parse spells the lesson.
+func NormalizeTitle(title string) string {
+	return strings.TrimSpace(strings.Join(splitLines(title), " "))
+}
+
 // splitLines returns the lines of text with one spelling for each space, apostrophe, dash and
 // accent, and with French spacing around punctuation. Tabs separate table cells.
 func splitLines(text string) []string {

@@ -4,6 +4,7 @@ package outline
 
 import (
 	"strings"
+	"unicode"
 
 	"buvard/server/internal/generator/grammar"
 )
@@ -15,7 +16,9 @@ type Section struct {
 	// ParentHeading is the heading of the part that holds a boxed heading such as "Conséquences".
 	ParentHeading string
 	Rubric        Rubric
-	Blocks        []Block
+	// IsContinuation reports a section that a label opened under a heading that already has blocks.
+	IsContinuation bool
+	Blocks         []Block
 }
 
 // Block is a paragraph, a list or a table: exactly one of Paragraph, Items and Rows is set.
@@ -73,6 +76,10 @@ func (builder *sectionBuilder) addLine(index int) {
 		if builder.endsRubric(index) {
 			builder.startSection(PlainRubric)
 		}
+		// A table set apart from a box belongs to the part around the box.
+		if parent := builder.getSection().ParentHeading; parent != "" && current.isTableRow() && current.isAfterBlank {
+			builder.sections = append(builder.sections, Section{Heading: parent, IsContinuation: true})
+		}
 		builder.addContent(index)
 	}
 }
@@ -80,7 +87,10 @@ func (builder *sectionBuilder) addLine(index int) {
 // startSection opens a section under the current heading.
 func (builder *sectionBuilder) startSection(rubric Rubric) {
 	section := builder.getSection()
-	builder.sections = append(builder.sections, Section{Heading: section.Heading, ParentHeading: section.ParentHeading, Rubric: rubric})
+	builder.sections = append(builder.sections, Section{
+		Heading: section.Heading, ParentHeading: section.ParentHeading, Rubric: rubric,
+		IsContinuation: section.IsContinuation || len(section.Blocks) > 0,
+	})
 }
 
 func (builder *sectionBuilder) addRubric(label rubricLine) {
@@ -92,7 +102,7 @@ func (builder *sectionBuilder) addRubric(label rubricLine) {
 	switch {
 	case label.rest == "":
 	case label.rubric != PlainRubric && label.rubric != exampleRubric && looksLikeHeading(label.rest) && !grammar.HasFiniteVerb(label.rest):
-		section.Heading = label.rest
+		section.Heading, section.IsContinuation = label.rest, false
 	default:
 		section.Blocks = []Block{{Paragraph: label.rest}}
 	}
@@ -101,12 +111,22 @@ func (builder *sectionBuilder) addRubric(label rubricLine) {
 // endsRubric reports whether the line at index is past the box that the current label opened.
 func (builder *sectionBuilder) endsRubric(index int) bool {
 	section, current := builder.getSection(), builder.lines[index]
-	if section.Rubric != exampleRubric || len(section.Blocks) == 0 {
+	if len(section.Blocks) == 0 {
 		return false
 	}
-	isProse := current.marker == noMarker && grammar.HasFiniteVerb(current.text)
-	return isProse || current.isAfterBlank && current.marker == noMarker ||
-		current.marker == bulletMarker && builder.getLine(index-1).marker == bulletMarker && section.Blocks[0].Paragraph != "" && len(section.Blocks) == 1
+	isEntry := entryPattern.MatchString(current.text)
+	isNewParagraph := current.isAfterBlank && current.marker == noMarker
+	switch section.Rubric {
+	case DefinitionRubric:
+		return isNewParagraph && !isEntry
+	case exampleRubric:
+		isProse := current.marker == noMarker && !isEntry && grammar.HasFiniteVerb(current.text)
+		// The example was one item of a list, which now goes on.
+		isNextItem := current.marker == bulletMarker && builder.getLine(index-1).marker == bulletMarker && len(section.Blocks) == 1 &&
+			section.Blocks[0].Items == nil
+		return isNewParagraph || isProse || isNextItem
+	}
+	return false
 }
 
 const (
@@ -116,7 +136,7 @@ const (
 
 func looksLikeHeading(text string) bool {
 	return grammar.CountWords(text) <= maxHeadingWordCount && (!endsSentence(text) || strings.HasSuffix(text, "?")) &&
-		!formulaPattern.MatchString(text)
+		!formulaPattern.MatchString(text) && !strings.ContainsAny(text, "{}|") && strings.ContainsFunc(text, unicode.IsLetter)
 }
 
 func (builder *sectionBuilder) isHeading(index int) bool {
@@ -133,7 +153,7 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 		isSentence := strings.HasSuffix(current.text, ".") && grammar.HasFiniteVerb(current.text)
 		return !isInList && !isSentence && wordCount <= maxHeadingWordCount && !grammar.IsInfinitive(grammar.GetFirstToken(current.text))
 	}
-	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon || !looksLikeHeading(current.text) || startsInLowerCase(current.text) {
+	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && (index > 0 || !next.isAfterBlank) || !looksLikeHeading(current.text) || startsInLowerCase(current.text) {
 		return false
 	}
 	return !builder.isBoxContent(index) && (current.isAfterBlank || index == 0 || endsSentence(previous.text) || next.marker == noMarker)
@@ -148,13 +168,14 @@ func (builder *sectionBuilder) isBoxContent(index int) bool {
 	if strings.HasSuffix(current.text, "?") {
 		return false
 	}
-	if wordCount >= minStatementWordCount && grammar.HasFiniteVerb(current.text) {
+	if index > 0 && wordCount >= minStatementWordCount && grammar.HasFiniteVerb(current.text) {
 		return true
 	}
 	if index <= 1 || len(builder.getSection().Blocks) > 0 || builder.getLine(index-1).marker != noMarker || !next.isAfterBlank {
 		return false
 	}
-	return !current.isAfterBlank || wordCount >= minStatementWordCount && grammar.GetFirstToken(current.text).IsContentWord()
+	return !current.isAfterBlank || wordCount >= minStatementWordCount && grammar.GetFirstToken(current.text).IsContentWord() &&
+		!grammar.SharesStem(builder.getSection().Heading, current.text)
 }
 
 func (builder *sectionBuilder) addHeading(index int) {

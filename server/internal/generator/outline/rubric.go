@@ -29,10 +29,10 @@ var rubricPatterns = []struct {
 	{DefinitionRubric, regexp.MustCompile(`^(?:definitions?(?: \w+)?|def\.?|vocabulaire(?: \w+)*|lexique|glossaire|(?:mots?|notions?)[- ]cles?|notions)$`)},
 	{PropertyRubric, regexp.MustCompile(`^(?:proprietes?|theoremes?|regles?|formules?|corollaire|proposition|reciproque)$`)},
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
-	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|` +
+	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
 		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|devoirs?|travail a faire|a faire)$`)},
-	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|questions?|corrections?|corriges?|sommaire|` +
+	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
 		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz)$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
 		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|cours|le cours|transition|notations?|astuce|` +

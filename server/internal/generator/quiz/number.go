@@ -44,7 +44,7 @@ var (
 func shiftDate(date grammar.Date, stepCount int) (string, bool) {
 	if date.Precision == grammar.CenturyPrecision {
 		numeral := centuryPattern.FindString(date.Text)
-		index := slices.Index(grammar.RomanNumerals, strings.TrimSuffix(numeral, "e")) + (stepCount+stepCount%2)/2
+		index := slices.Index(grammar.RomanNumerals, strings.TrimSuffix(numeral, "e")) + stepCount/2
 		if numeral == "" || strings.HasPrefix(date.Text, "Ier") || index < 1 || index >= len(grammar.RomanNumerals) {
 			return "", false
 		}

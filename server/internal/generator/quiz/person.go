@@ -1,6 +1,7 @@
 package quiz
 
 import (
+	"math"
 	"slices"
 	"strings"
 
@@ -19,16 +20,17 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 	if index := slices.IndexFunc(writer.analysis.People, func(person grammar.Person) bool { return person.Field != "" }); field == "" && index >= 0 {
 		field = writer.analysis.People[index].Field
 	}
-	const outsiderPenalty = 1.5
+	const outsiderPenalty, ranksPerDistanceUnit = 1.5, 20
 	lessonPeople := writer.analysis.People[:min(len(writer.analysis.People), maxPeerCount)]
 	var candidates []candidate
 	for index, person := range slices.Concat(lessonPeople, grammar.ListPeopleInField(field)) {
-		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) || areNapoleon(person, answer)
+		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) || isNapoleon(person) && (isNapoleon(answer) || index >= len(lessonPeople))
 		isGenderRevealed := strings.HasPrefix(prompt, "Quelle femme") || answer.Gender == grammar.Masculine
 		if isSamePerson || strings.Contains(current.Source+prompt, person.Surname) || isGenderRevealed && person.Gender != answer.Gender {
 			continue
 		}
-		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field)
+		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field) +
+			math.Abs(float64(person.Rank-answer.Rank))/ranksPerDistanceUnit
 		candidates = append(candidates, candidate{grammar.Capitalize(person.Surname), distance})
 	}
 	return draft{prompt, grammar.Capitalize(answer.Surname), writer.rankCandidates(candidates)}
@@ -38,10 +40,7 @@ func hasRegnalNumber(person grammar.Person) bool {
 	return person.Field == "" && person.Surname == person.Name
 }
 
-// areNapoleon reports the one person of the curriculum whom lessons call by two unrelated names.
-func areNapoleon(left, right grammar.Person) bool {
-	isNapoleon := func(person grammar.Person) bool {
-		return strings.Contains(person.Name, "Napoléon") || strings.Contains(person.Name, "Bonaparte")
-	}
-	return isNapoleon(left) && isNapoleon(right)
+// isNapoleon reports the one person of the curriculum whom lessons call by two unrelated names.
+func isNapoleon(person grammar.Person) bool {
+	return strings.Contains(person.Name, "Napoléon") || strings.Contains(person.Name, "Bonaparte")
 }

@@ -47,6 +47,9 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 		}
 	}
 	prompt := "Quel terme correspond à la définition suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer))
+	if isClause(current.Answer) {
+		prompt = strings.Replace(prompt, "définition", "description", 1)
+	}
 	return draft{prompt, answer, writer.rankCandidates(candidates)}
 }
 
@@ -76,7 +79,7 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 
 func isClause(text string) bool {
 	_, isParsed := grammar.ParseClause(text)
-	return isParsed
+	return isParsed || grammar.GetFirstToken(text).IsSubordinator()
 }
 
 func formatMeaning(meaning string) string {
@@ -131,7 +134,8 @@ func (writer *Writer) listWrongPhrases(current fact.Fact) []string {
 			continue
 		}
 		distance := computeLengthRatio(answer.Core, phrase.Core) + penalize(!hasSameHead) + penalize(isAbstract(phrase.Core) != isAbstract(answer.Core)) +
-			penalize(phrase.IsProper != answer.IsProper) + penalize(phrase.Salience < fact.MinKeyPhraseSalience)
+			penalize(phrase.IsProper != answer.IsProper) + penalize(phrase.Salience < fact.MinKeyPhraseSalience) +
+			penalize(phrase.Heading == current.Heading && !hasSameHead) // A neighbour might fit the sentence too.
 		candidates = append(candidates, candidate{phrase.Core, distance})
 	}
 	return writer.rankCandidates(candidates)

@@ -4,6 +4,7 @@ package studyset
 import (
 	"math/rand/v2"
 	"slices"
+	"strings"
 
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/fact"
@@ -67,15 +68,18 @@ func formatBack(current fact.Fact) string {
 	if current.Detail == "" {
 		return current.FormatAnswer()
 	}
+	if strings.HasPrefix(current.Detail, current.FormatAnswer()) {
+		return current.Detail
+	}
 	return current.FormatAnswer() + "\n" + current.Detail
 }
 
 const (
 	maxQuestionCount = 30
 	// Gap questions are the weakest, so they only fill a quiz up to gapQuestionTarget.
-	gapQuestionTarget = 15
+	gapQuestionTarget = 12
 	// A fact gives a second question only when the quiz has fewer than minQuestionTarget.
-	minQuestionTarget = 12
+	minQuestionTarget = 10
 	// maxAttemptCount bounds the facts tried, which keeps a long lesson linear.
 	maxAttemptCount = 150
 )
