@@ -52,8 +52,7 @@ export function PhotoGrid({ photos, columnCount = 3, onRemove }: PhotoGridProps)
               )}
             </PressableScale>
             <IconButton
-              icon="trash-outline"
-              color="danger"
+              icon="close"
               label={t('grid.remove', { position: index + 1 })}
               onPress={() => setPhotoToRemove(photo)}
               style={styles.removeButton}

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: RADII.tile,
       backgroundColor: colors.card,
     },
-    window: { overflow: 'hidden' },
+    window: { overflow: 'hidden', borderRadius: RADII.tile / 2 },
     image: { position: 'absolute' },
   }),
 );

@@ -6,6 +6,7 @@ import { PhotoGrid } from '@/components/photo/photo-grid';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { PhotoCapture } from '@/hooks/photo/use-photo-capture';
 import type { LocalPhoto } from '@/lib/photo/render-photo';
@@ -63,10 +64,17 @@ export function PhotoStep({
         </EmptyState>
       ) : (
         <>
-          {maxCount > 1 && (
+          {documentType === 'homework' && (
             <SectionHeader title={t('homework.pageCount', { count: photos.length, maxCount })} />
           )}
           <PhotoGrid photos={photos} columnCount={Math.min(2, maxCount)} onRemove={onRemovePhoto} />
+          {documentType === 'timetable' && (
+            <Notice
+              icon="checkmark-circle"
+              title={t('timetable.readyTitle')}
+              message={t('timetable.readyMessage')}
+            />
+          )}
           {photos.length < maxCount && (
             <Field label={t('homework.addPage')}>
               <PhotoSourceButtons capture={capture} />

@@ -6,20 +6,14 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { DialogOverlay, useDiscardDialogText } from '@/components/ui/confirm-dialog';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { OverlayModal } from '@/components/ui/overlay-modal';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/theme';
@@ -82,13 +76,9 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetPanelPr
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -23,6 +23,9 @@ const SPRING_CONFIG = { damping: 18, stiffness: 380, mass: 0.6 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** While it is true, the controls under it ignore presses, as in a row that is being swiped. */
+export const PressLockContext = createContext(false);
+
 /** The base of every control: it shrinks on a spring while pressed, and only dims under reduced motion. */
 export function PressableScale({
   style,
@@ -32,6 +35,7 @@ export function PressableScale({
   role = 'button',
   ...pressableProps
 }: PressableScaleProps): ReactElement {
+  const isLocked = useContext(PressLockContext);
   const pressProgress = useSharedValue(0);
   const scaleDelta = useReducedMotion() ? 0 : PRESSED_SCALE_DELTA;
   const restingOpacity = disabled ? DISABLED_OPACITY : 1;
@@ -41,6 +45,7 @@ export function PressableScale({
   }));
 
   function handlePress(): void {
+    if (isLocked) return;
     if (haptic) playHaptic(haptic);
     onPress?.();
   }

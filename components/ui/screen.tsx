@@ -8,7 +8,6 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -17,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
@@ -73,8 +73,7 @@ export function Screen({
         {header}
         <View style={styles.body}>
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               showsVerticalScrollIndicator={false}
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[
@@ -84,7 +83,7 @@ export function Screen({
               ]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.body, contentStyle]}>{children}</View>
           )}

@@ -6,7 +6,7 @@ import ReanimatedSwipeable, {
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { PressableScale } from '@/components/ui/pressable-scale';
+import { PressableScale, PressLockContext } from '@/components/ui/pressable-scale';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
@@ -61,7 +61,7 @@ export function SwipeableRow({
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}
     >
-      {children}
+      <PressLockContext value={isOpen}>{children}</PressLockContext>
       {isOpen && (
         <Pressable
           aria-hidden
