@@ -12,8 +12,8 @@ import { SPACING } from '@/constants/theme';
 import { getRoleTone } from '@/lib/account/role-tone';
 import type { SignUpRole } from '@/lib/account/sign-up';
 
-const MAX_ILLUSTRATION_WIDTH = 280;
-const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.31;
+const SHORT_WINDOW_HEIGHT = 720;
+const ILLUSTRATION_WIDTHS = { short: 168, tall: 264 };
 
 /** The name of the app, and what it does for `role`. */
 export function WelcomeHero({ role }: { role: SignUpRole }): ReactElement {
@@ -32,7 +32,7 @@ export function WelcomeHero({ role }: { role: SignUpRole }): ReactElement {
         <View aria-hidden style={styles.picture}>
           <Illustration
             name={role === 'student' ? 'scan' : 'progress'}
-            width={Math.min(MAX_ILLUSTRATION_WIDTH, height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT)}
+            width={ILLUSTRATION_WIDTHS[height < SHORT_WINDOW_HEIGHT ? 'short' : 'tall']}
           />
           <Card style={styles.benefit}>
             <IconTile icon={role === 'student' ? 'flash' : 'flag'} tone="ochre" size={30} />
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginTop: -SPACING.xxl,
+    marginTop: -SPACING.md,
     padding: SPACING.sm,
     paddingRight: SPACING.md,
   },
