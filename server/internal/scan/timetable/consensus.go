@@ -11,6 +11,8 @@ import (
 const (
 	minTeacherSimilarity = 0.75
 	minNameSimilarity    = 0.75
+	// A room letter is the page's convention when one lesson in minRoomLetterRatio has it.
+	minRoomLetterRatio = 5
 )
 
 // applyConsensus corrects doubtful lessons from the others of the same page, since a subject and
@@ -26,6 +28,7 @@ func applyConsensus(lessons []lesson, matcher *subject.Matcher) {
 		if isUnknown(*current) {
 			current.subject.Name = findCommonSpelling(current.subject.Name, unknown)
 		}
+		current.room = restoreRoomLetter(current.room, lessons)
 	}
 	for index := range lessons {
 		current := &lessons[index]
@@ -70,4 +73,23 @@ func findTeacherSubject(teacher string, lessons []lesson) (name string, isFound 
 		name, isFound = other.subject.Name, true
 	}
 	return name, isFound
+}
+
+// restoreRoomLetter turns "8226" back into "B226" or "S226" on a page whose rooms have that letter.
+func restoreRoomLetter(room string, lessons []lesson) string {
+	if room == "" {
+		return room
+	}
+	for _, letter := range map[byte]string{'8': "BS", '5': "S", '0': "DC", '4': "A"}[room[0]] {
+		sameLengthCount := 0
+		for _, other := range lessons {
+			if len(other.room) == len(room) && rune(other.room[0]) == letter {
+				sameLengthCount++
+			}
+		}
+		if sameLengthCount*minRoomLetterRatio > len(lessons) {
+			return string(letter) + room[1:]
+		}
+	}
+	return room
 }

@@ -2,8 +2,8 @@ package timetable
 
 import (
 	"image"
+	"regexp"
 	"slices"
-	"strings"
 	"time"
 
 	"buvard/server/internal/frenchtext"
@@ -19,12 +19,16 @@ const (
 	minDayWidth = 60
 )
 
+var datePattern = regexp.MustCompile(`\pL\W*\d`)
+
 // dayHeader is the label of one day.
 type dayHeader struct {
 	weekday time.Weekday
 	area    image.Rectangle
 	// isDated is true for "lundi 11", which belongs to one given week.
 	isDated bool
+	// isMissing is true when nothing is written there, and the day follows from its neighbours.
+	isMissing bool
 }
 
 // dayColumn is the part of the table that belongs to one day.
@@ -52,7 +56,7 @@ func findDayHeaders(lines []line) []dayHeader {
 	var candidates, best []dayHeader
 	for _, candidate := range lines {
 		if weekday, isHeader := readWeekday(candidate); isHeader {
-			candidates = append(candidates, dayHeader{weekday, candidate.area, strings.ContainsAny(candidate.Text, "0123456789")})
+			candidates = append(candidates, dayHeader{weekday: weekday, area: candidate.area, isDated: datePattern.MatchString(candidate.Text)})
 		}
 	}
 	slices.SortStableFunc(candidates, func(left, right dayHeader) int { return left.area.Min.X - right.area.Min.X })
@@ -88,7 +92,7 @@ func measureDayPitch(headers []dayHeader) int {
 }
 
 // completeHeaders adds the days that lie between two read headers, and those beyond them whose
-// header is there but unreadable.
+// header is unreadable or cropped.
 func completeHeaders(headers []dayHeader, lines []line) []dayHeader {
 	pitch := measureDayPitch(headers)
 	var completed []dayHeader
@@ -98,11 +102,25 @@ func completeHeaders(headers []dayHeader, lines []line) []dayHeader {
 		})
 		area := nearest.area.Add(image.Pt(pitch*int(weekday-nearest.weekday), 0))
 		isBetween := weekday >= headers[0].weekday && weekday <= headers[len(headers)-1].weekday
-		if isBetween || slices.ContainsFunc(lines, func(other line) bool { return other.area.Overlaps(area) }) {
-			completed = append(completed, dayHeader{weekday: weekday, area: area})
+		hasHeader := isBetween || slices.ContainsFunc(lines, func(other line) bool { return other.area.Overlaps(area) })
+		if hasHeader || hasWordsBelow(area, lines) {
+			completed = append(completed, dayHeader{weekday: weekday, area: area, isMissing: !hasHeader})
 		}
 	}
 	return completed
+}
+
+// hasWordsBelow reports whether enough is written under header for it to be a day.
+func hasWordsBelow(header image.Rectangle, lines []line) bool {
+	const minLineCount, minLetterCount = 3, 5
+	count := 0
+	for _, other := range lines {
+		if other.area.Min.Y > header.Max.Y && other.area.Min.X < header.Max.X && other.area.Max.X > header.Min.X &&
+			countLetters(other.Text) >= minLetterCount && other.Confidence >= minSureProbability {
+			count++
+		}
+	}
+	return count >= minLineCount
 }
 
 // findDayColumns cuts the page below headers into one column for each day.
@@ -134,7 +152,11 @@ func (t *table) findDayColumns(headers []dayHeader) []dayColumn {
 
 	columns := make([]dayColumn, len(headers))
 	for index, header := range headers {
-		columns[index] = dayColumn{weekday: header.weekday, area: image.Rect(sides[index], top, sides[index+1], t.bounds.Max.Y)}
+		columns[index] = dayColumn{
+			weekday:   header.weekday,
+			area:      image.Rect(sides[index], top, sides[index+1], t.bounds.Max.Y),
+			isGuessed: header.isMissing,
+		}
 	}
 	return columns
 }

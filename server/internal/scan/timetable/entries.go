@@ -68,8 +68,8 @@ func parsePhrase(written line) phrase {
 		parsed.isCanceled = cancellationPattern.MatchString(folded)
 	default:
 		parsed.week, parsed.rest = cutWeek(written.Text)
-		if parsed.week == "" {
-			parsed.week, parsed.rest = cutHandwrittenWeek(written)
+		if parsed.week == "" || written.IsHandwritten {
+			parsed.week, parsed.rest = cutHandwrittenWeek(written, parsed.week, parsed.rest)
 		}
 		parsed.hasGroup = groupPattern.MatchString(parsed.rest)
 		parsed.rest = groupPattern.ReplaceAllString(parsed.rest, "")
@@ -186,9 +186,11 @@ func matchSubjectAt(phrases []phrase, first int, matcher *subject.Matcher) subje
 		(parseRoom(rest) != "" || teacherPattern.MatchString(rest)) {
 		best.match, best.end = match, first+1
 	}
-	if best.match.Score < 1 || phrases[first].IsHandwritten {
-		if match, isFound := readHandwrittenSubject(phrases[first], matcher); isFound && (best.end == first+1 && phrases[first].IsHandwritten || match.Score > best.match.Score) {
-			best.match, best.end = match, first+1
+	if best.end == first+1 || best.match.Score < minLaterSubjectScore {
+		if revised := reviseSubject(best.match, phrases[first], matcher); revised.Name != best.match.Name {
+			best.match, best.end = revised, first+1
+		} else {
+			best.match = revised
 		}
 	}
 	return best
@@ -259,7 +261,7 @@ func (e *entry) addPhrase(added phrase, isSubject bool, matcher *subject.Matcher
 	e.isHandwritten = e.isHandwritten || isSubject && added.IsHandwritten
 	e.hasGroup = e.hasGroup || added.hasGroup
 	e.hasUnreadMark = e.hasUnreadMark || added.IsCornerMark && added.week == ""
-	e.isCanceled = e.isCanceled || added.isCanceled || isSubject && added.isStruckThrough()
+	e.isCanceled = e.isCanceled || added.isCanceled || isSubject && added.IsStruckThrough
 	if added.week != "" && (e.week == "" || !added.IsCornerMark) {
 		e.week = added.week
 	}

@@ -1,7 +1,10 @@
 package timetable
 
 import (
+	"fmt"
 	"math"
+	"regexp"
+	"slices"
 	"strings"
 	"time"
 
@@ -18,9 +21,12 @@ const (
 	// scoreTemperature softens the recogniser's scores, which are overconfident on unseen hands.
 	scoreTemperature = 1.5
 	// minChoiceProbability is the probability under which the best candidate is not even proposed.
-	minChoiceProbability = 0.1
-	minSureProbability   = 0.6
+	minChoiceProbability   = 0.1
+	minSureProbability     = 0.6
+	minSureMarkProbability = 0.9
 )
+
+var leadingRoomPattern = regexp.MustCompile(`^\d{2,3}`)
 
 // choice is one value of a closed list, and a way to write it.
 type choice[Value comparable] struct {
@@ -31,11 +37,11 @@ type choice[Value comparable] struct {
 // chooseValue returns the value that a handwritten line most probably shows, with that probability.
 // The probability is 0 for a line that was read as print.
 func chooseValue[Value comparable](written line, choices []choice[Value]) (best Value, probability float64) {
-	if written.Handwriting == nil {
+	if written.Handwriting == nil || written.Handwriting.Text == "" {
 		return best, 0
 	}
 	weights := map[Value]float64{}
-	letterCount := len(strings.Join(frenchtext.FoldWords(written.Text), ""))
+	letterCount := len(strings.Join(frenchtext.FoldWords(written.Handwriting.Text), ""))
 	total := math.Exp(-(unlistedPenalty + unlistedPenaltyPerLetter*float64(letterCount)) / scoreTemperature)
 	bestWeight := 0.0
 	for _, candidate := range choices {
@@ -58,10 +64,14 @@ func readHandwrittenWeekday(header line) (time.Weekday, bool) {
 	return weekday, probability >= minSureProbability
 }
 
-// readHandwrittenSubject chooses among the known spellings, followed by the phrase's week or room.
-func readHandwrittenSubject(written phrase, matcher *subject.Matcher) (subject.Match, bool) {
-	if written.Handwriting == nil || written.rest == "" {
-		return subject.Match{}, false
+// reviseSubject weighs the subject matched in a line's text against the recogniser's choice among
+// the known spellings. Two readers that agree are sure, and two that disagree are not.
+func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matcher) subject.Match {
+	const minReliableLength = 4
+	isReliableText := fromText.Score >= minLaterSubjectScore && countLetters(written.rest) >= minReliableLength
+	isOtherField := parseRoom(written.rest) != "" && written.Confidence >= minSureProbability || written.rest == "" && written.Text != ""
+	if written.Handwriting == nil || written.IsCornerMark || isReliableText && !written.IsHandwritten || isOtherField {
+		return fromText
 	}
 	var choices []choice[subject.Match]
 	for _, spelling := range matcher.ListSpellings() {
@@ -70,17 +80,113 @@ func readHandwrittenSubject(written phrase, matcher *subject.Matcher) (subject.M
 			choices = append(choices, choice[subject.Match]{spelling.Match, spelling.Text + written.week})
 		}
 	}
-	match, probability := chooseValue(written.line, choices)
-	match.Score = probability
-	return match, probability >= minChoiceProbability
+	chosen, probability := chooseValue(written.line, choices)
+	switch {
+	case chosen.Name == fromText.Name && written.IsHandwritten && !isReliableText:
+		chosen.Score = probability
+	case chosen.Name == fromText.Name:
+		chosen.Score = max(probability, fromText.Score)
+	case probability >= minChoiceProbability && !isReliableText:
+		chosen.Score = probability
+		if fromText.Score == 1 && !written.IsHandwritten {
+			chosen.Score = min(probability, guessedConfidence)
+		}
+	default:
+		return fromText
+	}
+	return chosen
 }
 
-// cutHandwrittenWeek is cutWeek for a line that holds a misread week mark and nothing else.
-func cutHandwrittenWeek(written line) (week, rest string) {
-	return "", written.Text
+// cutHandwrittenWeek revises the result of cutWeek for a short line that may be a misread "(A)" or
+// "sem. B", alone or after a room number.
+func cutHandwrittenWeek(written line, week, rest string) (revisedWeek, revisedRest string) {
+	const maxMarkLineLength = 10
+	if written.Handwriting == nil || len(written.Handwriting.Text) > maxMarkLineLength {
+		return week, rest
+	}
+	room := leadingRoomPattern.FindString(written.Handwriting.Text)
+	var choices []choice[string]
+	for _, prefix := range []string{room, "sem", "semaine"} {
+		choices = append(choices, choice[string]{weekA, prefix + weekA}, choice[string]{weekB, prefix + weekB})
+	}
+	chosen, probability := chooseValue(written, choices)
+	hasBracket := strings.ContainsAny(written.Text+written.Handwriting.Text, "()")
+	startsLikeMark := strings.HasPrefix(frenchtext.Fold(written.Handwriting.Text), "s") && probability >= minSureMarkProbability
+	if probability >= minSureProbability && (hasBracket || startsLikeMark) {
+		return chosen, room
+	}
+	return week, rest
 }
 
-// readTimeLabel returns the times of a label of the time axis.
+// readTimeLabel returns the times of a label of the time axis. A doubtful label is chosen among the
+// times of a school day.
 func readTimeLabel(label line) []clockTime {
-	return parseTimeLabel(label.Text)
+	const maxLabelLength = 16
+	times := parseTimeLabel(label.Text)
+	if label.Handwriting == nil || label.Handwriting.Text == "" || len(label.Handwriting.Text) > maxLabelLength {
+		return times
+	}
+	choices := listTimeChoices(times, parseTimeLabel(label.Handwriting.Text))
+	chosen, probability := chooseValue(label, choices)
+	isPrintReliable := !label.IsHandwritten && label.Confidence >= minSureProbability && len(times) > 0
+	if probability < minSureProbability || isPrintReliable && len(times) >= len(chosen.listTimes()) && times[0]%timeStep == 0 {
+		return times
+	}
+	return chosen.listTimes()
+}
+
+// period is a time label's value. Its end is noTime for a single time.
+type period struct {
+	start, end clockTime
+}
+
+func (p period) listTimes() []clockTime {
+	if p.end == noTime {
+		return []clockTime{p.start}
+	}
+	return []clockTime{p.start, p.end}
+}
+
+// listTimeChoices returns every round time, and the periods that start or end at a time read.
+func listTimeChoices(readings ...[]clockTime) []choice[period] {
+	const firstTime, lastTime = 7*minutesPerHour + 30, 19 * minutesPerHour
+	durations := []clockTime{50, 55, 60, 90, 120}
+	var periods []period
+	for time := clockTime(firstTime); time <= lastTime; time += timeStep {
+		periods = append(periods, period{start: time})
+		if time%(minutesPerHour/2) == 0 {
+			periods = append(periods, period{time, time + minutesPerHour})
+		}
+	}
+	for _, times := range readings {
+		if len(times) > 1 && times[0] < times[1] {
+			periods = append(periods, period{times[0], times[1]})
+		}
+		for _, time := range times {
+			for _, duration := range durations {
+				periods = append(periods, period{time, time + duration}, period{time - duration, time})
+			}
+		}
+	}
+	var choices []choice[period]
+	for _, listed := range periods {
+		for _, text := range spellTimes(listed.listTimes()) {
+			choices = append(choices, choice[period]{listed, text})
+		}
+	}
+	return choices
+}
+
+// spellTimes returns the usual ways to write times, without the punctuation that scoring ignores.
+func spellTimes(times []clockTime) []string {
+	formats := []string{"%dh%02d", "%02dh%02d", "%02d%02d", "%d%02d"}
+	spellings := make([]string, len(formats)+1)
+	for _, time := range times {
+		for index, format := range formats {
+			spellings[index] += fmt.Sprintf(format, time/minutesPerHour, time%minutesPerHour)
+		}
+		spellings[len(formats)] += strings.TrimSuffix(fmt.Sprintf(formats[0], time/minutesPerHour, time%minutesPerHour), "00")
+	}
+	slices.Sort(spellings)
+	return slices.Compact(spellings)
 }

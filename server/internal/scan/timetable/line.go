@@ -6,6 +6,7 @@ import (
 	"image/draw"
 	"slices"
 
+	"buvard/server/internal/handwriting"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/raster"
 	"buvard/server/internal/scan/timetable/grid"
@@ -19,9 +20,7 @@ const markRepeatCount = 3
 type line struct {
 	grid.Line
 	ocr.Reading
-	Handwriting interface {
-		ScoreText(candidate string) float64
-	}
+	Handwriting *handwriting.Result
 	// area is Bounds in the table's frame, where days run along X and time along Y.
 	area image.Rectangle
 }
@@ -41,6 +40,7 @@ func readLines(ctx context.Context, reader *ocr.Reader, found []grid.Line) ([]li
 	lines := make([]line, len(found))
 	for index, foundLine := range found {
 		lines[index] = line{Line: foundLine, Reading: readings[index], area: foundLine.Bounds}
+		addHandwriting(&lines[index])
 	}
 	return lines, nil
 }
@@ -59,27 +59,6 @@ func transposeLines(lines []line) []line {
 		transposed[index].area = grid.TransposeRectangle(lines[index].area)
 	}
 	return transposed
-}
-
-// isStruckThrough reports whether a straight stroke runs through the middle of the whole line.
-func (l line) isStruckThrough() bool {
-	const minElongation, minCoverage, inkLevel = 2, 0.93, 150
-	width, height := l.Image.Rect.Dx(), l.Image.Rect.Dy()
-	if l.IsHandwritten && l.Confidence > 0.8 || width < minElongation*height {
-		return false
-	}
-	for y := height / 3; y < 2*height/3; y++ {
-		inkedCount := 0
-		for x := range width {
-			if l.Image.GrayAt(x, y).Y < inkLevel {
-				inkedCount++
-			}
-		}
-		if float64(inkedCount) >= minCoverage*float64(width-4) {
-			return true
-		}
-	}
-	return false
 }
 
 func findCentre(area image.Rectangle) image.Point {
@@ -106,4 +85,16 @@ func computeMedian(values []int) int {
 		return 0
 	}
 	return slices.Sorted(slices.Values(values))[len(values)/2]
+}
+
+func addHandwriting(l *line) {
+	if l.Confidence >= 0.85 || l.IsCornerMark {
+		return
+	}
+	r, _ := handwriting.Load()
+	res := r.RecognizeLine(l.Image)
+	l.Handwriting = &res
+	if res.Confidence > l.Confidence {
+		l.Reading = ocr.Reading{Text: res.Text, Confidence: res.Confidence, IsHandwritten: true}
+	}
 }

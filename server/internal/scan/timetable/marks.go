@@ -23,9 +23,9 @@ var weekPatterns = []*regexp.Regexp{
 
 // These patterns match the folded reading of a corner mark. A frame reads as "l", "i" or "t".
 var (
-	letterAPattern = regexp.MustCompile(`^[lit]?(?:a[lit]?)+$`)
-	letterBPattern = regexp.MustCompile(`^[lit]?(?:[b8][lit]?)+$`)
-	firstFortnightPattern = regexp.MustCompile(`q[1il]|^(?:[o0][1il]|s?a)+$`)
+	letterAPattern         = regexp.MustCompile(`^[lit]?(?:a[lit]?)+$`)
+	letterBPattern         = regexp.MustCompile(`^[lit]?(?:[b8][lit]?)+$`)
+	firstFortnightPattern  = regexp.MustCompile(`q[1il]|^(?:[o0][1il]|s?a)+$`)
 	secondFortnightPattern = regexp.MustCompile(`q[2z]|^(?:[o0a]2|s?b)+$`)
 )
 
@@ -44,8 +44,8 @@ var (
 	roomNamePattern   = regexp.MustCompile(
 		`^(?:gymnase|stade|piscine|dojo|plateau|terrain|cdi|amphi|labo|atelier \d|foyer|polyvalente|auditorium)`,
 	)
-	// misreadRoomPattern matches a room such as "S107" whose letter was read as a digit or a sign.
-	misreadRoomPattern    = regexp.MustCompile(`^(?:[$§]S?|S[$§]|[58]|S5)(\d{3})$`)
+	// misreadRoomPattern matches a room such as "S107" whose letter was read as a sign, or twice.
+	misreadRoomPattern    = regexp.MustCompile(`^(?:[$§]S?|S[$§5])(\d{3})$`)
 	trailingDigitsPattern = regexp.MustCompile(`\d+$`)
 
 	// loneTimePattern is stricter than timePattern, since "1.12" and "B8H" are rooms.
@@ -56,6 +56,7 @@ var (
 // cutWeek returns the week rotation that text names, or "", and text without it. The first
 // fortnight (Q1) and even weeks are A.
 func cutWeek(text string) (week, rest string) {
+	text = strings.ReplaceAll(text, "À", "A") // Tesseract reads a lone A as the French preposition.
 	for _, pattern := range weekPatterns {
 		if groups := pattern.FindStringSubmatchIndex(text); groups != nil {
 			week = weekB

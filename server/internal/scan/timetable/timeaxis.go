@@ -117,11 +117,7 @@ func (axis timeAxis) isKnown() bool {
 
 // listTimesAt returns the times of the labelled row nearest to y, if one is near enough.
 func (axis timeAxis) listTimesAt(y int) []clockTime {
-	rows := make([]int, len(axis.anchors))
-	for index, candidate := range axis.anchors {
-		rows[index] = candidate.y
-	}
-	row, isFound := findNearest(rows, y, max(axis.pixelsPerHour*snapMinutes/minutesPerHour, borderTolerance))
+	row, isFound := findNearest(axis.listRows(), y, max(axis.pixelsPerHour*snapMinutes/minutesPerHour, borderTolerance))
 	var times []clockTime
 	for _, candidate := range axis.anchors {
 		if isFound && computeDistance(candidate.y, row) <= borderTolerance/2 {
@@ -173,9 +169,34 @@ func (axis timeAxis) estimateTime(y int) axisTime {
 
 // findPeriod returns the labelled rows just above and just below y.
 func (axis timeAxis) findPeriod(y int) (top, bottom int, isFound bool) {
+	return findRow(axis.listRows(), y)
+}
+
+func (axis timeAxis) listRows() []int {
 	rows := make([]int, len(axis.anchors))
 	for index, candidate := range axis.anchors {
 		rows[index] = candidate.y
 	}
-	return findRow(rows, y)
+	return rows
+}
+
+// followBorders returns the axis moved onto the borders of the next day. On a sheet that is not
+// flat, rows drift a little from each day to the next.
+func (axis timeAxis) followBorders(borderRows []int) timeAxis {
+	const minMatchCount, maxDriftMinutes = 3, 12
+	var drifts []int
+	for _, row := range slices.Compact(axis.listRows()) {
+		if border, isFound := findNearest(borderRows, row, axis.pixelsPerHour*maxDriftMinutes/minutesPerHour); isFound {
+			drifts = append(drifts, border-row)
+		}
+	}
+	if len(drifts) < minMatchCount {
+		return axis
+	}
+	drift := computeMedian(drifts)
+	axis.anchors = slices.Clone(axis.anchors)
+	for index := range axis.anchors {
+		axis.anchors[index].y += drift
+	}
+	return axis
 }

@@ -108,7 +108,7 @@ func castRays(mask *image.Gray, left, right, fromY, limitY int) int {
 // ListRows returns the middle row of each horizontal border that covers most of the columns from
 // left to right, from top to bottom.
 func (borders *Borders) ListRows(left, right int) []int {
-	const tolerance = 3
+	const tolerance = 4
 	var rows []int
 	firstRow := -1
 	for y := range borders.horizontal.Rect.Dy() + 1 {

@@ -21,8 +21,8 @@ const (
 	noiseLevel           = 3
 	contrastPerRoughness = 7
 	faintEdgeRatio       = 2
-	maxFaintContrast = 16
-	minBrightness = 64
+	maxFaintContrast     = 16
+	minBrightness        = 64
 
 	// A rule is darker, over 2 × ruleRadius columns, than the rows ruleClearance above and below.
 	ruleRadius      = 20

@@ -20,6 +20,8 @@ type Line struct {
 	raster.TextLine
 	// IsCornerMark is true for a small isolated label in a corner of its cell, such as a week letter.
 	IsCornerMark bool
+	// IsStruckThrough is true when a stroke crosses the line out.
+	IsStruckThrough bool
 }
 
 // findLines returns the lines of writing of gray. No line crosses a border, and each region between
@@ -32,12 +34,13 @@ func findLines(gray *image.Gray, borders *Borders) []Line {
 		if ink == nil {
 			continue
 		}
+		diagonals := eraseDiagonals(ink)
 		if mark, isFound := cutCornerMark(ink, layers.dark); isFound {
 			lines = append(lines, Line{TextLine: mark, IsCornerMark: true})
 		}
 		for _, line := range raster.FindTextLines(ink) {
 			if measureDarkness(ink, line.Bounds) >= minLineDarkness {
-				lines = append(lines, Line{TextLine: line})
+				lines = append(lines, Line{TextLine: line, IsStruckThrough: isStruckThrough(line, diagonals)})
 			}
 		}
 	}
