@@ -15,36 +15,49 @@ const (
 	gutterCandidateCount = 80
 )
 
-// GroupRows returns the fragments in rows from top to bottom, each row from left to right.
+// GroupRows returns the fragments in rows from top to bottom, each row from left to right. A row
+// follows its fragments from one to the next, so it may slope as handwriting does.
 func GroupRows(fragments []Fragment) [][]Fragment {
 	sorted := slices.Clone(fragments)
-	slices.SortStableFunc(sorted, func(left, right Fragment) int { return left.Centre - right.Centre })
+	slices.SortStableFunc(sorted, func(left, right Fragment) int { return left.Bounds.Min.X - right.Bounds.Min.X })
 	var rows [][]Fragment
 	for _, fragment := range sorted {
-		if last := len(rows) - 1; last >= 0 && fitsRow(rows[last], fragment) {
-			rows[last] = append(rows[last], fragment)
-		} else {
+		best, bestOffset := -1, 0
+		for index, row := range rows {
+			last := row[len(row)-1]
+			if offset := measureOffset(last, fragment); canFollow(last, fragment) && (best < 0 || offset < bestOffset) {
+				best, bestOffset = index, offset
+			}
+		}
+		if best < 0 {
 			rows = append(rows, []Fragment{fragment})
+		} else {
+			rows[best] = append(rows[best], fragment)
 		}
 	}
-	for _, row := range rows {
-		slices.SortStableFunc(row, func(left, right Fragment) int { return left.Bounds.Min.X - right.Bounds.Min.X })
-	}
+	slices.SortStableFunc(rows, func(left, right []Fragment) int { return left[0].Centre - right[0].Centre })
 	return rows
 }
 
-func fitsRow(row []Fragment, fragment Fragment) bool {
-	isStacked := func(member Fragment) bool {
-		overlap := min(member.Bounds.Max.X, fragment.Bounds.Max.X) - max(member.Bounds.Min.X, fragment.Bounds.Min.X)
-		return 2*overlap > min(member.Bounds.Dx(), fragment.Bounds.Dx())
+// canFollow reports whether next may come after last on one row.
+func canFollow(last, next Fragment) bool {
+	const slopeRun = 40 // A row may rise or fall by one pixel in this many.
+	overlap := min(last.Bounds.Max.X, next.Bounds.Max.X) - next.Bounds.Min.X
+	if isStacked := 2*overlap > min(last.Bounds.Dx(), next.Bounds.Dx()); isStacked {
+		return false
 	}
-	return slices.ContainsFunc(row, fragment.IsLevelWith) && !slices.ContainsFunc(row, isStacked)
+	height := max(last.TextHeight, next.TextHeight)
+	drift := min((last.Bounds.Dx()+next.Bounds.Dx())/2/slopeRun, height/2)
+	return measureOffset(last, next) <= height+drift
+}
+
+func measureOffset(first, second Fragment) int {
+	return max(first.Centre-second.Centre, second.Centre-first.Centre)
 }
 
 // IsLevelWith reports whether two fragments sit on the same line of the page.
 func (fragment Fragment) IsLevelWith(other Fragment) bool {
-	offset := max(fragment.Centre-other.Centre, other.Centre-fragment.Centre)
-	return offset <= max(fragment.TextHeight, other.TextHeight)
+	return measureOffset(fragment, other) <= max(fragment.TextHeight, other.TextHeight)
 }
 
 // splitColumns returns blocks of fragments in reading order. A line that crosses the gutter, such

@@ -65,7 +65,9 @@ func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.
 	if err != nil {
 		return nil, nil, err
 	}
-	lines = keepWidest(lines, maxFragmentCount)
+	lines = slices.DeleteFunc(keepWidest(lines, maxFragmentCount), func(line raster.TextLine) bool {
+		return isSpeck(line) || !raster.EraseStruckWords(page.Ink, line)
+	})
 	crops := make([]*image.Gray, len(lines))
 	for index, line := range lines {
 		crops[index] = line.Image
@@ -74,12 +76,14 @@ func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.
 	if err != nil {
 		return nil, nil, err
 	}
-	fragments := make([]Fragment, len(lines))
+	var fragments []Fragment
 	for index, line := range lines {
-		fragments[index] = Fragment{Reading: readings[index], Bounds: line.Bounds, Centre: line.Centre, TextHeight: line.TextHeight}
+		if !isStrayMark(line, readings[index]) {
+			fragments = append(fragments, Fragment{Reading: readings[index], Bounds: line.Bounds, Centre: line.Centre, TextHeight: line.TextHeight})
+		}
 	}
 	slices.SortStableFunc(fragments, func(left, right Fragment) int { return left.Centre - right.Centre })
-	return page, slices.DeleteFunc(fragments, isStrayMark), nil
+	return page, fragments, nil
 }
 
 // keepWidest returns the lineCount widest lines, widest first.
@@ -89,12 +93,21 @@ func keepWidest(lines []raster.TextLine, lineCount int) []raster.TextLine {
 	return sorted[:min(len(sorted), lineCount)]
 }
 
-// isStrayMark reports whether a fragment is a stain, an icon or a tick and not a piece of writing.
-func isStrayMark(fragment Fragment) bool {
-	const minLoneCharacterConfidence = 0.7
-	isNarrow := fragment.Bounds.Dx() < fragment.Bounds.Dy()
-	isLegible := strings.ContainsFunc(fragment.Text, frenchtext.IsWordCharacter) && fragment.Confidence >= minLoneCharacterConfidence
-	return isNarrow && !isLegible
+// isSpeck reports whether a line is too small to be read.
+func isSpeck(line raster.TextLine) bool {
+	const minHeight, minShortLineHeight = 13, 18
+	width, height := line.Bounds.Dx(), line.Bounds.Dy()
+	return height < minHeight || (height < minShortLineHeight && width < 2*height) || 3*width < height
+}
+
+// isStrayMark reports whether a line is a stain, an icon, a tick or the ghost of the other side.
+func isStrayMark(line raster.TextLine, reading Reading) bool {
+	const minLoneCharacterConfidence, minFaintConfidence = 0.7, 0.35
+	if !strings.ContainsFunc(reading.Text, frenchtext.IsWordCharacter) {
+		return line.IsFaint || line.Bounds.Dx() < 2*line.Bounds.Dy()
+	}
+	isNarrow := 4*line.Bounds.Dx() < 3*line.Bounds.Dy()
+	return (isNarrow && reading.Confidence < minLoneCharacterConfidence) || (line.IsFaint && reading.Confidence < minFaintConfidence)
 }
 
 // JoinFragments returns one fragment with the words of all, in the given order. fragments must not

@@ -7,11 +7,11 @@ import (
 
 const (
 	// minInkDarkness is above paper noise and writing that shows through from the other side.
-	minInkDarkness = 36
+	minInkDarkness = 24
 	// inkPeakRadius is the distance over which a pixel is compared with the darkest stroke.
 	inkPeakRadius = 6
 	// minPeakDarkness is the darkness that a stroke must reach somewhere within inkPeakRadius.
-	minPeakDarkness = 58
+	minPeakDarkness = 42
 	// minPeakPercent is the share of the nearby peak darkness at which a stroke's edge lies.
 	minPeakPercent = 42
 )

@@ -2,44 +2,45 @@ package raster
 
 import (
 	"image"
-	"image/draw"
 	"slices"
 )
 
-// IsSideways reports whether the lines of writing of ink run vertically. Letters lie nearer to
-// their neighbours along a line than across lines, so closing the gaps along the true direction
-// makes longer shapes.
+// IsSideways reports whether the lines of writing of ink run vertically. ink should hold no rules.
 func IsSideways(ink *image.Gray) bool {
-	const shrinkFactor = 2
-	glyphs := newGray(ink.Rect.Dx()/shrinkFactor+1, ink.Rect.Dy()/shrinkFactor+1)
-	components := slices.DeleteFunc(FindComponents(Binarize(ink)), func(component Component) bool {
-		const maxElongation = 8
-		width, height := component.Bounds.Dx(), component.Bounds.Dy()
-		return max(width, height) < minGlyphHeight || max(width, height) > min(maxGlyphHeight, maxElongation*min(width, height))
-	})
-	var sizes []int
-	for _, component := range components {
-		sizes = append(sizes, min(component.Bounds.Dx(), component.Bounds.Dy()))
-		bounds := component.Bounds.Sub(ink.Rect.Min)
-		draw.Draw(glyphs, image.Rectangle{Min: bounds.Min.Div(shrinkFactor), Max: bounds.Max.Div(shrinkFactor)}, image.White, image.Point{}, draw.Src)
-	}
-	if len(sizes) == 0 {
-		return false
-	}
-	slices.Sort(sizes)
-	gapRadius := max(1, sizes[len(sizes)/2]/(3*shrinkFactor))
-	return measureElongation(TransposeGray(glyphs), gapRadius) > measureElongation(glyphs, gapRadius)
-}
-
-// measureElongation joins the white boxes of glyphs across horizontal gaps, and returns the total
-// width of the resulting shapes that are as flat as a word.
-func measureElongation(glyphs *image.Gray, gapRadius int) int {
-	const minWordElongation = 2
-	total := 0
-	for _, word := range FindComponents(InvertGray(dilateGray(glyphs, gapRadius, 0))) {
-		if width := word.Bounds.Dx() - 2*gapRadius; width >= minWordElongation*word.Bounds.Dy() {
-			total += width
+	const blockSide = 4
+	size := ink.Rect.Size().Div(blockSide).Add(image.Pt(1, 1))
+	upright, transposed := newGrid(size.X, size.Y), newGrid(size.Y, size.X)
+	for _, component := range slices.DeleteFunc(FindComponents(Binarize(ink)), isElongated) {
+		for _, run := range component.Runs {
+			y := (run.Y - ink.Rect.Min.Y) / blockSide
+			for column := run.Left; column < run.Right; column++ {
+				x := (column - ink.Rect.Min.X) / blockSide
+				upright.values[y*size.X+x]++
+				transposed.values[x*size.Y+y]++
+			}
 		}
 	}
-	return total
+	return measureStripes(transposed) > measureStripes(upright)
+}
+
+// isElongated reports whether a component is too long, in either direction, to be a word.
+func isElongated(component Component) bool {
+	const maxElongation, maxLength = 8, 2 * maxGlyphHeight
+	width, height := component.Bounds.Dx(), component.Bounds.Dy()
+	return max(width, height) > min(maxLength, maxElongation*min(width, height))
+}
+
+// measureStripes returns the energy of the horizontal bands of density, which it overwrites.
+// Averaging along a line of writing keeps it distinct from its gaps, and averaging across does not.
+func measureStripes(density grid) float64 {
+	const alongRadius, strokeBlurRadius, acrossRadius = 16, 1, 8
+	density.blur(alongRadius, strokeBlurRadius)
+	surroundings := grid{density.width, density.height, slices.Clone(density.values)}
+	surroundings.blur(0, acrossRadius)
+	energy := 0.0
+	for index, value := range density.values {
+		contrast := float64(value - surroundings.values[index])
+		energy += contrast * contrast
+	}
+	return energy
 }

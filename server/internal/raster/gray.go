@@ -14,10 +14,18 @@ func newGray(width, height int) *image.Gray {
 // NewBlankImage returns a white image with the given bounds.
 func NewBlankImage(bounds image.Rectangle) *image.Gray {
 	blank := image.NewGray(bounds)
-	for index := range blank.Pix {
-		blank.Pix[index] = white
-	}
+	fillRectangle(blank, bounds, white)
 	return blank
+}
+
+func fillRectangle(target *image.Gray, area image.Rectangle, level uint8) {
+	area = area.Intersect(target.Rect)
+	for y := area.Min.Y; y < area.Max.Y; y++ {
+		row := target.Pix[target.PixOffset(area.Min.X, y):][:area.Dx()]
+		for x := range row {
+			row[x] = level
+		}
+	}
 }
 
 // getRow returns the pixels of a row, counted from the top of the image whatever its origin.

@@ -28,6 +28,11 @@ func CloseGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
 	return erodeGray(dilateGray(source, radiusX, radiusY), radiusX, radiusY)
 }
 
+// openGray erases the light shapes in which the window does not fit.
+func openGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
+	return dilateGray(erodeGray(source, radiusX, radiusY), radiusX, radiusY)
+}
+
 // spreadMaximum replaces each value with the maximum of the windowLength values that start there,
 // step apart. The covered window doubles at each pass.
 func spreadMaximum(values []uint8, windowLength, step int) {

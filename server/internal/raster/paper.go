@@ -1,9 +1,6 @@
 package raster
 
-import (
-	"image"
-	"slices"
-)
+import "image"
 
 // These lengths are in pixels of the thumbnail.
 const (
@@ -18,6 +15,8 @@ const (
 	// maxDeskStrokeCount is the number of stroke pixels above which a strip holds writing.
 	maxDeskStrokeCount = 40
 	minStrokeContrast  = 30
+	// minPaperLevel is the brightness of paper in deep shadow. A darker page is a screenshot.
+	minPaperLevel = 90
 )
 
 // findPaper returns the bounds of the sheet in a thumbnail whose perspective is corrected. A side
@@ -27,20 +26,26 @@ func findPaper(thumbnail *image.Gray) image.Rectangle {
 	transposed := TransposeGray(thumbnail)
 	top, bottom := measureDesk(thumbnail), measureDesk(RotateHalfTurn(thumbnail))
 	left, right := measureDesk(transposed), measureDesk(RotateHalfTurn(transposed))
-	// A dark strip with strokes is a title banner, unless the desk shows on the other sides too.
-	if isSurrounded := min(top, bottom, left, right) > 0; !isSurrounded {
-		keepIfBlank := func(depth int, strip image.Rectangle) int {
-			if countStrokePixels(thumbnail, strip) > maxDeskStrokeCount {
-				return 0
-			}
-			return depth
+	isSurrounded := min(top, bottom, left, right) > 0
+	paperLevel := measureMedian(thumbnail, image.Rect(width/4, height/4, width-width/4, height-height/4))
+	keepIfDesk := func(depth int, strip image.Rectangle) int {
+		// A dark strip with strokes is a title banner, unless the desk shows on the other sides too.
+		isBanner := !isSurrounded && countStrokePixels(thumbnail, strip) > maxDeskStrokeCount
+		if isDarkMode := paperLevel < minPaperLevel; isDarkMode || isBanner {
+			return 0
 		}
-		top = keepIfBlank(top, image.Rect(0, 0, width, top))
-		bottom = keepIfBlank(bottom, image.Rect(0, height-bottom, width, height))
-		left = keepIfBlank(left, image.Rect(0, 0, left, height))
-		right = keepIfBlank(right, image.Rect(width-right, 0, width, height))
+		return depth
 	}
-	return image.Rect(left, top, width-right, height-bottom)
+	return image.Rect(
+		keepIfDesk(left, image.Rect(0, 0, left, height)),
+		keepIfDesk(top, image.Rect(0, 0, width, top)),
+		width-keepIfDesk(right, image.Rect(width-right, 0, width, height)),
+		height-keepIfDesk(bottom, image.Rect(0, height-bottom, width, height)),
+	)
+}
+
+func measureMedian(source *image.Gray, area image.Rectangle) int {
+	return computeHistogram(source.SubImage(area).(*image.Gray)).findQuantile(0.5, white)
 }
 
 // measureDesk returns the number of rows above the first long step from dark to bright, or 0.
@@ -67,9 +72,8 @@ func measureDesk(source *image.Gray) int {
 // fails under a coloured band that has paper above it.
 func isBrighterThanAllAbove(source *image.Gray, paperRow, lastDeskRow int) bool {
 	measureBrightness := func(y int) int {
-		row := getRow(source, y)
-		middle := slices.Sorted(slices.Values(row[len(row)/4 : len(row)-len(row)/4]))
-		return int(middle[len(middle)/2])
+		width := source.Rect.Dx()
+		return measureMedian(source, image.Rect(width/4, y, width-width/4, y+1))
 	}
 	paperBrightness := measureBrightness(paperRow)
 	for y := 0; y <= lastDeskRow; y += 2 {

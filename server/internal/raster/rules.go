@@ -15,6 +15,8 @@ const (
 	bareRuleReach  = 250
 	// maxFaintRuleDarkness is the darkness above which a rule hides the strokes that cross it.
 	maxFaintRuleDarkness = 110
+	// maxRuleRadius is half of the thickest rule. The stem of a large day number is thicker.
+	maxRuleRadius = 5
 	// crossingRadius is half of the thickest rule across which a stroke is restored.
 	crossingRadius = 3
 )
@@ -26,7 +28,12 @@ func RemoveRules(ink *image.Gray) *image.Gray {
 	horizontal := findRules(ink, darkestNearby, image.Pt(1, 0), horizontalRuleRadius)
 	vertical := findRules(ink, darkestNearby, image.Pt(0, 1), verticalRuleRadius)
 	cleaned := cloneGray(ink)
+	thickStrokes := erodeGray(dilateGray(ink, maxRuleRadius, maxRuleRadius), maxRuleRadius+2, maxRuleRadius+2)
 	for index, value := range cleaned.Pix {
+		if thickStrokes.Pix[index] < white-maxFaintRuleDarkness {
+			horizontal.Pix[index] = white
+			continue
+		}
 		// Ink on a rule multiplies their transmittances, so a division takes the rule out.
 		if rule := int(min(horizontal.Pix[index], vertical.Pix[index])); rule <= int(value) {
 			cleaned.Pix[index] = white
@@ -57,7 +64,7 @@ func findRules(ink, darkestNearby *image.Gray, direction image.Point, radius int
 
 // restoreCrossings redraws the strokes that have ink both above and below a dark horizontal rule.
 func restoreCrossings(cleaned, ink, horizontalRules *image.Gray) {
-	bridged := dilateGray(erodeGray(cleaned, 0, crossingRadius), 0, crossingRadius)
+	bridged := openGray(cleaned, 0, crossingRadius)
 	for y := range cleaned.Rect.Dy() {
 		row, inkRow, bridgedRow := getRow(cleaned, y), getRow(ink, y), getRow(bridged, y)
 		for x, rule := range getRow(horizontalRules, y) {

@@ -1,0 +1,153 @@
+package raster
+
+import (
+	"image"
+	"math"
+	"slices"
+)
+
+// These lengths are multiples of the text scale: the vertical deviation of a glyph's ink.
+const (
+	// maxWordGap is the widest gap inside one line.
+	maxWordGap = 7.0
+	// maxCentreOffset is the largest vertical offset between neighbours on one line.
+	maxCentreOffset = 1.5
+	// maxMarkOffset is the largest vertical offset between a mark and its line.
+	maxMarkOffset = 4.0
+	// maxMarkGap is the widest gap between a mark and its line.
+	maxMarkGap = 5.0
+)
+
+// glyphChain is a line under construction, from left to right.
+type glyphChain struct {
+	glyphs []glyph
+	marks  []Component
+	bounds image.Rectangle
+	// centre and scale are running means over the last glyphs.
+	centre, scale float64
+}
+
+// chainGlyphs appends each glyph, from left to right, to the line that it continues best.
+func chainGlyphs(glyphs []glyph, pageScale float64) []*glyphChain {
+	slices.SortStableFunc(glyphs, func(left, right glyph) int { return left.Bounds.Min.X - right.Bounds.Min.X })
+	var chains []*glyphChain
+	for _, next := range glyphs {
+		var best *glyphChain
+		bestCost := math.Inf(1)
+		for _, chain := range chains {
+			scale := max(min(chain.scale, next.scale), min(pageScale, max(chain.scale, next.scale)))
+			gap := float64(next.Bounds.Min.X-chain.bounds.Max.X) / max(scale, chain.scale)
+			offset := math.Abs(next.centre-chain.centre) / scale
+			cost := offset/maxCentreOffset + max(gap, 0)/maxWordGap
+			if gap <= maxWordGap && offset <= maxCentreOffset && cost < bestCost {
+				best, bestCost = chain, cost
+			}
+		}
+		if best == nil {
+			best = &glyphChain{centre: next.centre, scale: next.scale}
+			chains = append(chains, best)
+		}
+		best.append(next)
+	}
+	return chains
+}
+
+func (chain *glyphChain) append(next glyph) {
+	const smoothing = 0.35
+	chain.glyphs = append(chain.glyphs, next)
+	chain.bounds = chain.bounds.Union(next.Bounds)
+	chain.centre += smoothing * (next.centre - chain.centre)
+	chain.scale += smoothing * (next.scale - chain.scale)
+}
+
+// measureNear returns the centre and the scale of the chain's glyphs nearest to an area.
+func (chain *glyphChain) measureNear(area image.Rectangle) (centre, scale float64) {
+	totalWeight := 0.0
+	for _, member := range chain.glyphs {
+		distance := float64(measureGap(member.Bounds, area) + member.Bounds.Dy())
+		weight := float64(member.Area) / (distance * distance)
+		centre, scale, totalWeight = centre+weight*member.centre, scale+weight*member.scale, totalWeight+weight
+	}
+	return centre / totalWeight, scale / totalWeight
+}
+
+// measureGap returns the horizontal distance between two rectangles, 0 when they share a column.
+func measureGap(first, second image.Rectangle) int {
+	return max(first.Min.X-second.Max.X, second.Min.X-first.Max.X, 0)
+}
+
+// findHost returns the chain on whose line a piece of ink lies, or nil.
+func findHost(chains []*glyphChain, area image.Rectangle, row, maxOffset, maxGap float64) *glyphChain {
+	var host *glyphChain
+	bestCost := math.Inf(1)
+	for _, chain := range chains {
+		if !chain.bounds.Inset(-2 * chain.bounds.Dy()).Overlaps(area) {
+			continue
+		}
+		centre, scale := chain.measureNear(area)
+		offset, gap := math.Abs(row-centre), float64(measureGap(chain.bounds, area))
+		if cost := offset + gap/2; offset <= maxOffset*scale && gap <= maxGap*scale && cost < bestCost {
+			host, bestCost = chain, cost
+		}
+	}
+	return host
+}
+
+// absorbFragments merges into its line each chain that is only a part of it: a large accent, a
+// detached loop, or words that chainGlyphs left apart.
+func absorbFragments(chains []*glyphChain) []*glyphChain {
+	const maxAccentGlyphCount = 2
+	slices.SortStableFunc(chains, func(left, right *glyphChain) int { return right.bounds.Dx() - left.bounds.Dx() })
+	var kept []*glyphChain
+	for _, chain := range chains {
+		centre, _ := chain.measureNear(chain.bounds)
+		host := findHost(kept, chain.bounds, centre, maxCentreOffset, maxWordGap)
+		if index := slices.IndexFunc(kept, chain.isBeside); host == nil && index >= 0 {
+			host = kept[index]
+		}
+		if host == nil && len(chain.glyphs) <= maxAccentGlyphCount {
+			host = findHost(kept, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
+			if host != nil && 3*chain.bounds.Dy() > 2*host.bounds.Dy() && !host.bounds.Overlaps(chain.bounds) {
+				host = nil
+			}
+		}
+		if host == nil {
+			kept = append(kept, chain)
+			continue
+		}
+		host.glyphs = append(host.glyphs, chain.glyphs...)
+		host.bounds = host.bounds.Union(chain.bounds)
+	}
+	return kept
+}
+
+// isBeside reports whether the chain fills a hole of a longer one, or extends it, at the same
+// height. That happens when capitals, digits or large letters have a ridge of their own.
+func (chain *glyphChain) isBeside(longer *glyphChain) bool {
+	const minOverlapShare, maxStackedShare = 0.6, 0.25
+	var neighbours image.Rectangle
+	stackedWidth := 0
+	for _, member := range longer.glyphs {
+		if measureGap(member.Bounds, chain.bounds) <= chain.bounds.Dy() {
+			neighbours = neighbours.Union(member.Bounds)
+		}
+	}
+	overlap := min(neighbours.Max.Y, chain.bounds.Max.Y) - max(neighbours.Min.Y, chain.bounds.Min.Y)
+	if neighbours.Empty() || float64(overlap) < minOverlapShare*float64(min(neighbours.Dy(), chain.bounds.Dy())) {
+		return false
+	}
+	for _, member := range longer.glyphs {
+		for _, own := range chain.glyphs {
+			stackedWidth += max(min(member.Bounds.Max.X, own.Bounds.Max.X)-max(member.Bounds.Min.X, own.Bounds.Min.X), 0)
+		}
+	}
+	isSameSize := max(neighbours.Dy(), chain.bounds.Dy()) < 5*min(neighbours.Dy(), chain.bounds.Dy())/2
+	return isSameSize && float64(stackedWidth) <= maxStackedShare*float64(chain.bounds.Dx())
+}
+
+func attachMark(chains []*glyphChain, mark Component) {
+	row, _ := measureRows(mark)
+	if host := findHost(chains, mark.Bounds, row, maxMarkOffset, maxMarkGap); host != nil {
+		host.marks = append(host.marks, mark)
+	}
+}
