@@ -96,21 +96,10 @@ func findHost(chains []*glyphChain, area image.Rectangle, row, maxOffset, maxGap
 // absorbFragments merges into its line each chain that is only a part of it: a large accent, a
 // detached loop, or words that chainGlyphs left apart.
 func absorbFragments(chains []*glyphChain) []*glyphChain {
-	const maxAccentGlyphCount = 2
 	slices.SortStableFunc(chains, func(left, right *glyphChain) int { return right.bounds.Dx() - left.bounds.Dx() })
 	var kept []*glyphChain
 	for _, chain := range chains {
-		centre, _ := chain.measureNear(chain.bounds)
-		host := findHost(kept, chain.bounds, centre, maxCentreOffset, maxWordGap)
-		if index := slices.IndexFunc(kept, chain.isBeside); host == nil && index >= 0 {
-			host = kept[index]
-		}
-		if host == nil && len(chain.glyphs) <= maxAccentGlyphCount {
-			host = findHost(kept, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
-			if host != nil && 3*chain.bounds.Dy() > 2*host.bounds.Dy() && !host.bounds.Overlaps(chain.bounds) {
-				host = nil
-			}
-		}
+		host := chain.findLine(kept)
 		if host == nil {
 			kept = append(kept, chain)
 			continue
@@ -118,31 +107,65 @@ func absorbFragments(chains []*glyphChain) []*glyphChain {
 		host.glyphs = append(host.glyphs, chain.glyphs...)
 		host.bounds = host.bounds.Union(chain.bounds)
 	}
+	// A merged fragment may be the bridge between two longer chains.
+	if len(kept) < len(chains) {
+		return absorbFragments(kept)
+	}
 	return kept
 }
 
-// isBeside reports whether the chain fills a hole of a longer one, or extends it, at the same
-// height. That happens when capitals, digits or large letters have a ridge of their own.
-func (chain *glyphChain) isBeside(longer *glyphChain) bool {
-	const minOverlapShare, maxStackedShare = 0.6, 0.25
-	var neighbours image.Rectangle
-	stackedWidth := 0
-	for _, member := range longer.glyphs {
-		if measureGap(member.Bounds, chain.bounds) <= chain.bounds.Dy() {
-			neighbours = neighbours.Union(member.Bounds)
-		}
+// findLine returns the chain, among longer ones, of which this one is a part, or nil.
+func (chain *glyphChain) findLine(longerChains []*glyphChain) *glyphChain {
+	const maxAccentGlyphCount = 2
+	centre, _ := chain.measureNear(chain.bounds)
+	if host := findHost(longerChains, chain.bounds, centre, maxCentreOffset, maxWordGap); host != nil {
+		return host
 	}
-	overlap := min(neighbours.Max.Y, chain.bounds.Max.Y) - max(neighbours.Min.Y, chain.bounds.Min.Y)
-	if neighbours.Empty() || float64(overlap) < minOverlapShare*float64(min(neighbours.Dy(), chain.bounds.Dy())) {
+	if index := slices.IndexFunc(longerChains, chain.isBeside); index >= 0 {
+		return longerChains[index]
+	}
+	if len(chain.glyphs) > maxAccentGlyphCount {
+		return nil
+	}
+	host := findHost(longerChains, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
+	if host == nil || (3*chain.bounds.Dy() > 2*host.bounds.Dy() && !host.bounds.Overlaps(chain.bounds)) {
+		return nil
+	}
+	return host
+}
+
+// isBeside reports whether the chain fills a hole of a longer one, or extends it, at the same
+// height. That happens on a sloping line, and when capitals or digits have a ridge of their own.
+func (chain *glyphChain) isBeside(longer *glyphChain) bool {
+	const minOverlapShare, maxStackedShare, maxHeightRatio = 0.6, 0.25, 2.5
+	if !chain.bounds.Inset(-chain.bounds.Dy()).Overlaps(longer.bounds) {
 		return false
 	}
-	for _, member := range longer.glyphs {
-		for _, own := range chain.glyphs {
-			stackedWidth += max(min(member.Bounds.Max.X, own.Bounds.Max.X)-max(member.Bounds.Min.X, own.Bounds.Min.X), 0)
+	own, neighbours := chain.findGlyphsNear(longer.bounds), longer.findGlyphsNear(chain.bounds)
+	lowHeight, highHeight := float64(min(own.Dy(), neighbours.Dy())), float64(max(own.Dy(), neighbours.Dy()))
+	overlap := min(neighbours.Max.Y, own.Max.Y) - max(neighbours.Min.Y, own.Min.Y)
+	if float64(overlap) < minOverlapShare*lowHeight || highHeight >= maxHeightRatio*lowHeight || float64(measureGap(own, neighbours)) > highHeight {
+		return false
+	}
+	stackedWidth := 0
+	for _, neighbour := range longer.glyphs {
+		for _, member := range chain.glyphs {
+			stackedWidth += max(min(neighbour.Bounds.Max.X, member.Bounds.Max.X)-max(neighbour.Bounds.Min.X, member.Bounds.Min.X), 0)
 		}
 	}
-	isSameSize := max(neighbours.Dy(), chain.bounds.Dy()) < 5*min(neighbours.Dy(), chain.bounds.Dy())/2
-	return isSameSize && float64(stackedWidth) <= maxStackedShare*float64(chain.bounds.Dx())
+	return float64(stackedWidth) <= maxStackedShare*float64(chain.bounds.Dx())
+}
+
+// findGlyphsNear returns the bounds of the chain's glyphs within about one word of an area.
+func (chain *glyphChain) findGlyphsNear(area image.Rectangle) image.Rectangle {
+	reach := measureGap(chain.bounds, area) + int(2*maxWordGap*chain.scale)
+	var bounds image.Rectangle
+	for _, member := range chain.glyphs {
+		if measureGap(member.Bounds, area) <= reach {
+			bounds = bounds.Union(member.Bounds)
+		}
+	}
+	return bounds
 }
 
 func attachMark(chains []*glyphChain, mark Component) {

@@ -15,6 +15,8 @@ import (
 const (
 	// maxLinePitch is the largest distance between two lines of one entry.
 	maxLinePitch = 6.5
+	// maxPrintedPitch is the largest distance between two lines of one printed paragraph.
+	maxPrintedPitch = 4.0
 	// minIndent is the offset from which a line counts as indented.
 	minIndent = 1.2
 )
@@ -186,15 +188,24 @@ func (parser *entryParser) continuesCurrent(line textLine) bool {
 	if tokens := tokenize(line.text); len(tokens) > 0 && startsWithTest(tokens) && !parser.isAfterFullLine(line) {
 		return false
 	}
+	if parser.isNewParagraph(line) && !hasTaskWord(line.text) {
+		return false
+	}
 	if current.hasSubjectLine || parser.isIndented(line) || isSum {
 		return true
 	}
 	return parser.isAfterFullLine(line) && !startsWithCapital(line.text) && !startsWithTaskWord(line.text)
 }
 
+func (parser *entryParser) isNewParagraph(line textLine) bool {
+	last := parser.current.getLastLine()
+	return !line.IsHandwritten && !last.IsHandwritten && float64(line.Centre-last.Centre) > maxPrintedPitch*float64(max(line.TextHeight, last.TextHeight))
+}
+
 // sharesSubject reports whether line is a further task of the current subject.
 func (parser *entryParser) sharesSubject(line textLine) bool {
-	return parser.current.subject.Name != "" && (parser.current.hasSubjectLine || parser.isIndented(line))
+	isTask := line.hasBullet || line.IsHandwritten || hasTaskWord(line.text)
+	return isTask && parser.current.subject.Name != "" && (parser.current.hasSubjectLine || parser.isIndented(line))
 }
 
 func (parser *entryParser) openEntry(line textLine, match subject.Match, title string) {

@@ -2,8 +2,10 @@ package homework
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/ocr"
@@ -34,8 +36,24 @@ type label struct {
 	rest string
 }
 
-// findLabel reads the subject that starts a line.
+// findLabel reads the subject that starts a line, after a misread icon or check box if any.
 func findLabel(matcher *subject.Matcher, line textLine) (label, bool) {
+	const maxIconLength = 2
+	found, isFound := readLabel(matcher, line)
+	if icon, rest, _ := strings.Cut(line.text, " "); !found.isKnown && utf8.RuneCountInString(icon) <= maxIconLength && !isShortWord(icon) {
+		line.text = bulletPattern.ReplaceAllString(rest, "")
+		if afterIcon, _ := readLabel(matcher, line); afterIcon.isKnown && afterIcon.isMarked && afterIcon.Score >= minUnmarkedScore {
+			return afterIcon, true
+		}
+	}
+	return found, isFound
+}
+
+func isShortWord(word string) bool {
+	return slices.Contains(strings.Fields("de du en et la le un au ou ds dm ex"), strings.ToLower(word))
+}
+
+func readLabel(matcher *subject.Matcher, line textLine) (label, bool) {
 	head, rest, isMarked := line.cutHead()
 	if match, isKnown := matcher.MatchWhole(head); isMarked && isKnown && match.IsLesson && !isTaskWord(frenchtext.Fold(head)) {
 		return label{Match: match, isMarked: true, isKnown: true, rest: rest}, true

@@ -191,6 +191,9 @@ func findRowDate(dates []ocr.Fragment, row *entry, isCentred bool) writtenHeadin
 	}
 	nearest := slices.MinFunc(dates, func(left, right ocr.Fragment) int { return measureDistance(left) - measureDistance(right) })
 	parsed, isDate := parseHeading(nearest.Text)
+	if _, afterWeekday, _ := strings.Cut(nearest.Text, " "); !isDate {
+		parsed, isDate = parseHeading(afterWeekday) // The weekday is misread.
+	}
 	if !isDate {
 		return writtenHeading{}
 	}
