@@ -3,16 +3,20 @@ package ocr
 import (
 	"context"
 	"image"
-	"unicode"
+	"math"
+	"unicode/utf8"
 
+	"buvard/server/internal/handwriting"
 	"buvard/server/internal/raster"
 )
 
 const (
-	// probeLineCount is the number of lines that are read both ways up.
-	probeLineCount = 5
+	// maxProbeLineCount is the number of lines that may be read both ways up.
+	maxProbeLineCount = 10
+	// decisiveLead is the difference in legible letters that settles which way is up.
+	decisiveLead = 20
 	// maxProbeElongation cuts a probe line to this many times its height.
-	maxProbeElongation = 9
+	maxProbeElongation = 12
 )
 
 // PreparePage decodes a JPEG or PNG photo and returns its page, flat and upright. It returns the
@@ -34,43 +38,40 @@ func (reader *Reader) findUprightLines(ctx context.Context, photo []byte) (*rast
 		ink = raster.RemoveRules(page.Ink)
 	}
 	lines := raster.FindTextLines(ink)
-	isUpsideDown, err := reader.isUpsideDown(ctx, lines)
-	if err != nil {
+	if err := ctx.Err(); err != nil {
 		return nil, nil, err
 	}
-	if isUpsideDown {
+	if reader.isUpsideDown(lines) {
 		page = page.Rotate(2)
 		lines = raster.FindTextLines(raster.RemoveRules(page.Ink))
 	}
 	return page, lines, nil
 }
 
-func (reader *Reader) isUpsideDown(ctx context.Context, lines []raster.TextLine) (bool, error) {
-	var crops []*image.Gray
-	for _, line := range keepWidest(lines, probeLineCount) {
+// isUpsideDown reads the widest lines both ways up, until one way is clearly more legible. The
+// handwriting recogniser reads print well enough for that, and starts no process.
+func (reader *Reader) isUpsideDown(lines []raster.TextLine) bool {
+	lead := 0.0
+	for _, line := range keepWidest(lines, maxProbeLineCount) {
 		height := line.Bounds.Dy()
 		crop := line.Image.SubImage(image.Rect(0, 0, maxProbeElongation*height, height)).(*image.Gray)
-		crops = append(crops, crop, raster.RotateHalfTurn(crop))
+		lead += scoreLegibility(reader.recognizer.RecognizeLine(raster.RotateHalfTurn(crop))) -
+			scoreLegibility(reader.recognizer.RecognizeLine(crop))
+		if math.Abs(lead) >= decisiveLead {
+			break
+		}
 	}
-	readings, err := readPrint(ctx, crops)
-	if err != nil {
-		return false, err
-	}
-	var scores [2]float64
-	for index, reading := range readings {
-		scores[index%2] += scoreLegibility(reading)
-	}
-	return scores[1] > scores[0], nil
+	return lead > 0
 }
 
-// scoreLegibility counts the letters of a reading, weighted to favour confident words.
-func scoreLegibility(reading Reading) float64 {
+// scoreLegibility counts the letters of the confident words. Short words do not count, since many
+// read as well upside down.
+func scoreLegibility(result handwriting.Result) float64 {
+	const minWordLength = 3
 	score := 0.0
-	for _, word := range reading.Words {
-		for _, character := range word.Text {
-			if unicode.IsLetter(character) {
-				score += word.Confidence * word.Confidence * word.Confidence
-			}
+	for _, word := range result.Words {
+		if length := utf8.RuneCountInString(word.Text); length >= minWordLength {
+			score += float64(length) * word.Confidence * word.Confidence
 		}
 	}
 	return score

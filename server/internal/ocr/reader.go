@@ -6,10 +6,14 @@ import (
 	"image"
 	"strings"
 	"unicode/utf8"
+
+	"buvard/server/internal/handwriting"
 )
 
 // Reader reads photos and line crops. It is safe for concurrent use.
-type Reader struct{}
+type Reader struct {
+	recognizer *handwriting.Recognizer
+}
 
 // Word is one word of a Reading.
 type Word struct {
@@ -27,16 +31,35 @@ type Reading struct {
 	Confidence    float64
 	Words         []Word
 	IsHandwritten bool
+	// Handwriting is the handwriting recogniser's own result, with which callers can score the
+	// candidates of a closed list. It is nil when Tesseract left no doubt.
+	Handwriting *handwriting.Result
 }
 
 // NewReader returns a Reader. See CheckInstalled for what reading needs.
 func NewReader() (*Reader, error) {
-	return &Reader{}, nil
+	recognizer, err := handwriting.Load()
+	if err != nil {
+		return nil, err
+	}
+	return &Reader{recognizer: recognizer}, nil
 }
 
 // ReadLines returns one Reading for each crop. A crop shows one line, dark on white, at any size.
 func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
-	return readPrint(ctx, crops)
+	readings, err := readPrint(ctx, crops)
+	if err != nil {
+		return nil, err
+	}
+	for index, printed := range readings {
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
+		if !isCertain(printed) {
+			readings[index] = chooseReading(printed, reader.recognizer.RecognizeLine(crops[index]), crops[index].Rect.Min.X)
+		}
+	}
+	return readings, nil
 }
 
 // newReading joins words. Its confidence is their mean, weighted by their length.

@@ -1,0 +1,59 @@
+package ocr
+
+import (
+	"slices"
+
+	"buvard/server/internal/handwriting"
+)
+
+const (
+	// Tesseract's reading stands alone when it reaches both of these confidences.
+	certainLineConfidence = 0.92
+	certainWordConfidence = 0.8
+	// printConfidence is the confidence that Tesseract seldom reaches on handwriting.
+	printConfidence = 0.75
+	// handwritingMargin is the lead in confidence that the handwriting recogniser needs over a
+	// reading at printConfidence or more. It is granted the same lead over a poorer reading.
+	handwritingMargin = 0.1
+	// minAgreementScore is the log-likelihood from which both recognisers read the same text.
+	minAgreementScore = -1
+)
+
+func isCertain(printed Reading) bool {
+	return printed.Confidence >= certainLineConfidence &&
+		!slices.ContainsFunc(printed.Words, func(word Word) bool { return word.Confidence < certainWordConfidence })
+}
+
+// chooseReading returns the more credible of two readings of one crop. cropLeft is the first column
+// of the crop, from which Word.Left counts.
+func chooseReading(printed Reading, result handwriting.Result, cropLeft int) Reading {
+	words := make([]Word, len(result.Words))
+	for index, word := range result.Words {
+		words[index] = Word{Text: word.Text, Confidence: word.Confidence, Left: word.Left - cropLeft, Right: word.Right - cropLeft}
+	}
+	written := newReading(words, true)
+	looksPrinted := printed.Confidence >= printConfidence
+	chosen := printed
+	switch {
+	case len(words) == 0:
+		return printed
+	case looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore:
+		chosen = confirmWords(printed, written)
+	case looksPrinted && written.Confidence > printed.Confidence+handwritingMargin,
+		!looksPrinted && written.Confidence > printed.Confidence-handwritingMargin:
+		chosen = written
+	}
+	chosen.Handwriting = &result
+	return chosen
+}
+
+// confirmWords raises the confidence of each printed word that the other recogniser also read.
+func confirmWords(printed, written Reading) Reading {
+	words := slices.Clone(printed.Words)
+	for index, word := range words {
+		if other := slices.IndexFunc(written.Words, func(candidate Word) bool { return candidate.Text == word.Text }); other >= 0 {
+			words[index].Confidence = max(word.Confidence, written.Words[other].Confidence)
+		}
+	}
+	return newReading(words, false)
+}
