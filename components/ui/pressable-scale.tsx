@@ -1,11 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { playHaptic, type HapticKind } from '@/components/ui/haptics';
 
@@ -26,7 +21,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 /** While it is true, the controls under it ignore presses, as in a row that is being swiped. */
 export const PressLockContext = createContext(false);
 
-/** The base of every control: it shrinks on a spring while pressed, and only dims under reduced motion. */
+/** The base of every control: it dims and shrinks on a spring, which reduced motion makes instant. */
 export function PressableScale({
   style,
   haptic,
@@ -37,11 +32,10 @@ export function PressableScale({
 }: PressableScaleProps): ReactElement {
   const isLocked = useContext(PressLockContext);
   const pressProgress = useSharedValue(0);
-  const scaleDelta = useReducedMotion() ? 0 : PRESSED_SCALE_DELTA;
   const restingOpacity = disabled ? DISABLED_OPACITY : 1;
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity - PRESSED_OPACITY_DELTA * pressProgress.get(),
-    transform: [{ scale: 1 - scaleDelta * pressProgress.get() }],
+    transform: [{ scale: 1 - PRESSED_SCALE_DELTA * pressProgress.get() }],
   }));
 
   function handlePress(): void {
