@@ -4,11 +4,12 @@ import (
 	"fmt"
 	"image"
 	"image/draw"
+	"os"
 
-	"github.com/disintegration/imaging"
 	"github.com/spf13/cobra"
 
 	"buvard/server/internal/handwriting"
+	"buvard/server/internal/raster"
 )
 
 func init() {
@@ -39,12 +40,15 @@ func runRecognize(command *cobra.Command, paths []string) error {
 
 // readLineImage decodes an image to grey, with transparent pixels as white paper.
 func readLineImage(path string) (*image.Gray, error) {
-	decoded, err := imaging.Open(path, imaging.AutoOrientation(true))
+	encoded, err := os.ReadFile(path)
 	if err != nil {
 		return nil, err
 	}
-	line := image.NewGray(decoded.Bounds())
-	draw.Draw(line, line.Rect, image.White, image.Point{}, draw.Src)
+	decoded, err := raster.Decode(encoded)
+	if err != nil {
+		return nil, err
+	}
+	line := raster.NewBlankImage(decoded.Bounds())
 	draw.Draw(line, line.Rect, decoded, line.Rect.Min, draw.Over)
 	return line, nil
 }
