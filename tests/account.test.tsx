@@ -99,9 +99,9 @@ describe('sign-up', () => {
 
 describe('sign-in', () => {
   test('the right password opens the account', async () => {
-    const { profile } = await createTestStudent({ password: PASSWORD });
+    const { profile, password } = await createTestStudent();
     await renderApp({ route: '/sign-in' });
-    await typeCredentials(profile.login);
+    await typeCredentials(profile.login, password);
 
     await pressControl('button', 'Se connecter');
 
@@ -109,7 +109,7 @@ describe('sign-in', () => {
   });
 
   test('a wrong password is explained', async () => {
-    const { profile } = await createTestStudent({ password: PASSWORD });
+    const { profile } = await createTestStudent();
     await renderApp({ route: '/sign-in' });
     await typeCredentials(profile.login, 'another password');
 

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { SeedAccount } from '@/dev/seed/create-account';
 import { createTestStudent } from '@/dev/seed/test-accounts';
+import { getDeviceTimeZone } from '@/lib/device/device-time-zone';
 import type { ReviewRow } from '@/lib/scan/review-row';
 import { AccountStorage } from '@/lib/sync/account-storage';
 
@@ -52,7 +53,7 @@ test('Confirm saves a test with its review sessions', async () => {
   await confirmRows();
 
   const [savedTest] = await fetchItems(account);
-  expect(formatStarts(savedTest.sessions)).toEqual([
+  expect(formatStarts(savedTest.sessions, getDeviceTimeZone())).toEqual([
     '2027-01-13 18:00',
     '2027-01-15 18:00',
     '2027-01-17 18:00',
