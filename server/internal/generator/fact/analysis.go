@@ -34,7 +34,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 	match, _ := subject.NewMatcher(nil).Match(lesson.Subject)
 	reader := extractor{
 		vocabulary:     indexVocabulary(sections),
-		title:          outline.NormalizeTitle(lesson.Title),
+		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
 	}
 	if slices.Contains(languageSubjects, match.Name) {

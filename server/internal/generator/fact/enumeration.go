@@ -108,7 +108,7 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		return found, announcedCount == 0 || announcedCount == len(items)
 	}
 	if label := grammar.TrimPunctuation(introduction); strings.HasSuffix(introduction, ":") && reader.isLessonStatement(introduction) && grammar.IsSelfContained(label) {
-		found.Question = "Complète la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
+		found.Question = CompletionVerb + " la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
 		if isTerm(label) {
 			found.Question = reader.askForNote(label)
 		}

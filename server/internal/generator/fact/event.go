@@ -88,7 +88,7 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	sentence := grammar.FormatSentence(text[:date.End-len(date.Text)] + Blank + text[date.End:])
 	return Fact{
 		Kind: Event, Date: date, Answer: date.Text, GapSentence: sentence, Priority: HighPriority,
-		Question: "Complète avec la date : " + grammar.Quote(sentence),
+		Question: CompletionVerb + " avec la date : " + grammar.Quote(sentence),
 	}, true
 }
 

@@ -2,6 +2,7 @@
 package fact
 
 import (
+	"regexp"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -45,6 +46,8 @@ type Fact struct {
 	Kind     Kind
 	Question string
 	Answer   string
+	// IndirectQuestion, when set, can follow an instruction verb: "pourquoi le roi fuit Paris".
+	IndirectQuestion string
 	// Detail is what a card shows under Answer, if anything.
 	Detail string
 	Term   string
@@ -75,6 +78,9 @@ const (
 	HighPriority
 	TopPriority
 )
+
+// CompletionVerb opens the question of every fact that has a GapSentence.
+const CompletionVerb = "Complète"
 
 // Blank replaces the answer in a sentence to complete.
 const Blank = "_____"
@@ -121,7 +127,7 @@ func AskForAuthor(claim string) string {
 
 // FormatCompletion words the instruction to fill the Blank of sentence.
 func FormatCompletion(sentence string) string {
-	return "Complète : " + grammar.Quote(grammar.FormatSentence(sentence))
+	return CompletionVerb + " : " + grammar.Quote(grammar.FormatSentence(sentence))
 }
 
 // FormatAnswer returns Answer with the capital and the stop that it needs to be shown alone.
@@ -139,3 +145,8 @@ func (current Fact) FormatAnswer() string {
 func (current Fact) FillGapSentence(filler string) string {
 	return strings.Replace(current.GapSentence, Blank, filler, 1)
 }
+
+var instructionPattern = regexp.MustCompile(`(?:^|[:.] )(?:Complète|[Cc]ompare|Cite)[ -]`)
+
+// HasInstruction reports whether Question addresses the student with an imperative.
+func (current Fact) HasInstruction() bool { return instructionPattern.MatchString(current.Question) }

@@ -52,7 +52,7 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 		}
 	}
 	sentence := grammar.FormatSentence(text[:start] + Blank + text[end:])
-	question := "Complète avec le bon chiffre : " + grammar.Quote(sentence)
+	question := CompletionVerb + " avec le bon chiffre : " + grammar.Quote(sentence)
 	return Fact{Kind: Figure, Question: question, GapSentence: sentence, Answer: text[start:end], Priority: HighPriority}, true
 }
 

@@ -37,6 +37,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Actor, Person: person, Question: question, Answer: person.Name, Priority: HighPriority}
+	found.IndirectQuestion = formatIndirectQuestion(question)
 	if person.Gender == grammar.Feminine && clause.HasCopula() {
 		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
 	}
@@ -71,6 +72,7 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && !isVagueSubject(clause.Subject) {
 		found.Term = clause.Subject
 		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
+		found.IndirectQuestion = formatIndirectQuestion(found.Question)
 		return found, true
 	}
 	found.Kind, found.Answer = Actor, person.Name

@@ -49,6 +49,9 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 				return grammar.PrependWord("parce que", strings.TrimPrefix(opening, "car "))
 			}),
 		}
+		if clause.Lead == "" {
+			found.IndirectQuestion = lowerFirstWord(marker.interrogative) + " " + clause.FormatStatement()
+		}
 		return found, grammar.CountWords(reason) >= minReasonWordCount && grammar.IsSelfContained(clause.Lead) &&
 			grammar.IsSelfContained(clause.FormatStatement()+" "+reason) && !reader.isWorkedExample(current.text)
 	}
@@ -144,10 +147,22 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 			found.Question = grammar.PrependWord(relation.interrogative, match[1]) + " " + clause.Subject + " ?"
 		}
 	}
+	if clause.Lead == "" {
+		found.IndirectQuestion = formatIndirectQuestion(found.Question)
+	}
 	found.Question = prependLead(clause.Lead, found.Question)
 	if clause.Apposition != "" {
 		found = withSentence(found, current)
 	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject)
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !grammar.HasFiniteVerb(clause.Lead)
+}
+
+// formatIndirectQuestion rewords a question whose subject follows its verb, or is "qui".
+func formatIndirectQuestion(question string) string {
+	question = lowerFirstWord(strings.TrimSuffix(question, " ?"))
+	if strings.HasPrefix(question, "que ") || strings.HasPrefix(question, "qu'") {
+		return "ce " + question
+	}
+	return question
 }

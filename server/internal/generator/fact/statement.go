@@ -186,7 +186,7 @@ func prepareStatement(sentence string, previous statement) statement {
 		current.text = grammar.Capitalize(strings.TrimPrefix(current.clause.Lead+", "+current.clause.FormatStatement(), ", "))
 	}
 	current.isSelfContained = grammar.IsSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
-		(!current.hasClause || !isVagueSubject(current.clause.Subject))
+		(!current.hasClause || current.clause.HasPronounSubject() || !isVagueSubject(current.clause.Subject))
 	return current
 }
 

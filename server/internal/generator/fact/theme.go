@@ -62,23 +62,3 @@ func (theme Theme) FormatKeywordHint(verb string) string {
 	}
 	return " " + verb + " les mots suivants : " + strings.Join(theme.Keywords, ", ") + "."
 }
-
-// SortDistinctEvents returns, oldest first, the named events whose dates put them in one certain order.
-func SortDistinctEvents(events []Fact) []Fact {
-	events = slices.DeleteFunc(slices.Clone(events), func(event Fact) bool {
-		isPoint := event.Date.Precision < grammar.CenturyPrecision && !strings.HasPrefix(event.Date.Preposition, "jusqu") && event.Date.Preposition != "depuis"
-		return event.Term == "" || !isPoint || strings.ContainsAny(event.Term, "0123456789")
-	})
-	slices.SortStableFunc(events, func(left, right Fact) int { return left.Date.Compare(right.Date) })
-	var distinct []Fact
-	for _, event := range events {
-		if len(distinct) == 0 || isCertainlyBefore(distinct[len(distinct)-1].Date, event.Date) {
-			distinct = append(distinct, event)
-		}
-	}
-	return distinct
-}
-
-func isCertainlyBefore(earlier, later grammar.Date) bool {
-	return earlier.Year < later.Year || earlier.Month > 0 && earlier.Month < later.Month || earlier.Day > 0 && earlier.Day < later.Day
-}

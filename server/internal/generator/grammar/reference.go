@@ -70,8 +70,9 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 	case pronouns[token.Lower] || objectArticles[token.Lower] && token.Lower != "leur":
 		return !previous.IsSubordinator() && !previous.IsPreposition()
 	}
+	const firstComplementIndex = 3
 	// A possessive is bound in "le roi et ses ministres", and not in "l'étude de ses os".
-	return previous.Text == "," || previous.IsDeterminer() || previous.Lower == "de" && tokens[0].IsDeterminer()
+	return previous.Text == "," || previous.IsDeterminer() || previous.Lower == "de" && tokens[0].IsDeterminer() && index == firstComplementIndex
 }
 
 // isObjectPronoun tells the "le" of "il le voit" and of "pour le voir" from the article.

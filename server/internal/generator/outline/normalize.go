@@ -25,9 +25,9 @@ var (
 	markdownRulePattern = regexp.MustCompile(`^[-|:= _*]{3,}$`)
 )
 
-// NormalizeTitle spells a one-line text as Parse spells the lesson.
-func NormalizeTitle(title string) string {
-	return strings.TrimSpace(strings.Join(splitLines(title), " "))
+// NormalizeText returns text on one line, spelt as Parse spells a lesson.
+func NormalizeText(text string) string {
+	return strings.TrimSpace(strings.Join(splitLines(text), " "))
 }
 
 // splitLines returns the lines of text with one spelling for each space, apostrophe, dash and

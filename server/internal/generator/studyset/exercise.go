@@ -12,7 +12,7 @@ import (
 )
 
 const (
-	maxFactExerciseCount = 10
+	maxExerciseCount = 10
 	// maxSeriesCount is how many exercises of one type a chapter gets.
 	maxSeriesCount            = 2
 	maxTranslationSeriesCount = 6
@@ -44,7 +44,7 @@ func writeFactExercises(analysis fact.Analysis, random *rand.Rand) []generator.E
 	for round := range maxTranslationSeriesCount {
 		for _, ofType := range exercisesByType {
 			if round < len(ofType) {
-				exercises = fillTo(exercises, ofType[round:round+1], maxFactExerciseCount)
+				exercises = fillTo(exercises, ofType[round:round+1], maxExerciseCount)
 			}
 		}
 	}
@@ -62,31 +62,18 @@ func writeSeries(facts []fact.Fact, seriesLength, seriesCount int, write func([]
 	return exercises
 }
 
+var lineJoiner = strings.NewReplacer("\n• ", " ; ", "• ", "", "\n", " ; ")
+
 // formatLettered returns one line per item, "a) …", with the text that format gives it.
 func formatLettered[Item any](items []Item, format func(Item) string) string {
 	lines := make([]string, len(items))
 	for index, item := range items {
-		lines[index] = fmt.Sprintf("%c) %s", 'a'+index, strings.ReplaceAll(strings.ReplaceAll(strings.TrimPrefix(format(item), "• "), "\n• ", " ; "), "\n", " ; "))
+		lines[index] = fmt.Sprintf("%c) %s", 'a'+index, lineJoiner.Replace(format(item)))
 	}
 	return strings.Join(lines, "\n")
 }
 
 func getQuestion(current fact.Fact) string { return current.Question }
-
-func shuffle[Item any](items []Item, random *rand.Rand) []Item {
-	shuffled := slices.Clone(items)
-	random.Shuffle(len(shuffled), func(left, right int) { shuffled[left], shuffled[right] = shuffled[right], shuffled[left] })
-	return shuffled
-}
-
-// scramble returns items in an order that is not theirs.
-func scramble(items []string, random *rand.Rand) []string {
-	shuffled := shuffle(items, random)
-	if slices.Equal(shuffled, items) {
-		slices.Reverse(shuffled)
-	}
-	return shuffled
-}
 
 func writeDefinitionExercise(definitions []fact.Fact) generator.Exercise {
 	return generator.Exercise{
@@ -110,7 +97,7 @@ func writeGapExercise(gaps []fact.Fact, random *rand.Rand) generator.Exercise {
 		answers = append(answers, gap.Answer)
 	}
 	return generator.Exercise{
-		Statement: "Complète les phrases avec : " + strings.Join(scramble(answers, random), " ; ") + ".\n" + formatLettered(gaps, func(gap fact.Fact) string { return gap.GapSentence }),
+		Statement: "Complète les phrases avec : " + strings.Join(fact.Scramble(answers, random), " ; ") + ".\n" + formatLettered(gaps, func(gap fact.Fact) string { return gap.GapSentence }),
 		Answer:    formatLettered(gaps, func(gap fact.Fact) string { return gap.FillGapSentence(gap.Answer) }),
 	}
 }
@@ -118,7 +105,7 @@ func writeGapExercise(gaps []fact.Fact, random *rand.Rand) generator.Exercise {
 func writeTranslationExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
 	pairs := slices.DeleteFunc(analysis.FilterByKind(fact.Translation), func(pair fact.Fact) bool { return pair.Priority == fact.LowPriority })
 	return writeSeries(pairs, longSeriesLength, maxTranslationSeriesCount, func(series []fact.Fact) generator.Exercise {
-		series = shuffle(series, random)
+		series = fact.Scramble(series, random)
 		return generator.Exercise{
 			Statement: "Traduis en " + analysis.Language + ".\n" + formatLettered(series, func(pair fact.Fact) string { return pair.Answer }),
 			Answer:    formatLettered(series, func(pair fact.Fact) string { return pair.Answer + " → " + pair.Term }),
@@ -133,14 +120,10 @@ func writeChronologyExercises(events []fact.Fact, random *rand.Rand) []generator
 		if len(series) < minEventCount || len(exercises) == maxSeriesCount {
 			break
 		}
-		var labels, steps []string
-		for index, event := range series {
-			labels = append(labels, grammar.FormatSentence(event.Term))
-			steps = append(steps, fmt.Sprintf("%d. %s : %s", index+1, grammar.Capitalize(event.Answer), labels[index]))
-		}
+		labels, steps := fact.FormatChronology(series, random)
 		exercises = append(exercises, generator.Exercise{
-			Statement: "Remets ces événements dans l'ordre chronologique, puis date-les.\n" + formatLettered(scramble(labels, random), grammar.Capitalize),
-			Answer:    strings.Join(steps, "\n"),
+			Statement: "Remets ces événements dans l'ordre chronologique, puis date-les.\n" + formatLettered(labels, grammar.Capitalize),
+			Answer:    steps,
 		})
 	}
 	return exercises
@@ -149,13 +132,9 @@ func writeChronologyExercises(events []fact.Fact, random *rand.Rand) []generator
 func writeOrderingExercises(procedures []fact.Fact, random *rand.Rand) []generator.Exercise {
 	var exercises []generator.Exercise
 	for _, procedure := range procedures[:min(len(procedures), maxSeriesCount)] {
-		var steps []string
-		for index, step := range procedure.Items {
-			steps = append(steps, fmt.Sprintf("%d. %s", index+1, grammar.FormatSentence(step)))
-		}
 		exercises = append(exercises, generator.Exercise{
-			Statement: procedure.Term + " : remets les étapes dans l'ordre.\n" + formatLettered(scramble(procedure.Items, random), grammar.FormatSentence),
-			Answer:    strings.Join(steps, "\n"),
+			Statement: procedure.Term + " : remets les étapes dans l'ordre.\n" + formatLettered(fact.Scramble(procedure.Items, random), grammar.FormatSentence),
+			Answer:    fact.FormatNumbered(procedure.Items),
 		})
 	}
 	return exercises

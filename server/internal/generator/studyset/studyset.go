@@ -7,21 +7,24 @@ import (
 	"strings"
 
 	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/computed"
 	"buvard/server/internal/generator/fact"
 	"buvard/server/internal/generator/quiz"
 )
 
-// Build returns the study set of a lesson.
-func Build(analysis fact.Analysis, random *rand.Rand) generator.StudySet {
+// Build returns the study set of a lesson whose computed exercises, if any, are on topics at the level of grade.
+func Build(analysis fact.Analysis, topics []computed.Topic, grade string, random *rand.Rand) generator.StudySet {
 	cardFacts := selectCardFacts(analysis)
 	flashcards := make([]generator.Flashcard, len(cardFacts))
 	for index, current := range cardFacts {
 		flashcards[index] = generator.Flashcard{Front: current.Question, Back: formatBack(current)}
 	}
+	drawer := computedDrawer{topics: topics, grade: grade, random: random, seenStatements: map[string]bool{}}
+	questions := selectQuizQuestions(analysis, random)
 	return generator.StudySet{
 		Flashcards:    flashcards,
-		QuizQuestions: selectQuizQuestions(analysis, random),
-		Exercises:     writeFactExercises(analysis, random),
+		QuizQuestions: append(questions, drawer.writeQuestions(len(questions))...),
+		Exercises:     fillTo(drawer.writeExercises(), writeFactExercises(analysis, random), maxExerciseCount),
 	}
 }
 
