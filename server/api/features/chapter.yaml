@@ -200,8 +200,8 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /flashcards:
     post:
-      operationId: createFlashcard
-      summary: Adds the student's own card. Repeating its id changes nothing.
+      operationId: createFlashcards
+      summary: Adds the student's own cards, in box 1. Repeating an id changes nothing.
       x-roles: [student]
       parameters:
         - $ref: '#/components/parameters/EditId'
@@ -210,13 +210,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/FlashcardCreate' }
+            schema: { $ref: '#/components/schemas/FlashcardsCreate' }
       responses:
         '201':
-          description: The card.
+          description: The cards.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Flashcard' }
+              schema: { $ref: '#/components/schemas/FlashcardList' }
         default: { $ref: '#/components/responses/Error' }
   /flashcards/{id}:
     patch:
@@ -350,7 +350,7 @@ paths:
       operationId: createExerciseVariant
       summary: Adds an exercise on the same computed topic, with new numbers.
       description: >-
-        Error codes are `limit_reached` (409) and `exercise_has_no_variants` (422).
+        Error codes are `too_many_exercises` (409) and `exercise_has_no_variants` (422).
       x-roles: [student]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -370,7 +370,7 @@ components:
       enum: [generating, needs_correction, ready, failed]
     Chapter:
       type: object
-      required: [id, subject, title, status, failure_code, is_archived, created_at, updated_at]
+      required: [id, subject, title, status, failure_code, is_archived, created_at, revision]
       properties:
         id: { type: string, format: uuid }
         subject: { $ref: '#/components/schemas/Subject' }
@@ -382,10 +382,7 @@ components:
           description: '`material_too_thin`, `lesson_too_long` or `generation_failed`.'
         is_archived: { type: boolean }
         created_at: { type: string, format: date-time }
-        updated_at:
-          type: string
-          format: date-time
-          description: Changes whenever the chapter or its study set does.
+        revision: { type: integer, description: Increases whenever the study set changes. }
     ChapterList:
       type: object
       required: [chapters]
@@ -471,8 +468,9 @@ components:
         pages: { type: array, items: { $ref: '#/components/schemas/NewChapterPage' } }
     StudySet:
       type: object
-      required: [pages, flashcards, quiz_questions, quiz_attempts, exercises]
+      required: [revision, pages, flashcards, quiz_questions, quiz_attempts, exercises]
       properties:
+        revision: { type: integer, description: The chapter's revision when the set was read. }
         pages: { type: array, items: { $ref: '#/components/schemas/ChapterPage' } }
         flashcards: { type: array, items: { $ref: '#/components/schemas/Flashcard' } }
         quiz_questions: { type: array, items: { $ref: '#/components/schemas/QuizQuestion' } }
@@ -493,15 +491,31 @@ components:
         box: { type: integer, minimum: 1, maximum: 5 }
         next_due: { type: string, format: date }
         last_answered_on: { type: string, format: date, nullable: true }
-    FlashcardCreate:
+    NewFlashcard:
       type: object
-      required: [id, chapter_id, front, back, next_due]
+      required: [id, front, back]
       properties:
         id: { type: string, format: uuid }
-        chapter_id: { type: string, format: uuid }
         front: { $ref: '#/components/schemas/StudyText' }
         back: { $ref: '#/components/schemas/StudyText' }
+    FlashcardsCreate:
+      type: object
+      required: [chapter_id, next_due, flashcards]
+      properties:
+        chapter_id: { type: string, format: uuid }
         next_due: { type: string, format: date }
+        flashcards:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 500,
+            items: { $ref: '#/components/schemas/NewFlashcard' },
+          }
+    FlashcardList:
+      type: object
+      required: [flashcards]
+      properties:
+        flashcards: { type: array, items: { $ref: '#/components/schemas/Flashcard' } }
     FlashcardPatch:
       type: object
       properties:
