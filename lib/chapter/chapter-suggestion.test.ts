@@ -1,5 +1,6 @@
+import { buildChapter } from '@/tests/support/chapter-builders';
+
 import { rankChapters, suggestChapter } from './chapter-suggestion';
-import { buildChapter } from './test-fixtures';
 
 const fractions = buildChapter({ subject: 'Maths', title: 'Les fractions' });
 const pythagoras = buildChapter({

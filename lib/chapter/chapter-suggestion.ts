@@ -1,4 +1,5 @@
-import { foldText } from './fold-text';
+import { foldText } from '@/lib/text/fold-text';
+
 import type { Chapter } from './types';
 
 type SubjectAndTitle = { subject: string; title: string };
@@ -61,7 +62,7 @@ function extractKeywords({ subject, title }: SubjectAndTitle): string[] {
 
 function splitWords(text: string): string[] {
   return foldText(text)
-    .split(/[^a-z0-9œ]+/)
+    .split(' ')
     .filter((word) => word.length >= MIN_KEYWORD_LENGTH || /\d/.test(word))
     .map(removePluralMark);
 }

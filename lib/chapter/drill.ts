@@ -1,9 +1,9 @@
 import type { FlashcardAnswer, FlashcardSchedule } from './flashcard-schedule';
 
 /** How many other cards are shown before an unknown card returns. */
-export const RETRY_DISTANCE = 4;
+const RETRY_DISTANCE = 4;
 
-export type DrillStep = {
+type DrillStep = {
   cardId: string;
   answer: FlashcardAnswer;
   /** The card's schedule before the answer, which Undo restores. */
@@ -17,12 +17,6 @@ export type DrillStep = {
 export type Drill = {
   cardIds: readonly string[];
   steps: readonly DrillStep[];
-};
-
-export type DrillSummary = {
-  knownCardIds: string[];
-  /** Cards marked unknown at least once. */
-  missedCardIds: string[];
 };
 
 export function createDrill(cardIds: readonly string[]): Drill {
@@ -57,12 +51,8 @@ export function getPendingCardIds(drill: Drill): string[] {
   return pendingCardIds;
 }
 
-export function summarizeDrill(drill: Drill): DrillSummary {
-  const missedCardIds = new Set(
-    drill.steps.filter((step) => step.answer === 'unknown').map((step) => step.cardId),
-  );
-  return {
-    knownCardIds: drill.cardIds.filter((cardId) => !missedCardIds.has(cardId)),
-    missedCardIds: [...missedCardIds],
-  };
+/** Returns the cards marked unknown at least once. */
+export function getMissedCardIds(drill: Drill): string[] {
+  const missedSteps = drill.steps.filter((step) => step.answer === 'unknown');
+  return [...new Set(missedSteps.map((step) => step.cardId))];
 }

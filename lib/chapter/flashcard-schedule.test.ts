@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { buildFlashcard } from '@/tests/support/chapter-builders';
+
 import {
   applyFlashcardAnswer,
   computeMastery,
@@ -9,7 +11,6 @@ import {
   type FlashcardSchedule,
   selectDueFlashcards,
 } from './flashcard-schedule';
-import { buildFlashcard } from './test-fixtures';
 
 const TODAY = '2027-01-11';
 

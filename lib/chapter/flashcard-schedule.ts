@@ -2,16 +2,20 @@ import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 
 import type { Flashcard } from './types';
 
-/** Days until a card is due again, for boxes 1 to 5. */
-const INTERVAL_DAYS = [1, 2, 4, 8, 16] as const;
-
 export const FIRST_BOX = 1;
-export const LAST_BOX = INTERVAL_DAYS.length;
+export const LAST_BOX = 5;
 
 const SECONDS_PER_CARD = 15;
+const MAX_DUE_DRILL_LENGTH = 20;
 
+export type DrillScope = 'due' | 'all';
 export type FlashcardAnswer = 'known' | 'unknown';
 export type FlashcardSchedule = Pick<Flashcard, 'box' | 'next_due' | 'last_answered_on'>;
+
+/** Returns the days until a card is due again: 1, 2, 4, 8 and 16 for boxes 1 to 5. */
+function getIntervalDays(box: number): number {
+  return 2 ** (box - FIRST_BOX);
+}
 
 /** Returns the fields of `card` that an answer changes. */
 export function getFlashcardSchedule(card: FlashcardSchedule): FlashcardSchedule {
@@ -34,7 +38,7 @@ export function applyFlashcardAnswer(
   const box = answer === 'known' ? Math.min(card.box + 1, LAST_BOX) : FIRST_BOX;
   return {
     box,
-    next_due: addDays(today, INTERVAL_DAYS[box - 1]),
+    next_due: addDays(today, getIntervalDays(box)),
     last_answered_on: today,
   };
 }
@@ -47,14 +51,28 @@ export function selectDueFlashcards<Card extends FlashcardSchedule>(
   return sortByBox(cards.filter((card) => card.next_due <= today));
 }
 
+/** Returns the cards of one session: every card, or a manageable number of the due ones. */
+export function selectDrillCards<Card extends FlashcardSchedule>(
+  cards: readonly Card[],
+  scope: DrillScope,
+  today: CalendarDate,
+): Card[] {
+  return scope === 'all'
+    ? sortByBox(cards)
+    : selectDueFlashcards(cards, today).slice(0, MAX_DUE_DRILL_LENGTH);
+}
+
 /** Orders cards from the least to the best known, keeping lesson order within a box. */
-export function sortByBox<Card extends FlashcardSchedule>(cards: readonly Card[]): Card[] {
+function sortByBox<Card extends FlashcardSchedule>(cards: readonly Card[]): Card[] {
   return [...cards].sort((first, second) => first.box - second.box);
 }
 
 /** Returns the number of cards in each box, first box first. */
 export function countCardsByBox(cards: readonly FlashcardSchedule[]): number[] {
-  return INTERVAL_DAYS.map((_, index) => cards.filter((card) => card.box === index + 1).length);
+  return Array.from(
+    { length: LAST_BOX },
+    (_, index) => cards.filter((card) => card.box === index + 1).length,
+  );
 }
 
 /** Returns 0 when every card is in the first box and 1 when every card is in the last. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { parsePastedList, removeDuplicateCards } from './pasted-list';
+import { parsePastedList, planCardImport } from './pasted-list';
 
 const DOG = { front: 'dog', back: 'chien' };
 const CAT = { front: 'cat', back: 'chat' };
@@ -83,9 +83,24 @@ describe('parsePastedList', () => {
   });
 });
 
-describe('removeDuplicateCards', () => {
+describe('planCardImport', () => {
   it('drops cards that the chapter or the list already holds', () => {
     const cards = [{ front: 'Dog', back: 'Chien' }, CAT, CAT];
-    expect(removeDuplicateCards(cards, [DOG])).toEqual([CAT]);
+    expect(planCardImport(cards, [DOG], false)).toMatchObject({
+      newCards: [CAT],
+      duplicateCount: 2,
+    });
+  });
+
+  it('swaps the sides on request', () => {
+    expect(planCardImport([DOG], [], true).newCards).toEqual([{ front: 'chien', back: 'dog' }]);
+  });
+
+  it('stops at 500 cards in the chapter', () => {
+    const existingCards = Array(499).fill({ front: 'a', back: 'b' });
+    expect(planCardImport([DOG, CAT], existingCards, false)).toMatchObject({
+      newCards: [DOG],
+      excessCount: 1,
+    });
   });
 });

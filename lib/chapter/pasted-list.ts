@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import { foldText } from './fold-text';
-import { MAX_CARD_SIDE_LENGTH } from './limits';
+import { foldText } from '@/lib/text/fold-text';
+
+import { MAX_FLASHCARD_COUNT, MAX_STUDY_TEXT_LENGTH } from './limits';
 import type { FlashcardText } from './types';
 
 export type ListSeparator = 'tab' | 'semicolon' | 'dash' | 'colon' | 'comma';
@@ -11,6 +12,12 @@ export type PastedList = {
   separator: ListSeparator;
   /** Lines that hold text but no card, such as a title, so that the preview can show them. */
   skippedLines: string[];
+};
+
+export type CardImportPlan = {
+  newCards: FlashcardText[];
+  duplicateCount: number;
+  excessCount: number;
 };
 
 /** In order of preference: a comma is the likeliest to be part of a definition. */
@@ -49,18 +56,27 @@ export function parsePastedList(text: string, separator?: ListSeparator): Pasted
   );
 }
 
-/** Returns the cards that are neither in `existingCards` nor earlier in `cards`. */
-export function removeDuplicateCards(
+/** Leaves out the cards that the chapter or the list already holds, and those past its limit. */
+export function planCardImport(
   cards: readonly FlashcardText[],
   existingCards: readonly FlashcardText[],
-): FlashcardText[] {
-  const getKey = (card: FlashcardText): string => `${card.front}\n${card.back}`.toLowerCase();
+  isReversed: boolean,
+): CardImportPlan {
+  const getKey = ({ front, back }: FlashcardText): string => `${front}\n${back}`.toLowerCase();
   const seenKeys = new Set(existingCards.map(getKey));
-  return cards.filter((card) => {
-    const isNew = !seenKeys.has(getKey(card));
-    seenKeys.add(getKey(card));
-    return isNew;
-  });
+  const uniqueCards = cards
+    .map((card) => (isReversed ? { front: card.back, back: card.front } : card))
+    .filter((card) => {
+      const isNew = !seenKeys.has(getKey(card));
+      seenKeys.add(getKey(card));
+      return isNew;
+    });
+  const newCards = uniqueCards.slice(0, Math.max(0, MAX_FLASHCARD_COUNT - existingCards.length));
+  return {
+    newCards,
+    duplicateCount: cards.length - uniqueCards.length,
+    excessCount: uniqueCards.length - newCards.length,
+  };
 }
 
 function parseWithSeparator(text: string, separator: ListSeparator): PastedList {
@@ -95,15 +111,15 @@ function splitAtPunctuation(line: string, patterns: readonly RegExp[]): string[]
 }
 
 function toCard(cells: readonly string[], separator: ListSeparator): FlashcardText | null {
-  const [front, ...otherCells] = cells.filter((cell) => cell.trim() !== '');
+  const [front = '', ...otherCells] = cells.filter((cell) => cell.trim() !== '');
   if (otherCells.length === 0) {
     return null;
   }
   // A third tab-separated column holds Anki's tags; a further comma is part of the definition.
   const isPunctuation = separator === 'comma' || separator === 'semicolon';
-  const back = isPunctuation ? otherCells.join(DELIMITERS[separator]) : otherCells[0];
+  const back = isPunctuation ? otherCells.join(DELIMITERS[separator]) : (otherCells[0] ?? '');
   const card = { front: front.trim(), back: back.trim() };
-  return Math.max(card.front.length, card.back.length) <= MAX_CARD_SIDE_LENGTH ? card : null;
+  return Math.max(card.front.length, card.back.length) <= MAX_STUDY_TEXT_LENGTH ? card : null;
 }
 
 function isColumnHeader(card: FlashcardText): boolean {

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { buildQuizAttempt, buildQuizQuestion } from '@/tests/support/chapter-builders';
+
 import {
   gradeAnswer,
   highlightTerm,
@@ -8,7 +10,6 @@ import {
   selectQuizQuestions,
   selectScoredAttempts,
 } from './quiz';
-import { buildQuizAttempt, buildQuizQuestion } from './test-fixtures';
 import type { QuizAttempt, QuizQuestion } from './types';
 
 function buildQuestions(ids: string): QuizQuestion[] {

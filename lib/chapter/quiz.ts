@@ -1,17 +1,18 @@
 import type { QuizAnswer, QuizAttempt, QuizQuestion } from './types';
 
 export const QUIZ_LENGTH = 10;
+export const OPTION_LETTERS = ['A', 'B', 'C', 'D'] as const;
 
 /** Each earlier answer to a question counts half as much as the next one. */
 const HISTORY_DECAY = 0.5;
 
-export type QuizExplanation = {
+type QuizExplanation = {
   remark: string;
   /** The lesson's sentence, with its guillemets; empty when the explanation quotes nothing. */
   quote: string;
 };
 
-export type TextSegment = { text: string; isHighlighted: boolean };
+type TextSegment = { text: string; isHighlighted: boolean };
 
 /**
  * Chooses a quiz, weakest first: questions last answered wrongly, then those never asked, then
@@ -44,6 +45,10 @@ export function gradeAnswer(question: QuizQuestion, selectedIndex: number): Quiz
   };
 }
 
+export function getCorrectOption({ options, correct_index }: QuizQuestion): string {
+  return options[correct_index] ?? '';
+}
+
 export function countCorrectAnswers(answers: readonly QuizAnswer[]): number {
   return answers.filter((answer) => answer.is_correct).length;
 }
@@ -66,7 +71,7 @@ export function selectScoredAttempts(attempts: readonly QuizAttempt[]): QuizAtte
 /** Separates the lesson's sentence, on the last line between guillemets, from the remark. */
 export function parseExplanation(explanation: string): QuizExplanation {
   const lines = explanation.trim().split('\n');
-  const lastLine = lines[lines.length - 1].trim();
+  const lastLine = lines.at(-1)?.trim() ?? '';
   if (!lastLine.startsWith('«') || !lastLine.endsWith('»')) {
     return { remark: explanation.trim(), quote: '' };
   }

@@ -1,16 +1,14 @@
-import type { components } from '@/lib/api/schema.generated';
+import type { Schema } from '@/lib/api/api-request';
 
-type Schemas = components['schemas'];
-
-export type Chapter = Schemas['Chapter'];
-export type ChapterPage = Schemas['ChapterPage'];
-export type NewChapterPage = Schemas['NewChapterPage'];
-export type LineCorrection = Schemas['LineCorrection'];
-export type StudySet = Schemas['StudySet'];
-export type Flashcard = Schemas['Flashcard'];
-export type QuizQuestion = Schemas['QuizQuestion'];
-export type QuizAttempt = Schemas['QuizAttempt'];
-export type QuizAnswer = Schemas['QuizAnswer'];
-export type Exercise = Schemas['Exercise'];
+export type Chapter = Schema<'Chapter'>;
+export type ChapterPage = Schema<'ChapterPage'>;
+export type NewChapterPage = Schema<'NewChapterPage'>;
+export type LineCorrection = Schema<'LineCorrection'>;
+export type StudySet = Schema<'StudySet'>;
+export type Flashcard = Schema<'Flashcard'>;
+export type QuizQuestion = Schema<'QuizQuestion'>;
+export type QuizAttempt = Schema<'QuizAttempt'>;
+export type QuizAnswer = Schema<'QuizAnswer'>;
+export type Exercise = Schema<'Exercise'>;
 
 export type FlashcardText = Pick<Flashcard, 'front' | 'back'>;

@@ -1,4 +1,11 @@
-import type { Chapter, Exercise, Flashcard, QuizAttempt, QuizQuestion, StudySet } from './types';
+import type {
+  Chapter,
+  Exercise,
+  Flashcard,
+  QuizAttempt,
+  QuizQuestion,
+  StudySet,
+} from '@/lib/chapter/types';
 
 export function buildChapter(fields: Partial<Chapter> = {}): Chapter {
   return {
@@ -9,7 +16,7 @@ export function buildChapter(fields: Partial<Chapter> = {}): Chapter {
     failure_code: null,
     is_archived: false,
     created_at: '2027-01-04T10:00:00Z',
-    updated_at: '2027-01-04T10:00:00Z',
+    revision: 1,
     ...fields,
   };
 }
@@ -66,6 +73,7 @@ export function buildExercise(fields: Partial<Exercise> = {}): Exercise {
 
 export function buildStudySet(fields: Partial<StudySet> = {}): StudySet {
   return {
+    revision: 1,
     pages: [],
     flashcards: [],
     quiz_questions: [],

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
+import { buildQuestionPatch, type QuestionValues } from '@/lib/chapter/changed-fields';
+import { deleteQuizQuestionEdit, updateQuizQuestionEdit } from '@/lib/chapter/quiz-edits';
+import type { QuizQuestion } from '@/lib/chapter/types';
+
+/** Each action resolves to true once its edit is on disk. */
+export type QuestionActions = {
+  editQuestion: (question: QuizQuestion, values: QuestionValues) => Promise<boolean>;
+  deleteQuestion: (question: QuizQuestion) => Promise<boolean>;
+};
+
+export function useQuestionActions(): QuestionActions {
+  const { t } = useTranslation('study');
+  const enqueueEdit = useEnqueueEdit();
+  return {
+    editQuestion: (question, values) =>
+      enqueueEdit(updateQuizQuestionEdit, {
+        id: question.id,
+        chapterId: question.chapter_id,
+        patch: buildQuestionPatch(question, values),
+      }),
+    deleteQuestion: (question) =>
+      enqueueEdit(
+        deleteQuizQuestionEdit,
+        { id: question.id, chapterId: question.chapter_id },
+        { undoMessage: t('questions.deleted') },
+      ),
+  };
+}
