@@ -54,7 +54,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 	reader.vocabulary.markDefinedTerms(facts)
 	return Analysis{
 		Title:      reader.title,
-		Facts:      removeFlawedFacts(reader.chooseGaps(facts)),
+		Facts:      removeFlawedFacts(reader.chooseGaps(removeFalseTranslations(facts))),
 		KeyPhrases: reader.vocabulary.listKeyPhrases(),
 		People:     reader.vocabulary.people,
 		Language:   reader.language,

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/frenchtext"
@@ -75,9 +76,9 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 		return Fact{}, false
 	}
 	term := formatWithArticle(phrase)
-	if date, isDate := grammar.ParseDate(content); isDate {
-		isNamedEvent := phrase.IsProper && len(grammar.FindPeople(term)) == 0 || eventNouns.HasNoun(grammar.GetHeadNoun(term))
-		return reader.newLabelledEvent(term, date), isNamedEvent && grammar.CountWords(phrase.Core) > 1 && !isNounComplement(phrase, opening)
+	if date, isDate := grammar.ParseDate(strings.Split(content, ", ")[0]); isDate {
+		name, isNamed := nameDatedEvent(before, phrase, opening)
+		return reader.newLabelledEvent(name, date), isNamed
 	}
 	if acronymPattern.MatchString(phrase.Core) {
 		return readAcronym(phrase.Core, content)
@@ -85,9 +86,32 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
 	head := grammar.GetHeadNoun(meaning)
 	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") && !grammar.GetFirstToken(meaning).IsCapitalized() &&
-		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && grammar.CountWords(meaning) > 1
+		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
 	return reader.newDefinition(term, meaning), isCategory && isGlossable(phrase, opening) ||
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) && !strings.ContainsAny(meaning, "0123456789")
+}
+
+// isExplicitGloss tells a meaning from a synonym, an example or a pair of examples.
+func isExplicitGloss(meaning string, phrase grammar.NounPhrase) bool {
+	stemCount := len(grammar.ListStems(meaning))
+	opening := strings.Fields(meaning)[:min(3, grammar.CountWords(meaning))]
+	return (stemCount > 2 || stemCount == 2 && phrase.IsProper && grammar.CountWords(phrase.Core) == 1) &&
+		!slices.Contains(opening, "et") && !slices.Contains(opening, "ou")
+}
+
+// nameDatedEvent returns the event that ends text, whose last noun phrase is phrase, after opening.
+func nameDatedEvent(text string, phrase grammar.NounPhrase, opening string) (string, bool) {
+	if !isNounComplement(phrase, opening) {
+		name := formatWithArticle(phrase)
+		isNamedEvent := phrase.IsProper && len(grammar.FindPeople(name)) == 0 || eventNouns.HasNoun(grammar.GetHeadNoun(name))
+		return name, isNamedEvent && (grammar.CountWords(phrase.Core) > 1 || acronymPattern.MatchString(phrase.Core))
+	}
+	// "La crise des missiles de Cuba" is two phrases.
+	governor, _, isFound := findTrailingPhrase(strings.TrimSuffix(opening, " de"))
+	if !isFound || !eventNouns.HasNoun(grammar.GetHeadNoun(governor.Core)) || strings.ContainsAny(text, `«"`) {
+		return "", false
+	}
+	return formatWithArticle(governor) + text[governor.End:], true
 }
 
 var relativeClausePattern = regexp.MustCompile(` (?:qui |que |qu'|dont |où |\pL+ (?:lequel|laquelle|lesquel)).*`)
@@ -141,7 +165,7 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	const minAppositionWordCount = 6
 	isApposition := match[appositionGroup] < 0 || grammar.CountWords(meaning) >= minAppositionWordCount &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !strings.Contains(cutAtRelativeClause(meaning), " et l") &&
-		(grammar.HasFiniteVerb(opening[strings.LastIndex(opening, ",")+1:]) && end == len(text) || opening == "")
+		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
 	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
 	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) && isGlossable(phrase, opening)
 }

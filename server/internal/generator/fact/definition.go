@@ -58,13 +58,13 @@ func isTerm(text string) bool {
 	first := grammar.GetFirstToken(text)
 	article, core := grammar.SplitArticle(text)
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
-	return isOpenedByArticle && (first.IsWord() || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
+	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }
 
 var (
 	definingVerbPattern = regexp.MustCompile(`^(?:désignent|désigne|signifie|se définit comme|se définissent comme|` +
-		`(?:est|sont|peut être|peut se) défini[er]?s? comme|renvoie à l'idée d[e']|(?:correspond|correspondent)(?: à|( aux?))) ?`)
+		`(?:est|sont|peut être|peut se) (?:\pL+ment )?défini[er]?s? comme|renvoie à l'idée d[e']|(?:correspond|correspondent)(?: à|( aux?))) ?`)
 	// restatementPattern matches "X, c'est Y".
 	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
 	synonymPattern     = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
@@ -103,7 +103,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 	}
 	predicate := clause.GetPredicate()
 	if match := definingVerbPattern.FindStringSubmatch(predicate); match != nil {
-		meaning = predicate[len(match[0]):]
+		meaning = domainPattern.ReplaceAllString(predicate[len(match[0]):], "")
 		if article := map[string]string{" au": "le ", " aux": "les "}[match[1]]; article != "" {
 			meaning = article + meaning
 		}
@@ -118,7 +118,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 }
 
 var (
-	domainPattern      = regexp.MustCompile(`^en \pL+ `)
+	domainPattern      = regexp.MustCompile(`^(?:en \pL+|, [^,]+,|traditionnellement|généralement|avant tout) `)
 	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\b(?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?|très)\b`)
 )
 

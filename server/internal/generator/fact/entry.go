@@ -11,7 +11,7 @@ import (
 var (
 	entrySeparatorPattern = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
 	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
-	synonymsPattern       = regexp.MustCompile(`^,? ou (\pL{4}.*)$`)
+	synonymsPattern       = regexp.MustCompile(`^,? \(?ou (\pL{4}.*?)(?:\)|, qui .*)?$`)
 	alternativesPattern   = regexp.MustCompile(`,? ou .*|, qui .*`)
 )
 
@@ -84,18 +84,17 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	clause, isClause := grammar.ParseClause(meaning)
 	termHead := grammar.GetHeadNoun(term)
 	isAnnounced := isGlossary || reader.section.Rubric == outline.DefinitionRubric
-	if isClause && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() && clause.HasCopula() && isAnnounced {
+	if isClause && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() && (clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
 		term, meaning, isClause = clause.Subject, clause.Complement, false
 	}
 	isGenericLabel := grammar.CountWords(term) <= 2 && (grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
 	isNominal := !first.IsPreposition() && !isClause && !isList && (grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
 		grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
-	isDescribed := isClause && grammar.Mentions(clause.Subject, term) && definingVerbPattern.MatchString(clause.GetPredicate())
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
-	case isAnnounced && !isClause || isDescribed || !isGenericLabel && grammar.CountWords(meaning) > 1 && (isNominal || meaning != content || isAnnounced):
+	case isAnnounced && !isClause || !isGenericLabel && grammar.CountWords(meaning) > 1 && (isNominal || meaning != content || isAnnounced):
 		return reader.newDefinition(term, meaning), true
 	case isClause && grammar.Mentions(content, term), reader.isWorkedExample(content):
 		return Fact{}, false
@@ -104,7 +103,9 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	if _, isPerson := matchSubjectPerson(term); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+term+" ?", HighPriority
 	}
-	return found, grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
+	// A lower-case word is an item of a nested list, whose parent is lost.
+	isNestedLabel := grammar.CountWords(term) == 1 && !grammar.GetFirstToken(term).IsCapitalized()
+	return found, !isNestedLabel && (grammar.CountWords(content) > 1 || first.IsCapitalized())
 }
 
 // attributeLabels name an aspect of the subject under discussion rather than a notion.

@@ -116,7 +116,7 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
 		return found, !hasLongItem && (isTerm(label) || grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2)
 	}
-	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.section.IsContinuation && !reader.isWorkedExample(found.Answer) {
+	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.section.IsContinuation && !slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
 		found.Question, found.Priority = reader.askForHeading(), MediumPriority
 		return found, true
 	}
@@ -146,7 +146,7 @@ var relativeTailPattern = regexp.MustCompile(`(?:, (?:qui|c'est-à-dire|avec|not
 
 // closeSentence ends with a stop a list item that the lesson ends with a separator.
 func closeSentence(item string) string {
-	if trimmed := strings.TrimRight(item, " ,;:"); trimmed != item {
+	if trimmed := strings.TrimRight(item, " ,;"); trimmed != item {
 		return trimmed + "."
 	}
 	return item

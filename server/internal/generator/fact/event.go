@@ -46,8 +46,9 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 // addContext prefixes a question with the heading that it depends on.
 func (reader *extractor) addContext(question string) string {
 	const maxContextWordCount = 8
-	heading := reader.section.Heading
-	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount {
+	heading := referencePattern.ReplaceAllString(reader.section.Heading, "")
+	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount ||
+		!grammar.GetFirstToken(heading).IsWord() || strings.Contains(heading, "xemple") {
 		heading = reader.title
 	}
 	if heading == "" || grammar.Mentions(question, heading) {
@@ -95,6 +96,9 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 // findFirstDate returns the part of a statement that stands alone, and its first date.
 func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
 	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
+	if len(text) > maxGapSentenceLength && current.hasClause {
+		text = formatMainClause(current.clause)
+	}
 	dates := grammar.FindDates(text)
 	if len(dates) == 0 {
 		return "", grammar.Date{}, false
@@ -111,7 +115,10 @@ func isSelfContainedPart(current statement, part string) bool {
 }
 
 // statePattern matches a predicate that describes a lasting state, which no single date answers.
-var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
+var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà|souvent)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
+
+// durativeVerbPattern matches a predicate whose start and end are worth asking for.
+var durativeVerbPattern = regexp.MustCompile(`^(?:dure|règne|se déroule|a lieu|ont lieu|dirige|gouverne|occupe|oppose|mène|préside|ravage|est (?:président|roi|au pouvoir))`)
 
 // nounOfTimePattern matches words that make one phrase with the date after them: "à la fin du".
 var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|nuit|jusqu'|avant|après|et|du|de|dès|s'étend|va) ?$`)
@@ -119,7 +126,9 @@ var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|
 // removeDate returns the main clause without date, provided that date belongs to the main verb.
 func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() || statePattern.MatchString(clause.GetPredicate()) && !strings.HasPrefix(date.Preposition, "depuis") {
+	isUnfitRange := date.Precision == grammar.RangePrecision && !durativeVerbPattern.MatchString(clause.GetPredicate())
+	if !current.hasClause || clause.HasPronounSubject() || isUnfitRange || indefiniteSubjectPattern.MatchString(clause.Subject) ||
+		strings.HasPrefix(clause.Subject, "un") || statePattern.MatchString(clause.GetPredicate()) && !strings.HasPrefix(date.Preposition, "depuis") {
 		return clause, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -144,5 +153,5 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.
 func isSpecificAction(clause grammar.Clause) bool {
 	const minStemCount = 3
-	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount
+	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount || clause.Subject != strings.ToLower(clause.Subject)
 }

@@ -39,6 +39,8 @@ const (
 	Figure
 	// Gap: Answer is the key Phrase left out of a sentence.
 	Gap
+	// ForeignGap: Answer is a word left out of a sentence in the language taught.
+	ForeignGap
 )
 
 // Fact is one thing to remember, with a French question that asks for it and stands alone.

@@ -25,11 +25,23 @@ func selectGapSentence(current statement) (string, bool) {
 	if len(text) > maxGapSentenceLength || !current.isSelfContained {
 		text = cutAtClause(text)
 	}
+	if current.hasClause && (len(text) > maxGapSentenceLength || !isSelfContainedPart(current, text)) {
+		text = formatMainClause(current.clause)
+	}
 	first := grammar.GetFirstToken(text)
 	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !first.IsSubordinator() && (!first.IsContentWord() || len(grammar.FindPeople(text)) > 0)
 	return text, isStatement && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minGapSentenceWordCount &&
 		isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
+
+// formatMainClause returns the clause with its opening phrase and without its trailing comments.
+func formatMainClause(clause grammar.Clause) string {
+	clause.Complement = clause.CutComplement()
+	return grammar.Capitalize(strings.TrimPrefix(clause.Lead+", "+clause.FormatStatement(), ", "))
+}
+
+// rangeOpeningPattern matches the first bound of a range, whose second bound is no answer alone.
+var rangeOpeningPattern = regexp.MustCompile(`\d (?:à|et|ou|-) $`)
 
 // figurePattern captures a quantity: a number, then the unit that makes it one.
 var figurePattern = regexp.MustCompile(
@@ -45,6 +57,9 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	start, end := match[2], match[3]
 	if match[4] >= 0 {
 		end = match[5]
+	}
+	if isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) {
+		return Fact{}, false
 	}
 	for _, date := range grammar.FindDates(text) {
 		if date.Start <= start && start < date.End {
@@ -68,7 +83,7 @@ func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 	var completed []Fact
 	answerCounts := map[string]int{}
 	for _, current := range facts {
-		if current.Kind != Gap {
+		if current.Kind != Gap || current.GapSentence != "" {
 			completed = append(completed, current)
 			continue
 		}
@@ -104,7 +119,8 @@ const (
 
 var (
 	// incompletePattern matches the rest of a name that the blank would cut in two.
-	incompletePattern  = regexp.MustCompile(`^ (?:des |du |de l|«|")`)
+	incompletePattern  = regexp.MustCompile(`^ (?:des |du |de |d'|«|")`)
+	cardinalPoints     = grammar.NewWordSet("Nord Sud Est Ouest")
 	coordinatedPattern = regexp.MustCompile(` (?:et|ou) (?:à |de |par )?\S+ ?$`)
 )
 
@@ -112,7 +128,7 @@ func (reader *extractor) findBestGap(sentence string, answerCounts map[string]in
 	for _, phrase := range grammar.FindNounPhrases(sentence) {
 		before, after := sentence[:phrase.Start], sentence[phrase.End:]
 		if grammar.SharesStem(phrase.Core, before+" "+after) && grammar.Mentions(before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
-			len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) || isListItem(before, after) {
+			cardinalPoints[phrase.Core] || len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) || isListItem(before, after) {
 			continue
 		}
 		salience := reader.vocabulary.computeSalience(phrase) - repetitionPenalty*answerCounts[getPhraseKey(phrase.Core)]

@@ -33,8 +33,9 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 	section := reader.section
 	term := definitionQuestionPattern.ReplaceAllString(grammar.RemoveAsides(section.Heading), "$1")
 	sentences := reader.listOpeningSentences()
-	isStale := section.IsContinuation && section.Rubric != outline.DefinitionRubric && !reader.isQuantitative
-	if len(sentences) == 0 || !isTerm(term) || reader.language != "" || isStale || slices.ContainsFunc(facts, func(existing Fact) bool {
+	const minPreciseHeadingWordCount = 4
+	isStale := section.IsContinuation && section.Rubric != outline.DefinitionRubric && (!reader.isQuantitative || grammar.CountWords(term) < minPreciseHeadingWordCount)
+	if len(sentences) == 0 || !isTerm(term) || reader.language != "" && !grammar.HasFiniteVerb(sentences[0]) || isStale || slices.ContainsFunc(facts, func(existing Fact) bool {
 		return existing.Source == sentences[0] && isSufficientUnderHeading(existing, term)
 	}) {
 		return facts
@@ -73,7 +74,7 @@ func isSufficientUnderHeading(existing Fact, term string) bool {
 	isEntry := existing.Kind == Definition || existing.Kind == Note
 	hasOwnLabel := isEntry && grammar.CountWords(existing.Term) <= maxOwnLabelWordCount && !strings.ContainsAny(existing.Source[:1], `"«`)
 	return existing.Priority >= HighPriority && grammar.Mentions(existing.Question, term) || hasOwnLabel && !strings.Contains(existing.Source, " = ") ||
-		existing.Kind == Enumeration || existing.Kind == Property && existing.GapSentence == "" && grammar.SharesStem(term, existing.Question)
+		existing.Kind == Enumeration || existing.Kind == Property && existing.GapSentence == ""
 }
 
 func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
@@ -92,13 +93,14 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 		return Fact{}, false
 	}
 	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) || presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric && !grammar.SharesStem(term, sentence) {
-		if found, isFound := reader.readDescription(term, sentence, false); isFound && found.Kind != Note || strings.HasPrefix(found.Question, "Qui ") {
+		if found, isFound := reader.readDescription(term, sentence, false); isFound && grammar.CountWords(sentence) >= minMeaningWordCount &&
+			(found.Kind != Note || strings.HasPrefix(found.Question, "Qui ")) {
 			return found, true
 		}
 	}
 	found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: HighPriority}
 	const minNoteWordCount = 5
-	isSubstantial := grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
+	isSubstantial := isClause || grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
 	return found, isSubstantial && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
 		!judgementHeadingPattern.MatchString(term)
 }

@@ -13,7 +13,8 @@ const maxTerseMeaningLength = 40
 const namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
 
 var (
-	// meaningFirstPatterns capture a meaning, then the name that it is given.
+	// meaningFirstPatterns capture a meaning, then the name that it is given. The first is explicit
+	// enough for any name.
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela) ?` + namedTermExpression),
@@ -37,8 +38,8 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 			return reader.newDescribedName(match[1], strings.TrimPrefix(match[2], "pour désigner "))
 		}
 	}
-	for _, pattern := range meaningFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[2]) {
+	for index, pattern := range meaningFirstPatterns {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && (isGivenName(match[2]) || index == 0 && isTerm(match[2])) {
 			found, isFound := reader.newDescribedName(match[2], match[1])
 			if len(found.Answer) < maxTerseMeaningLength {
 				found = withDetail(found, current.next)
@@ -79,7 +80,7 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 	article, core := grammar.SplitArticle(found.Term)
 	switch {
 	case found.Kind != Definition:
-	case conditionOpeningPattern.MatchString(found.Answer):
+	case conditionOpeningPattern.MatchString(found.Answer) && !isClause:
 		found.Question = "Quand parle-t-on " + grammar.PrependWord("de", core) + " ?"
 	case isClause && article != "":
 		found.Question = "Qu'appelle-t-on " + found.Term + " ?"
@@ -89,5 +90,5 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 
 var (
 	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:que |qu')(.+)$`)
-	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il)[^,]*$`)
+	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il)`)
 )

@@ -18,12 +18,15 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 	return people[0], title == "" || isTitle
 }
 
+// debatePattern matches a move in a discussion, which means nothing without the moves around it.
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|(?:thèse|position) inverse`)
+
 // extractActor asks who does what a sentence says of a person.
 func (*extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || clause.IsNegative() {
+	if !current.hasClause || !isPerson || clause.IsNegative() || debatePattern.MatchString(clause.GetPredicate()) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -52,6 +55,8 @@ var (
 
 const maxClaimLength = 220
 
+var semicolon = grammar.NewWordSet(";")
+
 // extractThesis reads "Selon Kant, …" and "Kant affirme que…".
 func (*extractor) extractThesis(current statement) (Fact, bool) {
 	author, claim := current.clause.Subject, ""
@@ -59,7 +64,10 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		author, claim = match[1], match[2]
 	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
 		claim = match[1]
+	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && debatePattern.MatchString(current.clause.GetPredicate()) {
+		claim = explanation
 	}
+	claim = grammar.SplitOutsideNesting(claim, semicolon)[0]
 	if len(claim) > maxClaimLength || !grammar.IsSelfContained(claim) {
 		claim = cutAtClause(claim)
 	}
@@ -69,7 +77,7 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
 	clause, isClause := grammar.ParseClause(claim)
-	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && !isVagueSubject(clause.Subject) {
+	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) {
 		found.Term = clause.Subject
 		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)
@@ -106,6 +114,9 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 	found := Fact{
 		Kind: Actor, Person: authors[0], Answer: authors[0].Name, Priority: TopPriority,
 		Question: "De qui est la citation " + grammar.Quote(quotation) + " ?",
+	}
+	if !grammar.HasFiniteVerb(cutAtRelativeClause(quotation)) {
+		found.Question = "À qui doit-on la formule " + grammar.Quote(quotation) + " ?"
 	}
 	if grammar.CountWords(before) > minQuotationWordCount && current.isSelfContained {
 		found = withSentence(found, current)

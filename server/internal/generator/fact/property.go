@@ -15,7 +15,7 @@ var (
 	conditionPattern   = regexp.MustCompile(`,? ((?:si et seulement si |si |s'ils? |lorsque |lorsqu'|quand |à condition ).+)$`)
 	methodPattern      = regexp.MustCompile(`^Pour ([^,]+), ((?:on |il faut |il suffit ).+)$`)
 	instrumentPattern  = regexp.MustCompile(`^On utilise (.+?) (pour .+)$`)
-	digitPattern       = regexp.MustCompile(`[1-9]`)
+	digitPattern       = regexp.MustCompile(`[1-9₁-₉]`)
 )
 
 // isWorkedExample reports whether text is a calculation of a subject whose numbers are examples.
@@ -43,7 +43,7 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 	}
 	if condition, consequence, isFound := cutImplication(text); isFound && (reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
 		isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric || grammar.HasFiniteVerb(consequence) && grammar.CountWords(consequence) <= maxConsequenceWordCount
-		return newCompletion(condition+" ", consequence), isRule && !impersonalPredicatePattern.MatchString(strings.TrimPrefix(consequence, "il "))
+		return newCompletion(condition+" ", consequence), isRule && !strings.Contains(consequence, "possible")
 	}
 	return readCondition(current)
 }
@@ -66,8 +66,8 @@ func (reader *extractor) extractRule(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	if match := solutionPattern.FindStringSubmatch(current.text); match != nil {
-		found := Fact{Kind: Property, Answer: match[1], Priority: HighPriority, Question: reader.addContext("quelle est la solution de " + match[2] + " ?")}
-		return found, true
+		found := Fact{Kind: Property, Answer: match[1], Priority: HighPriority, Question: "Quelle est la solution de " + match[2] + " ?"}
+		return found, reader.hypothesis != ""
 	}
 	clause := current.clause
 	if !current.hasClause || !clause.HasCopula() || symbolPattern.MatchString(clause.Complement) || clause.HasPronounSubject() {
@@ -79,12 +79,12 @@ func (reader *extractor) extractRule(current statement) (Fact, bool) {
 	found := newCompletion(opening, ending)
 	found.Priority = MediumPriority
 	isSpecific := grammar.CountWords(clause.Subject) > 2 || clause.IsNegative() || reader.hypothesis != ""
-	return found, isSuffix && ending != "" && isSpecific && grammar.CountWords(ending) <= maxEndingWordCount
+	return found, isSuffix && ending != "" && isSpecific && grammar.CountWords(ending) <= maxEndingWordCount && !strings.Contains(ending, "...")
 }
 
 var (
 	solutionPattern      = regexp.MustCompile(`^(\pL = [^=]+) est (?:la )?solution de (l'équation .+)$`)
-	adverbOpeningPattern = regexp.MustCompile(`^(?:(?:toujours|jamais|pas) )+`)
+	adverbOpeningPattern = regexp.MustCompile(`^(?:(?:toujours|jamais|pas|notée?) )+`)
 )
 
 func cutImplication(text string) (condition, consequence string, isFound bool) {

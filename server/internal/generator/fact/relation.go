@@ -103,7 +103,7 @@ var relationVerbs = []struct {
 		`mesure(?:nt)?|regroupe(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
 		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
 		`transmet(?:tent)?|diffuse(?:nt)?|influence(?:nt)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|offre(?:nt)?|aboli(?:t|ssent)|` +
-		`autorise(?:nt)?|accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
+		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
 		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|distingue(?:nt)?|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
 	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) .+ d[e'].+)$`), "Que"},
@@ -154,7 +154,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	if clause.Apposition != "" {
 		found = withSentence(found, current)
 	}
-	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject)
+	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !grammar.HasFiniteVerb(clause.Lead)
 }
 

@@ -57,6 +57,10 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 		if hypothesisPattern.MatchString(sentence) && !digitPattern.MatchString(sentence) {
 			reader.hypothesis = sentence
 		}
+		if reader.language != "" && isForeign(sentence) {
+			facts = append(facts, extractForeignGap(sentence)...)
+			continue
+		}
 		if len(sentence) > maxSentenceLength || !reader.isLessonStatement(sentence) {
 			previous = statement{}
 			continue
@@ -78,6 +82,14 @@ var (
 	hypothesisPattern   = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
 	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
 )
+
+// describeSymbol returns what hypothesis says that symbol is, or "" when it is about another symbol.
+func describeSymbol(symbol, hypothesis string) string {
+	if description, isFound := strings.CutPrefix(hypothesis, "Soit "+symbol+" "); isFound {
+		return grammar.TrimPunctuation(description)
+	}
+	return ""
+}
 
 // isContinuation reports whether sentence goes on about the subject of the one before it.
 func isContinuation(sentence string) bool {
@@ -133,7 +145,9 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 	var facts []Fact
 	for _, rule := range sentenceRules {
 		found, isFound := rule(reader, current)
-		if !isFound || len(found.Question) > maxQuestionLength {
+		// A definition or a list leaves nothing else to ask of its sentence but a gap.
+		isExhausted := len(facts) > 0 && (facts[0].Kind == Definition || facts[0].Kind == Enumeration) && found.Kind != Gap
+		if !isFound || isExhausted || len(found.Question) > maxQuestionLength {
 			continue
 		}
 		if found.Source == "" {
@@ -142,13 +156,13 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 		if found.Kind == Property && reader.hypothesis != "" && symbolPattern.MatchString(current.text) {
 			found.Question = reader.hypothesis + " " + found.Question
 		}
+		if found.Kind == Definition && len(found.Answer) == 1 {
+			found.Answer = describeSymbol(found.Answer, reader.hypothesis)
+		}
 		if len(facts) > 0 {
 			found.Priority = QuizOnlyPriority
 		}
 		facts = append(facts, found)
-		if found.Kind == Definition {
-			break
-		}
 	}
 	return facts
 }
@@ -161,7 +175,7 @@ var (
 		`(?:indique|identifie|calcule|explique|justifie|complète|relève|rédige|décris|cite|lis|apprends|révise|observe|regarde) |` +
 		`\pL+(?:ons|ez)\b(?:-| l| d| u| m| qu|,))`)
 	metaPattern = regexp.MustCompile(`(?i)\b(?:nous (?:allons|verrons|avons vu|étudierons|reparlerons)|on (?:va|verra|voit|étudie|introduit|plonge)|` +
-		`(?:ce|le|du|au|prochain) (?:chapitre|cours|programme de)\b|(?:la|cette) (?:leçon|page|séance|vidéo)|le document|par exemple,|https?:|www\.)`)
+		`(?:ce|le|du|au|prochain) (?:chapitre|cours|programme de)\b|(?:la|cette) (?:leçon|page|séance|vidéo)|le document|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|par exemple,|https?:|www\.)`)
 	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|nous en)\b[^()]*\)| ?\[\d+\]`)
 	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".
 	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= -?[1-9]|\b(?:notre|nos) |«`)

@@ -48,7 +48,10 @@ func (theme *Theme) addFact(current Fact) {
 		theme.Sentences = append(theme.Sentences, current.Source)
 	}
 	_, term := grammar.SplitArticle(current.Term)
-	keyword := map[Kind]string{Definition: term, Gap: term, Actor: current.Person.Name, Thesis: current.Person.Name}[current.Kind]
+	keyword := map[Kind]string{Definition: term, Actor: current.Person.Name, Thesis: current.Person.Name}[current.Kind]
+	if current.Kind == Gap && current.Priority > QuizOnlyPriority {
+		keyword = term
+	}
 	if keyword != "" && len(theme.Keywords) < maxThemeKeywordCount && !grammar.Mentions(theme.Title+" "+strings.Join(theme.Keywords, " "), keyword) {
 		theme.Keywords = append(theme.Keywords, keyword)
 	}

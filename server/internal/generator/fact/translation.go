@@ -18,7 +18,7 @@ var (
 
 	pairPattern        = regexp.MustCompile(`^(.+?) (?:=|:|→|->|=>|-) (.+)$`)
 	frenchSignPattern  = regexp.MustCompile(`(?i)[èêàçùœâîô]|(?:^| )(?:le|les|une|des|du|je|est|vous|au|[ldjcs]'\pL+)(?: |$)|(?:eau|eux|oir|ée)(?: |$)`)
-	foreignSignPattern = regexp.MustCompile(`(?i)[ñ¿¡ßäöáíóúwk]|(?:^| )(?:to|the|an|is|you|el|los|las|una|der|die|das|ein|eine|gli)(?: |$)`)
+	foreignSignPattern = regexp.MustCompile(`(?i)[ñ¿¡ßäöáíóúwk]|(?:ing|ly|ity|ness|th)\b|(?:^| )(?:to|the|an|is|you|el|los|las|una|der|die|das|ein|eine|gli)(?: |$)`)
 	grammarNotePattern = regexp.MustCompile(`(?i)\+|^(?:forme|emploi|structure|formation|construction|usage|en anglais|on )`)
 )
 
@@ -119,4 +119,23 @@ func findFrenchColumn(rows [][]string) int {
 		}
 	}
 	return bestIndex
+}
+
+// removeFalseTranslations drops the pairs of a lesson written wholly in the foreign language,
+// whose "term : comment" lines only look like vocabulary.
+func removeFalseTranslations(facts []Fact) []Fact {
+	const maxForeignAnswerShare = 0.2
+	pairCount, foreignAnswerCount := 0.0, 0.0
+	for _, current := range facts {
+		if current.Kind == Translation && current.Priority > LowPriority {
+			pairCount++
+			if scoreFrench(current.Answer) < 0 {
+				foreignAnswerCount++
+			}
+		}
+	}
+	if foreignAnswerCount <= max(1, maxForeignAnswerShare*pairCount) {
+		return facts
+	}
+	return slices.DeleteFunc(facts, func(current Fact) bool { return current.Kind == Translation })
 }

@@ -94,7 +94,7 @@ func (index *vocabulary) markDefinedTerms(facts []Fact) {
 }
 
 // symbolPattern matches a mathematical name such as "f" or "yA".
-var symbolPattern = regexp.MustCompile(`(?:^| )(?:[b-xz]|\p{Ll}\p{Lu})(?:[ (,.]|$)|(?:^| )a [=<>]`)
+var symbolPattern = regexp.MustCompile(`(?:^| )(?:[b-xz]|\p{Ll}\p{Lu})(?:[ (,.]|$)|(?:^| )a [=<>]| \p{Lu}\p{Ll}?[₀-₉²³⁺⁻]*$`)
 
 var abstractNounPattern = regexp.MustCompile(`(?:isme|ation|ité|ence|ance|ie)$`)
 

@@ -201,7 +201,7 @@ func (clause Clause) CutComplement() string {
 	var tracker nestingTracker
 	for index, token := range tokens {
 		tracker.advance(token)
-		if !tracker.isNested() && index > 0 && endsMainClause(tokens, index) {
+		if !tracker.isNested() && endsMainClause(tokens, index) {
 			return strings.Trim(complement[:token.Start], " ,")
 		}
 	}

@@ -128,7 +128,7 @@ func (date Date) GetInterrogative() string {
 	switch firstWord {
 	case "depuis":
 		return "Depuis quand"
-	case "à":
+	case "à", "dès":
 		return "À partir de quand"
 	case "jusqu'en", "jusqu'au":
 		return "Jusqu'à quand"

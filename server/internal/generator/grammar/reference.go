@@ -20,7 +20,7 @@ var (
 	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y a|faut|existe|suffit|convient|arrive qu|(?:doit|peut)(?: pas)? y avoir|` +
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
 	quotationPattern    = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	relativeTimePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|l'année d'après`)
+	relativeTimePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après`)
 )
 
 // IsSelfContained reports whether text can be read without the sentences around it: it has no
@@ -40,7 +40,7 @@ func IsSelfContained(text string) bool {
 		switch {
 		case token.isNominalized, isImpersonal, strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
 		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
-			if !seenNouns[next.Lower] {
+			if !seenNouns[next.Lower] && !strings.HasPrefix(text[token.Start:], "ce jour ") {
 				return false
 			}
 		case deicticWords[token.Lower]:

@@ -100,7 +100,8 @@ var (
 		`(?:tout )?d'abord|finalement|par conséquent|c'est pourquoi|dès lors|de même|en fait|en réalité|en résumé|en conclusion|` +
 		`autrement dit|d'une part|d'autre part|premièrement|deuxièmement|surtout|bref|certes|désormais|rapidement|` +
 		`parallèlement|dans le même temps|en même temps|en retour|de fait|inversement|peu à peu|progressivement|au total|` +
-		`au final|par définition|attention|de son côté|de leur côté|pour autant|par la suite|très vite|parcontre|auparavant|à l'opposé|en somme|en particulier)(?:,? |,))+`)
+		`au final|par définition|attention|de son côté|de leur côté|pour autant|par la suite|très vite|parcontre|auparavant|à l'opposé|en somme|en particulier|dans ce (?:contexte|cadre)|on sait (?:aujourd'hui )?que)(?:,? |,))+`)
+	leadingAdverbPattern  = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
 	etymologyPattern      = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
 	innerConnectorPattern = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
 		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|finalement|par ailleurs|quant à (?:lui|elle|eux|elles)) `)
@@ -112,7 +113,7 @@ var (
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
 func RemoveConnectors(sentence string) string {
 	sentence = leadingConnectorPattern.ReplaceAllString(sentence, "")
-	sentence = etymologyPattern.ReplaceAllString(sentence, "")
+	sentence = etymologyPattern.ReplaceAllString(leadingAdverbPattern.ReplaceAllString(sentence, ""), "")
 	sentence = parentheticalConnectorPattern.ReplaceAllString(sentence, "")
 	tokens := Tokenize(sentence)
 	for index, token := range tokens[:max(0, len(tokens)-1)] {

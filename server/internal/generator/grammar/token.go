@@ -18,7 +18,7 @@ type Token struct {
 }
 
 var tokenPattern = regexp.MustCompile(
-	`(?i:aujourd'hui|c'est-à-dire|(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)')|\d+[,.]\d+|[\pL\pN]+(?:[-/][\pL\pN]+)*|\S`)
+	`(?i:aujourd'hui|c'est-à-dire|(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)')|\d+[,.]\d+|[\pL\pN][\pL\pN⁺⁻]*(?:[-/][\pL\pN⁺⁻]+)*|\S`)
 
 var (
 	nominalizableWords = NewWordSet("bien mal moi ça")

@@ -143,6 +143,9 @@ var (
 
 // continuesLine reports whether current is the rest of previous, whose last fragment is lastFragment.
 func continuesLine(previous line, lastFragment string, current line, wrapWidth int) bool {
+	if isMeaningOfLabel(previous, current) {
+		return true
+	}
 	if current.marker != noMarker || current.isTableRow() || previous.isTableRow() || endsSentence(lastFragment) {
 		return false
 	}
@@ -165,6 +168,18 @@ func continuesLine(previous line, lastFragment string, current line, wrapWidth i
 	first := grammar.GetFirstToken(current.text)
 	opensSentence := first.IsCapitalized() && !first.IsContentWord() || parseRubric(current.text).isFound
 	return !current.isAfterBlank && !opensSentence && previous.marker != headingMarker && length >= upperCaseWrapRatio*float64(wrapWidth)
+}
+
+// isMeaningOfLabel reports whether current completes a line such as "Le secteur primaire :".
+func isMeaningOfLabel(previous, current line) bool {
+	const maxLabelWordCount = 7
+	label, isLabel := strings.CutSuffix(previous.text, " :")
+	if !isLabel || grammar.CountWords(label) > maxLabelWordCount || !grammar.IsNounPhrase(grammar.RemoveAsides(label)) ||
+		parseRubric(label).isFound || current.isAfterBlank || !startsInLowerCase(current.text) {
+		return false
+	}
+	isNestedItem := previous.marker == bulletMarker && current.marker == bulletMarker && strings.HasSuffix(current.text, ".")
+	return current.marker == noMarker || isNestedItem
 }
 
 func isFormula(text string) bool {

@@ -77,7 +77,7 @@ func (source *itemSource) writeComputation(kind examformat.Kind, plannedVerb str
 	}
 	if kind == examformat.Problem {
 		written.prompt += source.formatJustificationRequest()
-		written.criteria = append(written.criteria, "Une phrase répond à la question posée")
+		written.criteria = append(written.criteria, "La conclusion est rédigée")
 	}
 	return written, true
 }

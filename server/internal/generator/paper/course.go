@@ -46,7 +46,7 @@ func (source *itemSource) wordCourseQuestion(current fact.Fact, plannedVerb stri
 		return current.Question
 	case current.Kind == fact.Definition:
 		name := grammar.Quote(term)
-		if article != "" {
+		if strings.HasPrefix(article, "l") {
 			name = current.Term
 		}
 		if verb := source.chooseVerb(plannedVerb, "définir", "donner", "rappeler"); verb != "définir" {
@@ -146,6 +146,10 @@ func (source *itemSource) writeEssay(plannedVerb string) (item, bool) {
 	if len(source.themes) == 0 {
 		return item{}, false
 	}
+	// The subject whose sentences the other questions have given away least.
+	slices.SortStableFunc(source.themes, func(left, right fact.Theme) int {
+		return source.countUsed(left.Sentences) - source.countUsed(right.Sentences)
+	})
 	theme := source.themes[0]
 	source.themes = source.themes[1:]
 	subject := grammar.Quote(theme.Title)
@@ -162,4 +166,14 @@ func (source *itemSource) writeEssay(plannedVerb string) (item, bool) {
 		workedAnswer: "Commence par une phrase qui annonce le sujet, puis développe ces idées :\n" + fact.FormatNumbered(theme.Sentences),
 		criteria:     append(criteria, "Le paragraphe est organisé, avec des phrases complètes"),
 	}, true
+}
+
+func (source *itemSource) countUsed(sentences []string) int {
+	count := 0
+	for _, sentence := range sentences {
+		if source.usedKeys[sentence] {
+			count++
+		}
+	}
+	return count
 }

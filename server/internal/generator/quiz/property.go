@@ -25,7 +25,11 @@ var contrastSets = [][]string{
 // draftContrastQuestion blanks the last word of a property that has ready-made alternatives.
 func draftContrastQuestion(current fact.Fact) draft {
 	sentence := grammar.RemoveConnectors(current.Source)
-	for _, token := range slices.Backward(grammar.Tokenize(sentence)) {
+	tokens := grammar.Tokenize(sentence)
+	for index, token := range slices.Backward(tokens) {
+		if previous := grammar.GetToken(tokens, index-1).Lower; previous == "un" || previous == "une" {
+			continue // The word is a noun here, which its alternatives are not.
+		}
 		for _, words := range contrastSets {
 			rest := sentence[:token.Start] + fact.Blank + sentence[token.End:]
 			if slices.Contains(words, token.Text) && !strings.Contains(rest, " "+token.Text) && grammar.IsSelfContained(sentence) {

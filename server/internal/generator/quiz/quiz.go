@@ -81,6 +81,8 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 		return []draft{writer.draftTranslationQuestion(current)}
 	case fact.Figure:
 		return []draft{{current.Question, current.Answer, writer.listWrongFigures(current.Answer)}}
+	case fact.ForeignGap:
+		return []draft{{current.Question, current.Answer, writer.listWrongForeignWords(current)}}
 	case fact.Gap:
 		return []draft{{current.Question, current.Answer, writer.listWrongPhrases(current)}}
 	}

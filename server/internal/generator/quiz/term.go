@@ -12,6 +12,9 @@ import (
 // maxMeaningLength, in bytes, is the longest option that a phone shows comfortably.
 const maxMeaningLength = 150
 
+// minDefinitionWordCount keeps out a meaning such as "le paramètre b", which needs its page.
+const minDefinitionWordCount = 4
+
 func formatTerm(term string) string {
 	_, core := grammar.SplitArticle(term)
 	return grammar.Capitalize(core)
@@ -27,7 +30,7 @@ func couldBeSynonyms(left, right fact.Fact) bool {
 // draftTermQuestion gives a meaning and asks for its term.
 func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	answer := formatTerm(current.Term)
-	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) {
+	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) || grammar.CountWords(current.Answer) < minDefinitionWordCount {
 		return draft{}
 	}
 	var candidates []candidate
@@ -96,16 +99,23 @@ func formatMeaning(meaning string) string {
 
 // draftLabelQuestion gives a note and asks for its label among those of the same table or list.
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
-	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" {
+	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" ||
+		strings.Contains(current.Question, "exemple") || !grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
 		return draft{}
 	}
 	var candidates []candidate
 	for _, other := range slices.Concat(writer.factsByKind[fact.Note], writer.factsByKind[fact.Definition]) {
-		if other.Heading == current.Heading && !couldBeSynonyms(current, other) && !grammar.SharesStem(other.Term, current.Answer) {
+		if other.Heading == current.Heading && !couldBeSynonyms(current, other) && !grammar.SharesStem(other.Term, current.Answer) &&
+			!grammar.Mentions(current.Heading, other.Term) {
 			candidates = append(candidates, candidate{text: formatTerm(other.Term)})
 		}
 	}
-	prompt := current.Heading + " : à quoi le cours associe-t-il " + grammar.Quote(current.Answer) + " ?"
+	prompt := "à quoi le cours associe-t-il " + grammar.Quote(current.Answer) + " ?"
+	if strings.ContainsAny(current.Heading, "?:") {
+		prompt = grammar.Capitalize(prompt)
+	} else {
+		prompt = current.Heading + " : " + prompt
+	}
 	return draft{prompt, formatTerm(current.Term), writer.rankCandidates(candidates)}
 }
 
@@ -115,10 +125,16 @@ func isAbstract(phrase string) bool {
 	return abstractNounPattern.MatchString(grammar.GetHeadNoun(phrase))
 }
 
+var negationPattern = regexp.MustCompile(` n(?:e |')\S+ (?:pas|jamais|plus) [^,:;]*` + fact.Blank)
+
 var elidingArticles = grammar.NewWordSet("le la l' du au")
 
 // listWrongPhrases returns phrases of the lesson that fit the grammar of a blank and are not in its sentence.
 func (writer *Writer) listWrongPhrases(current fact.Fact) []string {
+	// What is denied of one phrase can be denied of many.
+	if negationPattern.MatchString(current.GapSentence) {
+		return nil
+	}
 	answer := current.Phrase
 	answerHead := grammar.GetHeadNoun(answer.Core)
 	var candidates []candidate
@@ -162,28 +178,4 @@ func (writer *Writer) draftComplementQuestion(current fact.Fact) draft {
 
 func hasEarlyInfinitive(complement string) bool {
 	return grammar.IsInfinitive(grammar.GetToken(grammar.Tokenize(complement), 1))
-}
-
-func (writer *Writer) draftTranslationQuestion(current fact.Fact) draft {
-	var candidates []candidate
-	for _, other := range writer.factsByKind[fact.Translation] {
-		ratio := computeLengthRatio(current.Answer, other.Answer)
-		isSameDirection := (other.Priority == fact.LowPriority) == (current.Priority == fact.LowPriority)
-		if isSameDirection && ratio <= maxLengthRatio && !sharesAlternative(current.Answer, other.Answer) && !sharesAlternative(current.Term, other.Term) {
-			const otherTopicPenalty = 2
-			candidates = append(candidates, candidate{other.Answer, ratio + otherTopicPenalty*penalize(other.Heading != current.Heading)})
-		}
-	}
-	return draft{current.Question, current.Answer, writer.rankCandidates(candidates)}
-}
-
-var alternativeSeparators = regexp.MustCompile(` ?[/,;] ?`)
-
-// sharesAlternative reports whether two lists such as "Bonjour / Salut" have an entry in common.
-func sharesAlternative(left, right string) bool {
-	split := func(text string) []string {
-		return alternativeSeparators.Split(strings.ToLower(grammar.RemoveAsides(text)), -1)
-	}
-	rightAlternatives := split(right)
-	return slices.ContainsFunc(split(left), func(alternative string) bool { return slices.Contains(rightAlternatives, alternative) })
 }

@@ -12,16 +12,17 @@ import (
 )
 
 const (
-	maxExerciseCount = 10
+	maxExerciseCount  = 10
+	minExerciseTarget = 4
 	// maxSeriesCount is how many exercises of one type a chapter gets.
-	maxSeriesCount            = 2
+	maxSeriesCount            = 3
 	maxTranslationSeriesCount = 6
 	minSeriesLength           = 2
 	shortSeriesLength         = 3
 	longSeriesLength          = 5
 )
 
-// writeFactExercises alternates the types of exercises that the facts allow.
+// writeFactExercises asks fewer questions per exercise in a short lesson, so that it still has several.
 func writeFactExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
 	var cardFacts []fact.Fact
 	for _, current := range analysis.Facts {
@@ -30,14 +31,23 @@ func writeFactExercises(analysis fact.Analysis, random *rand.Rand) []generator.E
 		}
 	}
 	analysis.Facts = cardFacts
+	exercises := writeAlternatingExercises(analysis, shortSeriesLength, random)
+	if len(exercises) < minExerciseTarget {
+		return writeAlternatingExercises(analysis, minSeriesLength, random)
+	}
+	return exercises
+}
+
+// writeAlternatingExercises alternates the types of exercises that the facts allow.
+func writeAlternatingExercises(analysis fact.Analysis, seriesLength int, random *rand.Rand) []generator.Exercise {
 	exercisesByType := [][]generator.Exercise{
-		writeSeries(analysis.FilterByKind(fact.Definition), shortSeriesLength, maxSeriesCount, writeDefinitionExercise),
+		writeSeries(analysis.FilterByKind(fact.Definition), seriesLength, maxSeriesCount, writeDefinitionExercise),
 		writeChronologyExercises(analysis.FilterByKind(fact.Event), random),
-		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), shortSeriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), seriesLength, maxSeriesCount, writeQuestionExercise),
 		writeTranslationExercises(analysis, random),
 		writeOrderingExercises(analysis.FilterByKind(fact.Procedure), random),
-		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Note), shortSeriesLength, maxSeriesCount, writeQuestionExercise),
-		writeSeries(analysis.FilterByKind(fact.Gap), longSeriesLength, 1, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
+		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Figure, fact.Note), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Gap, fact.ForeignGap), longSeriesLength, maxSeriesCount, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
 		writeParagraphExercises(analysis),
 	}
 	var exercises []generator.Exercise
