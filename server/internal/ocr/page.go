@@ -128,7 +128,7 @@ func JoinFragments(fragments []Fragment) Fragment {
 			words = append(words, word)
 		}
 	}
-	joined.Reading = newReading(words, joined.IsHandwritten)
+	joined.Reading = NewReading(words, joined.IsHandwritten)
 	return joined
 }
 

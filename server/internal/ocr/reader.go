@@ -51,19 +51,25 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 	if err != nil {
 		return nil, err
 	}
-	for index, printed := range readings {
-		if err := ctx.Err(); err != nil {
-			return nil, err
-		}
-		if !isCertain(printed) {
-			readings[index] = chooseReading(printed, reader.recognizer.RecognizeLine(crops[index]), crops[index].Rect.Min.X)
+	// Tesseract is overconfident on neat handwriting, so once a page shows some, every line gets a
+	// second reading.
+	hasHandwriting := false
+	for _, isSecondPass := range []bool{false, true} {
+		for index, reading := range readings {
+			if err := ctx.Err(); err != nil {
+				return nil, err
+			}
+			if isCertain(reading) == isSecondPass && reading.Handwriting == nil && (!isSecondPass || hasHandwriting) {
+				readings[index] = chooseReading(reading, reader.recognizer.RecognizeLine(crops[index]), crops[index].Rect.Min.X)
+				hasHandwriting = hasHandwriting || isClearHandwriting(readings[index])
+			}
 		}
 	}
 	return readings, nil
 }
 
-// newReading joins words. Its confidence is their mean, weighted by their length.
-func newReading(words []Word, isHandwritten bool) Reading {
+// NewReading joins words into a Reading whose confidence is their mean, weighted by their length.
+func NewReading(words []Word, isHandwritten bool) Reading {
 	texts := make([]string, len(words))
 	confidenceSum, characterCount := 0.0, 0
 	for index, word := range words {

@@ -8,13 +8,13 @@ import (
 
 const (
 	// Tesseract's reading stands alone when it reaches both of these confidences.
-	certainLineConfidence = 0.92
-	certainWordConfidence = 0.8
+	certainLineConfidence = 0.93
+	certainWordConfidence = 0.85
 	// printConfidence is the confidence that Tesseract seldom reaches on handwriting.
 	printConfidence = 0.75
-	// handwritingMargin is the lead in confidence that the handwriting recogniser needs over a
-	// reading at printConfidence or more. It is granted the same lead over a poorer reading.
-	handwritingMargin = 0.1
+	// handwritingMargin is the lead in confidence that the handwriting recogniser is granted over a
+	// reading under printConfidence, since Tesseract rates its misreadings of handwriting too high.
+	handwritingMargin = 0.2
 	// minAgreementScore is the log-likelihood from which both recognisers read the same text.
 	minAgreementScore = -1
 )
@@ -24,6 +24,11 @@ func isCertain(printed Reading) bool {
 		!slices.ContainsFunc(printed.Words, func(word Word) bool { return word.Confidence < certainWordConfidence })
 }
 
+func isClearHandwriting(reading Reading) bool {
+	const minWordCount = 2
+	return reading.IsHandwritten && reading.Confidence >= printConfidence && len(reading.Words) >= minWordCount
+}
+
 // chooseReading returns the more credible of two readings of one crop. cropLeft is the first column
 // of the crop, from which Word.Left counts.
 func chooseReading(printed Reading, result handwriting.Result, cropLeft int) Reading {
@@ -31,7 +36,7 @@ func chooseReading(printed Reading, result handwriting.Result, cropLeft int) Rea
 	for index, word := range result.Words {
 		words[index] = Word{Text: word.Text, Confidence: word.Confidence, Left: word.Left - cropLeft, Right: word.Right - cropLeft}
 	}
-	written := newReading(words, true)
+	written := NewReading(words, true)
 	looksPrinted := printed.Confidence >= printConfidence
 	chosen := printed
 	switch {
@@ -39,7 +44,7 @@ func chooseReading(printed Reading, result handwriting.Result, cropLeft int) Rea
 		return printed
 	case looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore:
 		chosen = confirmWords(printed, written)
-	case looksPrinted && written.Confidence > printed.Confidence+handwritingMargin,
+	case looksPrinted && written.Confidence > printed.Confidence,
 		!looksPrinted && written.Confidence > printed.Confidence-handwritingMargin:
 		chosen = written
 	}
@@ -55,5 +60,5 @@ func confirmWords(printed, written Reading) Reading {
 			words[index].Confidence = max(word.Confidence, written.Words[other].Confidence)
 		}
 	}
-	return newReading(words, false)
+	return NewReading(words, false)
 }

@@ -130,7 +130,7 @@ func parseTSV(output string, crops []*image.Gray) []Reading {
 	}
 	readings := make([]Reading, len(crops))
 	for index := range readings {
-		readings[index] = newReading(words[index], false)
+		readings[index] = NewReading(words[index], false)
 	}
 	return readings
 }

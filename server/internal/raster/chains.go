@@ -93,67 +93,77 @@ func findHost(chains []*glyphChain, area image.Rectangle, row, maxOffset, maxGap
 	return host
 }
 
-// absorbFragments merges into its line each chain that is only a part of it: a large accent, a
-// detached loop, or words that chainGlyphs left apart.
-func absorbFragments(chains []*glyphChain) []*glyphChain {
+// mergeChains moves each chain into the longer one that findLine chooses for it, if any.
+func mergeChains(chains []*glyphChain, findLine func(chain *glyphChain, longerChains []*glyphChain) *glyphChain) []*glyphChain {
 	slices.SortStableFunc(chains, func(left, right *glyphChain) int { return right.bounds.Dx() - left.bounds.Dx() })
 	var kept []*glyphChain
 	for _, chain := range chains {
-		host := chain.findLine(kept)
-		if host == nil {
+		if host := findLine(chain, kept); host == nil {
 			kept = append(kept, chain)
-			continue
+		} else {
+			host.glyphs = append(host.glyphs, chain.glyphs...)
+			host.bounds = host.bounds.Union(chain.bounds)
 		}
-		host.glyphs = append(host.glyphs, chain.glyphs...)
-		host.bounds = host.bounds.Union(chain.bounds)
 	}
-	// A merged fragment may be the bridge between two longer chains.
+	// A merged chain may be the bridge between two longer ones.
 	if len(kept) < len(chains) {
-		return absorbFragments(kept)
+		return mergeChains(kept, findLine)
 	}
 	return kept
 }
 
-// findLine returns the chain, among longer ones, of which this one is a part, or nil.
-func (chain *glyphChain) findLine(longerChains []*glyphChain) *glyphChain {
-	const maxAccentGlyphCount = 2
+// findLineOfWords returns the chain that these words continue, or nil.
+func (chain *glyphChain) findLineOfWords(longerChains []*glyphChain) *glyphChain {
 	centre, _ := chain.measureNear(chain.bounds)
-	if host := findHost(longerChains, chain.bounds, centre, maxCentreOffset, maxWordGap); host != nil {
-		return host
+	host := findHost(longerChains, chain.bounds, centre, maxCentreOffset, maxWordGap)
+	if index := slices.IndexFunc(longerChains, chain.isBeside); host == nil && index >= 0 {
+		host = longerChains[index]
 	}
-	if index := slices.IndexFunc(longerChains, chain.isBeside); index >= 0 {
-		return longerChains[index]
-	}
-	if len(chain.glyphs) > maxAccentGlyphCount {
-		return nil
-	}
-	host := findHost(longerChains, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
-	if host == nil || (3*chain.bounds.Dy() > 2*host.bounds.Dy() && !host.bounds.Overlaps(chain.bounds)) {
+	if host == nil || chain.isStackedOn(host) {
 		return nil
 	}
 	return host
 }
 
+// findLineOfAccent returns the chain of which this one is a large accent or a detached loop, or nil.
+func (chain *glyphChain) findLineOfAccent(longerChains []*glyphChain) *glyphChain {
+	const maxAccentGlyphCount = 2
+	if len(chain.glyphs) > maxAccentGlyphCount {
+		return nil
+	}
+	centre, _ := chain.measureNear(chain.bounds)
+	host := findHost(longerChains, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
+	if host == nil || 3*chain.bounds.Dy() <= 2*host.bounds.Dy() {
+		return host
+	}
+	// As tall as the line, it is a letter, and must lie nearer.
+	return findHost(longerChains, chain.bounds, centre, maxMarkOffset/2, maxMarkGap/2)
+}
+
+// isStackedOn reports whether many glyphs of the chain lie above or below those of another.
+func (chain *glyphChain) isStackedOn(other *glyphChain) bool {
+	const maxStackedShare = 0.3
+	stackedWidth := 0
+	for _, neighbour := range other.glyphs {
+		for _, member := range chain.glyphs {
+			stackedWidth += max(min(neighbour.Bounds.Max.X, member.Bounds.Max.X)-max(neighbour.Bounds.Min.X, member.Bounds.Min.X), 0)
+		}
+	}
+	return float64(stackedWidth) > maxStackedShare*float64(chain.bounds.Dx())
+}
+
 // isBeside reports whether the chain fills a hole of a longer one, or extends it, at the same
 // height. That happens on a sloping line, and when capitals or digits have a ridge of their own.
 func (chain *glyphChain) isBeside(longer *glyphChain) bool {
-	const minOverlapShare, maxStackedShare, maxHeightRatio = 0.6, 0.25, 2.5
+	const minOverlapShare, maxHeightRatio = 0.6, 2.5
 	if !chain.bounds.Inset(-chain.bounds.Dy()).Overlaps(longer.bounds) {
 		return false
 	}
 	own, neighbours := chain.findGlyphsNear(longer.bounds), longer.findGlyphsNear(chain.bounds)
 	lowHeight, highHeight := float64(min(own.Dy(), neighbours.Dy())), float64(max(own.Dy(), neighbours.Dy()))
 	overlap := min(neighbours.Max.Y, own.Max.Y) - max(neighbours.Min.Y, own.Min.Y)
-	if float64(overlap) < minOverlapShare*lowHeight || highHeight >= maxHeightRatio*lowHeight || float64(measureGap(own, neighbours)) > highHeight {
-		return false
-	}
-	stackedWidth := 0
-	for _, neighbour := range longer.glyphs {
-		for _, member := range chain.glyphs {
-			stackedWidth += max(min(neighbour.Bounds.Max.X, member.Bounds.Max.X)-max(neighbour.Bounds.Min.X, member.Bounds.Min.X), 0)
-		}
-	}
-	return float64(stackedWidth) <= maxStackedShare*float64(chain.bounds.Dx())
+	return float64(overlap) >= minOverlapShare*lowHeight && highHeight < maxHeightRatio*lowHeight &&
+		float64(measureGap(own, neighbours)) <= highHeight
 }
 
 // findGlyphsNear returns the bounds of the chain's glyphs within about one word of an area.

@@ -7,9 +7,11 @@ import (
 )
 
 const (
-	minSpeckArea   = 5
-	minGlyphHeight = 7
-	maxGlyphHeight = 260
+	minSpeckArea     = 5
+	minGlyphHeight   = 7
+	maxGlyphHeight   = 260
+	minBarLength     = 60
+	minBarElongation = 9
 	// maxComponentCount bounds the work on a photo of something else than a page, such as gravel.
 	maxComponentCount = 20000
 	// minGlyphScale is the height, in text scales, under which a component is a mark: a dot, an
@@ -46,40 +48,59 @@ func newGlyph(component Component) glyph {
 // (see RemoveRules), and may be a sub-image.
 func FindTextLines(ink *image.Gray) []TextLine {
 	components := FindComponents(Binarize(ink))
-	components = removeRuleResidue(slices.DeleteFunc(components, isClutter), ink)
-	scale := measureTextScale(components)
-	if scale == 0 || len(components) > maxComponentCount {
+	if len(components) > maxComponentCount {
 		return nil
 	}
+	components = removeRuleResidue(components, ink)
+	allStrokes := drawMask(ink.Rect, components, edgeWidth)
+	components = slices.DeleteFunc(components, isClutter)
+	scale := measureTextScale(components)
+	if scale == 0 {
+		return nil
+	}
+	components = slices.DeleteFunc(components, func(component Component) bool { return isVerticalBar(component, scale) })
+	var numerals []glyph
 	var letters, marks []Component
 	for _, component := range components {
-		if isMark(component, scale) {
+		switch {
+		case isMark(component, scale):
 			marks = append(marks, component)
-		} else {
+		case isLargeNumeral(component, components):
+			numerals = append(numerals, newGlyph(component))
+		default:
 			letters = append(letters, component)
 		}
 	}
 	chains := chainGlyphs(traceRidges(letters, ink.Rect, scale).cutTouchingLines(letters), scale)
-	chains = absorbFragments(chains)
+	chains = mergeChains(chains, (*glyphChain).findLineOfWords)
+	chains = mergeChains(chains, (*glyphChain).findLineOfAccent)
 	for _, mark := range marks {
 		attachMark(chains, mark)
 	}
-	lines := make([]TextLine, 0, len(chains))
-	for _, chain := range chains {
-		lines = append(lines, chain.render(ink))
+	var lines []TextLine
+	for _, chain := range append(chains, chainGlyphs(numerals, scale)...) {
+		lines = append(lines, chain.render(ink, allStrokes))
 	}
 	slices.SortStableFunc(lines, func(left, right TextLine) int { return left.Centre - right.Centre })
 	return lines
 }
 
-// isClutter reports whether a component is a speck, a picture or what is left of a rule.
+// isClutter reports whether a component is a speck, a picture, a horizontal bar or an underline.
 func isClutter(component Component) bool {
-	const maxStrokeElongation, minRuleLength = 9, 60
 	width, height := component.Bounds.Dx(), component.Bounds.Dy()
-	isSolid := 4*component.Area > 3*width*height
-	isVerticalRule := height > minRuleLength && (height > maxStrokeElongation*width || isSolid)
-	isBar := width > minRuleLength && width > maxStrokeElongation*height && isSolid
-	return component.Area < minSpeckArea || isBar || height > maxGlyphHeight || isVerticalRule || isFlatStroke(component)
+	isBar := width > minBarLength && width > minBarElongation*height && isSolid(component)
+	return component.Area < minSpeckArea || height > maxGlyphHeight || isBar || isFlatStroke(component)
+}
+
+// isVerticalBar reports whether a component is a piece of a margin or the coloured edge of a card.
+func isVerticalBar(component Component, scale float64) bool {
+	const maxAscenderScale = 9
+	width, height := component.Bounds.Dx(), component.Bounds.Dy()
+	return height > max(minBarLength, int(maxAscenderScale*scale)) && (height > minBarElongation*width || isSolid(component))
+}
+
+func isSolid(component Component) bool {
+	return 4*component.Area > 3*component.Bounds.Dx()*component.Bounds.Dy()
 }
 
 // removeRuleResidue drops the slivers that are much fainter than the page's writing.
@@ -87,7 +108,9 @@ func removeRuleResidue(components []Component, ink *image.Gray) []Component {
 	const maxSliverThickness, maxResiduePercent = 7, 40
 	var peakAreas histogram
 	for _, component := range components {
-		peakAreas[measurePeakDarkness(component, ink)] += component.Area
+		if !isElongated(component) {
+			peakAreas[measurePeakDarkness(component, ink)] += component.Area
+		}
 	}
 	writingDarkness := peakAreas.findQuantile(0.5, white)
 	return slices.DeleteFunc(components, func(component Component) bool {
@@ -135,40 +158,4 @@ func measureTextScale(components []Component) float64 {
 		}
 	}
 	return 0
-}
-
-// render copies the chain's strokes from ink, with their soft edges, and stretches their contrast.
-func (chain *glyphChain) render(ink *image.Gray) TextLine {
-	const edgeWidth, heightPerScale, maxFaintDarkness = 2, 3, 64
-	components, bounds := chain.marks, chain.bounds
-	for _, mark := range chain.marks {
-		bounds = bounds.Union(mark.Bounds)
-	}
-	var centreSum, scaleSum, totalArea float64
-	for _, member := range chain.glyphs {
-		components = append(components, member.Component)
-		area := float64(member.Area)
-		centreSum, scaleSum, totalArea = centreSum+area*member.centre, scaleSum+area*member.scale, totalArea+area
-	}
-	bounds = bounds.Inset(-edgeWidth).Intersect(ink.Rect)
-	rendered := NewBlankImage(bounds)
-	for _, component := range components {
-		for _, run := range component.Runs {
-			// The wider horizontal reach recovers the hairlines that fell under the threshold.
-			area := image.Rect(run.Left-edgeWidth, run.Y, run.Right+edgeWidth, run.Y+1).Inset(-edgeWidth).Intersect(bounds)
-			for y := area.Min.Y; y < area.Max.Y; y++ {
-				copy(rendered.Pix[rendered.PixOffset(area.Min.X, y):][:area.Dx()], ink.Pix[ink.PixOffset(area.Min.X, y):])
-			}
-		}
-	}
-	rendered.Rect = bounds.Sub(bounds.Min)
-	darkestLevel := computeHistogram(rendered).findQuantile(0.05, white-minInkDarkness)
-	stretchLevels(rendered, darkestLevel, white)
-	return TextLine{
-		Bounds:     bounds,
-		Image:      rendered,
-		Centre:     int(centreSum / totalArea),
-		TextHeight: int(heightPerScale * scaleSum / totalArea),
-		IsFaint:    white-darkestLevel < maxFaintDarkness,
-	}
 }

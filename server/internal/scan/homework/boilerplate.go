@@ -7,7 +7,6 @@ import (
 
 	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/ocr"
-	"buvard/server/internal/subject"
 )
 
 // minBoilerplateSimilarity lets small grey print be misread by one letter in four.
@@ -31,6 +30,7 @@ var boilerplatePattern = regexp.MustCompile(`^\W*(\w )?(` + strings.Join([]strin
 	`\d{1,2}[:h]\d{2}\W*$`,
 	`(travail a faire|cahier de textes?|devoirs( de la semaine)?) ?([-–—(]|de la|classe|\d)`,
 	`page \d ?(/|sur) ?\d$`,
+	`(mon|tues|wednes|thurs|fri|satur|sun)day\W*(lunes|martes|mi|jueves|viernes|sabado|domingo|montag|di|donnerstag|freitag|s[ao]|$)`,
 	`(college|lycee) [a-z' -]+$`,
 	`(pas de|aucun) (devoirs?|travail)( a faire)?\W*$`,
 }, "|") + `)`)
@@ -53,7 +53,7 @@ func isBoilerplateLabel(key string) bool {
 }
 
 // removeBoilerplate returns the fragments of a column that may belong to a heading or an entry.
-func removeBoilerplate(matcher *subject.Matcher, column []ocr.Fragment) []ocr.Fragment {
+func removeBoilerplate(finder subjectFinder, column []ocr.Fragment) []ocr.Fragment {
 	bounds := computeBounds(column)
 	var kept []ocr.Fragment
 	for _, row := range ocr.GroupRows(column) {
@@ -63,7 +63,7 @@ func removeBoilerplate(matcher *subject.Matcher, column []ocr.Fragment) []ocr.Fr
 		for index, fragment := range row {
 			isApart := index == 0 || fragment.Bounds.Min.X-row[index-1].Bounds.Max.X > bounds.Dx()/5
 			isFarRight := 10*(fragment.Bounds.Min.X-bounds.Min.X) > 7*bounds.Dx()
-			if !isBoilerplate(fragment) && !(isApart && isFarRight && isSideNote(matcher, fragment)) {
+			if !isBoilerplate(fragment) && !(isApart && isFarRight && isSideNote(finder, fragment)) {
 				kept = append(kept, fragment)
 			}
 		}
@@ -73,9 +73,9 @@ func removeBoilerplate(matcher *subject.Matcher, column []ocr.Fragment) []ocr.Fr
 
 // isSideNote reports whether a fragment at the far right of its column is a short label, such as a
 // saint's name or a misread "Non fait".
-func isSideNote(matcher *subject.Matcher, fragment ocr.Fragment) bool {
+func isSideNote(finder subjectFinder, fragment ocr.Fragment) bool {
 	const maxWordCount = 3
 	_, isDate := parseHeading(fragment.Text)
-	match, _ := matcher.MatchWhole(fragment.Text)
+	match, _ := finder.MatchWhole(fragment.Text)
 	return len(fragment.Words) <= maxWordCount && !isDate && match.Score < 1 && !startsWithTaskWord(fragment.Text)
 }

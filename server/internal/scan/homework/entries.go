@@ -46,7 +46,7 @@ type entry struct {
 
 // entryParser reads the lines of one column from top to bottom.
 type entryParser struct {
-	matcher *subject.Matcher
+	finder subjectFinder
 	// right is the right edge of the column's text.
 	right   int
 	heading writtenHeading
@@ -56,8 +56,8 @@ type entryParser struct {
 }
 
 // parseColumn returns the entries of a column. heading dates those above the column's first heading.
-func parseColumn(matcher *subject.Matcher, fragments []ocr.Fragment, heading writtenHeading) ([]*entry, writtenHeading) {
-	parser := entryParser{matcher: matcher, right: computeBounds(fragments).Max.X, heading: heading}
+func parseColumn(finder subjectFinder, fragments []ocr.Fragment, heading writtenHeading) ([]*entry, writtenHeading) {
+	parser := entryParser{finder: finder, right: computeBounds(fragments).Max.X, heading: heading}
 	for _, row := range ocr.GroupRows(fragments) {
 		parser.readLine(newTextLine(row))
 	}
@@ -69,7 +69,7 @@ func (parser *entryParser) readLine(line textLine) {
 		parser.readDatedLine(line, parsed)
 		return
 	}
-	found, hasLabel := findLabel(parser.matcher, line)
+	found, hasLabel := findLabel(parser.finder, line)
 	switch {
 	case hasLabel && parser.opensEntry(line, found):
 		parser.openEntry(line, found.Match, found.rest)
@@ -89,7 +89,7 @@ func (parser *entryParser) readLine(line textLine) {
 func (parser *entryParser) readDatedLine(line textLine, parsed heading) {
 	date := writtenHeading{date: parsed.date, confidence: measureDateConfidence(line, parsed)}
 	line.text = parsed.rest
-	found, hasLabel := findLabel(parser.matcher, line)
+	found, hasLabel := findLabel(parser.finder, line)
 	hasTask := hasTaskWord(parsed.rest)
 	switch {
 	case hasLabel && (found.isKnown || hasTask):
@@ -132,8 +132,11 @@ func (parser *entryParser) opensEntry(line textLine, found label) bool {
 		return true
 	}
 	isWrapped := parser.isMidSentence(line) || parser.isIndented(line)
-	if found.isKnown && found.isMarked && found.rest != "" {
+	if found.isKnown && found.isMarked && found.rest != "" && !(found.isGuessed && isWrapped) {
 		return true
+	}
+	if found.isGuessed && parser.current.title == "" {
+		return false
 	}
 	if found.isKnown {
 		return !isWrapped && (startsWithCapital(line.text) || !parser.continuesCurrent(line))
@@ -220,7 +223,7 @@ func (parser *entryParser) openSiblingEntry(line textLine) {
 }
 
 func (parser *entryParser) openUnlabelledEntry(line textLine) {
-	match, _ := findMentionedSubject(parser.matcher, line.text)
+	match, _ := findMentionedSubject(parser.finder, line.text)
 	parser.openEntry(line, match, line.text)
 	parser.current.hasSubjectLine = false
 }

@@ -11,7 +11,6 @@ import (
 
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
-	"buvard/server/internal/subject"
 )
 
 // maxTitleLength is the longest title of a planner item, in characters.
@@ -29,12 +28,15 @@ func ExtractRows(ctx context.Context, reader *ocr.Reader, request scan.Request) 
 
 // parseRows turns the fragments of a page into rows. locate maps an area of the page to the photo.
 func parseRows(fragments []ocr.Fragment, pageWidth int, request scan.Request, locate func(image.Rectangle) scan.BoundingBox) []scan.Row {
-	matcher := subject.NewMatcher(request.Subjects)
-	dates := calendar{today: request.ReferenceDate, upcomingClasses: renameClasses(matcher, request.UpcomingClasses)}
+	finder := newSubjectFinder(request.Subjects)
+	dates := calendar{today: request.ReferenceDate, upcomingClasses: renameClasses(finder, request.UpcomingClasses)}
+	for index, fragment := range fragments {
+		fragments[index] = finder.correctWords(correctHeading(fragment, request.ReferenceDate))
+	}
 	fragments = slices.DeleteFunc(joinHeadingParts(fragments), func(fragment ocr.Fragment) bool {
 		return dates.readPageTitle(fragment.Text)
 	})
-	entries := slices.DeleteFunc(parseEntries(matcher, fragments, pageWidth), isDecoration)
+	entries := slices.DeleteFunc(parseEntries(finder, fragments, pageWidth), isDecoration)
 	rows := []scan.Row{}
 	if !isHomeworkPage(entries) {
 		return rows
@@ -48,25 +50,25 @@ func parseRows(fragments []ocr.Fragment, pageWidth int, request scan.Request, lo
 }
 
 // renameClasses spells the subjects of the timetable as the rows do, so that the two compare equal.
-func renameClasses(matcher *subject.Matcher, classes []scan.UpcomingClass) []scan.UpcomingClass {
+func renameClasses(finder subjectFinder, classes []scan.UpcomingClass) []scan.UpcomingClass {
 	renamed := slices.Clone(classes)
 	for index, class := range renamed {
-		if match, isKnown := matcher.MatchWhole(class.Subject); isKnown {
+		if match, isKnown := finder.MatchWhole(class.Subject); isKnown {
 			renamed[index].Subject = match.Name
 		}
 	}
 	return renamed
 }
 
-func parseEntries(matcher *subject.Matcher, fragments []ocr.Fragment, pageWidth int) []*entry {
+func parseEntries(finder subjectFinder, fragments []ocr.Fragment, pageWidth int) []*entry {
 	if found, isTable := findTable(fragments); isTable {
-		return found.parseEntries(matcher)
+		return found.parseEntries(finder)
 	}
 	var entries []*entry
 	var heading writtenHeading
 	for _, column := range splitDayColumns(fragments, pageWidth) {
 		var columnEntries []*entry
-		columnEntries, heading = parseColumn(matcher, removeBoilerplate(matcher, column), heading)
+		columnEntries, heading = parseColumn(finder, removeBoilerplate(finder, column), heading)
 		entries = append(entries, columnEntries...)
 		// The last day of a page may run over to the next one, but that is only a guess.
 		heading.confidence = min(heading.confidence, guessConfidence)

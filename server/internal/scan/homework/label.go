@@ -32,18 +32,26 @@ type label struct {
 	isMarked bool
 	// isKnown is false for text that is only in the position of a subject.
 	isKnown bool
+	// isGuessed is true when the subject comes from the shape of the ink and not from its reading.
+	isGuessed bool
 	// rest is the text after the subject.
 	rest string
 }
 
 // findLabel reads the subject that starts a line, after a misread icon or check box if any.
-func findLabel(matcher *subject.Matcher, line textLine) (label, bool) {
+func findLabel(finder subjectFinder, line textLine) (label, bool) {
 	const maxIconLength = 2
-	found, isFound := readLabel(matcher, line)
+	found, isFound := readLabel(finder, line)
 	if icon, rest, _ := strings.Cut(line.text, " "); !found.isKnown && utf8.RuneCountInString(icon) <= maxIconLength && !isShortWord(icon) {
 		line.text = bulletPattern.ReplaceAllString(rest, "")
-		if afterIcon, _ := readLabel(matcher, line); afterIcon.isKnown && afterIcon.isMarked && afterIcon.Score >= minUnmarkedScore {
+		if afterIcon, _ := readLabel(finder, line); afterIcon.isKnown && afterIcon.isMarked && afterIcon.Score >= minUnmarkedScore {
 			return afterIcon, true
+		}
+	}
+	if found.Score < 1 && line.parts[0].Handwriting != nil {
+		if chosen, isChosen := finder.chooseHandwrittenLabel(line); isChosen && (!found.isKnown || chosen.Name == found.Name || chosen.Score > found.Score) {
+			chosen.isGuessed = chosen.Name != found.Name
+			return chosen, true
 		}
 	}
 	return found, isFound
@@ -53,12 +61,12 @@ func isShortWord(word string) bool {
 	return slices.Contains(strings.Fields("de du en et la le un au ou ds dm ex"), strings.ToLower(word))
 }
 
-func readLabel(matcher *subject.Matcher, line textLine) (label, bool) {
+func readLabel(finder subjectFinder, line textLine) (label, bool) {
 	head, rest, isMarked := line.cutHead()
-	if match, isKnown := matcher.MatchWhole(head); isMarked && isKnown && match.IsLesson && !isTaskWord(frenchtext.Fold(head)) {
+	if match, isKnown := finder.MatchWhole(head); isMarked && isKnown && match.IsLesson && !isTaskWord(frenchtext.Fold(head)) {
 		return label{Match: match, isMarked: true, isKnown: true, rest: rest}, true
 	}
-	match, prefixRest, isKnown := matcher.MatchPrefix(line.text)
+	match, prefixRest, isKnown := finder.MatchPrefix(line.text)
 	if isKnown && match.IsLesson && match.Score >= minUnmarkedScore && !startsWithTaskWord(line.text) {
 		return label{Match: match, isKnown: true, rest: dropTeacher(prefixRest), isMarked: dropTeacher(prefixRest) == ""}, true
 	}
@@ -95,14 +103,14 @@ func isUpperCase(text string) bool {
 }
 
 // findMentionedSubject finds a subject inside a task: "contrôle de maths", "DM d'anglais".
-func findMentionedSubject(matcher *subject.Matcher, text string) (subject.Match, bool) {
+func findMentionedSubject(finder subjectFinder, text string) (subject.Match, bool) {
 	const maxWordIndex = 5
 	tokens := tokenize(text)
 	for index := 1; index < min(len(tokens), maxWordIndex+1); index++ {
 		previous := tokens[index-1].folded
 		isIntroduced := previous == "de" || previous == "d" || previous == "en" || isTestWord(previous) || previous == "dm" ||
 			strings.HasSuffix(text[:tokens[index].start], "(")
-		match, _, isKnown := matcher.MatchPrefix(text[tokens[index].start:])
+		match, _, isKnown := finder.MatchPrefix(text[tokens[index].start:])
 		if isIntroduced && isKnown && match.IsLesson && match.Score == 1 {
 			return match, true
 		}
@@ -123,7 +131,7 @@ type textLine struct {
 func newTextLine(parts []ocr.Fragment) textLine {
 	joined := ocr.JoinFragments(parts)
 	text := bulletPattern.ReplaceAllString(joined.Text, "")
-	return textLine{Fragment: joined, parts: parts, text: text, hasBullet: text != joined.Text}
+	return textLine{Fragment: joined, parts: parts, text: text, hasBullet: text != joined.Text && !strings.ContainsAny(joined.Text, "«»“”\"")}
 }
 
 // cutHead splits the line at its first colon, dash, arrow or wide gap. isMarked is false when the

@@ -102,9 +102,9 @@ func (t table) addCell(fragment ocr.Fragment) {
 }
 
 // parseEntries returns one entry for each subject cell.
-func (t table) parseEntries(matcher *subject.Matcher) []*entry {
+func (t table) parseEntries(finder subjectFinder) []*entry {
 	subjects := joinWrappedCells(t.getColumn(subjectColumn).cells, func(text string) bool {
-		match, isKnown := matcher.MatchWhole(text)
+		match, isKnown := finder.MatchWhole(text)
 		return isKnown && match.Score >= minUnmarkedScore
 	})
 	dates := joinWrappedCells(t.getColumn(dateColumn).cells, func(text string) bool {
@@ -114,7 +114,7 @@ func (t table) parseEntries(matcher *subject.Matcher) []*entry {
 	var entries []*entry
 	for index, taskRows := range splitAmongCells(ocr.GroupRows(t.getColumn(taskColumn).cells), subjects) {
 		cell := subjects[index]
-		match, isKnown := matcher.Match(cell.Text)
+		match, isKnown := finder.Match(cell.Text)
 		if !isKnown {
 			match = subject.Match{Name: subject.FormatUnknown(cell.Text), Score: unknownSubjectScore}
 		}

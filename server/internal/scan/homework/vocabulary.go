@@ -13,7 +13,7 @@ const separators = " \t:;,-–—=>→|•·*«»"
 
 // testPhrases announce a test. The words are folded.
 var testPhrases = splitPhrases("controle, ctrl, eval, evaluation, interro, interrogation, ds, dst, ie, bilan, test, examen, " +
-	"devoir surveille, devoir sur table, devoir commun, brevet blanc, bac blanc, oral blanc")
+	"devoir surveille, surveille, devoir sur table, devoir commun, brevet blanc, bac blanc, oral blanc")
 
 // followUpWords make a task about a test plain homework: "corriger le contrôle", "DM bilan".
 var followUpWords = strings.Fields("corriger correction corrige signer signature refaire recopier rapporter ramener rendre " +
