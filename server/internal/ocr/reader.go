@@ -47,7 +47,7 @@ func NewReader() (*Reader, error) {
 
 // ReadLines returns one Reading for each crop. A crop shows one line, dark on white, at any size.
 func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
-	readings, err := readPrint(ctx, crops)
+	readings, err := reader.ReadPrint(ctx, crops)
 	if err != nil {
 		return nil, err
 	}

@@ -27,6 +27,12 @@ const (
 	maxTesseractWidth   = 4000
 )
 
+// Tesseract's page segmentation modes.
+const (
+	singleLineMode = "7"
+	rawLineMode    = "13"
+)
+
 // The columns of Tesseract's TSV output.
 const (
 	columnPage       = 1
@@ -49,9 +55,20 @@ func CheckInstalled() error {
 	return nil
 }
 
-// readPrint reads each crop as one printed line. One process serves them all, because loading the
-// language data costs more than reading several lines.
-func readPrint(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
+// ReadPrint reads each crop as one printed line, with Tesseract alone.
+func (reader *Reader) ReadPrint(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
+	return runTesseract(ctx, crops, singleLineMode)
+}
+
+// ReadRawPrint is ReadPrint without Tesseract's search for the line in the crop. It is less accurate
+// overall, but it reads the short crops on which that search fails.
+func (reader *Reader) ReadRawPrint(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
+	return runTesseract(ctx, crops, rawLineMode)
+}
+
+// runTesseract reads all the crops with one process, because loading the language data costs more
+// than reading several lines.
+func runTesseract(ctx context.Context, crops []*image.Gray, segmentationMode string) ([]Reading, error) {
 	if len(crops) == 0 {
 		return nil, nil
 	}
@@ -68,7 +85,7 @@ func readPrint(ctx context.Context, crops []*image.Gray) ([]Reading, error) {
 			return nil, fmt.Errorf("write crop %d: %w", index, err)
 		}
 	}
-	command := exec.CommandContext(ctx, tesseractProgram, "stdin", "stdout", "-l", tesseractLanguage, "--psm", "7",
+	command := exec.CommandContext(ctx, tesseractProgram, "stdin", "stdout", "-l", tesseractLanguage, "--psm", segmentationMode,
 		"-c", "tessedit_create_tsv=1", "-c", "tessedit_do_invert=0")
 	command.Env = append(os.Environ(), "OMP_THREAD_LIMIT=1")
 	command.Stdin = strings.NewReader(strings.Join(paths, "\n") + "\n")
