@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Text } from 'react-native';
 
+import type { Services } from '@/contexts/services-context';
 import type { SeedAccount } from '@/dev/seed/create-account';
 import { createTestStudent } from '@/dev/seed/test-accounts';
 import { getDeviceTimeZone } from '@/lib/device/device-time-zone';
@@ -14,13 +16,17 @@ import { buildItemRow, buildReviewDraft, buildSlotRow } from './support/scan-bui
 
 const NOW = '2027-01-11T09:00+01:00';
 
-async function openReview(rows: ReviewRow[], savedAccount?: SeedAccount) {
+async function openReview(
+  rows: ReviewRow[],
+  savedAccount?: SeedAccount,
+  services?: Partial<Services>,
+) {
   const account = savedAccount ?? (await createTestStudent());
   await new AccountStorage(AsyncStorage, account.profile.id, 'drafts').writeValue(
     'scan',
     buildReviewDraft(rows),
   );
-  const app = await renderApp({ account, route: '/scan', now: NOW });
+  const app = await renderApp({ account, route: '/scan', now: NOW, services });
   await screen.findByText('Vérifie le résultat');
   return { account, app };
 }
@@ -179,4 +185,10 @@ test('a Confirm that failed offline keeps the rows for another try', async () =>
   await confirmRows();
 
   expect(await fetchItems(account)).toHaveLength(1);
+});
+
+test("the entry point's result notice shows above the rows", async () => {
+  await openReview([buildItemRow()], undefined, { ResultNotice: () => <Text>Mode démo</Text> });
+
+  expect(screen.getByText('Mode démo')).toBeOnTheScreen();
 });

@@ -13,18 +13,22 @@ import type { LocalPhoto } from '@/lib/photo/render-photo';
 
 import { PhotoViewer } from './photo-viewer';
 
-type PhotoGridProps = {
-  photos: readonly LocalPhoto[];
+type PhotoGridProps<Photo> = {
+  photos: readonly Photo[];
   columnCount?: number;
   /** Called once the student has confirmed. */
-  onRemove: (photo: LocalPhoto) => void;
+  onRemove: (photo: Photo) => void;
 };
 
-export function PhotoGrid({ photos, columnCount = 3, onRemove }: PhotoGridProps): ReactElement {
+export function PhotoGrid<Photo extends LocalPhoto>({
+  photos,
+  columnCount = 3,
+  onRemove,
+}: PhotoGridProps<Photo>): ReactElement {
   const { t } = useTranslation('photo');
   const styles = useStyles();
-  const [viewedPhoto, setViewedPhoto] = useState<LocalPhoto | null>(null);
-  const [photoToRemove, setPhotoToRemove] = useState<LocalPhoto | null>(null);
+  const [viewedPhoto, setViewedPhoto] = useState<Photo | null>(null);
+  const [photoToRemove, setPhotoToRemove] = useState<Photo | null>(null);
   const isSingleColumn = columnCount === 1;
 
   function confirmRemoval(): void {
@@ -43,7 +47,7 @@ export function PhotoGrid({ photos, columnCount = 3, onRemove }: PhotoGridProps)
               style={[styles.thumbnail, isSingleColumn && styles.squareThumbnail]}
             >
               <Image
-                source={photo}
+                source={{ uri: photo.uri }}
                 contentFit={isSingleColumn ? 'contain' : 'cover'}
                 style={styles.image}
               />
@@ -60,7 +64,10 @@ export function PhotoGrid({ photos, columnCount = 3, onRemove }: PhotoGridProps)
           </View>
         ))}
       </View>
-      <PhotoViewer source={viewedPhoto} onClose={() => setViewedPhoto(null)} />
+      <PhotoViewer
+        source={viewedPhoto && { uri: viewedPhoto.uri }}
+        onClose={() => setViewedPhoto(null)}
+      />
       <ConfirmDialog
         destructive
         visible={photoToRemove !== null}

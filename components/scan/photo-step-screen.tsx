@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,13 +39,16 @@ export function PhotoStepScreen({
   const reading = useScanReading(scan);
   const photoCount = listPhotos(scan.draft, documentType).length;
   const unreadCount = listUnreadPhotos(scan.draft).length;
+  // Step 2 starts the reading, so only it offers Retry.
+  const readingError = documentType === 'homework' ? reading.error : null;
   const capture = usePhotoCapture({
     remainingCount: MAX_PHOTO_COUNTS[documentType] - photoCount,
-    onPhoto: (photo) => scan.updateDraft((draft) => addPhoto(draft, photo, documentType)),
+    onPhoto: (photo) =>
+      scan.updateDraft((draft) => addPhoto(draft, { ...photo, id: randomUUID(), documentType })),
   });
 
   function getForwardLabel(): string {
-    if (documentType === 'homework' && reading.error) return t('common:actions.retry');
+    if (readingError) return t('common:actions.retry');
     if (photoCount === 0) return t('skip');
     if (documentType === 'timetable') return t('common:actions.continue');
     return unreadCount > 0 ? t('read', { count: unreadCount }) : t('resumeReview');
@@ -53,18 +57,18 @@ export function PhotoStepScreen({
   const hasFooter = documentType === 'timetable' || !isDraftEmpty(scan.draft);
   const footer = hasFooter && (
     <>
-      {reading.error && (
+      {readingError && (
         <Notice
           tone="danger"
           title={t('reading.failureTitle')}
-          message={getErrorText(reading.error)}
+          message={getErrorText(readingError)}
         />
       )}
-      {!reading.error && !isOnline && unreadCount > 0 && (
+      {!readingError && !isOnline && unreadCount > 0 && (
         <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />
       )}
       <Button
-        variant={photoCount > 0 || reading.error ? 'primary' : 'plain'}
+        variant={photoCount > 0 || readingError ? 'primary' : 'plain'}
         label={getForwardLabel()}
         onPress={
           documentType === 'timetable' ? () => scan.showStep('homework') : reading.startReading

@@ -9,13 +9,13 @@ import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { PhotoCapture } from '@/hooks/photo/use-photo-capture';
-import type { LocalPhoto } from '@/lib/photo/render-photo';
 import {
   DOCUMENT_TYPES,
   listPhotos,
   MAX_PHOTO_COUNTS,
   type DocumentType,
   type ScanDraft,
+  type ScanPhoto,
 } from '@/lib/scan/scan-draft';
 
 type PhotoStepProps = {
@@ -23,7 +23,7 @@ type PhotoStepProps = {
   documentType: DocumentType;
   capture: PhotoCapture;
   onSelectStep: (documentType: DocumentType) => void;
-  onRemovePhoto: (photo: LocalPhoto) => void;
+  onRemovePhoto: (photo: ScanPhoto) => void;
 };
 
 const STEP_ICONS = { timetable: 'grid-outline', homework: 'book-outline' } as const;

@@ -12,12 +12,14 @@ import { formatLongDate } from '@/lib/dates/format-date';
 import { formatWeekday } from '@/lib/planner/day-labels';
 import type { ReviewRow, RowKind } from '@/lib/scan/review-row';
 import type { ReviewSection, SectionHeading } from '@/lib/scan/review-sections';
+import { findRowPhoto, type ScanPhoto } from '@/lib/scan/scan-draft';
 
 import { DuplicateRowCard, FlaggedRowCard, ReadyRowCard } from './review-row-card';
 
 type ReviewListProps = {
   kind: RowKind;
   sections: ReviewSection[];
+  photos: readonly ScanPhoto[];
   /** Shown above the rows. */
   notices: ReactElement;
   countSessions: (row: ReviewRow) => number;
@@ -44,6 +46,7 @@ function ReviewSectionHeader({ heading }: { heading: SectionHeading }): ReactEle
 export function ReviewList({
   kind,
   sections,
+  photos,
   notices,
   countSessions,
   onAdd,
@@ -56,7 +59,14 @@ export function ReviewList({
   function renderCard(row: ReviewRow, { type }: SectionHeading): ReactElement {
     const editRow = (): void => onEdit(row);
     if (type === 'flagged')
-      return <FlaggedRowCard row={row} onEdit={editRow} onChange={onChange} />;
+      return (
+        <FlaggedRowCard
+          row={row}
+          photoUri={findRowPhoto(photos, row)?.uri}
+          onEdit={editRow}
+          onChange={onChange}
+        />
+      );
     if (type === 'duplicates' && row.kind === 'item')
       return <DuplicateRowCard row={row} onEdit={editRow} onChange={onChange} />;
     return <ReadyRowCard row={row} sessionCount={countSessions(row)} onEdit={editRow} />;

@@ -80,7 +80,12 @@ export function DuplicateRowCard({ row, onEdit, onChange }: RowCardProps<ItemRow
 }
 
 /** An amber row: the writing that it was read from, and the quickest fixes. */
-export function FlaggedRowCard({ row, onEdit, onChange }: RowCardProps): ReactElement {
+export function FlaggedRowCard({
+  row,
+  photoUri,
+  onEdit,
+  onChange,
+}: RowCardProps & { photoUri: string | undefined }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const styles = useStyles();
   const title = formatRowTitle(row);
@@ -92,12 +97,8 @@ export function FlaggedRowCard({ row, onEdit, onChange }: RowCardProps): ReactEl
         onPress={onEdit}
         style={styles.flaggedContent}
       >
-        {row.source && (
-          <PhotoRegion
-            source={{ uri: row.source.photoUri }}
-            box={row.source.box}
-            label={t('row.crop')}
-          />
+        {row.source && photoUri !== undefined && (
+          <PhotoRegion source={{ uri: photoUri }} box={row.source.box} label={t('row.crop')} />
         )}
         <View style={styles.summary}>
           <RowTile row={row} />

@@ -13,7 +13,7 @@ import { useReviewRows } from '@/hooks/scan/use-review-rows';
 import type { ScanDraftControls } from '@/hooks/scan/use-scan-draft';
 import { createEmptyRow, isRowComplete, type ReviewRow } from '@/lib/scan/review-row';
 import { buildReviewSections, chooseInitialKind } from '@/lib/scan/review-sections';
-import { listUnreadablePhotos } from '@/lib/scan/scan-draft';
+import { findRowPhoto, listUnreadablePhotos } from '@/lib/scan/scan-draft';
 
 import { ConfirmFooter } from './confirm-footer';
 import { ReviewList } from './review-list';
@@ -41,6 +41,7 @@ export function ReviewScreen({ scan, header, onFinish }: ReviewScreenProps): Rea
   const editor = editedRow && (
     <RowEditor
       row={editedRow}
+      photoUri={findRowPhoto(photos, editedRow)?.uri}
       rows={rows}
       onSave={changeRow}
       onDelete={deleteRow}
@@ -97,6 +98,7 @@ export function ReviewScreen({ scan, header, onFinish }: ReviewScreenProps): Rea
         key={kind}
         kind={kind}
         sections={buildReviewSections(rows, kind, duplicateIds)}
+        photos={photos}
         notices={notices}
         countSessions={countSessions}
         onAdd={addRow}

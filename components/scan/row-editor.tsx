@@ -17,6 +17,8 @@ type RowEditorProps = {
   /** One of `rows`, or a new row. */
   row: ReviewRow;
   rows: readonly ReviewRow[];
+  /** The photo that the row was read from. */
+  photoUri: string | undefined;
   onSave: (row: ReviewRow) => void;
   onDelete: (row: ReviewRow) => void;
   onClose: () => void;
@@ -24,15 +26,18 @@ type RowEditorProps = {
 
 /** The writing that a row was read from, and the tap equivalent of its Delete swipe. */
 function RowSource({
-  source,
+  row,
+  photoUri,
   onDelete,
-}: Pick<ReviewRow, 'source'> & { onDelete: () => void }): ReactElement {
+}: Pick<RowEditorProps, 'row' | 'photoUri'> & { onDelete: () => void }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const [isViewingPhoto, setIsViewingPhoto] = useState(false);
-  const photo = source && { uri: source.photoUri };
+  const photo = photoUri === undefined ? null : { uri: photoUri };
   return (
     <View style={styles.source}>
-      {photo && <PhotoRegion source={photo} box={source.box} label={t('row.crop')} />}
+      {photo && row.source && (
+        <PhotoRegion source={photo} box={row.source.box} label={t('row.crop')} />
+      )}
       <View style={styles.actions}>
         {photo && (
           <Button
@@ -62,7 +67,14 @@ function RowSource({
 }
 
 /** Edits a row in the planner's own form. Saving marks the row as verified. */
-export function RowEditor({ row, rows, onSave, onDelete, onClose }: RowEditorProps): ReactElement {
+export function RowEditor({
+  row,
+  rows,
+  photoUri,
+  onSave,
+  onDelete,
+  onClose,
+}: RowEditorProps): ReactElement {
   const { t } = useTranslation('scan');
   const { timetable, subjects } = useTimetable();
   const today = useToday();
@@ -80,7 +92,7 @@ export function RowEditor({ row, rows, onSave, onDelete, onClose }: RowEditorPro
     title: isNew ? t('editor.createTitle') : t('editor.editTitle'),
     submitLabel: t('editor.save'),
     subjects: [...subjects, ...scannedSubjects],
-    children: !isNew && <RowSource source={row.source} onDelete={deleteRow} />,
+    children: !isNew && <RowSource row={row} photoUri={photoUri} onDelete={deleteRow} />,
     onClose,
   };
 

@@ -149,6 +149,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       flexShrink: 1,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
+      boxShadow: `0 -1px 0 ${colors.divider}`,
       backgroundColor: colors.background,
     },
     handle: {

@@ -11,9 +11,10 @@ type SwitchRowProps = {
   onChange: (value: boolean) => void;
 } & Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'>;
 
-const THUMB_SIZE = 24;
+const THUMB_SIZE = 20;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
+const TRACK_BORDER_WIDTH = 2;
 
 /** A setting that the whole row toggles. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
@@ -34,7 +35,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.activeTrack]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
         </View>
       }
     />
@@ -44,17 +45,19 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     track: {
-      width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+      width: THUMB_SIZE + THUMB_TRAVEL + 2 * (TRACK_PADDING + TRACK_BORDER_WIDTH),
       padding: TRACK_PADDING,
       borderRadius: RADII.pill,
-      backgroundColor: colors.inputBorder,
+      borderWidth: TRACK_BORDER_WIDTH,
+      borderColor: colors.inputBorder,
     },
-    activeTrack: { backgroundColor: colors.primary },
+    activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
     thumb: {
       width: THUMB_SIZE,
       height: THUMB_SIZE,
       borderRadius: RADII.pill,
-      backgroundColor: colors.onPrimary,
+      backgroundColor: colors.inputBorder,
     },
+    activeThumb: { backgroundColor: colors.onPrimary },
   }),
 );

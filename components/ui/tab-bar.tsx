@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      justifyContent: 'space-around',
       paddingTop: 6,
       paddingHorizontal: 6,
       borderTopWidth: 1,
@@ -73,13 +74,12 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     // Tabs share the width equally, except that the longest label keeps its own on a narrow phone.
     tab: {
-      flexGrow: 1,
-      minWidth: '18%',
+      minWidth: '19%',
       minHeight: 52,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
-      paddingHorizontal: SPACING.xs,
+      paddingHorizontal: 2,
       borderRadius: RADII.button,
     },
     focusedTab: { backgroundColor: colors.tint },

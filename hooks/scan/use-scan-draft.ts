@@ -4,9 +4,8 @@ import { useRef, useState } from 'react';
 import { useAccount } from '@/contexts/account-context';
 import { usePhotoFiles } from '@/hooks/photo/use-photo-files';
 import { useDraft } from '@/hooks/sync/use-draft';
-import type { LocalPhoto } from '@/lib/photo/render-photo';
 import { slotsCollection } from '@/lib/planner/collections';
-import { removePhotos, type ScanDraft, type ScanStep } from '@/lib/scan/scan-draft';
+import { removePhotos, type ScanDraft, type ScanPhoto, type ScanStep } from '@/lib/scan/scan-draft';
 
 export type ScanDraftControls = {
   draft: ScanDraft;
@@ -14,7 +13,7 @@ export type ScanDraftControls = {
   updateDraft: (update: (draft: ScanDraft) => ScanDraft) => void;
   showStep: (step: ScanStep) => void;
   /** Removes the photos, their files and their rows. */
-  discardPhotos: (photos: readonly LocalPhoto[]) => void;
+  discardPhotos: (photos: readonly ScanPhoto[]) => void;
   discardDraft: () => void;
 };
 

@@ -48,8 +48,8 @@ export function useScanReading({ draft, updateDraft }: ScanDraftControls): ScanR
       body: buildScanRequest(uploads, timetable, today),
     });
     const { rows } = await api.sendRequest(request, { signal, timeout: SCAN_TIMEOUT_MS });
-    return uploads.map(({ uri, mediaUrl }) => ({
-      photoUri: uri,
+    return uploads.map(({ id, mediaUrl }) => ({
+      photoId: id,
       rows: rows.filter((row) => row.media_url === mediaUrl),
     }));
   }

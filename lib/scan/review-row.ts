@@ -17,7 +17,7 @@ type RowBase = {
   /** Also the id of the slot or item that the row becomes. */
   id: string;
   /** Null for a row that was added by hand. */
-  source: { photoUri: string; box: Region; confidence: number } | null;
+  source: { photoId: string; box: Region; confidence: number } | null;
   /** Whether the student has corrected or approved the row. */
   isVerified: boolean;
 };
@@ -55,10 +55,10 @@ function truncateText(text: string | null, maxLength: number): string {
   return [...(text ?? '').trim()].slice(0, maxLength).join('');
 }
 
-export function toReviewRow(row: ScanRow, id: string, photoUri: string): ReviewRow {
+export function toReviewRow(row: ScanRow, id: string, photoId: string): ReviewRow {
   const base = {
     id,
-    source: { photoUri, box: row.bounding_box, confidence: row.confidence },
+    source: { photoId, box: row.bounding_box, confidence: row.confidence },
     isVerified: false,
   };
   const subject = truncateText(row.subject, MAX_SUBJECT_LENGTH);

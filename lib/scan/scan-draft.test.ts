@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildItemRow,
-  buildItemScanRow,
-  buildReviewDraft,
-  PHOTO_URI,
-} from '@/tests/support/scan-builders';
+import { buildItemRow, buildItemScanRow, buildReviewDraft } from '@/tests/support/scan-builders';
 
 import { createEmptyRow } from './review-row';
 import {
@@ -18,18 +13,22 @@ import {
   saveRow,
 } from './scan-draft';
 
-const SECOND_PAGE = { uri: 'second-page.jpg' };
+const SECOND_PAGE = {
+  id: 'second-page',
+  uri: 'second-page.jpg',
+  documentType: 'homework',
+} as const;
 
 test('only the photos added since the last reading are unread', () => {
-  const draft = addPhoto(buildReviewDraft([buildItemRow()]), SECOND_PAGE, 'homework');
+  const draft = addPhoto(buildReviewDraft([buildItemRow()]), SECOND_PAGE);
 
   expect(listUnreadPhotos(draft)).toMatchObject([SECOND_PAGE]);
 });
 
 test('reading another page keeps the corrected rows of the first', () => {
   const correctedRow = { ...buildItemRow(), isVerified: true };
-  const draft = addPhoto(buildReviewDraft([correctedRow]), SECOND_PAGE, 'homework');
-  const reading = { photoUri: SECOND_PAGE.uri, rows: [buildItemScanRow({ title: 'Poésie' })] };
+  const draft = addPhoto(buildReviewDraft([correctedRow]), SECOND_PAGE);
+  const reading = { photoId: SECOND_PAGE.id, rows: [buildItemScanRow({ title: 'Poésie' })] };
 
   expect(addReadings(draft, [reading], randomUUID).rows).toMatchObject([
     correctedRow,
@@ -38,8 +37,8 @@ test('reading another page keeps the corrected rows of the first', () => {
 });
 
 test('a photo that gave no rows is unreadable', () => {
-  const draft = addPhoto(buildReviewDraft([buildItemRow()]), SECOND_PAGE, 'homework');
-  const readDraft = addReadings(draft, [{ photoUri: SECOND_PAGE.uri, rows: [] }], randomUUID);
+  const draft = addPhoto(buildReviewDraft([buildItemRow()]), SECOND_PAGE);
+  const readDraft = addReadings(draft, [{ photoId: SECOND_PAGE.id, rows: [] }], randomUUID);
 
   expect(listUnreadablePhotos(readDraft)).toMatchObject([SECOND_PAGE]);
 });
@@ -48,7 +47,7 @@ test('removing a photo removes its rows and keeps those added by hand', () => {
   const manualRow = createEmptyRow('item', randomUUID());
   const draft = buildReviewDraft([buildItemRow(), manualRow]);
 
-  expect(removePhotos(draft, [{ uri: PHOTO_URI }]).rows).toEqual([manualRow]);
+  expect(removePhotos(draft, draft.photos).rows).toEqual([manualRow]);
 });
 
 test('a removed row can be restored at its index', () => {

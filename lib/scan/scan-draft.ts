@@ -8,6 +8,7 @@ export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 export type ScanStep = DocumentType | 'review';
 
 export type ScanPhoto = LocalPhoto & {
+  id: string;
   documentType: DocumentType;
   /** How many rows the server read on it, or null until it has been read. */
   rowCount: number | null;
@@ -23,7 +24,7 @@ export type ScanDraft = {
 };
 
 /** The server's rows for one photo. */
-export type PhotoReading = { photoUri: string; rows: ScanRow[] };
+export type PhotoReading = { photoId: string; rows: ScanRow[] };
 
 export const MAX_PHOTO_COUNTS: Record<DocumentType, number> = { timetable: 1, homework: 7 };
 
@@ -43,21 +44,20 @@ export function listUnreadablePhotos(draft: ScanDraft): ScanPhoto[] {
   return draft.photos.filter((photo) => photo.rowCount === 0);
 }
 
-export function addPhoto(
-  draft: ScanDraft,
-  photo: LocalPhoto,
-  documentType: DocumentType,
-): ScanDraft {
-  return { ...draft, photos: [...draft.photos, { ...photo, documentType, rowCount: null }] };
+export function findRowPhoto(photos: readonly ScanPhoto[], row: ReviewRow): ScanPhoto | undefined {
+  return photos.find(({ id }) => id === row.source?.photoId);
+}
+
+export function addPhoto(draft: ScanDraft, photo: Omit<ScanPhoto, 'rowCount'>): ScanDraft {
+  return { ...draft, photos: [...draft.photos, { ...photo, rowCount: null }] };
 }
 
 /** The rows that were read from the photos go with them. */
-export function removePhotos(draft: ScanDraft, photos: readonly LocalPhoto[]): ScanDraft {
-  const removedUris = new Set<string | undefined>(photos.map(({ uri }) => uri));
+export function removePhotos(draft: ScanDraft, photos: readonly ScanPhoto[]): ScanDraft {
   return {
     ...draft,
-    photos: draft.photos.filter(({ uri }) => !removedUris.has(uri)),
-    rows: draft.rows.filter(({ source }) => !removedUris.has(source?.photoUri)),
+    photos: draft.photos.filter((photo) => !photos.some(({ id }) => id === photo.id)),
+    rows: draft.rows.filter((row) => !findRowPhoto(photos, row)),
   };
 }
 
@@ -67,16 +67,16 @@ export function addReadings(
   readings: readonly PhotoReading[],
   createId: () => string,
 ): ScanDraft {
-  const rowCounts = new Map(readings.map(({ photoUri, rows }) => [photoUri, rows.length]));
-  const newRows = readings.flatMap(({ photoUri, rows }) =>
-    rows.map((row) => toReviewRow(row, createId(), photoUri)),
+  const rowCounts = new Map(readings.map(({ photoId, rows }) => [photoId, rows.length]));
+  const newRows = readings.flatMap(({ photoId, rows }) =>
+    rows.map((row) => toReviewRow(row, createId(), photoId)),
   );
   return {
     ...draft,
     step: 'review',
     photos: draft.photos.map((photo) => ({
       ...photo,
-      rowCount: rowCounts.get(photo.uri) ?? photo.rowCount,
+      rowCount: rowCounts.get(photo.id) ?? photo.rowCount,
     })),
     rows: [...draft.rows, ...newRows],
   };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { toReviewRow, type ReviewRow, type ScanRow } from '@/lib/scan/review-row';
 import type { ScanDraft } from '@/lib/scan/scan-draft';
 
-export const PHOTO_URI = 'dev/samples/homework.jpg';
+const PHOTO = { id: 'first-page', uri: 'first-page.jpg', documentType: 'homework' } as const;
 
 function buildScanRow(fields: Partial<ScanRow>): ScanRow {
   return {
@@ -32,15 +32,15 @@ export function buildSlotScanRow(fields: Partial<ScanRow> = {}): ScanRow {
 }
 
 export function buildItemRow(fields: Partial<ScanRow> = {}): ReviewRow {
-  return toReviewRow(buildItemScanRow(fields), randomUUID(), PHOTO_URI);
+  return toReviewRow(buildItemScanRow(fields), randomUUID(), PHOTO.id);
 }
 
 export function buildSlotRow(fields: Partial<ScanRow> = {}): ReviewRow {
-  return toReviewRow(buildSlotScanRow(fields), randomUUID(), PHOTO_URI);
+  return toReviewRow(buildSlotScanRow(fields), randomUUID(), PHOTO.id);
 }
 
 /** Returns a draft whose one photo has been read as `rows`. */
 export function buildReviewDraft(rows: ReviewRow[]): ScanDraft {
-  const photo = { uri: PHOTO_URI, documentType: 'homework', rowCount: rows.length } as const;
+  const photo = { ...PHOTO, rowCount: rows.length };
   return { id: randomUUID(), step: 'review', photos: [photo], rows };
 }
