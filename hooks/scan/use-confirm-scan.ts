@@ -7,8 +7,8 @@ import { updateProfileEdit } from '@/lib/account/profile-collection';
 import { buildRequest, type Schema } from '@/lib/api/api-request';
 import { IDEMPOTENT_REQUEST } from '@/lib/api/http-client';
 import { itemsCollection, slotsCollection } from '@/lib/planner/collections';
-import { addMissingRows } from '@/lib/sync/rows';
 import { buildConfirmRequest, type Confirmation } from '@/lib/scan/scan-requests';
+import { addMissingRows } from '@/lib/sync/rows';
 
 type ConfirmReply = Schema<'ScanConfirmReply'>;
 

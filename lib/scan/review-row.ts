@@ -1,3 +1,4 @@
+import { MAX_SUBJECT_LENGTH } from '@/constants/subjects';
 import type { Schema } from '@/lib/api/api-request';
 import type { Region } from '@/lib/photo/photo-geometry';
 import {
@@ -8,7 +9,6 @@ import {
   type ItemFormValues,
   type SlotFormValues,
 } from '@/lib/planner/form-values';
-import { MAX_SUBJECT_LENGTH } from '@/constants/subjects';
 
 export type ScanRow = Schema<'ScanRow'>;
 export type RowKind = ReviewRow['kind'];
