@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
-import { capitalizeFirstLetter, formatLongDate } from '@/lib/dates/format-date';
+import { capitalizeFirstLetter, formatDate, formatLongDate } from '@/lib/dates/format-date';
 import { formatDateRange, joinDetails } from '@/lib/planner/day-labels';
 import { getWeekRotation, hasRotatingSlots, type Timetable } from '@/lib/planner/timetable';
 import { getWeekRange } from '@/lib/planner/week-agenda';
@@ -21,6 +22,10 @@ type PlannerHeaderProps = {
   onScan: () => void;
 };
 
+/** Below this width, the full dates would wrap beside the two buttons. */
+const MIN_WIDTH_FOR_FULL_DATES = 375;
+const MAX_TITLE_LENGTH = 15;
+
 export function PlannerHeader({
   displayName,
   date,
@@ -31,15 +36,18 @@ export function PlannerHeader({
   onScan,
 }: PlannerHeaderProps): ReactElement {
   const { t } = useTranslation('planner');
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_DATES;
+  const dayLabel = isNarrow ? formatDate(date, 'EEE d MMM') : formatLongDate(date);
+  const weekLabel = formatDateRange(getWeekRange(date), isNarrow ? 0 : MAX_TITLE_LENGTH);
   const isDayView = view === 'day';
   const rotation =
     hasRotatingSlots(timetable.slots) && getWeekRotation(date, timetable.weekAMonday);
 
   return (
     <TabHeader
-      title={isDayView ? t('greeting', { name: displayName }) : formatDateRange(getWeekRange(date))}
+      title={isDayView ? t('greeting', { name: displayName }) : weekLabel}
       subtitle={joinDetails(
-        isDayView && capitalizeFirstLetter(formatLongDate(date)),
+        isDayView && capitalizeFirstLetter(dayLabel),
         rotation && t('week.rotation', { rotation }),
       )}
       actions={

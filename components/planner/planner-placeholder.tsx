@@ -53,7 +53,7 @@ export function PlannerPlaceholder({
     >
       {isLoaded && (
         <EmptyState
-          illustration="planner"
+          illustration="scan"
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: t('actions.scan'), icon: 'camera', onPress: onScan }}

@@ -37,3 +37,7 @@ test.each([
 ])('room %s reads "%s"', (room, expected) => {
   expect(formatRoom(room)).toBe(expected);
 });
+
+test('a range that is too long abbreviates its month', () => {
+  expect(formatDateRange({ from: '2027-09-20', to: '2027-09-26' }, 15)).toBe('20 – 26 sept.');
+});

@@ -43,11 +43,13 @@ export function formatRelativeWeek(date: CalendarDate, today: CalendarDate): str
   return i18n.t(weekCount > 0 ? 'planner:week.future' : 'planner:week.past', { count });
 }
 
-/** Returns "11 – 17 janvier" or "25 janv. – 7 févr.". */
-export function formatDateRange({ from, to }: DateRange): string {
+/** Returns "11 – 17 janvier", "11 – 17 janv." past `maxLength`, or "25 janv. – 7 févr.". */
+export function formatDateRange({ from, to }: DateRange, maxLength = Infinity): string {
   if (from === to) return formatDayAndMonth(to);
   if (formatDate(from, 'yyyy-MM') === formatDate(to, 'yyyy-MM')) {
-    return `${formatDayAndMonth(from).split(' ')[0]} – ${formatDayAndMonth(to)}`;
+    const [firstDay] = formatDayAndMonth(from).split(' ');
+    const text = `${firstDay} – ${formatDayAndMonth(to)}`;
+    return text.length <= maxLength ? text : `${firstDay} – ${formatDate(to, 'd MMM')}`;
   }
   return `${formatDate(from, 'd MMM')} – ${formatDate(to, 'd MMM')}`;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { doRangesOverlap, layOutOverlaps } from './overlap-layout';
+import { doRangesOverlap, layOutOverlaps, listGridHours } from './overlap-layout';
 
 function formatColumns(...ranges: [number, number][]): string[] {
   return layOutOverlaps(ranges.map(([start, end]) => ({ start, end }))).map(
@@ -40,4 +40,13 @@ test('no block ever covers another', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('the grid grows to hold an early class and a session that crosses midnight', () => {
+  const hours = listGridHours([
+    { start: 450, end: 510 },
+    { start: 1425, end: 1455 },
+  ]);
+
+  expect([hours[0], hours.at(-1)]).toEqual([7, 23]);
 });

@@ -12,7 +12,7 @@ import {
   TIME_ZONES,
 } from '@/tests/support/planner-builders';
 
-import { computeReviewSessions, planNewItems, type ScheduleContext } from './review-schedule';
+import { computeReviewSessions, findMoveProblem, planNewItems, type ScheduleContext } from './review-schedule';
 
 function computeStarts(dueDate: string, fields: Partial<ScheduleContext> = {}): string[] {
   const context = buildScheduleContext(fields);
@@ -138,4 +138,22 @@ test('tests planned together never share a start, and each is reviewed before it
     }),
     { seed: 1, numRuns: 40 },
   );
+});
+
+describe('moving a session at 16:00 on 13 January', () => {
+  const clock = { date: '2027-01-13', time: '16:00' };
+
+  test.each([
+    ['2027-01-12', '18:00', 'pastDay'],
+    ['2027-01-13', '15:59', 'pastTime'],
+    ['2027-01-13', '16:00', null],
+    ['2027-01-18', '07:00', null],
+    ['2027-01-19', '07:00', 'afterTest'],
+  ])('to %s %s, for a test on the 18th, has the problem %s', (date, time, expected) => {
+    expect(findMoveProblem({ date, time }, '2027-01-18', clock)).toBe(expected);
+  });
+
+  test('any future day is allowed once the test is past', () => {
+    expect(findMoveProblem({ date: '2027-01-19', time: '07:00' }, '2027-01-11', clock)).toBeNull();
+  });
 });

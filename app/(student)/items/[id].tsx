@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HomeworkDetails } from '@/components/planner/homework-details';
 import { ItemSheet } from '@/components/planner/item-sheet';
 import { ItemSummary } from '@/components/planner/item-summary';
 import { MissingRowScreen } from '@/components/planner/missing-row-screen';
@@ -70,6 +71,15 @@ function ItemDetail({ item, onRefresh }: ItemDetailProps): ReactElement {
       }
     >
       <ItemSummary item={item} today={today} />
+      {item.type === 'homework' && (
+        <HomeworkDetails
+          homework={item}
+          timetable={timetable}
+          today={today}
+          onPostpone={(due_date) => void updateItem(item, { due_date })}
+          onConvertToTest={() => void updateItem(item, { type: 'test' })}
+        />
+      )}
       {item.type === 'test' && (
         <TestSessions
           test={item}
