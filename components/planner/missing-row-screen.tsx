@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadFallback } from '@/components/sync/load-fallback';
 import { EmptyState } from '@/components/ui/empty-state';
 import { navigateBack, StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonList } from '@/components/ui/skeleton';
-
-import { LoadFailure } from './load-failure';
 
 type MissingRowScreenProps = {
   /** `data` is null for a deleted row, and undefined while the row is unknown. */
@@ -17,14 +15,14 @@ type MissingRowScreenProps = {
 
 /** The screen of an item or a session that is loading, could not load, or no longer exists. */
 export function MissingRowScreen({
-  result: { data, error, refetch },
+  result,
   deletedTitle,
   deletedMessage,
 }: MissingRowScreenProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <Screen header={<StackHeader />}>
-      {data === null && (
+      {result.data === null && (
         <EmptyState
           illustration="noResults"
           title={deletedTitle}
@@ -32,8 +30,7 @@ export function MissingRowScreen({
           action={{ label: t('actions.close'), onPress: navigateBack }}
         />
       )}
-      {data === undefined &&
-        (error ? <LoadFailure error={error} onRetry={refetch} /> : <SkeletonList />)}
+      {result.data === undefined && <LoadFallback source={result} />}
     </Screen>
   );
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { LoadFallback } from '@/components/sync/load-fallback';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup, SkeletonList } from '@/components/ui/skeleton';
 import { RADII, SPACING } from '@/constants/theme';
-
-import { LoadFailure } from './load-failure';
 
 type PlannerPlaceholderProps = {
   isLoaded: boolean;
@@ -51,7 +50,7 @@ export function PlannerPlaceholder({
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     >
-      {isLoaded && (
+      {isLoaded ? (
         <EmptyState
           illustration="scan"
           title={t('empty.title')}
@@ -59,9 +58,7 @@ export function PlannerPlaceholder({
           action={{ label: t('actions.scan'), icon: 'camera', onPress: onScan }}
           secondaryAction={{ label: t('actions.addByHand'), onPress: onAddByHand }}
         />
-      )}
-      {!isLoaded &&
-        (error ? <LoadFailure error={error} onRetry={onRefresh} /> : <PlannerSkeleton />)}
+      ) : (<LoadFallback source={{ error, refetch: onRefresh }} skeleton={<PlannerSkeleton />} />)}
     </ScrollView>
   );
 }

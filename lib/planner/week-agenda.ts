@@ -33,19 +33,12 @@ export function getWeekRange(date: CalendarDate): DateRange {
 }
 
 export function buildDayAgenda(data: PlannerData, date: CalendarDate): DayAgenda {
-  const range = { from: date, to: date };
-  return {
-    date,
-    holiday: findHoliday(data.timetable.holidays, date),
-    slots: listSlotsOnDate(data.timetable, date),
-    items: listItemsInRange(data.items, range),
-    sessions: listSessionsInRange(data.items, range, data.timeZone),
-  };
+  return createDaySelector(data, { from: date, to: date })(date);
 }
 
 /** Returns Monday to Sunday of the week that holds `date`. */
 export function buildWeekAgenda(data: PlannerData, date: CalendarDate): DayAgenda[] {
-  return listWeekDates(date).map((weekDate) => buildDayAgenda(data, weekDate));
+  return listWeekDates(date).map(createDaySelector(data, getWeekRange(date)));
 }
 
 /**
@@ -81,6 +74,22 @@ export function listSessionsToCatchUp(data: PlannerData, today: CalendarDate): S
     ({ session, test }) =>
       session.status !== 'done' && test.type === 'test' && !test.done && test.due_date > today,
   );
+}
+
+/** Scans the items once for all the days of `range`. */
+function createDaySelector(
+  { items, timetable, timeZone }: PlannerData,
+  range: DateRange,
+): (date: CalendarDate) => DayAgenda {
+  const dueItems = listItemsInRange(items, range);
+  const sessions = listSessionsInRange(items, range, timeZone);
+  return (date) => ({
+    date,
+    holiday: findHoliday(timetable.holidays, date),
+    slots: listSlotsOnDate(timetable, date),
+    items: dueItems.filter((item) => item.due_date === date),
+    sessions: sessions.filter((session) => session.date === date),
+  });
 }
 
 function listItemsInRange(items: readonly PlannerItem[], { from, to }: DateRange): PlannerItem[] {

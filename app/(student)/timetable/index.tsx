@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadFailure } from '@/components/planner/load-failure';
+import { LoadFallback } from '@/components/sync/load-fallback';
 import { SlotEditor, type SlotEditorTarget } from '@/components/timetable/slot-editor';
 import { WeekdayPicker } from '@/components/timetable/weekday-picker';
 import { WeekdaySchedule } from '@/components/timetable/weekday-schedule';
@@ -12,7 +12,6 @@ import { FloatingButton } from '@/components/ui/floating-button';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonList } from '@/components/ui/skeleton';
 import { useToday } from '@/hooks/dates/use-now';
 import { useTimetable } from '@/hooks/planner/use-timetable';
 import { useTimetableActions } from '@/hooks/planner/use-timetable-actions';
@@ -75,7 +74,7 @@ export default function TimetableScreen(): ReactElement {
       </ChipRow>
       <WeekdayPicker value={weekday} onChange={setWeekday} />
       {isLoaded && <WeekdaySchedule slots={slots} weekday={weekday} onOpenSlot={setSlotTarget} />}
-      {!isLoaded && (error ? <LoadFailure error={error} onRetry={refetch} /> : <SkeletonList />)}
+      {!isLoaded && <LoadFallback source={{ error, refetch }} />}
       <ActionMenu
         visible={isChoosingRotation}
         title={t('rotation.question')}
