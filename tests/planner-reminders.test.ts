@@ -68,7 +68,9 @@ async function listPendingReminders(phone: TestPhone): Promise<string[]> {
 function listFuturePlannedSessions(phone: TestPhone): string[] {
   return phone.items
     .flatMap((item) => item.sessions)
-    .filter(({ status, scheduled_at }) => status === 'planned' && new Date(scheduled_at) > new Date())
+    .filter(
+      ({ status, scheduled_at }) => status === 'planned' && new Date(scheduled_at) > new Date(),
+    )
     .map(({ scheduled_at, id }) => `${new Date(scheduled_at).toISOString()} ${id}`)
     .sort();
 }

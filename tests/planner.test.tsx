@@ -84,7 +84,9 @@ describe('adding by hand', () => {
   });
 
   test('sessions show when notifications are denied', async () => {
-    await openApp({ services: { pushGateway: createFakePushGateway({ isPermissionGranted: false }) } });
+    await openApp({
+      services: { pushGateway: createFakePushGateway({ isPermissionGranted: false }) },
+    });
 
     await addFirstTest('2038-01-12');
 
@@ -131,7 +133,9 @@ describe('the day', () => {
 
     await pressRadio(/Semaine\sB/);
 
-    await waitFor(() => expect(listButtonLabels(/8:00 – 9:00/)).toEqual([expect.stringMatching(/^EPS/)]));
+    await waitFor(() =>
+      expect(listButtonLabels(/8:00 – 9:00/)).toEqual([expect.stringMatching(/^EPS/)]),
+    );
   });
 });
 

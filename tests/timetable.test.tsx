@@ -18,7 +18,9 @@ function openRoute(route: string) {
 }
 
 function waitForSaved(path: '/slots' | '/me', expected: object) {
-  return waitFor(async () => expect(await account.api.request('get', path)).toMatchObject(expected));
+  return waitFor(async () =>
+    expect(await account.api.request('get', path)).toMatchObject(expected),
+  );
 }
 
 test('a class of week B is added on the weekday that is shown', async () => {

@@ -58,7 +58,9 @@ export function PlannerPlaceholder({
           action={{ label: t('actions.scan'), icon: 'camera', onPress: onScan }}
           secondaryAction={{ label: t('actions.addByHand'), onPress: onAddByHand }}
         />
-      ) : (<LoadFallback source={{ error, refetch: onRefresh }} skeleton={<PlannerSkeleton />} />)}
+      ) : (
+        <LoadFallback source={{ error, refetch: onRefresh }} skeleton={<PlannerSkeleton />} />
+      )}
     </ScrollView>
   );
 }

@@ -23,6 +23,8 @@ export function SessionBlock({ scheduled, onOpen }: SessionBlockProps): ReactEle
   const { tones } = useTheme();
   const { session, test } = scheduled;
   const { icon, tone } = SESSION_APPEARANCES[session.status];
+  const { foreground, surface } = tones[tone];
+  const isPlanned = session.status === 'planned';
   const status = t(`status.${session.status}`);
 
   return (
@@ -30,13 +32,22 @@ export function SessionBlock({ scheduled, onOpen }: SessionBlockProps): ReactEle
       aria-label={[t('title'), test.title, formatSessionStart(scheduled), status].join(', ')}
       hitSlop={HIT_SLOP}
       onPress={() => onOpen(session)}
-      style={[styles.block, { backgroundColor: tones[tone].foreground }]}
+      style={[
+        styles.block,
+        { borderColor: foreground, backgroundColor: isPlanned ? foreground : surface },
+      ]}
     >
-      <Icon name={icon} size={14} color="onPrimary" />
+      <Icon name={icon} size={14} color={isPlanned ? 'onPrimary' : tone} />
     </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: BLOCK_RADIUS },
+  block: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: BLOCK_RADIUS,
+  },
 });

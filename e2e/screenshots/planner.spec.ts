@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { seedPlanner } from '@/dev/seed/planner';
 import { createTestStudent } from '@/dev/seed/test-accounts';
+import { saveHomework, saveSlot, saveTest } from '@/tests/support/planner-seeds';
 
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
@@ -62,6 +63,25 @@ test('adding during a class', async ({ app, page, capture }) => {
   await page.getByRole('radio', { name: 'Maths' }).click();
   await getButton(page, 'Ajouter le contrôle').click();
   await capture('planner-item-form');
+});
+
+test('a late evening before a test', async ({ app, page, capture }) => {
+  const account = await createTestStudent({ display_name: 'Étoile filante du matin' });
+  const title = 'Rédiger un paragraphe argumenté sur les causes de la Révolution française';
+  await saveHomework(account, { title, subject: 'Histoire-Géographie', due_date: '2038-01-08' });
+  await saveTest(account, { due_date: '2038-01-14' }, ['2038-01-11 18:00']);
+  await saveSlot(account, { weekday: 3, subject: 'SVT', week_rotation: 'A' });
+  await saveSlot(account, { weekday: 3, subject: 'Théâtre', week_rotation: 'B' });
+  await app.open({ account, now: `${TODAY}T21:00+01:00` });
+  await page.getByText('En retard').waitFor();
+  await capture('planner-rotation-prompt');
+
+  await page.getByRole('radio', { name: /Semaine\sB/ }).click();
+  await capture('planner-overdue');
+
+  await getButton(page, /^Révision, /).click();
+  await getButton(page, 'Commencer').waitFor();
+  await capture('planner-session-missed');
 });
 
 test('item detail', async ({ app, page, capture }) => {

@@ -12,7 +12,12 @@ import {
   TIME_ZONES,
 } from '@/tests/support/planner-builders';
 
-import { computeReviewSessions, findMoveProblem, planNewItems, type ScheduleContext } from './review-schedule';
+import {
+  computeReviewSessions,
+  findMoveProblem,
+  planNewItems,
+  type ScheduleContext,
+} from './review-schedule';
 
 function computeStarts(dueDate: string, fields: Partial<ScheduleContext> = {}): string[] {
   const context = buildScheduleContext(fields);

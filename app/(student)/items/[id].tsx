@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TestChapterSection } from '@/components/chapter/test-chapter-section';
 import { HomeworkDetails } from '@/components/planner/homework-details';
 import { ItemSheet } from '@/components/planner/item-sheet';
 import { ItemSummary } from '@/components/planner/item-summary';
@@ -88,6 +89,7 @@ function ItemDetail({ item, onRefresh }: ItemDetailProps): ReactElement {
           onReviewNow={() => void reviewNow(item)}
         />
       )}
+      {item.type === 'test' && <TestChapterSection test={item} />}
       {editedItem && (
         <ItemSheet
           title={t(`form.edit.${editedItem.type}`)}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SessionProgramme } from '@/components/chapter/session-programme';
 import { MissingRowScreen } from '@/components/planner/missing-row-screen';
 import { CountdownRing } from '@/components/review-session/countdown-ring';
 import { MoveSessionSheet } from '@/components/review-session/move-session-sheet';
@@ -86,6 +87,7 @@ function OpenSession({ scheduled }: SessionProps): ReactElement {
         tone={getSubjectAppearance(test.subject).tone}
       />
       <SessionNotice scheduled={scheduled} today={clock.date} timerState={reading.state} />
+      <SessionProgramme test={test} />
       {isMoving && (
         <MoveSessionSheet
           scheduled={scheduled}
