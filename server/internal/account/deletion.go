@@ -61,7 +61,12 @@ func (h handlers) purgeAccounts(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list the accounts to purge: %w", err)
 	}
-	var failures []error
+	if len(profileIDs) == 0 {
+		return nil
+	}
+
+	// No foreign key leads to the jobs that name the accounts' rows.
+	failures := []error{h.Jobs.DeleteFinishedJobs(ctx)}
 	for _, id := range profileIDs {
 		if err := h.purgeAccount(db, id); err != nil {
 			failures = append(failures, fmt.Errorf("purge account %s: %w", id, err))

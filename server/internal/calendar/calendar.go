@@ -4,6 +4,7 @@ package calendar
 
 import (
 	"fmt"
+	"path"
 	"sync"
 	"time"
 	_ "time/tzdata" // Makes every IANA zone available whatever the host has installed.
@@ -25,8 +26,8 @@ func LoadLocation(name string) (*time.Location, error) {
 	if cached, isCached := locationsByName.Load(name); isCached {
 		return cached.(*time.Location), nil
 	}
-	// The time package gives these two names a meaning that depends on the host.
-	if name == "" || name == "Local" {
+	// The time package also accepts "", "Local" and any path that leads to a zone file.
+	if name == "Local" || name != path.Clean(name) {
 		return nil, fmt.Errorf("unknown time zone %q", name)
 	}
 	location, err := time.LoadLocation(name)

@@ -21,7 +21,7 @@ func TestWeekStartsOnTheLatestMonday(t *testing.T) {
 }
 
 func TestOnlyIANANamesAreTimeZones(t *testing.T) {
-	for _, name := range []string{"", "Local", "Paris", "Europe", "+01:00", "../UTC"} {
+	for _, name := range []string{"", "Local", "Paris", "Europe", "+01:00", "../UTC", "Europe//Paris"} {
 		_, err := LoadLocation(name)
 		assert.Error(t, err, name)
 	}

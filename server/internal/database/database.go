@@ -5,7 +5,6 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
-	"log/slog"
 	"time"
 
 	_ "github.com/jackc/pgx/v5/stdlib" // Registers the driver named by driverName.
@@ -17,9 +16,8 @@ import (
 )
 
 const (
-	driverName         = "pgx"
-	slowQueryThreshold = time.Second
-	maxIdleTime        = 5 * time.Minute
+	driverName  = "pgx"
+	maxIdleTime = 5 * time.Minute
 )
 
 // Open connects to the database. GORM reads now for its timestamps. The caller closes the pool.
@@ -36,13 +34,8 @@ func Open(ctx context.Context, settings config.Database, now func() time.Time) (
 		NowFunc:                now,
 		TranslateError:         true,
 		SkipDefaultTransaction: true,
-		Logger: logger.NewSlogLogger(slog.Default(), logger.Config{
-			LogLevel:                  logger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			IgnoreRecordNotFoundError: true,
-			// Query values are children's text, which must stay out of the logs.
-			ParameterizedQueries: true,
-		}),
+		// GORM's logger would print query values, which are children's text. Callers log errors.
+		Logger: logger.Discard,
 	})
 	if err != nil {
 		pool.Close()

@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverdatabasesql"
+	"github.com/riverqueue/river/rivertype"
 	"gorm.io/gorm"
 
 	"buvard/server/internal/config"
@@ -24,6 +25,7 @@ const GenerationQueue = "generation"
 const (
 	defaultWorkerCount = 4
 	defaultMaxAttempts = 3
+	deletionBatchSize  = 1000
 	// softStopTimeout is how long running jobs may go on during a shutdown.
 	softStopTimeout = 10 * time.Second
 )
@@ -87,6 +89,21 @@ func (queue *Queue) Start(ctx context.Context, pool *sql.DB, databaseURL string,
 func (queue *Queue) Stop(ctx context.Context) error {
 	defer queue.listenerPool.Close()
 	return queue.client.Stop(ctx)
+}
+
+// DeleteFinishedJobs forgets the arguments and the errors of every job that will not run again.
+func (queue *Queue) DeleteFinishedJobs(ctx context.Context) error {
+	finished := river.NewJobDeleteManyParams().First(deletionBatchSize).
+		States(rivertype.JobStateCompleted, rivertype.JobStateCancelled, rivertype.JobStateDiscarded)
+	for {
+		deleted, err := queue.client.JobDeleteMany(ctx, finished)
+		if err != nil {
+			return fmt.Errorf("delete finished jobs: %w", err)
+		}
+		if len(deleted.Jobs) < deletionBatchSize {
+			return nil
+		}
+	}
 }
 
 // Enqueue inserts a job in the transaction tx, so that it runs only if tx commits. Its arguments

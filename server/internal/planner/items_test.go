@@ -113,3 +113,33 @@ func TestAccountHoldsAtMostTwentyThousandItems(t *testing.T) {
 	student.Post("/items", buildItem(nil)).RequireStatus(http.StatusCreated)
 	student.Post("/items", buildItem(nil)).RequireError(http.StatusConflict, "limit_reached")
 }
+
+func createChapter(student *servertest.Client) uuid.UUID {
+	id := uuid.New()
+	student.Post("/chapters", object{"id": id, "subject": "Maths", "title": "Fractions", "pages": []object{}}).RequireStatus(http.StatusAccepted)
+	return id
+}
+
+func TestDeletingAChapterUnlinksItsTests(t *testing.T) {
+	t.Parallel()
+	student := servertest.Start(t).CreateStudent()
+	chapterID := createChapter(student)
+	test := createItem(student, object{"chapter_id": chapterID})
+	require.Equal(t, chapterID, test.ChapterID.MustGet())
+
+	student.Delete("/chapters/" + chapterID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.True(t, getItem(student, test.ID).ChapterID.IsNull())
+}
+
+func TestLinkToAChapterDeletedMeanwhileKeepsTheRestOfTheEdit(t *testing.T) {
+	t.Parallel()
+	student := servertest.Start(t).CreateStudent()
+	chapterID := createChapter(student)
+	student.Delete("/chapters/" + chapterID.String()).RequireStatus(http.StatusNoContent)
+
+	edited := patchItem(student, createItem(student, nil).ID, object{"chapter_id": chapterID, "title": "Thalès"})
+
+	assert.True(t, edited.ChapterID.IsNull())
+	assert.Equal(t, "Thalès", edited.Title)
+}

@@ -8,6 +8,7 @@ import (
 	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
+	"testing"
 	"time"
 
 	"github.com/google/uuid"
@@ -105,7 +106,13 @@ func (client *Client) Send(method, path string, body any, options ...RequestOpti
 
 // PostFile sends content to POST /media.
 func (client *Client) PostFile(content []byte) *Response {
-	t := client.server.t
+	client.server.t.Helper()
+	body, contentType := EncodeUpload(client.server.t, content)
+	return client.Post("/media", body, WithHeader(echo.HeaderContentType, contentType))
+}
+
+// EncodeUpload returns the multipart body of POST /media, and its content type.
+func EncodeUpload(t testing.TB, content []byte) ([]byte, string) {
 	t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
@@ -114,7 +121,7 @@ func (client *Client) PostFile(content []byte) *Response {
 	_, err = part.Write(content)
 	require.NoError(t, err)
 	require.NoError(t, form.Close())
-	return client.Post("/media", body.Bytes(), WithHeader(echo.HeaderContentType, form.FormDataContentType()))
+	return body.Bytes(), form.FormDataContentType()
 }
 
 // UploadFile stores content and returns its media URL.
