@@ -4,7 +4,6 @@ import (
 	"math/rand/v2"
 	"net/http"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
@@ -14,6 +13,7 @@ import (
 	"buvard/server/internal/edit"
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/computed"
+	"buvard/server/internal/generator/quiz"
 	"buvard/server/internal/model"
 	"buvard/server/internal/request"
 )
@@ -94,6 +94,5 @@ func drawVariant(topic computed.Topic, grade string, usedStatements []string) ge
 	for drawCount := 1; drawCount < maxVariantDrawCount && slices.Contains(usedStatements, drawn.Statement()); drawCount++ {
 		drawn = computed.GenerateExercise(topic, grade, random)
 	}
-	answer := strings.Join(append(drawn.Steps, "Réponse\u00a0: "+drawn.Result), "\n")
-	return generator.Exercise{Statement: drawn.Statement(), Answer: answer, Topic: string(topic)}
+	return generator.Exercise{Statement: drawn.Statement(), Answer: quiz.FormatSolution(drawn), Topic: string(topic)}
 }

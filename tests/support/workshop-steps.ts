@@ -1,0 +1,22 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createChapter, fetchStudySet } from '@/dev/seed/chapters';
+import { EARTHQUAKES_LESSON } from '@/dev/seed/lessons';
+import { createTestStudent } from '@/dev/seed/test-accounts';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function createStudentWithChapter(lesson = EARTHQUAKES_LESSON) {
+  const account = await createTestStudent();
+  const { chapter, studySet } = await createChapter(account, lesson);
+  return {
+    account,
+    chapter,
+    studySet,
+    route: `/chapters/${chapter.id}`,
+    fetchStudySet: () => fetchStudySet(account, chapter.id),
+    fetchPoints: async () => (await account.api.request('get', '/me')).points,
+  };
+}
