@@ -9,6 +9,7 @@ import {
   estimateDrillMinutes,
   type FlashcardAnswer,
   type FlashcardSchedule,
+  selectDrillCards,
   selectDueFlashcards,
 } from './flashcard-schedule';
 
@@ -80,6 +81,20 @@ describe('selectDueFlashcards', () => {
       buildFlashcard({ id: 'today', box: 2, next_due: TODAY }),
     ];
     expect(selectDueFlashcards(cards, TODAY).map((card) => card.id)).toEqual(['today', 'overdue']);
+  });
+});
+
+describe('selectDrillCards', () => {
+  const cards = Array.from({ length: 30 }, (_, index) =>
+    buildFlashcard({ next_due: index < 25 ? TODAY : '2027-02-01' }),
+  );
+
+  it('drills twenty due cards at a time', () => {
+    expect(selectDrillCards(cards, 'due', TODAY)).toHaveLength(20);
+  });
+
+  it('drills every card of a full review, due or not', () => {
+    expect(selectDrillCards(cards, 'all', TODAY)).toHaveLength(30);
   });
 });
 
