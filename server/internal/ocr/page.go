@@ -137,10 +137,23 @@ func joinSameScript(row []Fragment) []Fragment {
 	var joined []Fragment
 	start := 0
 	for end := 1; end <= len(row); end++ {
-		if end == len(row) || row[end].IsHandwritten != row[start].IsHandwritten {
+		if end == len(row) || isScriptChange(row[end-1], row[end]) {
 			joined = append(joined, JoinFragments(row[start:end]))
 			start = end
 		}
 	}
 	return joined
+}
+
+// isScriptChange reports whether print meets handwriting between two neighbours. A neat word that
+// passed for print differs from the rest of its line neither by size nor by a gap.
+func isScriptChange(left, right Fragment) bool {
+	const maxGapHeights = 5
+	lowHeight, highHeight := min(left.TextHeight, right.TextHeight), max(left.TextHeight, right.TextHeight)
+	printed := left
+	if left.IsHandwritten {
+		printed = right
+	}
+	isApart := 2*highHeight > 3*lowHeight || right.Bounds.Min.X-left.Bounds.Max.X > maxGapHeights*highHeight
+	return left.IsHandwritten != right.IsHandwritten && printed.Confidence >= printConfidence && (isApart || len(printed.Words) > 2)
 }

@@ -51,18 +51,24 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 	if err != nil {
 		return nil, err
 	}
-	// Tesseract is overconfident on neat handwriting, so once a page shows some, every line gets a
-	// second reading.
+	results := make([]*handwriting.Result, len(crops))
 	hasHandwriting := false
-	for _, isSecondPass := range []bool{false, true} {
-		for index, reading := range readings {
-			if err := ctx.Err(); err != nil {
-				return nil, err
-			}
-			if isCertain(reading) == isSecondPass && reading.Handwriting == nil && (!isSecondPass || hasHandwriting) {
-				readings[index] = chooseReading(reading, reader.recognizer.RecognizeLine(crops[index]), crops[index].Rect.Min.X)
-				hasHandwriting = hasHandwriting || isClearHandwriting(readings[index])
-			}
+	for index, printed := range readings {
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
+		if !isCertain(printed) {
+			results[index] = new(reader.recognizer.RecognizeLine(crops[index]))
+			hasHandwriting = hasHandwriting || isClearHandwriting(printed, results[index])
+		}
+	}
+	for index, result := range results {
+		// Tesseract is overconfident on neat handwriting, so a page that shows some is all read twice.
+		if result == nil && hasHandwriting {
+			result = new(reader.recognizer.RecognizeLine(crops[index]))
+		}
+		if result != nil {
+			readings[index] = chooseReading(readings[index], result, crops[index].Rect.Min.X, hasHandwriting)
 		}
 	}
 	return readings, nil

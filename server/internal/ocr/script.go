@@ -12,9 +12,9 @@ const (
 	certainWordConfidence = 0.85
 	// printConfidence is the confidence that Tesseract seldom reaches on handwriting.
 	printConfidence = 0.75
-	// handwritingMargin is the lead in confidence that the handwriting recogniser is granted over a
-	// reading under printConfidence, since Tesseract rates its misreadings of handwriting too high.
-	handwritingMargin = 0.2
+	// scriptMargin is the lead in confidence that handwriting is granted over a reading under
+	// printConfidence, and that print is granted on a page with no clear handwriting.
+	scriptMargin = 0.2
 	// minAgreementScore is the log-likelihood from which both recognisers read the same text.
 	minAgreementScore = -1
 )
@@ -24,31 +24,40 @@ func isCertain(printed Reading) bool {
 		!slices.ContainsFunc(printed.Words, func(word Word) bool { return word.Confidence < certainWordConfidence })
 }
 
-func isClearHandwriting(reading Reading) bool {
-	const minWordCount = 2
-	return reading.IsHandwritten && reading.Confidence >= printConfidence && len(reading.Words) >= minWordCount
+// isClearHandwriting reports whether the handwriting recogniser read a line well, and as something
+// else than Tesseract, which read it poorly.
+func isClearHandwriting(printed Reading, result *handwriting.Result) bool {
+	const minLength, minLead, maxScore = 5, 0.15, -4
+	return len(result.Text) >= minLength && printed.Confidence < printConfidence+minLead/2 &&
+		result.Confidence >= max(printed.Confidence+minLead, printConfidence-minLead) && result.ScoreText(printed.Text) < maxScore
 }
 
 // chooseReading returns the more credible of two readings of one crop. cropLeft is the first column
 // of the crop, from which Word.Left counts.
-func chooseReading(printed Reading, result handwriting.Result, cropLeft int) Reading {
+func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pageHasHandwriting bool) Reading {
 	words := make([]Word, len(result.Words))
 	for index, word := range result.Words {
 		words[index] = Word{Text: word.Text, Confidence: word.Confidence, Left: word.Left - cropLeft, Right: word.Right - cropLeft}
 	}
 	written := NewReading(words, true)
 	looksPrinted := printed.Confidence >= printConfidence
+	advantage := 0.0
+	if !looksPrinted {
+		advantage += scriptMargin
+	}
+	if !pageHasHandwriting {
+		advantage -= scriptMargin
+	}
 	chosen := printed
 	switch {
 	case len(words) == 0:
 		return printed
 	case looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore:
 		chosen = confirmWords(printed, written)
-	case looksPrinted && written.Confidence > printed.Confidence,
-		!looksPrinted && written.Confidence > printed.Confidence-handwritingMargin:
+	case written.Confidence+advantage > printed.Confidence:
 		chosen = written
 	}
-	chosen.Handwriting = &result
+	chosen.Handwriting = result
 	return chosen
 }
 

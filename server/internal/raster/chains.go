@@ -128,11 +128,11 @@ func (chain *glyphChain) findLineOfWords(longerChains []*glyphChain) *glyphChain
 // findLineOfAccent returns the chain of which this one is a large accent or a detached loop, or nil.
 func (chain *glyphChain) findLineOfAccent(longerChains []*glyphChain) *glyphChain {
 	const maxAccentGlyphCount = 2
-	if len(chain.glyphs) > maxAccentGlyphCount {
-		return nil
-	}
 	centre, _ := chain.measureNear(chain.bounds)
 	host := findHost(longerChains, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
+	if host != nil && len(chain.glyphs) > maxAccentGlyphCount && !chain.bounds.In(host.findGlyphsNear(chain.bounds)) {
+		return nil
+	}
 	if host == nil || 3*chain.bounds.Dy() <= 2*host.bounds.Dy() {
 		return host
 	}

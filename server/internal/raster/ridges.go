@@ -8,11 +8,17 @@ import (
 
 // These lengths are multiples of the text scale: the vertical deviation of a typical glyph's ink.
 const (
-	ridgeCellWidth  = 1.5
-	ridgeBlurWidth  = 6.0
-	ridgeBlurHeight = 0.9
+	narrowCellWidth = 1.5
+	wideCellWidth   = 5.0
+	// minTwoLineHeight is the height from which a component may span two lines.
+	minTwoLineHeight = 9.0
+	ridgeBlurHeight  = 0.9
 	// maxRidgeStep is how far a ridge may rise or fall from one cell to the next.
 	maxRidgeStep = 0.7
+)
+
+const (
+	ridgeBlurCells = 4
 	// minRidgeDensity is the blurred share of ink pixels under which a ridge ends.
 	minRidgeDensity = 0.015
 )
@@ -21,7 +27,8 @@ const (
 type ridge struct {
 	firstCell int
 	// rows holds the page row of the crest in each cell from firstCell on.
-	rows []int
+	rows   []int
+	isLine bool
 }
 
 // ridgeMap holds the ridges of an area that is cut into vertical strips, called cells.
@@ -32,8 +39,34 @@ type ridgeMap struct {
 	ridgesByCell [][]int
 }
 
-func traceRidges(components []Component, area image.Rectangle, scale float64) *ridgeMap {
-	ridges := &ridgeMap{left: area.Min.X, cellWidth: max(2, int(ridgeCellWidth*scale))}
+// separateLines returns the letters as glyphs, with those that join two lines of writing cut between
+// them. Narrow cells follow a sloping line. Wide cells come first for the tallest components,
+// because two short words that touch make a single narrow ridge.
+func separateLines(letters []Component, area image.Rectangle, scale float64) []glyph {
+	var pieces []Component
+	var wideRidges *ridgeMap
+	for _, letter := range letters {
+		if float64(letter.Bounds.Dy()) < minTwoLineHeight*scale {
+			pieces = append(pieces, letter)
+			continue
+		}
+		if wideRidges == nil {
+			wideRidges = traceRidges(letters, area, scale, wideCellWidth)
+		}
+		for _, piece := range wideRidges.cutComponent(letter) {
+			pieces = append(pieces, piece.Component)
+		}
+	}
+	ridges := traceRidges(pieces, area, scale, narrowCellWidth)
+	var glyphs []glyph
+	for _, piece := range pieces {
+		glyphs = append(glyphs, ridges.cutComponent(piece)...)
+	}
+	return glyphs
+}
+
+func traceRidges(components []Component, area image.Rectangle, scale, cellWidth float64) *ridgeMap {
+	ridges := &ridgeMap{left: area.Min.X, cellWidth: max(2, int(cellWidth*scale))}
 	density := newGrid(area.Dx()/ridges.cellWidth+1, area.Dy())
 	for _, component := range components {
 		for _, run := range component.Runs {
@@ -43,8 +76,8 @@ func traceRidges(components []Component, area image.Rectangle, scale float64) *r
 		}
 	}
 	radiusY := max(1, int(math.Round(ridgeBlurHeight*scale)))
-	density.blur(ridgeBlurWidth/ridgeCellWidth, radiusY)
-	density.blur(ridgeBlurWidth/ridgeCellWidth, radiusY)
+	density.blur(ridgeBlurCells, radiusY)
+	density.blur(ridgeBlurCells, radiusY)
 	density.blur(0, radiusY/2)
 
 	ridges.ridgesByCell = make([][]int, density.width)
@@ -57,6 +90,7 @@ func traceRidges(components []Component, area image.Rectangle, scale float64) *r
 			}
 		}
 	}
+	ridges.markLines(components)
 	return ridges
 }
 
@@ -110,10 +144,10 @@ func (m *ridgeMap) findNearestRidge(candidates []int, x, y int) int {
 	return nearest
 }
 
-// findLineRidges tells the ridges that carry a line from those that only follow its ascenders or
+// markLines tells the ridges that carry a line from those that only follow its ascenders or
 // the top and bottom of large letters. A true line has glyphs of its own, which no other ridge
 // crosses.
-func (m *ridgeMap) findLineRidges(glyphs []Component) []bool {
+func (m *ridgeMap) markLines(glyphs []Component) {
 	const minOwnShare = 0.25
 	ownAreas, crossedAreas := make([]int, len(m.ridges)), make([]int, len(m.ridges))
 	for _, glyph := range glyphs {
@@ -125,28 +159,22 @@ func (m *ridgeMap) findLineRidges(glyphs []Component) []bool {
 			}
 		}
 	}
-	isLine := make([]bool, len(m.ridges))
 	for index, ownArea := range ownAreas {
-		isLine[index] = float64(ownArea) > minOwnShare*float64(crossedAreas[index])
+		m.ridges[index].isLine = float64(ownArea) > minOwnShare*float64(crossedAreas[index])
 	}
-	return isLine
 }
 
-// cutTouchingLines returns the glyphs, with those that join two lines of writing cut between them.
-func (m *ridgeMap) cutTouchingLines(glyphs []Component) []glyph {
-	isLine := m.findLineRidges(glyphs)
+// cutComponent returns one glyph for each line that crosses a component, centred on that line.
+func (m *ridgeMap) cutComponent(component Component) []glyph {
+	lines := slices.DeleteFunc(m.findCrossingRidges(component.Bounds), func(index int) bool { return !m.ridges[index].isLine })
+	if len(lines) == 0 {
+		return []glyph{newGlyph(component)}
+	}
 	var pieces []glyph
-	for _, component := range glyphs {
-		lines := slices.DeleteFunc(m.findCrossingRidges(component.Bounds), func(index int) bool { return !isLine[index] })
-		if len(lines) == 0 {
-			pieces = append(pieces, newGlyph(component))
-			continue
-		}
-		for _, part := range m.splitComponent(component, lines) {
-			piece := newGlyph(part.Component)
-			piece.centre = float64(m.getRow(part.ridgeIndex, (part.Bounds.Min.X+part.Bounds.Max.X)/2))
-			pieces = append(pieces, piece)
-		}
+	for _, part := range m.splitComponent(component, lines) {
+		piece := newGlyph(part.Component)
+		piece.centre = float64(m.getRow(part.ridgeIndex, (part.Bounds.Min.X+part.Bounds.Max.X)/2))
+		pieces = append(pieces, piece)
 	}
 	return pieces
 }

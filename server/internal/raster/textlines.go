@@ -71,7 +71,7 @@ func FindTextLines(ink *image.Gray) []TextLine {
 			letters = append(letters, component)
 		}
 	}
-	chains := chainGlyphs(traceRidges(letters, ink.Rect, scale).cutTouchingLines(letters), scale)
+	chains := chainGlyphs(separateLines(letters, ink.Rect, scale), scale)
 	chains = mergeChains(chains, (*glyphChain).findLineOfWords)
 	chains = mergeChains(chains, (*glyphChain).findLineOfAccent)
 	for _, mark := range marks {
@@ -127,11 +127,13 @@ func measurePeakDarkness(component Component, ink *image.Gray) int {
 	return white - int(darkest)
 }
 
-// isFlatStroke reports whether a component is one long stroke, such as a wavy underline.
+// isFlatStroke reports whether a component is one long stroke, such as a wavy underline. A word in
+// small cursive is as flat, but its runs are short.
 func isFlatStroke(component Component) bool {
-	const minLength, minElongation, maxThickness = 36, 5, 6
+	const minLength, minElongation, minRunsPerThickness = 36, 5, 2
 	width := component.Bounds.Dx()
-	return width >= minLength && width >= minElongation*component.Bounds.Dy() && component.Area <= maxThickness*width
+	thickness, runLength := float64(component.Area)/float64(width), float64(component.Area)/float64(len(component.Runs))
+	return width >= minLength && width >= minElongation*component.Bounds.Dy() && thickness <= 2*maxRuleRadius && runLength >= minRunsPerThickness*thickness
 }
 
 func isMark(component Component, scale float64) bool {

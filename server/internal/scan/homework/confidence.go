@@ -5,6 +5,7 @@ import (
 	"strings"
 	"unicode"
 
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/ocr"
 )
 
@@ -67,6 +68,6 @@ func measureTextConfidence(lines []textLine, text string) float64 {
 }
 
 func isWordOf(word ocr.Word, text string) bool {
-	trimmed := strings.Trim(word.Text, separators+".()")
-	return trimmed != "" && strings.Contains(text, trimmed)
+	key := strings.Join(frenchtext.FoldWords(word.Text), " ")
+	return key != "" && strings.Contains(" "+strings.Join(frenchtext.FoldWords(text), " ")+" ", " "+key+" ")
 }

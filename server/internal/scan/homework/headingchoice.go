@@ -52,10 +52,10 @@ func mayBeHeading(fragment ocr.Fragment) bool {
 	const minOpeningScore = -8
 	parsed, isHeading := parseHeading(fragment.Text)
 	isPrintedInFull := !fragment.IsHandwritten && parsed.date.hasWeekday && !strings.Contains(fragment.Text, "/")
-	if isHeading && parsed.rest == "" && (parsed.date.day == 0 || isPrintedInFull) {
+	if isHeading && parsed.rest == "" && ((parsed.date.day == 0 && fragment.Confidence >= maxDoubtfulConfidence) || isPrintedInFull) {
 		return false
 	}
-	if len(fragment.Words) < 2 || hasTaskWord(fragment.Text) {
+	if (len(fragment.Words) < 2 && !isHeading) || hasTaskWord(fragment.Text) || parsed.date.relative != notRelative {
 		return false
 	}
 	openings := []string{"pour"}
@@ -72,6 +72,9 @@ func listHeadingChoices(today time.Time) []ocr.Choice[time.Time] {
 	for offset := -headingPastDays; offset <= headingFutureDays; offset++ {
 		date := today.AddDate(0, 0, offset)
 		weekday, day := frenchtext.FormatWeekday(date.Weekday()), fmt.Sprint(date.Day())
+		if offset > 0 && offset <= daysPerWeek {
+			choices = append(choices, ocr.Choice[time.Time]{Value: date, Text: weekday}, ocr.Choice[time.Time]{Value: date, Text: "pour " + weekday})
+		}
 		for _, written := range []string{day, day + " " + monthNames[date.Month()-1], date.Format("02/01"), date.Format("2/01")} {
 			for _, opening := range []string{weekday, "pour " + weekday, "pour le " + weekday, "pour le"} {
 				penalty := headingPenaltyPerDay * float64(max(offset, -3*offset))

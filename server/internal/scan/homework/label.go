@@ -50,7 +50,9 @@ func findLabel(finder subjectFinder, line textLine) (label, bool) {
 	}
 	if found.Score < 1 && line.parts[0].Handwriting != nil {
 		if chosen, isChosen := finder.chooseHandwrittenLabel(line); isChosen && (!found.isKnown || chosen.Name == found.Name || chosen.Score > found.Score) {
-			chosen.isGuessed = chosen.Name != found.Name
+			if chosen.isGuessed = chosen.Name != found.Name; !chosen.isGuessed && found.Score >= minUnmarkedScore {
+				chosen.Score = max(chosen.Score, found.Score)
+			}
 			return chosen, true
 		}
 	}

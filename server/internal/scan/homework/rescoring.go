@@ -17,11 +17,15 @@ const (
 	// minAgendaWordScore is the log-likelihood that a word of agendaWords may lose against the free
 	// reading, which is what it gains by being far more common in an agenda than in French.
 	minAgendaWordScore = -3.5
+	// subjectAdvantage is what a subject gains by being the usual first word of a line.
+	subjectAdvantage = 3
 	// correctedConfidence is the least confidence of a corrected word.
 	correctedConfidence = 0.5
 
 	// minSubjectProbability is the probability under which a subject is not even proposed.
 	minSubjectProbability = 0.3
+	// minIllegibleSubjectProbability applies when the free reading is no more credible.
+	minIllegibleSubjectProbability = 0.03
 	// otherSubjectPenalty applies to the subjects that the student does not have.
 	otherSubjectPenalty = 3
 	// shortSpellingPenalty applies to spellings of one or two letters, which any scribble resembles.
@@ -53,7 +57,7 @@ func (finder subjectFinder) correctWords(fragment ocr.Fragment) ocr.Fragment {
 				best, bestScore = candidate, score
 			}
 		}
-		if best != "" && isBetterReading(fragment, index, best, bestScore) && (index > 0 || bestScore > finder.scoreSubjects(fragment, words[:1], "")) {
+		if best != "" && isBetterReading(fragment, index, best, bestScore) && (index > 0 || bestScore > finder.scoreSubjects(fragment, words[:1], "")+subjectAdvantage) {
 			words[index].Text, words[index].Confidence = best+word.Text[len(letters):], max(word.Confidence, correctedConfidence)
 		}
 	}
@@ -112,13 +116,17 @@ func (finder subjectFinder) chooseHandwrittenLabel(line textLine) (label, bool) 
 			break
 		}
 		match, probability := ocr.ChooseValue(first.Reading, first.Words[start:end], finder.choices)
+		isMarked := end == len(first.Words) || strings.ContainsAny(first.Words[end-1].Text, ":;") || strings.ContainsAny(first.Words[end].Text, ":;")
+		minProbability := minSubjectProbability
+		if isMarked && first.Words[start].Confidence < correctedConfidence {
+			minProbability = minIllegibleSubjectProbability
+		}
 		// A longer run wins a tie, so that "Arts pla" leaves nothing behind.
-		if probability < max(minSubjectProbability, 0.9*best.Score) || (end > start+1 && !finder.needsAllWords(first, start, end, match)) {
+		if probability < max(minProbability, 0.9*best.Score) || (end > start+1 && !finder.needsAllWords(first, start, end, match)) {
 			continue
 		}
 		match.Score = probability
 		rest := ocr.NewReading(line.Words[end:], true).Text
-		isMarked := end == len(first.Words) || strings.ContainsAny(first.Words[end-1].Text, ":;") || strings.ContainsAny(first.Words[end].Text, ":;")
 		best = label{Match: match, isKnown: true, isMarked: isMarked, isGuessed: true, rest: trimSeparators(rest)}
 	}
 	return best, best.isKnown
