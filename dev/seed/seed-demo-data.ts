@@ -1,8 +1,11 @@
 import { runSql } from '@/dev/launcher/database';
 import type { ServerAddresses } from '@/dev/launcher/server-process';
+import { toWallClock } from '@/lib/dates/time-zone';
 
 import { createAccount, createModerator, type SeedAccount } from './create-account';
 import { DEMO_ACCOUNTS } from './demo-accounts';
+import { seedLibrary } from './library';
+import { seedPlanner } from './planner';
 
 /** The empty student is created last, so its age tells whether a seed finished today. */
 async function isSeededToday({ databaseUrl }: ServerAddresses): Promise<boolean> {
@@ -28,12 +31,21 @@ export async function seedDemoData(
   const createStudent = ({ login }: { login: string }, displayName: string): Promise<SeedAccount> =>
     createAccount(server, { login, display_name: displayName, time_zone: timeZone });
 
-  await createStudent(DEMO_ACCOUNTS.student, 'Plume');
+  const student = await createStudent(DEMO_ACCOUNTS.student, 'Plume');
+  const classmates = [
+    await createStudent(DEMO_ACCOUNTS.firstClassmate, 'Comète'),
+    await createStudent(DEMO_ACCOUNTS.secondClassmate, 'Pixel'),
+    await createStudent(DEMO_ACCOUNTS.thirdClassmate, 'Lune_42'),
+  ];
   await createAccount(server, {
     login: DEMO_ACCOUNTS.parent.login,
     role: 'parent',
     display_name: 'Parent de Plume',
   });
-  await createModerator(server, DEMO_ACCOUNTS.moderator.login);
+  const moderator = await createModerator(server, DEMO_ACCOUNTS.moderator.login);
+
+  const today = toWallClock(new Date(), timeZone).date;
+  await seedPlanner(student, today);
+  await seedLibrary(student, classmates, moderator);
   await createStudent(DEMO_ACCOUNTS.emptyStudent, 'Nouveau');
 }

@@ -7,16 +7,22 @@ const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const RENDER_DELAY_MS = 250;
 
-/** The browser has no system text size, so this doubles each text's size until it is undone. */
-function doubleTextSize() {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-  const styles = texts.map((text) => {
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    return { text, fontSize, lineHeight, original: text.style.cssText };
-  });
+/**
+ * The browser has no system text size, so this enlarges each text until it is undone: to 200%,
+ * or to the lower limit that AppText gives to titles and tab labels. Icons keep their size.
+ */
+function enlargeText() {
+  const scalesByFontSize = { '40px': 1.3, '28px': 1.4, '21px': 1.6, '11px': 1.1 };
+  const styles = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+    .map((text) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+      return { text, fontFamily, fontSize, lineHeight, original: text.style.cssText };
+    })
+    .filter(({ fontFamily }) => fontFamily.includes('Nunito'));
   for (const { text, fontSize, lineHeight } of styles) {
-    text.style.fontSize = `calc(${fontSize} * 2)`;
-    text.style.lineHeight = `calc(${lineHeight} * 2)`;
+    const scale = scalesByFontSize[fontSize] ?? 2;
+    text.style.fontSize = `calc(${fontSize} * ${scale})`;
+    text.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }
   return () => styles.forEach(({ text, original }) => (text.style.cssText = original));
 }
@@ -37,7 +43,7 @@ export async function captureScreen(page: Page, name: string) {
       await writePicture(`${colorScheme}-${viewport.width}`);
     }
   }
-  const undo = await page.evaluateHandle(doubleTextSize);
+  const undo = await page.evaluateHandle(enlargeText);
   await writePicture('large-text');
   await undo.evaluate((restoreTextSize) => restoreTextSize());
 }

@@ -1,0 +1,184 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { LoadFallback } from '@/components/sync/load-fallback';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { navigateBack, StackHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { PullToRefresh } from '@/components/ui/pull-to-refresh';
+import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonList } from '@/components/ui/skeleton';
+import { SPACING } from '@/constants/theme';
+import { useProfile } from '@/hooks/account/use-profile';
+import { useNow } from '@/hooks/dates/use-now';
+import {
+  useCommentComposer,
+  useComments,
+  useDeleteComment,
+  type Comment,
+} from '@/hooks/library/use-comments';
+import {
+  useCreateChapterFromSheet,
+  useDeleteSheet,
+  useSheetLike,
+} from '@/hooks/library/use-sheet-actions';
+import { formatAge } from '@/lib/library/format-age';
+import type { Sheet } from '@/lib/library/sheet-draft';
+import { parseSheetHtml } from '@/lib/library/sheet-html';
+
+import { CommentField } from './comment-field';
+import { CommentRow } from './comment-row';
+import { ContentMenu, type MenuTarget } from './content-menu';
+import { createPageLoader, NextPageFooter } from './next-page-footer';
+import { SheetArticle } from './sheet-article';
+import { SheetStatusNotice } from './sheet-status';
+
+function SheetButtons({ sheet, isOwn }: { sheet: Sheet; isOwn: boolean }): ReactElement {
+  const { t } = useTranslation('library');
+  const { liked, likes, toggleLike } = useSheetLike(sheet);
+  const createChapter = useCreateChapterFromSheet(sheet);
+  return (
+    <View style={styles.buttons}>
+      {sheet.summary.status === 'published' && (
+        <Button
+          variant={liked ? 'danger' : 'tinted'}
+          icon={liked ? 'heart' : 'heart-outline'}
+          label={String(likes)}
+          aria-label={`${t(liked ? 'sheet.unlike' : 'sheet.like')}, ${t('likeCount', { count: likes })}`}
+          haptic="selection"
+          disabled={isOwn}
+          onPress={toggleLike}
+        />
+      )}
+      <Button
+        icon="albums"
+        label={t('sheet.study')}
+        loading={createChapter.isPending}
+        style={styles.mainButton}
+        onPress={() =>
+          createChapter.mutate(undefined, { onSuccess: (id) => router.push(`/chapters/${id}`) })
+        }
+      />
+    </View>
+  );
+}
+
+export function SheetPage({
+  sheet,
+  onRefresh,
+}: {
+  sheet: Sheet;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { t } = useTranslation(['library', 'common']);
+  const { summary } = sheet;
+  const profile = useProfile();
+  const now = useNow();
+  const isPublished = summary.status === 'published';
+  const comments = useComments(summary.id, isPublished);
+  const composer = useCommentComposer(summary.id);
+  const deleteComment = useDeleteComment();
+  const deleteSheet = useDeleteSheet();
+  const [menuTarget, setMenuTarget] = useState<MenuTarget>();
+  const blocks = useMemo(() => parseSheetHtml(sheet.body_html), [sheet.body_html]);
+  const openEditor = (): void => router.push(`/sheets/edit?id=${summary.id}`);
+
+  function openSheetMenu(): void {
+    setMenuTarget({
+      kind: 'sheet',
+      id: summary.id,
+      author: summary.author,
+      isReported: sheet.reported,
+      onEdit: openEditor,
+      onDelete: () => deleteSheet.mutate(summary.id, { onSuccess: navigateBack }),
+      onBlocked: navigateBack,
+    });
+  }
+
+  function openCommentMenu(comment: Comment): void {
+    setMenuTarget({
+      kind: 'comment',
+      id: comment.id,
+      author: comment.author,
+      isReported: comment.reported,
+      onEdit: () => composer.startCorrection(comment),
+      onDelete: () => deleteComment.mutate(comment.id),
+      onBlocked: comment.author.id === summary.author.id ? navigateBack : undefined,
+    });
+  }
+
+  function renderFooter(): ReactElement {
+    if (!isPublished)
+      return <Button variant="tinted" icon="pencil" label={t('sheet.edit')} onPress={openEditor} />;
+    if (profile.suspended) return <Notice tone="warning" message={t('errors.account_suspended')} />;
+    return <CommentField composer={composer} />;
+  }
+
+  const noComments = comments.data ? (
+    <AppText color="muted">{t('comments.empty')}</AppText>
+  ) : (
+    <LoadFallback compact source={comments} skeleton={<SkeletonList rowCount={2} />} />
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <StackHeader
+          actions={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('sheet.options')}
+              onPress={openSheetMenu}
+            />
+          }
+        />
+      }
+      footer={renderFooter()}
+    >
+      <FlatList
+        data={isPublished ? comments.data : []}
+        renderItem={({ item }) => (
+          <CommentRow comment={item} now={now} onOpenMenu={() => openCommentMenu(item)} />
+        )}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        refreshControl={
+          <PullToRefresh
+            onRefresh={() => Promise.all([onRefresh(), isPublished && comments.refetch()])}
+          />
+        }
+        onEndReached={createPageLoader(comments)}
+        ListHeaderComponent={
+          <View style={styles.article}>
+            <SheetStatusNotice sheet={summary} />
+            <SheetArticle
+              {...summary}
+              blocks={blocks}
+              byline={t('byline', {
+                name: summary.author.display_name,
+                age: formatAge(summary.published_at ?? summary.saved_at, now),
+              })}
+            />
+            <SheetButtons sheet={sheet} isOwn={summary.author.id === profile.id} />
+            {isPublished && <SectionHeader title={t('comments.title')} />}
+          </View>
+        }
+        ListEmptyComponent={isPublished ? noComments : null}
+        ListFooterComponent={<NextPageFooter query={comments} />}
+      />
+      <ContentMenu target={menuTarget} onClose={() => setMenuTarget(undefined)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  article: { gap: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mainButton: { flexGrow: 1 },
+});
