@@ -1,10 +1,10 @@
 import { isAxiosError } from 'axios';
 
 /** The code of a request that got no reply: no network, or a timeout. */
-export const OFFLINE_CODE = 'offline';
+const OFFLINE_CODE = 'offline';
 
 /** The code of a failure that the server did not describe. */
-export const UNEXPECTED_CODE = 'unexpected';
+const UNEXPECTED_CODE = 'unexpected';
 
 /** A failed request. `code` selects the French text; `message` is for developers. */
 export class ApiError extends Error {

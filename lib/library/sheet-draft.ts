@@ -5,7 +5,7 @@ import { isBlank, type SheetBlock } from './sheet-blocks';
 import { formatSheetHtml } from './sheet-html';
 
 export const MAX_TITLE_LENGTH = 100;
-export const MAX_BODY_LENGTH = 20_000;
+const MAX_BODY_LENGTH = 20_000;
 export const MAX_IMAGE_COUNT = 10;
 
 /** The name of the draft of a sheet that was never sent to the server. */
@@ -39,7 +39,7 @@ export function getDraftName(sheetId: string | undefined): string {
 }
 
 /** Counts as the server does: the characters of the body's HTML. */
-export function countBodyCharacters(blocks: readonly SheetBlock[]): number {
+function countBodyCharacters(blocks: readonly SheetBlock[]): number {
   const uploadedBlocks = blocks.map((block) =>
     block.kind === 'image' ? { ...block, source: ' '.repeat(MEDIA_URL_LENGTH) } : block,
   );
