@@ -34,7 +34,10 @@ for (const platform of ['ios', 'android']) {
   console.log(`${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB`);
 
   assert(sources.includes('/start-app.tsx'), 'source paths are not relative to the project root');
-  assert.deepEqual(sources.filter((source) => /^\/(dev|tests|e2e)\//.test(source)), []);
+  assert.deepEqual(
+    sources.filter((source) => /^\/(dev|tests|e2e)\//.test(source)),
+    [],
+  );
   assert(!sourceMap.includes(DEMO_PASSWORD), `the ${platform} export holds the demo password`);
   assert(byteCount < MAX_EXPORT_BYTES, `the ${platform} export exceeds ${MAX_EXPORT_BYTES} bytes`);
 }

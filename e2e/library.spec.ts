@@ -1,6 +1,10 @@
 import { PYTHAGORAS_SHEET } from '@/dev/seed/demo-sheets';
 import { createComment, publishSheet, reportComment } from '@/dev/seed/library';
-import { createTestModerator, createTestStudent, createUniqueLogin } from '@/dev/seed/test-accounts';
+import {
+  createTestModerator,
+  createTestStudent,
+  createUniqueLogin,
+} from '@/dev/seed/test-accounts';
 
 import { expect, test } from './support/fixtures';
 
@@ -9,8 +13,15 @@ async function searchLibrary(app, account, text) {
   await app.page.getByPlaceholder('Chercher une fiche').fill(text);
 }
 
-test('a sheet is hidden until a moderator approves it, which earns its author 20 points', async ({ app, page }) => {
-  const [author, reader, moderator] = await Promise.all([createTestStudent(), createTestStudent(), createTestModerator()]);
+test('a sheet is hidden until a moderator approves it, which earns its author 20 points', async ({
+  app,
+  page,
+}) => {
+  const [author, reader, moderator] = await Promise.all([
+    createTestStudent(),
+    createTestStudent(),
+    createTestModerator(),
+  ]);
   const title = `Fiche ${createUniqueLogin()}`;
 
   await app.open({ account: author, route: '/sheets/edit' });
@@ -36,7 +47,9 @@ test('a sheet is hidden until a moderator approves it, which earns its author 20
 });
 
 test('a comment that three accounts report is hidden from the library', async ({ app, page }) => {
-  const [author, commenter, firstReporter, lastReporter] = await Promise.all(Array.from({ length: 4 }, () => createTestStudent()));
+  const [author, commenter, firstReporter, lastReporter] = await Promise.all(
+    Array.from({ length: 4 }, () => createTestStudent()),
+  );
   const sheetId = await publishSheet(author, await createTestModerator(), PYTHAGORAS_SHEET);
   const comment = await createComment(commenter, sheetId, 'Hors sujet');
   await reportComment(author, comment.id);

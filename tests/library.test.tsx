@@ -2,7 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PENDING_SHEET, PYTHAGORAS_SHEET } from '@/dev/seed/demo-sheets';
 import { createComment, publishSheet, reportComment, submitSheet } from '@/dev/seed/library';
-import { createTestModerator, createTestStudent, createUniqueLogin } from '@/dev/seed/test-accounts';
+import {
+  createTestModerator,
+  createTestStudent,
+  createUniqueLogin,
+} from '@/dev/seed/test-accounts';
 
 import { renderApp } from './support/render-app';
 
@@ -85,7 +89,9 @@ test('saving a published sheet asks before it is withdrawn', async () => {
   await pressButton('Publier');
 
   expect(await screen.findByText(/Retirer ta fiche en attendant/)).toBeOnTheScreen();
-  expect((await author.api.request('get', '/sheets/{id}', { path: { id } })).summary.status).toBe('published');
+  expect((await author.api.request('get', '/sheets/{id}', { path: { id } })).summary.status).toBe(
+    'published',
+  );
 });
 
 test('studying a sheet opens a new chapter of the same title', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -17,6 +17,8 @@ type SheetArticleProps = {
   grade: string;
   byline: string;
   blocks: readonly SheetBlock[];
+  /** Shown between the title and the body. */
+  actions?: ReactNode;
 };
 
 /** A whole sheet, as readers, its author's preview and moderators all see it. */
@@ -26,6 +28,7 @@ export function SheetArticle({
   grade,
   byline,
   blocks,
+  actions,
 }: SheetArticleProps): ReactElement {
   const { tone, icon, label } = getSubjectAppearance(subject);
   const visibleBlocks = blocks.filter((block) => !isBlank(block));
@@ -35,7 +38,10 @@ export function SheetArticle({
         <View style={styles.subjectRow}>
           <Icon name={icon} size={16} color={tone} />
           <AppText variant="overline" color={tone} style={styles.subject}>
-            {[label, grade].filter(Boolean).join(' · ')}
+            {label}
+          </AppText>
+          <AppText variant="supportingStrong" color={tone}>
+            {grade}
           </AppText>
         </View>
         <AppText role="heading" variant="hero">
@@ -45,6 +51,7 @@ export function SheetArticle({
           {byline}
         </AppText>
       </Card>
+      {actions}
       {visibleBlocks.length > 0 && (
         <Card style={styles.body}>
           {visibleBlocks.map((block, index) =>
@@ -65,6 +72,6 @@ export function SheetArticle({
 const styles = StyleSheet.create({
   hero: { gap: SPACING.sm, padding: SPACING.xl, borderRadius: RADII.hero },
   subjectRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  subject: { flexShrink: 1 },
+  subject: { flex: 1 },
   body: { gap: SPACING.sm },
 });

@@ -164,8 +164,8 @@ export function SheetPage({
                 name: summary.author.display_name,
                 age: formatAge(summary.published_at ?? summary.saved_at, now),
               })}
+              actions={<SheetButtons sheet={sheet} isOwn={summary.author.id === profile.id} />}
             />
-            <SheetButtons sheet={sheet} isOwn={summary.author.id === profile.id} />
             {isPublished && <SectionHeader title={t('comments.title')} />}
           </View>
         }

@@ -28,7 +28,7 @@ export function SheetStatusNotice({
   return (
     <Notice
       {...STATUS_APPEARANCES[status]}
-      title={t(`status.${status}`)}
+      title={t(status === 'rejected' ? 'rejectionReason' : `status.${status}`)}
       message={t(`statusHint.${status}`, { reason: reject_reason })}
     />
   );

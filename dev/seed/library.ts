@@ -5,7 +5,10 @@ import type { Schema } from '@/lib/api/api-request';
 import type { SeedAccount } from './create-account';
 import { PENDING_SHEET, PUBLISHED_SHEETS, REJECTED_SHEET, type DemoSheet } from './demo-sheets';
 
-const COMMENTS = ['Merci, j’ai enfin compris !', 'Tu aurais un deuxième exemple, un peu plus dur ?'];
+const COMMENTS = [
+  'Merci, j’ai enfin compris !',
+  'Tu aurais un deuxième exemple, un peu plus dur ?',
+];
 
 /** Returns the id of a new pending sheet. */
 export async function submitSheet(author: SeedAccount, sheet: DemoSheet): Promise<string> {
@@ -14,27 +17,49 @@ export async function submitSheet(author: SeedAccount, sheet: DemoSheet): Promis
   return id;
 }
 
-export async function publishSheet(author: SeedAccount, moderator: SeedAccount, sheet: DemoSheet): Promise<string> {
+export async function publishSheet(
+  author: SeedAccount,
+  moderator: SeedAccount,
+  sheet: DemoSheet,
+): Promise<string> {
   const id = await submitSheet(author, sheet);
-  await moderator.api.request('post', '/moderation/sheets/{id}/approve', { path: { id }, body: { version: 1 } });
+  await moderator.api.request('post', '/moderation/sheets/{id}/approve', {
+    path: { id },
+    body: { version: 1 },
+  });
   return id;
 }
 
-export function createComment(author: SeedAccount, sheetId: string, text: string): Promise<Schema<'Comment'>> {
-  return author.api.request('post', '/comments', { body: { id: randomUUID(), sheet_id: sheetId, text } });
+export function createComment(
+  author: SeedAccount,
+  sheetId: string,
+  text: string,
+): Promise<Schema<'Comment'>> {
+  return author.api.request('post', '/comments', {
+    body: { id: randomUUID(), sheet_id: sheetId, text },
+  });
 }
 
 export async function reportComment(reporter: SeedAccount, id: string): Promise<void> {
-  await reporter.api.request('post', '/comments/{id}/report', { path: { id }, body: { reason: 'spam' } });
+  await reporter.api.request('post', '/comments/{id}/report', {
+    path: { id },
+    body: { reason: 'spam' },
+  });
 }
 
 /** Fills the library with the classmates' sheets, and gives `student` a pending and a rejected one. */
-export async function seedLibrary(student: SeedAccount, classmates: SeedAccount[], moderator: SeedAccount): Promise<string[]> {
+export async function seedLibrary(
+  student: SeedAccount,
+  classmates: SeedAccount[],
+  moderator: SeedAccount,
+): Promise<string[]> {
   const sheetIds: string[] = [];
   for (const [index, sheet] of PUBLISHED_SHEETS.entries()) {
     const author = classmates[index % classmates.length] ?? student;
     const id = await publishSheet(author, moderator, sheet);
-    const readers = classmates.filter((classmate) => classmate !== author).slice(Math.min(index, 1));
+    const readers = classmates
+      .filter((classmate) => classmate !== author)
+      .slice(Math.min(index, 1));
     for (const [readerIndex, reader] of readers.entries()) {
       await reader.api.request('post', '/sheets/{id}/like', { path: { id } });
       const text = COMMENTS[readerIndex];
@@ -51,7 +76,10 @@ export async function seedLibrary(student: SeedAccount, classmates: SeedAccount[
 
   await moderator.api.request('post', '/moderation/sheets/{id}/reject', {
     path: { id: await submitSheet(student, REJECTED_SHEET) },
-    body: { version: 1, reason: 'Bon début ! Ajoute l’épicentre et la magnitude, puis renvoie ta fiche.' },
+    body: {
+      version: 1,
+      reason: 'Bon début ! Ajoute l’épicentre et la magnitude, puis renvoie ta fiche.',
+    },
   });
   await submitSheet(student, PENDING_SHEET);
   return sheetIds;

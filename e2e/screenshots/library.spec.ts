@@ -10,7 +10,9 @@ let student, moderator, sheetIds;
 
 test.beforeAll(async () => {
   [student, moderator] = await Promise.all([createTestStudent(), createTestModerator()]);
-  const classmates = await Promise.all(['Comète', 'Pixel', 'Lune_42'].map((name) => createTestStudent({ display_name: name })));
+  const classmates = await Promise.all(
+    ['Comète', 'Pixel', 'Lune_42'].map((name) => createTestStudent({ display_name: name })),
+  );
   sheetIds = await seedLibrary(student, classmates, moderator);
 });
 
@@ -39,7 +41,13 @@ for (const outcome of ['loading', 'error', 'unreachable'] as const) {
     ]) {
       await app.interceptApi(apiPath, outcome);
       await app.open({ account, route });
-      await (outcome === 'loading' ? page.getByLabel('Chargement') : page.getByText('Réessayer', { exact: true })).last().waitFor();
+      await (
+        outcome === 'loading'
+          ? page.getByLabel('Chargement')
+          : page.getByText('Réessayer', { exact: true })
+      )
+        .last()
+        .waitFor();
       await capture(`${name}-${outcome}`);
     }
   });

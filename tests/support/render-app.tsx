@@ -87,6 +87,8 @@ export async function renderApp({ account, route = '/', now, services }: RenderA
     </ServicesContext>,
   );
   await act(async () => undefined);
+  // The real server's replies arrive at any time, outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   return {
     services: testServices,
