@@ -8,11 +8,8 @@ import {
   createUniqueLogin,
 } from '@/dev/seed/test-accounts';
 
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function createPublishedSheet() {
   const author = await createTestStudent();

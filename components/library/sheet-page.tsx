@@ -15,6 +15,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/hooks/account/use-profile';
+import { useErrorToast } from '@/hooks/api/use-error-toast';
 import { useNow } from '@/hooks/dates/use-now';
 import {
   useCommentComposer,
@@ -41,6 +42,7 @@ import { SheetStatusNotice } from './sheet-status';
 function SheetButtons({ sheet, isOwn }: { sheet: Sheet; isOwn: boolean }): ReactElement {
   const { t } = useTranslation('library');
   const { liked, likes, toggleLike } = useSheetLike(sheet);
+  const showError = useErrorToast();
   const createChapter = useCreateChapterFromSheet(sheet);
   return (
     <View style={styles.buttons}>
@@ -61,7 +63,10 @@ function SheetButtons({ sheet, isOwn }: { sheet: Sheet; isOwn: boolean }): React
         loading={createChapter.isPending}
         style={styles.mainButton}
         onPress={() =>
-          createChapter.mutate(undefined, { onSuccess: (id) => router.push(`/chapters/${id}`) })
+          createChapter.mutate(undefined, {
+            onSuccess: ({ id }) => router.push(`/chapters/${id}`),
+            onError: showError,
+          })
         }
       />
     </View>

@@ -2,6 +2,7 @@ import { runSql } from '@/dev/launcher/database';
 import type { ServerAddresses } from '@/dev/launcher/server-process';
 import { toWallClock } from '@/lib/dates/time-zone';
 
+import { seedChapters } from './chapters';
 import { createAccount, createModerator, type SeedAccount } from './create-account';
 import { DEMO_ACCOUNTS } from './demo-accounts';
 import { seedLibrary } from './library';
@@ -46,6 +47,7 @@ export async function seedDemoData(
 
   const today = toWallClock(new Date(), timeZone).date;
   await seedPlanner(student, today);
+  await seedChapters(student, today);
   await seedLibrary(student, classmates, moderator);
   await createStudent(DEMO_ACCOUNTS.emptyStudent, 'Nouveau');
 }

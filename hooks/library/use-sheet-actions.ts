@@ -4,9 +4,8 @@ import { useState } from 'react';
 
 import { useAccount } from '@/contexts/account-context';
 import { useErrorToast } from '@/hooks/api/use-error-toast';
+import { useGenerationRequest } from '@/hooks/chapter/use-generation-request';
 import { buildRequest, type Schema } from '@/lib/api/api-request';
-import { IDEMPOTENT_REQUEST } from '@/lib/api/http-client';
-import { chaptersCollection } from '@/lib/chapter/collections';
 import { getDraftName, type Sheet } from '@/lib/library/sheet-draft';
 
 import { libraryKeys } from './query-keys';
@@ -69,21 +68,16 @@ export function useDeleteSheet(): UseMutationResult<void, Error, string> {
   }, useErrorToast());
 }
 
-/** Makes a chapter of the sheet's text, and resolves to its id. A second tap opens the same one. */
+/** Makes a chapter of the sheet's text. A second tap returns the same chapter. */
 export function useCreateChapterFromSheet({
   summary,
   body_text,
-}: Sheet): UseMutationResult<string, Error, void> {
-  const { api, cache } = useAccount();
+}: Sheet): UseMutationResult<Schema<'Chapter'>, Error, void> {
   const [id] = useState(randomUUID);
-  return useMutation<string>({
-    mutationFn: async () => {
-      const pages = body_text === '' ? [] : [{ id: randomUUID(), text: body_text }];
-      const body = { id, subject: summary.subject, title: summary.title, pages };
-      await api.sendRequest(buildRequest('post', '/chapters', { body }), IDEMPOTENT_REQUEST);
-      await cache.fetchCollection(chaptersCollection);
-      return id;
-    },
-    onError: useErrorToast(),
+  return useGenerationRequest(() => {
+    const pages = body_text === '' ? [] : [{ id: randomUUID(), text: body_text }];
+    return buildRequest('post', '/chapters', {
+      body: { id, subject: summary.subject, title: summary.title, pages },
+    });
   });
 }
