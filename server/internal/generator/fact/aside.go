@@ -175,7 +175,7 @@ func cutAtMainVerb(gloss string) string {
 	parts := strings.Split(gloss, ", ")
 	for index := 1; index < len(parts); index++ {
 		first := grammar.GetFirstToken(parts[index])
-		if grammar.HasFiniteVerb("qui "+first.Text) && first.IsContentWord() || first.Lower == "et" || first.Lower == "mais" || grammar.HasFiniteVerb(parts[index]) {
+		if grammar.IsVerbForm(first) || first.Lower == "et" || first.Lower == "mais" || grammar.HasFiniteVerb(parts[index]) {
 			return strings.Join(parts[:index], ", ")
 		}
 	}

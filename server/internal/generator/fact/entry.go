@@ -49,11 +49,13 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 		}
 		return found, grammar.IsSelfContained(event)
 	}
+	const minContentLength, maxMetadataWordCount = 3, 5
 	term := strings.TrimSpace(grammar.RemoveAsides(label))
 	if !isTerm(term) || strings.Contains(term, " ou ") && grammar.CountWords(term) > 4 {
 		term = alternativesPattern.ReplaceAllString(term, "")
 	}
-	if !isTerm(term) && !dayPattern.MatchString(term) || content == "" || strings.HasSuffix(content, "?") {
+	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.HasSuffix(content, "?") ||
+		documentLabels[strings.ToLower(term)] && !isGlossary && grammar.CountWords(content) <= maxMetadataWordCount {
 		return Fact{}, false
 	}
 	if date, isDate := grammar.ParseDate(grammar.RemoveAsides(content)); isDate {
@@ -90,7 +92,7 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	isGenericLabel := grammar.CountWords(term) <= 2 && (grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
 	isNominal := !first.IsPreposition() && !isClause && !isList && (grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
-		grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
+		!isClause && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
@@ -100,13 +102,29 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		return Fact{}, false
 	}
 	found := Fact{Kind: Note, Term: term, Answer: content, Question: reader.askForNote(term), Priority: MediumPriority}
-	if _, isPerson := matchSubjectPerson(term); isPerson {
+	if person, isPerson := matchSubjectPerson(term); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+term+" ?", HighPriority
+		if person.Field == "philosophers" && isClause && grammar.IsSelfContained(content) {
+			found.Kind, found.Person, found.Question = Thesis, person, reader.addContext("quelle est la thèse "+grammar.PrependWord("de", term)+" ?")
+		}
 	}
 	// A lower-case word is an item of a nested list, whose parent is lost.
 	isNestedLabel := grammar.CountWords(term) == 1 && !grammar.GetFirstToken(term).IsCapitalized()
 	return found, !isNestedLabel && (grammar.CountWords(content) > 1 || first.IsCapitalized())
 }
+
+// isDictionaryStyle reports a short term and a meaning that is one described noun: "Tranchée : fossé creusé dans le sol".
+func isDictionaryStyle(term, meaning string) bool {
+	const maxDictionaryTermWordCount, minOpeningWordCount = 3, 5
+	opening := cutAtClause(strings.Split(meaning, ", ")[0])
+	first := grammar.GetFirstToken(meaning)
+	isBareNoun := first.IsContentWord() && !first.IsNumber() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) && !grammar.IsInfinitive(first)
+	return isBareNoun && grammar.CountWords(term) <= maxDictionaryTermWordCount && grammar.CountWords(opening) >= minOpeningWordCount &&
+		!grammar.HasFiniteVerb(cutAtRelativeClause(opening))
+}
+
+// documentLabels describe a document seen in class.
+var documentLabels = grammar.NewWordSet("nature auteur titre date destinataire réalisateur")
 
 // attributeLabels name an aspect of the subject under discussion rather than a notion.
 var attributeLabels = grammar.NewWordSet(`durée date lieu titre nature fonction rôle caractéristique avantage limite

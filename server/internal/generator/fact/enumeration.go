@@ -44,7 +44,7 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 	default:
 		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
 	}
-	return question, itemCounts[count], !strings.Contains(phrase, ",") && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
+	return question, itemCounts[count], !strings.Contains(phrase, ",") && grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
 }
 
 // extractInlineEnumeration reads "Il existe trois types de X : a, b et c".

@@ -48,7 +48,7 @@ func (reader *extractor) addContext(question string) string {
 	const maxContextWordCount = 8
 	heading := referencePattern.ReplaceAllString(reader.section.Heading, "")
 	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount ||
-		!grammar.GetFirstToken(heading).IsWord() || strings.Contains(heading, "xemple") {
+		!grammar.GetFirstToken(heading).IsWord() || grammar.GetFirstToken(heading).IsSubordinator() || strings.Contains(heading, "xemple") {
 		heading = reader.title
 	}
 	if heading == "" || grammar.Mentions(question, heading) {

@@ -135,9 +135,9 @@ func FormatCompletion(sentence string) string {
 // FormatAnswer returns Answer with the capital and the stop that it needs to be shown alone.
 func (current Fact) FormatAnswer() string {
 	switch {
-	case current.Kind == Translation, current.Kind == Actor, current.GapSentence != "", strings.Contains(current.Answer, "\n"):
+	case current.Kind == Translation, current.GapSentence != "", strings.Contains(current.Answer, "\n"):
 		return current.Answer
-	case current.Kind == Event, current.Kind == Property && strings.Contains(current.Answer, " = "):
+	case current.Kind == Event, current.Kind == Actor, current.Kind == Property && strings.Contains(current.Answer, " = "):
 		return grammar.Capitalize(current.Answer)
 	}
 	return grammar.FormatSentence(current.Answer)

@@ -68,6 +68,9 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		claim = explanation
 	}
 	claim = grammar.SplitOutsideNesting(claim, semicolon)[0]
+	if title, rest, hasComma := strings.Cut(claim, ", "); hasComma && grammar.PersonNouns[grammar.GetHeadNoun(title)] && !grammar.HasFiniteVerb(title) {
+		claim = rest
+	}
 	if len(claim) > maxClaimLength || !grammar.IsSelfContained(claim) {
 		claim = cutAtClause(claim)
 	}

@@ -210,5 +210,5 @@ func isVagueSubject(subject string) bool {
 	head := grammar.GetHeadNoun(subject)
 	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") || strings.HasPrefix(core, "deuxi")
 	return head == "" && subject != "on" && subject != "il" ||
-		article != "" && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) || isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
+		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) || isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
 }

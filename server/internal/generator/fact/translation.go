@@ -34,13 +34,18 @@ func (reader *extractor) newTranslation(foreign, french string) Fact {
 		Question: "Que signifie " + grammar.Quote(foreign) + " en français ?",
 	}
 	switch {
-	case grammar.GetFirstToken(foreign).IsNumber() && !grammar.GetFirstToken(foreign).IsWord():
+	case found.AsksForNumber():
 		found.Question = "Comment dit-on " + grammar.Quote(foreign) + " en " + reader.language + " ?"
 		found.Priority = LowPriority
 	case grammar.CountWords(strings.Split(foreign, " / ")[0]) > 1:
 		found.Priority = TopPriority // Expressions are harder to guess than single words.
 	}
 	return found
+}
+
+// AsksForNumber reports a Translation from digits into the language taught. Others are into French.
+func (current Fact) AsksForNumber() bool {
+	return current.Term != "" && current.Term[0] >= '0' && current.Term[0] <= '9'
 }
 
 // extractTranslationLine reads "light blue = bleu clair" in a language lesson.
@@ -127,7 +132,7 @@ func removeFalseTranslations(facts []Fact) []Fact {
 	const maxForeignAnswerShare = 0.2
 	pairCount, foreignAnswerCount := 0.0, 0.0
 	for _, current := range facts {
-		if current.Kind == Translation && current.Priority > LowPriority {
+		if current.Kind == Translation && !current.AsksForNumber() {
 			pairCount++
 			if scoreFrench(current.Answer) < 0 {
 				foreignAnswerCount++

@@ -48,7 +48,7 @@ const (
 
 var (
 	datePattern      = regexp.MustCompile(`(?:^|[ (])(?:` + dateExpression + `)`)
-	yearPattern      = regexp.MustCompile(`(?:^-| -)?\d{1,3}(?: \d{3})+\b|(?:^-| -)\d{2,5}|\d{3,4}|\d+ a[vp]`)
+	yearPattern      = regexp.MustCompile(`(?:^-| -)?\d{1,3}(?: \d{3})+\b|(?:^-| -)\d{2,5}|\d{3,4}|\d+ a(?:v[^r]|p)`)
 	dayMonthPattern  = regexp.MustCompile(`(?:(\d{1,2})(?:er)? )?(` + monthExpression + `)`)
 	quantityFollower = regexp.MustCompile(`^(?:[\d\pL%€°]|[,.]\d| \d{3}| ?[%€°$]| (?:km|m|kg|g|ans|euros|habitants|morts|millions?|milliards?|hommes|soldats|personnes|jours|membres|députés)\b)`)
 )
@@ -98,9 +98,10 @@ func readDate(text string, match []int) Date {
 		date.Precision = CenturyPrecision
 		date.Year = (slices.Index(RomanNumerals, strings.TrimRight(strings.Fields(century)[0], "erèm")))*yearsPerCentury + 1
 	} else {
-		date.Year, _ = strconv.Atoi(strings.Trim(strings.ReplaceAll(yearPattern.FindString(date.Text), " ", ""), "avp"))
+		digits, _, _ := strings.Cut(yearPattern.FindString(date.Text), " a")
+		date.Year, _ = strconv.Atoi(strings.ReplaceAll(digits, " ", ""))
 	}
-	if strings.Contains(date.Text, " av") && !strings.Contains(date.Text, " avril") && date.Year > 0 {
+	if strings.Count(date.Text, " av") > strings.Count(date.Text, " avril") && date.Year > 0 {
 		date.Year = -date.Year
 	}
 	if dayMonth := dayMonthPattern.FindStringSubmatch(date.Text); dayMonth != nil {

@@ -42,7 +42,7 @@ var (
 	articles             = NewWordSet("le la l' les un une des du au aux")
 
 	feminineEndingPattern  = regexp.MustCompile(`(?:[tsx]ion|té|ie|[ae]nce|ure|ette|ise|ade|ine|esse|euse|ée|ude|elle|ive|trice|enne)$`)
-	masculineEndingPattern = regexp.MustCompile(`(?:isme|age|eau|[^e]u|er|in|en|an|[^s]on|[cdfglmpt]|oir|ais|ois|teur)$`)
+	masculineEndingPattern = regexp.MustCompile(`(?:isme|age|eau|[^e]u|er|in|en|an|[^s]on|[cdfglmpt]|oir|ais|ois|eur|[^t]é)$`)
 )
 
 // GuessGender returns the gender of a lower-case noun, from the lexicon or from its ending.

@@ -86,6 +86,9 @@ const maxNameByteCount = 60
 
 // MatchLeadingPerson returns the person whose name starts text.
 func MatchLeadingPerson(text string) (Person, bool) {
+	if first := GetFirstToken(text); !first.IsCapitalized() && first.Lower != "de" {
+		return Person{}, false
+	}
 	person, tokenCount := matchPerson(text, Tokenize(text[:min(len(text), maxNameByteCount)]))
 	return person, tokenCount > 0
 }

@@ -2,6 +2,7 @@ package grammar
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -63,7 +64,7 @@ func Quote(text string) string {
 var nestedQuoteReplacer = strings.NewReplacer("« ", "“", " »", "”", "«", "“", "»", "”")
 
 var (
-	asidePattern     = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\d -]{4,}\)`)
+	asidePattern     = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\pL\d ,.°-]{4,}\)`)
 	vowelPattern     = regexp.MustCompile(`^[aeiouh]`)
 	aspirateHPattern = regexp.MustCompile(`^(?:haus|haut|hain|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
@@ -124,7 +125,7 @@ func ListStems(text string) []string {
 		if !token.IsNumber() && (!token.IsContentWord() || auxiliaries[token.Lower]) {
 			continue
 		}
-		for _, word := range frenchtext.FoldWords(token.Lower) {
+		for _, word := range foldWords(token.Lower) {
 			if len(word) > len("les") {
 				word = strings.TrimSuffix(toSingular(word), "e")
 			}
@@ -134,12 +135,20 @@ func ListStems(text string) []string {
 	return stems
 }
 
+// foldWords spares the many unaccented words the cost of Unicode normalisation.
+func foldWords(lowerWord string) []string {
+	if !strings.ContainsFunc(lowerWord, func(character rune) bool { return character < 'a' || character > 'z' }) {
+		return []string{lowerWord}
+	}
+	return frenchtext.FoldWords(lowerWord)
+}
+
 // CountSharedStems returns how many stems of phrase occur in text, and how many phrase has.
 func CountSharedStems(phrase, text string) (sharedCount, stemCount int) {
-	textStems := NewWordSet(strings.Join(ListStems(text), " "))
+	textStems := ListStems(text)
 	stems := ListStems(phrase)
 	for _, stem := range stems {
-		if textStems[stem] {
+		if slices.Contains(textStems, stem) {
 			sharedCount++
 		}
 	}

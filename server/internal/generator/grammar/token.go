@@ -17,9 +17,6 @@ type Token struct {
 	isNominalized bool
 }
 
-var tokenPattern = regexp.MustCompile(
-	`(?i:aujourd'hui|c'est-à-dire|(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)')|\d+[,.]\d+|[\pL\pN][\pL\pN⁺⁻]*(?:[-/][\pL\pN⁺⁻]+)*|\S`)
-
 var (
 	nominalizableWords = NewWordSet("bien mal moi ça")
 	singularArticles   = NewWordSet("le un du au")
@@ -27,21 +24,71 @@ var (
 
 // Tokenize splits text, whose apostrophes are straight, into tokens.
 func Tokenize(text string) []Token {
-	spans := tokenPattern.FindAllStringIndex(text, -1)
-	tokens := make([]Token, len(spans))
-	for index, span := range spans {
-		word := text[span[0]:span[1]]
-		tokens[index] = Token{Text: word, Lower: strings.ToLower(word), Start: span[0], End: span[1]}
-		tokens[index].isNominalized = nominalizableWords[tokens[index].Lower] && singularArticles[GetToken(tokens, index-1).Lower]
+	const averageTokenLength = 4
+	tokens := make([]Token, 0, len(text)/averageTokenLength+1)
+	for start := 0; start < len(text); {
+		token := readToken(text, start)
+		if token.Text == "" {
+			break
+		}
+		token.isNominalized = nominalizableWords[token.Lower] && singularArticles[GetToken(tokens, len(tokens)-1).Lower]
+		tokens, start = append(tokens, token), token.End
 	}
 	return tokens
 }
 
-// GetFirstToken returns the first token of text, or the zero Token.
-func GetFirstToken(text string) Token {
-	firstField, _, _ := strings.Cut(text, " ")
-	return GetToken(Tokenize(firstField), 0)
+var (
+	elidedWords     = NewWordSet("c d j l m n s t qu jusqu lorsqu puisqu")
+	apostropheWords = []string{"aujourd'hui", "c'est-à-dire"}
+)
+
+// readToken returns the first token at or after the byte offset start, or the zero Token.
+func readToken(text string, start int) Token {
+	rest := strings.TrimLeftFunc(text[start:], unicode.IsSpace)
+	if rest == "" {
+		return Token{}
+	}
+	length := measureWord(rest)
+	switch {
+	case length == 0:
+		_, length = utf8.DecodeRuneInString(rest)
+	case strings.HasPrefix(rest[length:], "'"):
+		if elidedWords[strings.ToLower(rest[:length])] {
+			length++
+		}
+		for _, word := range apostropheWords {
+			if len(rest) >= len(word) && strings.EqualFold(rest[:len(word)], word) {
+				length = len(word)
+			}
+		}
+	}
+	start = len(text) - len(rest)
+	return Token{Text: rest[:length], Lower: strings.ToLower(rest[:length]), Start: start, End: start + length}
 }
+
+// measureWord returns the byte length of the word that starts text, which may be a compound
+// ("sans-culotte", "km/h"), a decimal ("2,5") or an ion ("H⁺").
+func measureWord(text string) int {
+	var previous rune
+	for offset, character := range text {
+		next, _ := utf8.DecodeRuneInString(text[min(offset+1, len(text)):])
+		isJoiner := (character == '-' || character == '/') && isAlphanumeric(next) ||
+			(character == ',' || character == '.') && unicode.IsDigit(previous) && unicode.IsDigit(next) ||
+			character == '⁺' || character == '⁻'
+		if !isAlphanumeric(character) && (!isJoiner || offset == 0) {
+			return offset
+		}
+		previous = character
+	}
+	return len(text)
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.IsLetter(character) || unicode.IsNumber(character)
+}
+
+// GetFirstToken returns the first token of text, or the zero Token.
+func GetFirstToken(text string) Token { return readToken(text, 0) }
 
 // GetToken returns tokens[index], or the zero Token when index is out of range.
 func GetToken(tokens []Token, index int) Token {

@@ -64,9 +64,10 @@ func appendEndings(forms []string, stem, endings string) []string {
 }
 
 var (
-	auxiliaries    = NewWordSet("est sont était étaient fut furent a ont avait avaient sera seront")
-	verbOnlyClitic = NewWordSet("ne n' se s' on il elle ils elles qui y c'")
-	objectArticles = NewWordSet("le la l' les leur en")
+	auxiliaries          = NewWordSet("est sont était étaient fut furent a ont avait avaient sera seront")
+	verbOnlyClitic       = NewWordSet("ne n' se s' on il elle ils elles qui y c'")
+	directObjectArticles = NewWordSet("le la l' les un une son sa ses leur leurs")
+	objectArticles       = NewWordSet("le la l' les leur en")
 )
 
 // IsFiniteVerb reports whether tokens[index] is a conjugated verb, given its neighbours.
@@ -120,9 +121,15 @@ func isUnlistedVerb(token, previous, next Token) bool {
 	case "se", "s'", "ne", "n'", "on", "il", "ils", "je", "j'":
 		return true
 	}
+	if previous.Lower == "et" && directObjectArticles[next.Lower] {
+		return strings.HasSuffix(token.Text, "e") || strings.HasSuffix(token.Text, "ent")
+	}
 	isPluralEnding := strings.HasSuffix(token.Text, "ent") && !strings.HasSuffix(token.Text, "ment")
 	return isPluralEnding && previous.IsContentWord() && strings.HasSuffix(previous.Text, "s") && next.IsDeterminer()
 }
+
+// IsVerbForm reports whether token, out of context, could be a conjugated verb.
+func IsVerbForm(token Token) bool { return finiteVerbs[token.Lower] }
 
 // HasFiniteVerb reports whether text holds a conjugated verb.
 func HasFiniteVerb(text string) bool {
@@ -148,7 +155,7 @@ func IsImperative(token Token) bool {
 var (
 	participleEndingPattern = regexp.MustCompile(`^(.+)(?:ée?s?|ant)$|^(.+i)e?s?$`)
 	irregularParticiples    = regexp.MustCompile(
-		`^(?:.*(?:mis|pris|duit|struit|crit|venu|tenu|connu|paru|perdu|vendu|rendu|battu|couvert|ouvert)|fait|dit|élu|né|issu|dû|du|vu|reçu|conçu|perçu|vaincu|détruit|ayant|étant|permettant|faisant)e?s?$`)
+		`^(?:.*(?:mis|pris|duit|struit|crit|venu|tenu|connu|paru|perdu|vendu|rendu|battu|couvert|ouvert)|fait|dit|élu|né|issu|dû|du|vu|reçu|conçu|perçu|vaincu|détruit|ayant)e?s?$`)
 )
 
 // IsParticiple reports whether token is a past or present participle.
@@ -158,7 +165,13 @@ func IsParticiple(token Token) bool {
 	}
 	match := participleEndingPattern.FindStringSubmatch(token.Lower)
 	return match != nil && (infinitives[match[1]+"er"] || infinitives[match[2]+"r"]) ||
-		irregularParticiples.MatchString(token.Lower)
+		irregularParticiples.MatchString(token.Lower) || isPresentParticiple(token.Lower)
+}
+
+// isPresentParticiple relies on the participle sharing its stem with the imperfect.
+func isPresentParticiple(word string) bool {
+	stem, hasEnding := strings.CutSuffix(word, "ant")
+	return hasEnding && finiteVerbs[stem+"ait"]
 }
 
 // IsPluralVerb reports whether the third-person verb form is plural.

@@ -11,8 +11,11 @@ import (
 var characterReplacer = strings.NewReplacer(
 	"\r\n", "\n", "\r", "\n", "\f", "\n\n", "\v", "\n", "\u2028", "\n", "\u2029", "\n\n", "\u0085", "\n",
 	"’", "'", "‘", "'", "ʼ", "'", "´", "'", "“", `"`, "”", `"`, "…", "...", "‑", "-", "−", "-", "–", "-", "—", "-",
-	"ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl", "**", "", "__", "", "`", "",
+	"ᵉ", "e", "ʳ", "r", "ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl", "**", "", "__", "", "`", "",
 )
+
+// monthSpeller restores the accents that hurried typing leaves out of dates.
+var monthSpeller = strings.NewReplacer(" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ")
 
 var (
 	spaceRunPattern     = regexp.MustCompile(` {2,}`)
@@ -63,6 +66,7 @@ func normalizeLine(line string) string {
 	if strings.HasPrefix(line, "|") && strings.HasSuffix(line, "|") {
 		line = strings.ReplaceAll(strings.Trim(line, "| "), "|", "\t")
 	}
+	line = monthSpeller.Replace(line)
 	line = tabPattern.ReplaceAllString(line, "\t")
 	line = gluedMarkPattern.ReplaceAllString(line, "$1 $2$3")
 	line = gluedAsidePattern.ReplaceAllString(line, "$1 ($2")

@@ -153,10 +153,15 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 		isSentence := strings.HasSuffix(current.text, ".") && grammar.HasFiniteVerb(current.text)
 		return !isInList && !isSentence && wordCount <= maxHeadingWordCount && !grammar.IsInfinitive(grammar.GetFirstToken(current.text))
 	}
-	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && (index > 0 || !next.isAfterBlank) || !looksLikeHeading(current.text) || startsInLowerCase(current.text) {
+	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) || !looksLikeHeading(current.text) || startsInLowerCase(current.text) {
 		return false
 	}
 	return !builder.isBoxContent(index) && (current.isAfterBlank || index == 0 || endsSentence(previous.text) || next.marker == noMarker)
+}
+
+// isTitle reports whether the line at index opens the text and stands apart from what follows.
+func (builder *sectionBuilder) isTitle(index int) bool {
+	return index == 0 && len(builder.lines) > 1 && builder.lines[1].isAfterBlank && grammar.GetFirstToken(builder.lines[0].text).IsWord()
 }
 
 // isBoxContent reports whether the short line at index is the text under a heading or a label,
@@ -168,7 +173,7 @@ func (builder *sectionBuilder) isBoxContent(index int) bool {
 	if strings.HasSuffix(current.text, "?") {
 		return false
 	}
-	if index > 0 && wordCount >= minStatementWordCount && grammar.HasFiniteVerb(current.text) {
+	if !builder.isTitle(index) && wordCount >= minStatementWordCount && grammar.HasFiniteVerb(current.text) {
 		return true
 	}
 	if index <= 1 || len(builder.getSection().Blocks) > 0 || builder.getLine(index-1).marker != noMarker || !next.isAfterBlank {

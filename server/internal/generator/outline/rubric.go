@@ -31,7 +31,7 @@ var rubricPatterns = []struct {
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
 	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
-		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|devoirs?|travail a faire|a faire)$`)},
+		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
 		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz)$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +

@@ -60,7 +60,7 @@ func (source *itemSource) wordCourseQuestion(current fact.Fact, plannedVerb stri
 		return source.conjugate("dater") + " l'événement suivant : " + grammar.Quote(grammar.Capitalize(current.Term)) + "."
 	case current.Kind == fact.Enumeration && isListQuestion && strings.HasPrefix(current.Question, "Quel"):
 		return source.conjugate(source.chooseVerb(plannedVerb, "citer", "nommer", "donner")) + " les " + strings.TrimSuffix(listName, " ?") + "."
-	case current.Kind == fact.Translation && current.Priority > fact.LowPriority:
+	case current.Kind == fact.Translation && !current.AsksForNumber():
 		return source.conjugate("traduire") + " en français : " + grammar.Quote(current.Term) + "."
 	case current.IndirectQuestion != "" && current.Kind == fact.Actor:
 		return source.conjugate(source.chooseVerb(plannedVerb, "indiquer", "préciser", "dire")) + " " + current.IndirectQuestion + "."

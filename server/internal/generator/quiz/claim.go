@@ -37,7 +37,7 @@ func (writer *Writer) prepareClaim(current fact.Fact) (draft, func(option string
 		return writer.listDrafts(current)[0], func(name string) string { return name + " " + strings.TrimSuffix(predicate, " ?") + "." }
 	case current.Kind == fact.Thesis:
 		return writer.listDrafts(current)[0], func(name string) string { return "Selon " + name + ", " + current.Answer + "." }
-	case current.Kind == fact.Translation && current.Priority > fact.LowPriority:
+	case current.Kind == fact.Translation && !current.AsksForNumber():
 		return writer.listDrafts(current)[0], func(french string) string {
 			return grammar.Quote(current.Term) + " signifie " + grammar.Quote(french) + "."
 		}

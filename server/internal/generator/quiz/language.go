@@ -10,13 +10,17 @@ import (
 )
 
 func (writer *Writer) draftTranslationQuestion(current fact.Fact) draft {
+	const otherTopicPenalty = 2
 	var candidates []candidate
 	for _, other := range writer.factsByKind[fact.Translation] {
 		ratio := computeLengthRatio(current.Answer, other.Answer)
-		isSameDirection := (other.Priority == fact.LowPriority) == (current.Priority == fact.LowPriority)
-		if isSameDirection && ratio <= maxLengthRatio && !sharesAlternative(current.Answer, other.Answer) && !sharesAlternative(current.Term, other.Term) {
-			const otherTopicPenalty = 2
-			candidates = append(candidates, candidate{other.Answer, ratio + otherTopicPenalty*penalize(other.Heading != current.Heading)})
+		if other.AsksForNumber() == current.AsksForNumber() && ratio <= maxLengthRatio {
+			candidates = append(candidates, candidate{
+				text: other.Answer, distance: ratio + otherTopicPenalty*penalize(other.Heading != current.Heading),
+				isSafe: func() bool {
+					return !sharesAlternative(current.Answer, other.Answer) && !sharesAlternative(current.Term, other.Term)
+				},
+			})
 		}
 	}
 	return draft{current.Question, current.Answer, writer.rankCandidates(candidates)}
@@ -42,7 +46,7 @@ func (writer *Writer) listWrongForeignWords(current fact.Fact) []string {
 		isAlike := isName(other.Answer) == isName(current.Answer) &&
 			grammar.GetFirstToken(other.Answer).IsNumber() == grammar.GetFirstToken(current.Answer).IsNumber()
 		if isAlike && !grammar.SharesStem(other.Answer, current.Source) {
-			candidates = append(candidates, candidate{other.Answer, penalize(!strings.HasSuffix(other.Answer, ending))})
+			candidates = append(candidates, candidate{text: other.Answer, distance: penalize(!strings.HasSuffix(other.Answer, ending))})
 		}
 	}
 	return writer.rankCandidates(candidates)

@@ -24,19 +24,19 @@ func (writer *Writer) listWrongDates(current fact.Fact) []string {
 		isAlike := other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap
 		if isAlike && other.Date.Compare(answer) != 0 && !strings.Contains(current.Source+current.Question, other.Date.Text) &&
 			!grammar.SharesStem(other.Term, current.Term) {
-			candidates = append(candidates, candidate{other.Date.Text, yearGap / maxYearGap})
+			candidates = append(candidates, candidate{text: other.Date.Text, distance: yearGap / maxYearGap})
 		}
 	}
 	for _, stepCount := range []int{-7, -5, -3, -2, 2, 3, 4, 6} {
 		if shifted, isValid := shiftDate(answer, stepCount); isValid && !strings.Contains(current.Question, shifted) {
-			candidates = append(candidates, candidate{shifted, shiftPenalty})
+			candidates = append(candidates, candidate{text: shifted, distance: shiftPenalty})
 		}
 	}
 	return writer.rankCandidates(candidates)
 }
 
 var (
-	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|-\d{2}\b|\d+ a[vp]`)
+	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|-\d{2}\b|\d+ a(?:v[^r]|p)`)
 	integerPattern = regexp.MustCompile(`\d+(?: \d{3})*`)
 	centuryPattern = regexp.MustCompile(`^[IVX]+e`)
 )

@@ -31,7 +31,7 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 		}
 		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field) +
 			math.Abs(float64(person.Rank-answer.Rank))/ranksPerDistanceUnit
-		candidates = append(candidates, candidate{grammar.Capitalize(person.Surname), distance})
+		candidates = append(candidates, candidate{text: grammar.Capitalize(person.Surname), distance: distance})
 	}
 	return draft{prompt, grammar.Capitalize(answer.Surname), writer.rankCandidates(candidates)}
 }

@@ -77,6 +77,8 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 		return []draft{writer.draftComplementQuestion(current)}
 	case fact.Property:
 		return []draft{draftFormulaQuestion(current), draftContrastQuestion(current)}
+	case fact.Procedure:
+		return draftStepQuestions(current)
 	case fact.Translation:
 		return []draft{writer.draftTranslationQuestion(current)}
 	case fact.Figure:
@@ -110,9 +112,11 @@ func NewQuestion(prompt, answer string, distractors []string, random *rand.Rand)
 type candidate struct {
 	text     string
 	distance float64
+	// isSafe, when set, reports that text cannot be right too. It is costly, so only the nearest candidates are checked.
+	isSafe func() bool
 }
 
-// rankCandidates returns the texts, nearest first. A little noise varies the options between questions.
+// rankCandidates returns the safe texts, nearest first. A little noise varies the options between questions.
 func (writer *Writer) rankCandidates(candidates []candidate) []string {
 	const noise = 0.6
 	for index := range candidates {
@@ -121,10 +125,13 @@ func (writer *Writer) rankCandidates(candidates []candidate) []string {
 	slices.SortStableFunc(candidates, func(left, right candidate) int {
 		return cmp.Compare(left.distance, right.distance)
 	})
-	const spareFactor = 3
+	// Spare ones replace those that turn out to repeat another option.
+	const spareCount = 2
 	var texts []string
-	for _, nearest := range candidates[:min(len(candidates), spareFactor*distractorCount)] {
-		texts = append(texts, nearest.text)
+	for _, nearest := range candidates {
+		if len(texts) < distractorCount+spareCount && !slices.Contains(texts, nearest.text) && (nearest.isSafe == nil || nearest.isSafe()) {
+			texts = append(texts, nearest.text)
+		}
 	}
 	return texts
 }

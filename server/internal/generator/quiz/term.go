@@ -1,7 +1,6 @@
 package quiz
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 
@@ -33,20 +32,26 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) || grammar.CountWords(current.Answer) < minDefinitionWordCount {
 		return draft{}
 	}
+	isAnswerAbstract := isAbstract(answer)
 	var candidates []candidate
 	for _, other := range writer.factsByKind[fact.Definition] {
 		term := formatTerm(other.Term)
-		if !couldBeSynonyms(current, other) && !grammar.Mentions(current.Answer, term) && !grammar.Mentions(answer, term) {
-			distance := computeLengthRatio(answer, term) + penalize(other.Heading != current.Heading) + penalize(isAbstract(term) != isAbstract(answer))
-			candidates = append(candidates, candidate{term, distance})
-		}
+		candidates = append(candidates, candidate{
+			text:     term,
+			distance: computeLengthRatio(answer, term) + penalize(other.Heading != current.Heading) + penalize(isAbstract(term) != isAnswerAbstract),
+			isSafe: func() bool {
+				return !couldBeSynonyms(current, other) && !grammar.Mentions(current.Answer, term) && !grammar.Mentions(answer, term)
+			},
+		})
 	}
 	const undefinedPenalty = 3
 	for _, phrase := range writer.analysis.KeyPhrases {
-		term := grammar.Capitalize(phrase.Core)
-		if phrase.Salience >= fact.MinKeyPhraseSalience && !phrase.IsProper && !grammar.SharesStem(term, current.Source+" "+answer) {
-			distance := undefinedPenalty + computeLengthRatio(answer, term) + penalize(isAbstract(term) != isAbstract(answer))
-			candidates = append(candidates, candidate{term, distance})
+		if phrase.Salience >= fact.MinKeyPhraseSalience && !phrase.IsProper {
+			candidates = append(candidates, candidate{
+				text:     grammar.Capitalize(phrase.Core),
+				distance: undefinedPenalty + computeLengthRatio(answer, phrase.Core) + penalize(isAbstract(phrase.Core) != isAnswerAbstract),
+				isSafe:   func() bool { return !grammar.SharesStem(phrase.Core, current.Source+" "+answer) },
+			})
 		}
 	}
 	prompt := "Quel terme correspond à la définition suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer))
@@ -71,11 +76,14 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 	for _, other := range writer.factsByKind[fact.Definition] {
 		meaning := formatMeaning(other.Answer)
 		ratio := computeLengthRatio(answer, meaning)
-		isSafe := !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) && !grammar.Mentions(current.Term, other.Term) &&
-			!grammar.Mentions(other.Term, current.Term) && !grammar.Mentions(current.Answer, other.Term)
-		if isSafe && len(meaning) <= maxMeaningLength && ratio <= maxLengthRatio && isClause(meaning) == isClause(answer) {
-			candidates = append(candidates, candidate{meaning, ratio + penalize(other.Heading != current.Heading)})
+		if len(meaning) > maxMeaningLength || ratio > maxLengthRatio {
+			continue
 		}
+		candidates = append(candidates, candidate{text: meaning, distance: ratio + penalize(other.Heading != current.Heading), isSafe: func() bool {
+			isNarrowerOrBroader := grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) ||
+				grammar.Mentions(current.Answer, other.Term)
+			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) && isClause(meaning) == isClause(answer)
+		}})
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}
 }
@@ -119,47 +127,12 @@ func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	return draft{prompt, formatTerm(current.Term), writer.rankCandidates(candidates)}
 }
 
-var abstractNounPattern = regexp.MustCompile(`(?:isme|[ts]ion|té|[ae]nce|ment|ie|ure|age)s?$`)
+var abstractEndings = strings.Fields("isme tion sion té ance ence ment ie ure age")
 
 func isAbstract(phrase string) bool {
-	return abstractNounPattern.MatchString(grammar.GetHeadNoun(phrase))
+	head := strings.TrimSuffix(grammar.GetHeadNoun(phrase), "s")
+	return slices.ContainsFunc(abstractEndings, func(ending string) bool { return strings.HasSuffix(head, ending) })
 }
-
-var negationPattern = regexp.MustCompile(` n(?:e |')\S+ (?:pas|jamais|plus) [^,:;]*` + fact.Blank)
-
-var elidingArticles = grammar.NewWordSet("le la l' du au")
-
-// listWrongPhrases returns phrases of the lesson that fit the grammar of a blank and are not in its sentence.
-func (writer *Writer) listWrongPhrases(current fact.Fact) []string {
-	// What is denied of one phrase can be denied of many.
-	if negationPattern.MatchString(current.GapSentence) {
-		return nil
-	}
-	answer := current.Phrase
-	answerHead := grammar.GetHeadNoun(answer.Core)
-	var candidates []candidate
-	for _, phrase := range writer.analysis.KeyPhrases {
-		fitsArticle := !elidingArticles[answer.Article] || grammar.StartsWithVowelSound(phrase.Core) == (answer.Article == "l'")
-		if phrase.Agreement != answer.Agreement || !fitsArticle || isName(phrase.Core) != isName(answer.Core) ||
-			computeLengthRatio(answer.Core, phrase.Core) > maxLengthRatio || phrase.Salience < minDistractorSalience {
-			continue
-		}
-		hasSameHead := grammar.GetHeadNoun(phrase.Core) == answerHead
-		if grammar.Mentions(current.Source+" "+current.Question, phrase.Core) || grammar.Mentions(phrase.Core, answer.Core) ||
-			!hasSameHead && grammar.SharesStem(phrase.Core, answer.Core) {
-			continue
-		}
-		distance := computeLengthRatio(answer.Core, phrase.Core) + penalize(!hasSameHead) + penalize(isAbstract(phrase.Core) != isAbstract(answer.Core)) +
-			penalize(phrase.IsProper != answer.IsProper) + penalize(phrase.Salience < fact.MinKeyPhraseSalience) +
-			penalize(phrase.Heading == current.Heading && !hasSameHead) // A neighbour might fit the sentence too.
-		candidates = append(candidates, candidate{phrase.Core, distance})
-	}
-	return writer.rankCandidates(candidates)
-}
-
-const minDistractorSalience = 2
-
-func isName(phrase string) bool { return grammar.GetFirstToken(phrase).IsCapitalized() }
 
 // draftComplementQuestion offers the complements that the same kind of verb has about other subjects.
 func (writer *Writer) draftComplementQuestion(current fact.Fact) draft {
@@ -170,7 +143,7 @@ func (writer *Writer) draftComplementQuestion(current fact.Fact) draft {
 		if other.Term == current.Term && ratio <= maxLengthRatio && max(len(answer), len(other.Answer)) <= maxMeaningLength &&
 			hasEarlyInfinitive(other.Answer) == hasEarlyInfinitive(current.Answer) && !grammar.SharesStem(other.Question, current.Question) &&
 			grammar.IsSelfContained(other.Answer) {
-			candidates = append(candidates, candidate{grammar.Capitalize(other.Answer), ratio})
+			candidates = append(candidates, candidate{text: grammar.Capitalize(other.Answer), distance: ratio})
 		}
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}

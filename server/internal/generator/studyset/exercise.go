@@ -113,7 +113,7 @@ func writeGapExercise(gaps []fact.Fact, random *rand.Rand) generator.Exercise {
 }
 
 func writeTranslationExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
-	pairs := slices.DeleteFunc(analysis.FilterByKind(fact.Translation), func(pair fact.Fact) bool { return pair.Priority == fact.LowPriority })
+	pairs := slices.DeleteFunc(analysis.FilterByKind(fact.Translation), fact.Fact.AsksForNumber)
 	return writeSeries(pairs, longSeriesLength, maxTranslationSeriesCount, func(series []fact.Fact) generator.Exercise {
 		series = fact.Scramble(series, random)
 		return generator.Exercise{

@@ -1,0 +1,192 @@
+package fact_test
+
+import (
+	"strings"
+	"testing"
+	"unicode/utf8"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+)
+
+// listCards returns the answer of each question that would become a card.
+func listCards(subject, text string) map[string]string {
+	cards := map[string]string{}
+	for _, current := range fact.Analyze(generator.Lesson{Subject: subject, Text: text}).Facts {
+		if current.Priority > fact.QuizOnlyPriority {
+			cards[current.Question] = current.Answer
+		}
+	}
+	return cards
+}
+
+type cardCase struct{ text, question, answer string }
+
+func assertCards(t *testing.T, subject string, testCases map[string]cardCase) {
+	t.Helper()
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			assert.Subset(t, listCards(subject, testCase.text), map[string]string{testCase.question: testCase.answer})
+		})
+	}
+}
+
+func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
+	assertCards(t, "SES", map[string]cardCase{
+		"copula":      {"Une norme est une règle de conduite imposée par un groupe.", "Qu'est-ce qu'une norme ?", "une règle de conduite imposée par un groupe"},
+		"verb":        {"L'épargne désigne la part du revenu non consommée.", "Qu'est-ce que l'épargne ?", "la part du revenu non consommée"},
+		"restatement": {"Investir, c'est acheter des biens durables.", "Que signifie « investir » ?", "acheter des biens durables"},
+		"name first":  {"On appelle inflation la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
+		"name last": {
+			"Les migrants envoient de l'argent à leur famille : ce sont les remises.",
+			"Qu'appelle-t-on les remises ?", "les migrants envoient de l'argent à leur famille",
+		},
+		"name in the next sentence": {
+			"Les usines partent vers des pays à bas salaires. On parle de délocalisation.",
+			"Qu'appelle-t-on la délocalisation ?", "les usines partent vers des pays à bas salaires",
+		},
+		"condition": {"On parle de monopole quand un seul vendeur fixe le prix.", "Quand parle-t-on de monopole ?", "quand un seul vendeur fixe le prix"},
+		"entry":     {"Troc : échange de biens sans monnaie.", "Que désigne le terme « Troc » ?", "échange de biens sans monnaie"},
+		"table row": {"Terme\tDéfinition\nSalaire\tRevenu du travail", "Que désigne le terme « Salaire » ?", "Revenu du travail"},
+		"gloss": {
+			"L'État verse des subventions, c'est-à-dire des aides sans contrepartie.",
+			"Que sont les subventions ?", "des aides sans contrepartie",
+		},
+		"parenthesis": {
+			"L'école renforce la reproduction sociale (tendance des enfants à garder la position des parents).",
+			"Qu'est-ce que la reproduction sociale ?", "tendance des enfants à garder la position des parents",
+		},
+		"acronym": {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
+		"heading": {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
+	})
+}
+
+func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
+	assertCards(t, "Histoire", map[string]cardCase{
+		"opening date": {"En 1685, Louis XIV révoque l'édit de Nantes.", "En quelle année Louis XIV révoque-t-il l'édit de Nantes ?", "en 1685"},
+		"inner date":   {"L'armistice est signé le 11 novembre 1918.", "À quelle date l'armistice est-il signé ?", "le 11 novembre 1918"},
+		"date of a participle": {
+			"Staline dirige un pays créé en 1922.", "Complète avec la date : « Staline dirige un pays créé en _____. »", "1922",
+		},
+		"timeline":         {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
+		"parenthesis date": {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
+		"actor":            {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
+		"cause":            {"Le peuple se révolte car le pain est trop cher.", "Pourquoi le peuple se révolte-t-il ?", "parce que le pain est trop cher"},
+		"aim":              {"Le roi lève un impôt pour financer la guerre.", "Dans quel but le roi lève-t-il un impôt ?", "pour financer la guerre"},
+		"relation":         {"La féodalité repose sur des liens de fidélité.", "Sur quoi repose la féodalité ?", "sur des liens de fidélité"},
+		"figure": {
+			"Les paysans forment 80 % de la population du royaume.",
+			"Complète avec le bon chiffre : « Les paysans forment _____ de la population du royaume. »", "80 %",
+		},
+		"inline list": {"La société compte trois ordres : le clergé, la noblesse et le tiers état.", "La société compte trois ordres. Lesquels ?", "le clergé, la noblesse et le tiers état"},
+		"bullet list": {"Il existe deux types de suffrage :\n- censitaire ;\n- universel.", "Quels sont les deux types de suffrage ?", "• censitaire\n• universel"},
+		"gap":         {"Les députés siègent chaque jour dans le palais Bourbon.", "Complète : « Les députés siègent chaque jour dans le _____. »", "palais Bourbon"},
+	})
+}
+
+func TestPhilosophyGivesThesesAndQuotations(t *testing.T) {
+	assertCards(t, "Philo", map[string]cardCase{
+		"attribution": {"Selon Hobbes, la peur fonde l'État.", "Que dit Hobbes à propos de la peur ?", "la peur fonde l'État"},
+		"reporting":   {"Hume montre que l'habitude guide nos croyances.", "Que dit Hume à propos de l'habitude ?", "l'habitude guide nos croyances"},
+		"quotation":   {"« L'homme est un roseau pensant » (Pascal)", "De qui est la citation « L'homme est un roseau pensant » ?", "Pascal"},
+	})
+}
+
+func TestMathematicsGivesPropertiesAndFormulas(t *testing.T) {
+	assertCards(t, "Maths", map[string]cardCase{
+		"implication": {
+			"Si un quadrilatère est un losange, alors ses diagonales sont perpendiculaires.",
+			"Complète : « Si un quadrilatère est un losange, alors _____. »", "ses diagonales sont perpendiculaires",
+		},
+		"condition": {"Un nombre est pair s'il est divisible par deux.", "À quelle condition un nombre est-il pair ?", "s'il est divisible par deux"},
+		"method":    {"Pour diviser par une fraction, on multiplie par son inverse.", "Comment diviser par une fraction ?", "on multiplie par son inverse"},
+		"formula":   {"La vitesse\nv = d / t", "La vitesse : quelle formule donne « v » ?", "v = d / t"},
+		"theorem": {
+			"Théorème de Pythagore\nDans un triangle rectangle, le carré de l'hypoténuse vaut la somme des carrés des autres côtés.",
+			"Que dit le théorème de Pythagore ?", "Dans un triangle rectangle, le carré de l'hypoténuse vaut la somme des carrés des autres côtés",
+		},
+		"hypothesis": {
+			"Soit f la fonction définie par f(x) = ax + b.\n- Si a > 0, la fonction f est croissante.",
+			"Soit f la fonction définie par f(x) = ax + b. Complète : « Si a > 0, _____. »", "la fonction f est croissante",
+		},
+	})
+}
+
+func TestLanguageLessonKeepsItsLanguage(t *testing.T) {
+	assertCards(t, "Anglais", map[string]cardCase{
+		"table":        {"Français\tEnglish\nchien\tdog", "Que signifie « dog » en français ?", "chien"},
+		"line":         {"to swim = nager", "Que signifie « to swim » en français ?", "nager"},
+		"French first": {"la fenêtre : the window", "Que signifie « the window » en français ?", "la fenêtre"},
+		"prose":        {"The Pilgrims sailed to the New World in 1620.", "Complète : « The Pilgrims sailed to the _____ in 1620. »", "New World"},
+	})
+}
+
+func TestSubjectPronounIsReplacedByItsOnlyAntecedent(t *testing.T) {
+	assertCards(t, "Histoire", map[string]cardCase{
+		"person":        {"Colbert dirige les finances. Il crée des manufactures royales.", "Qui crée des manufactures royales ?", "Colbert"},
+		"demonstrative": {"La loi Ferry est votée. Cette loi impose l'instruction obligatoire.", "Qu'impose la loi Ferry ?", "l'instruction obligatoire"},
+		"author":        {"Marx étudie les usines. Selon lui, le travail aliène les ouvriers.", "Que dit Marx à propos du travail ?", "le travail aliène les ouvriers"},
+	})
+}
+
+func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
+	for name, text := range map[string]string{
+		"dangling pronoun":       "Il signe le traité de Versailles en 1919.",
+		"dangling demonstrative": "Cette crise provoque la chute du Second Empire.",
+		"instruction":            "Relevez les causes de la Révolution française en 1789.",
+		"example":                "Par exemple, Zola publie Germinal en 1885.",
+		"announcement":           "Nous allons voir que la Révolution française éclate en 1789.",
+		"question":               "Pourquoi la Révolution française éclate-t-elle en 1789 ?",
+		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
+	} {
+		assert.Empty(t, listCards("Histoire", text), name)
+	}
+}
+
+func TestPronounWithTwoAntecedentsIsNotResolved(t *testing.T) {
+	cards := listCards("Histoire", "La Prusse attaque la France. Elle impose un tribut très lourd.")
+
+	assert.NotContains(t, cards, "Qu'impose la Prusse ?")
+}
+
+func TestJudgementIsNoDefinition(t *testing.T) {
+	analysis := fact.Analyze(generator.Lesson{Text: "L'eau est un enjeu majeur pour les villes du Sud. La France est un pays très visité par les touristes."})
+
+	assert.Empty(t, analysis.FilterByKind(fact.Definition))
+}
+
+func TestCalculationIsNoFact(t *testing.T) {
+	assert.Empty(t, listCards("Maths", "AB = 6,4 - 1,5 = 4,9\nL'abscisse du point A est 2 et son ordonnée 1."))
+}
+
+func TestEventsOfOneYearAreNotOrderedWithoutAMonth(t *testing.T) {
+	text := "1789 : Prise de la Bastille\n26 août 1789 : Déclaration des droits\n1715 : Mort de Louis XIV"
+
+	events := fact.SortDistinctEvents(fact.Analyze(generator.Lesson{Text: text}).Facts)
+
+	require.Len(t, events, 2)
+	assert.Equal(t, "Mort de Louis XIV", events[0].Term)
+}
+
+func FuzzAnalyze(f *testing.F) {
+	for _, seed := range []string{
+		"I. Le roi\nEn 1789, Louis XVI (1754-1793), qui règne, convoque les « états » : c'est la crise. Il perd 30 % car il hésite.",
+		"Définition :\n- a : b\n1. Lire\n2. Écrire\nA\tB\tC\n1\t2\n\t\nSoit f la fonction f. Si a > 0, f est nulle.\nv = d / t",
+		"to go = aller, to be = être\nSelon Kant, « il faut \" oser » (Kant) ; on parle de (ONU) l'aide, c'est-à-dire le don.",
+	} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, text string) {
+		for _, subject := range []string{"Histoire", "Maths", "Anglais"} {
+			for _, current := range fact.Analyze(generator.Lesson{Subject: subject, Text: text}).Facts {
+				require.NotEmpty(t, strings.TrimSpace(current.Question))
+				require.NotEmpty(t, current.Answer)
+				require.NotEmpty(t, current.Source)
+				require.True(t, utf8.ValidString(current.Question+current.Answer))
+			}
+		}
+	})
+}

@@ -1,0 +1,99 @@
+package quiz_test
+
+import (
+	"math/rand/v2"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/quiz"
+)
+
+func createWriter(subject, text string) (*quiz.Writer, fact.Fact) {
+	analysis := fact.Analyze(generator.Lesson{Subject: subject, Text: text})
+	return quiz.NewWriter(analysis, rand.New(rand.NewPCG(1, 1))), analysis.Facts[0]
+}
+
+// writeFirstQuestion returns the best question on the first fact of text.
+func writeFirstQuestion(t *testing.T, subject, text string) generator.QuizQuestion {
+	t.Helper()
+	writer, first := createWriter(subject, text)
+	questions := writer.WriteQuestions(first)
+	require.NotEmpty(t, questions)
+	return questions[0]
+}
+
+func assertOptionsMatch(t *testing.T, question generator.QuizQuestion, pattern string) {
+	t.Helper()
+	for _, option := range question.Options {
+		assert.Regexp(t, pattern, option)
+	}
+}
+
+func TestWrongDatesHaveTheFormOfTheRightOne(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "L'armistice est signé le 11 novembre 1918. La paix est signée en 1919.")
+
+	assertOptionsMatch(t, question, `^11 novembre 19\d\d$`)
+}
+
+func TestWrongDatesAreNotInTheFuture(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "En 2023, l'Inde dépasse la Chine.")
+
+	assertOptionsMatch(t, question, `^20(1\d|2[0-4])$`)
+}
+
+func TestWrongPercentagesStayUnderOneHundred(t *testing.T) {
+	question := writeFirstQuestion(t, "Géographie", "Les villes regroupent 82 % des habitants du pays.")
+
+	assertOptionsMatch(t, question, `^\d\d %$`)
+}
+
+func TestPersonNamedInTheSentenceIsNoWrongOption(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "Staline écarte Trotski de la direction du parti.")
+
+	assert.NotContains(t, question.Options, "Trotski")
+}
+
+func TestCorrectIndexPointsAtTheAnswer(t *testing.T) {
+	question := writeFirstQuestion(t, "Philo", "Selon Hobbes, la peur fonde l'État.")
+
+	assert.Equal(t, "Hobbes", question.Options[question.CorrectIndex])
+}
+
+func TestExplanationQuotesTheLesson(t *testing.T) {
+	question := writeFirstQuestion(t, "Philo", "Selon Hobbes, la peur fonde l'État.")
+
+	assert.Equal(t, "« Selon Hobbes, la peur fonde l'État. »", question.Explanation)
+}
+
+func TestTranslationThatIsAlsoRightIsNoWrongOption(t *testing.T) {
+	question := writeFirstQuestion(t, "Anglais", "hi = salut\nhello = bonjour / salut\ndog = chien\ncat = chat\nbird = oiseau")
+
+	assert.ElementsMatch(t, []string{"salut", "chien", "chat", "oiseau"}, question.Options)
+}
+
+func TestFormulaIsOfferedWithOtherOperators(t *testing.T) {
+	question := writeFirstQuestion(t, "Physique", "U = R × I")
+
+	assert.ElementsMatch(t, []string{"U = R × I", "U = R + I", "U = R - I", "U = R ÷ I"}, question.Options)
+}
+
+func TestDefinitionWithoutThreePeersGivesNoQuestion(t *testing.T) {
+	writer, first := createWriter("SES", "Troc : échange de biens sans monnaie.\nSalaire : revenu tiré du travail salarié.")
+
+	assert.Empty(t, writer.WriteQuestions(first))
+}
+
+func TestClaimsDifferByTheAnswerAlone(t *testing.T) {
+	writer, first := createWriter("Philo", "Selon Hobbes, la peur fonde l'État.")
+
+	trueClaim, falseClaim, isWritten := writer.WriteClaims(first)
+
+	require.True(t, isWritten)
+	assert.Equal(t, "Selon Hobbes, la peur fonde l'État.", trueClaim)
+	assert.Regexp(t, `^Selon .+, la peur fonde l'État\.$`, falseClaim)
+	assert.NotContains(t, falseClaim, "Hobbes")
+}
