@@ -109,7 +109,7 @@ function TestHero({ hero: { test }, onOpenItem }: HeroProps<'test'>): ReactEleme
       title={test.title}
       details={joinDetails(getSubjectAppearance(test.subject).label, formatLongDate(test.due_date))}
       progress={
-        doneCount > 0 && (
+        test.sessions.length > 0 && (
           <SessionSteps
             filledCount={doneCount}
             stepCount={test.sessions.length}

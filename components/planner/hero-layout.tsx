@@ -13,7 +13,7 @@ type HeroLayoutProps = {
   badge?: string;
   title: string;
   details: string;
-  /** Shown beside the button. */
+  /** Shown beside the button, which otherwise takes the full width. */
   progress?: ReactNode;
   action: { label: string; icon: IconName; onPress: () => void };
 };
@@ -43,8 +43,13 @@ export function HeroLayout({
         </AppText>
       </View>
       <View style={styles.bottomRow}>
-        <View style={styles.progress}>{progress}</View>
-        <Button compact variant="inverse" style={styles.button} {...action} />
+        {progress ? <View style={styles.progress}>{progress}</View> : null}
+        <Button
+          compact
+          variant="inverse"
+          style={[styles.button, !progress && styles.wideButton]}
+          {...action}
+        />
       </View>
     </Card>
   );
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   progress: { flexGrow: 1, flexBasis: 60 },
+  wideButton: { flexGrow: 1, marginTop: SPACING.xs },
   button: { maxWidth: '100%' },
 });

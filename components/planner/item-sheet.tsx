@@ -11,7 +11,7 @@ import {
   type ItemFormValues,
   type ItemValues,
 } from '@/lib/planner/form-values';
-import { findNextClass, type Timetable } from '@/lib/planner/timetable';
+import { findNextClass, sortSubjectsForDate, type Timetable } from '@/lib/planner/timetable';
 
 import { DueDateField } from './due-date-field';
 import { FormSheet, type FormSheetProps } from './form-sheet';
@@ -81,7 +81,7 @@ export function ItemSheet({
       <SubjectField
         control={control}
         name="subject"
-        subjects={subjects}
+        subjects={sortSubjectsForDate(subjects, timetable, today)}
         onChange={proposeDueDate}
       />
       <Controller

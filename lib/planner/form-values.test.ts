@@ -1,7 +1,8 @@
-import { buildSlot } from '@/tests/support/planner-builders';
+import { buildSlot, buildTimetable } from '@/tests/support/planner-builders';
 
 import {
   computeEndTime,
+  createItemForm,
   createSlotForm,
   parseItemForm,
   parseSlotForm,
@@ -42,4 +43,23 @@ test('moving the start of a class keeps its duration', () => {
 
 test('a class never ends after midnight', () => {
   expect(computeEndTime({ start_time: '08:00', end_time: '10:00' }, '23:00')).toBe('23:59');
+});
+
+describe('a new item on Monday 11 January', () => {
+  const today = '2027-01-11';
+  const timetable = buildTimetable({ slots: [buildSlot({ subject: 'SVT', weekday: 4 })] });
+  const getDueDate = (subject: string, shownDate: string) =>
+    createItemForm({ type: 'homework', subject, shownDate, today, timetable }).due_date;
+
+  test('is due tomorrow while it has no subject', () => {
+    expect(getDueDate('', today)).toBe('2027-01-12');
+  });
+
+  test('is due at the next class of its subject', () => {
+    expect(getDueDate('SVT', today)).toBe('2027-01-14');
+  });
+
+  test('is due on the future day that is shown', () => {
+    expect(getDueDate('SVT', '2027-01-20')).toBe('2027-01-20');
+  });
 });

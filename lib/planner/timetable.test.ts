@@ -1,12 +1,15 @@
 import { buildSlot, buildTimetable } from '@/tests/support/planner-builders';
 
 import {
+  addHoliday,
   computeWeekAMonday,
   findNextClass,
   getWeekRotation,
   listSlotsOnDate,
   listSubjectChoices,
   listUpcomingClasses,
+  removeHoliday,
+  sortSubjectsForDate,
 } from './timetable';
 
 const MONDAY = '2027-01-11';
@@ -88,4 +91,23 @@ test('upcoming classes start tomorrow and stop after the given number of days', 
 
 test('subject choices add those of the timetable once, in the spelling of the profile', () => {
   expect(listSubjectChoices(['svt'], slots)).toEqual(['svt', 'Mathématiques', 'Technologie']);
+});
+
+test('the subjects of the day come first', () => {
+  const timetable = buildTimetable({ slots: [weekA] });
+
+  expect(sortSubjectsForDate(['Latin', 'SVT'], timetable, MONDAY)).toEqual(['SVT', 'Latin']);
+});
+
+describe('the list of holidays', () => {
+  const winter = { name: 'Hiver', start_date: '2027-02-06', end_date: '2027-02-21' };
+  const spring = { name: 'Printemps', start_date: '2027-04-03', end_date: '2027-04-18' };
+
+  test('stays in date order', () => {
+    expect(addHoliday([spring], winter)).toEqual([winter, spring]);
+  });
+
+  test('loses only the holiday that is removed', () => {
+    expect(removeHoliday([winter, spring], { ...winter })).toEqual([spring]);
+  });
 });

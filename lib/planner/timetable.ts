@@ -123,6 +123,18 @@ export function listSubjectChoices(
   );
 }
 
+/** Puts first the subjects that are taught on `date`, since homework is noted on the day it is set. */
+export function sortSubjectsForDate(
+  subjects: readonly string[],
+  timetable: Timetable,
+  date: CalendarDate,
+): string[] {
+  const slots = listSlotsOnDate(timetable, date);
+  const isTaught = (subject: string): boolean =>
+    slots.some((slot) => isSameSubject(slot.subject, subject));
+  return [...subjects.filter(isTaught), ...subjects.filter((subject) => !isTaught(subject))];
+}
+
 function isSameSubject(first: string, second: string): boolean {
   return first.trim().toLowerCase() === second.trim().toLowerCase();
 }
