@@ -12,7 +12,11 @@ import (
 var (
 	parenthesisPattern = regexp.MustCompile(` \(([^()]+)\)`)
 	// glossPattern captures the explanation that follows a term after a comma.
-	glossPattern        = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
+	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
+	// wrapperPattern matches the words that only introduce a term: "un processus de".
+	wrapperPattern = regexp.MustCompile(`^(?:une?|l[ea]) (?:processus|phénomène|notion|concept) d(?:e |')`)
+	// listTailPattern matches the last two items of a list, which a comma also precedes.
+	listTailPattern     = regexp.MustCompile(`^(?:\S+ ){2,4}(?:et|ou) (?:l|un|des )`)
 	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
 	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
 )
@@ -156,15 +160,17 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	}
 	first := grammar.GetFirstToken(meaning)
 	isNominal := first.IsDeterminer() && !first.IsPreposition()
-	found := reader.newDefinition(formatWithArticle(phrase), meaning)
-	if match[explicitGroup] >= 0 {
+	term := wrapperPattern.ReplaceAllString(formatWithArticle(phrase), "")
+	found := reader.newDefinition(term, meaning)
+	if match[appositionGroup] < 0 {
 		isClear := !isNounComplement(phrase, opening) || reader.vocabulary.computeSalience(phrase) >= MinKeyPhraseSalience
-		return found, isNominal && isClear && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(phrase.Core))
+		isDefining := match[explicitGroup] >= 0 || reader.isDefiningAttribute(found.Term, meaning)
+		return found, isNominal && isClear && isDefining && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(term))
 	}
 	// A bare apposition could be the next item of a list, or the subject after an opening phrase.
 	const minAppositionWordCount = 6
-	isApposition := match[appositionGroup] < 0 || grammar.CountWords(meaning) >= minAppositionWordCount &&
-		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !strings.Contains(cutAtRelativeClause(meaning), " et l") &&
+	isApposition := grammar.CountWords(meaning) >= minAppositionWordCount &&
+		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(meaning) &&
 		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
 	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
 	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) && isGlossable(phrase, opening)
@@ -189,6 +195,7 @@ func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
+	name, _, _ = strings.Cut(cutAtRelativeClause(name), " pour ")
 	before := current.text[:match[0]]
 	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") || strings.HasSuffix(before, " ce") {
 		return Fact{}, false

@@ -29,6 +29,9 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 	switch {
 	case isPerson || isName:
 		found.Kind, found.Term, found.Question = Note, term, "Qui est "+grammar.Decapitalize(term)+" ?"
+		if !grammar.PersonNouns[grammar.GetHeadNoun(meaning)] {
+			found.Question, found.Priority = "Que faut-il retenir sur "+grammar.Decapitalize(term)+" ?", LowPriority
+		}
 	case !hasArticle:
 		found.Question = "Que désigne le terme " + grammar.Quote(term) + " ?"
 		if grammar.CountWords(term) > 1 {
@@ -97,8 +100,11 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
 		return grammar.Decapitalize(match[1]), match[2], true
 	}
+	if meaning, isRestated := strings.CutPrefix(current.text, "C'est "); isRestated && current.previousTopic != "" {
+		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") && reader.isDefiningAttribute(current.previousTopic, meaning)
+	}
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() || !scopeLeadPattern.MatchString(clause.Lead) {
+	if !current.hasClause || clause.HasPronounSubject() || ellipsisPattern.MatchString(clause.Subject) || !scopeLeadPattern.MatchString(clause.Lead) {
 		return "", "", false
 	}
 	predicate := clause.GetPredicate()

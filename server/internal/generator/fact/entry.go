@@ -54,7 +54,7 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 	if !isTerm(term) || strings.Contains(term, " ou ") && grammar.CountWords(term) > 4 {
 		term = alternativesPattern.ReplaceAllString(term, "")
 	}
-	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.HasSuffix(content, "?") ||
+	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.Contains(content, " ?") || strings.HasPrefix(content, "(") ||
 		documentLabels[strings.ToLower(term)] && !isGlossary && grammar.CountWords(content) <= maxMetadataWordCount {
 		return Fact{}, false
 	}
@@ -102,6 +102,9 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		return Fact{}, false
 	}
 	found := Fact{Kind: Note, Term: term, Answer: content, Question: reader.askForNote(term), Priority: MediumPriority}
+	if grammar.CountWords(content) < minMeaningWordCount {
+		found.Priority = LowPriority
+	}
 	if person, isPerson := matchSubjectPerson(term); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+term+" ?", HighPriority
 		if person.Field == "philosophers" && isClause && grammar.IsSelfContained(content) {

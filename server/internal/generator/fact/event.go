@@ -46,7 +46,7 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 // addContext prefixes a question with the heading that it depends on.
 func (reader *extractor) addContext(question string) string {
 	const maxContextWordCount = 8
-	heading := referencePattern.ReplaceAllString(reader.section.Heading, "")
+	heading := grammar.RemoveAsides(reader.section.Heading)
 	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount ||
 		!grammar.GetFirstToken(heading).IsWord() || grammar.GetFirstToken(heading).IsSubordinator() || strings.Contains(heading, "xemple") {
 		heading = reader.title
@@ -54,7 +54,7 @@ func (reader *extractor) addContext(question string) string {
 	if heading == "" || grammar.Mentions(question, heading) {
 		return grammar.Capitalize(question)
 	}
-	return heading + " : " + question
+	return grammar.Capitalize(heading) + " : " + question
 }
 
 // extractEvent asks when the action of a dated sentence takes place.
@@ -83,7 +83,7 @@ func withSentence(found Fact, current statement) Fact {
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
-		!grammar.HasFiniteVerb(text) || date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
+		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) || date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
 		return Fact{}, false
 	}
 	sentence := grammar.FormatSentence(text[:date.End-len(date.Text)] + Blank + text[date.End:])
@@ -96,7 +96,7 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 // findFirstDate returns the part of a statement that stands alone, and its first date.
 func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
 	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
-	if len(text) > maxGapSentenceLength && current.hasClause {
+	if current.hasClause && (len(text) > maxGapSentenceLength || !isSelfContainedPart(current, text)) {
 		text = formatMainClause(current.clause)
 	}
 	dates := grammar.FindDates(text)

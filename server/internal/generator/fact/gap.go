@@ -41,7 +41,7 @@ func formatMainClause(clause grammar.Clause) string {
 }
 
 // rangeOpeningPattern matches the first bound of a range, whose second bound is no answer alone.
-var rangeOpeningPattern = regexp.MustCompile(`\d (?:à|et|ou|-) $`)
+var rangeOpeningPattern = regexp.MustCompile(`\d (?:à|et|ou|-) $|[IVX]e (?:et )?$`)
 
 // figurePattern captures a quantity: a number, then the unit that makes it one.
 var figurePattern = regexp.MustCompile(
@@ -58,7 +58,7 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	if match[4] >= 0 {
 		end = match[5]
 	}
-	if isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) {
+	if isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
 		return Fact{}, false
 	}
 	for _, date := range grammar.FindDates(text) {

@@ -89,7 +89,8 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	isBox := section.ParentHeading != "" || section.Rubric == outline.DefinitionRubric
 	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord()
 	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
-	if !isGloss && !presentativePattern.MatchString(sentence) && !(reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))) {
+	isSummary := reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))
+	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {
 		return Fact{}, false
 	}
 	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) || presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric && !grammar.SharesStem(term, sentence) {

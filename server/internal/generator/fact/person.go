@@ -19,7 +19,7 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 }
 
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
-var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|(?:thèse|position) inverse`)
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|(?:thèse|position) inverse|\bautres?\b`)
 
 // extractActor asks who does what a sentence says of a person.
 func (*extractor) extractActor(current statement) (Fact, bool) {

@@ -106,7 +106,7 @@ var relationVerbs = []struct {
 		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
 		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|distingue(?:nt)?|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
-	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) .+ d[e'].+)$`), "Que"},
+	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) [^,]+ d(?:e |')(?:se |s')?\pL+(?:er|ir|re) .+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
 	{regexp.MustCompile(`^(se caractérise(?:nt)?|se tradui(?:t|sent)|se manifeste(?:nt)?|s'explique(?:nt)?|se mesure(?:nt)?|` +
 		`(?:est|sont) (?:caractérisé|marqué|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},

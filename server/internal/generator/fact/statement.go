@@ -16,6 +16,8 @@ type statement struct {
 	text string
 	// previous is the text of the sentence before, in the same paragraph.
 	previous string
+	// previousTopic is the subject of that sentence when it says what its subject is.
+	previousTopic string
 	// next is the sentence after, in the same paragraph.
 	next string
 	// definedTerm is the term that the sentence defines, once the rules have run.
@@ -194,6 +196,9 @@ func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
 	text = resolveAttribution(text, previous)
 	current := statement{source: sentence, text: text, previous: previous.text}
+	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() && grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
+		current.previousTopic = topic
+	}
 	current.clause, current.hasClause = grammar.ParseClause(text)
 	if antecedent, isFound := resolveSubject(current, previous); isFound {
 		current.clause.Subject = antecedent
@@ -204,11 +209,14 @@ func prepareStatement(sentence string, previous statement) statement {
 	return current
 }
 
+// ellipsisPattern matches a subject whose noun is in an earlier sentence: "l'une des plus connues".
+var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:e|a|es) (?:plus|moins) \pL+(?:ant|u)e?s?$`)
+
 // isVagueSubject reports a subject such as "le problème", which only its context identifies.
 func isVagueSubject(subject string) bool {
 	article, core := grammar.SplitArticle(subject)
 	head := grammar.GetHeadNoun(subject)
 	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") || strings.HasPrefix(core, "deuxi")
-	return head == "" && subject != "on" && subject != "il" ||
+	return head == "" && subject != "on" && subject != "il" || ellipsisPattern.MatchString(subject) ||
 		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) || isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
 }

@@ -75,7 +75,7 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 		if header[0] == "" {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		return found, isTerm(row[0])
+		return found, isTerm(row[0]) && !strings.Contains(found.Answer, " ?")
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
 	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {
@@ -138,10 +138,10 @@ func (reader *extractor) extractComparison(header []string, rows [][]string) []F
 			columns[index] = append(columns[index], cell)
 		}
 	}
-	if len(rows) < minItemCount {
+	answer := formatCells(header, []string{strings.Join(columns[0], " ; "), strings.Join(columns[1], " ; ")})
+	if len(rows) < minItemCount || strings.Contains(answer, " ?") {
 		return nil
 	}
-	answer := formatCells(header, []string{strings.Join(columns[0], " ; "), strings.Join(columns[1], " ; ")})
 	return []Fact{{
 		Kind: Enumeration, Answer: answer, Source: strings.ReplaceAll(answer, "\n", ". "), Priority: MediumPriority,
 		Question: reader.addContext("compare " + grammar.JoinList(quoteAll(header)) + "."),

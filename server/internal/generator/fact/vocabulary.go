@@ -170,6 +170,10 @@ func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
 			salience += sign.weight
 		}
 	}
+	// A word of every day stays a poor answer, however often the lesson uses it.
+	if wordCount == 1 && !phrase.IsProper && !usage.isDefined && grammar.CategoryNouns.HasNoun(head) {
+		return min(salience, MinKeyPhraseSalience-1)
+	}
 	return salience
 }
 

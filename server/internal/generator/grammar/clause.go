@@ -216,6 +216,8 @@ func endsMainClause(tokens []Token, index int) bool {
 	switch tokens[index].Lower {
 	case ":", ";", "mais", "car", "tandis":
 		return true
+	case "alors":
+		return next.IsSubordinator()
 	case ",":
 		return opensVerb || commentOpeners[next.Lower] || next.IsSubordinator() || IsParticiple(next) || startsClause(tokens, index+1)
 	case "et", "puis":

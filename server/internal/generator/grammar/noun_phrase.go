@@ -174,6 +174,8 @@ func isModifier(tokens []Token, index int) bool {
 var complementAdjectives = NewWordSet(`capable susceptible propre proche nécessaire commun commune supérieur supérieure
 	inférieur inférieure égal égale favorable hostile responsable disponible présent présente riche contraire`)
 
+var nounPhraseMarks = NewWordSet(`« » " % . '`)
+
 // IsNounPhrase reports whether text is one noun phrase with its complements, and nothing more.
 func IsNounPhrase(text string) bool {
 	tokens := Tokenize(text)
@@ -185,7 +187,7 @@ func IsNounPhrase(text string) bool {
 		// An article after a noun betrays a verb that the lexicon lacks.
 		isStrayArticle := articles[token.Lower] && !token.IsPreposition() && token.Lower != "des" &&
 			previous.IsContentWord() && !IsInfinitive(previous) && !IsParticiple(previous) && !token.IsCapitalized() && !previous.IsCapitalized()
-		isPunctuation := !token.IsWord() && !token.IsNumber() && !strings.Contains(`«»"%.'`, token.Text)
+		isPunctuation := !token.IsWord() && !token.IsNumber() && !nounPhraseMarks[token.Text]
 		if isStrayArticle || isPunctuation || token.IsSubordinator() || pronouns[token.Lower] && !previous.IsPreposition() && !previous.IsDeterminer() ||
 			IsFiniteVerb(tokens, index) {
 			return false

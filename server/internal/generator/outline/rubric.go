@@ -26,14 +26,14 @@ var rubricPatterns = []struct {
 	rubric  Rubric
 	pattern *regexp.Regexp
 }{
-	{DefinitionRubric, regexp.MustCompile(`^(?:definitions?(?: \w+)?|def\.?|vocabulaire(?: \w+)*|lexique|glossaire|(?:mots?|notions?)[- ]cles?|notions)$`)},
+	{DefinitionRubric, regexp.MustCompile(`^(?:definitions?(?: \w+)?|def\.?|vocabulaire(?: \w+)*|lexique|glossaire|(?:notions et )?(?:mots?|notions?)[- ]cles?|notions)$`)},
 	{PropertyRubric, regexp.MustCompile(`^(?:proprietes?|theoremes?|regles?|formules?|corollaire|proposition|reciproque)$`)},
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
 	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
-		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire)$`)},
+		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
-		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz)$`)},
+		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi)$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
 		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|cours|le cours|transition|notations?|astuce|` +
 		`(?:dates?|reperes?|personnages?|chiffres?)(?:[- ](?:cles?|chronologiques?|importante?s?|a retenir))?|chronologie)$`)},
