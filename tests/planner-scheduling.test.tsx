@@ -5,7 +5,8 @@ import * as deviceTimeZone from '@/lib/device/device-time-zone';
 
 import { formatStarts, parseWallClock, TIME_ZONES } from './support/planner-builders';
 import { fetchItems, MONDAY, MONDAY_MORNING, saveTest } from './support/planner-seeds';
-import { addFirstTest, listButtonLabels, pickValue, pressButton } from './support/planner-steps';
+import { addFirstTest, listButtonLabels, pickValue } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 function setDeviceTimeZone(timeZone: string): void {

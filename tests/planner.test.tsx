@@ -11,7 +11,8 @@ import {
   saveSlot,
   saveTest,
 } from './support/planner-seeds';
-import { addFirstTest, listButtonLabels, pressButton, pressRadio } from './support/planner-steps';
+import { addFirstTest, listButtonLabels, pressRadio } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 let account: SeedAccount;

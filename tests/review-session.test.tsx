@@ -7,7 +7,8 @@ import { addDays, fromLocalDate } from '@/lib/dates/calendar-date';
 
 import { formatStarts } from './support/planner-builders';
 import { fetchItems, saveTest } from './support/planner-seeds';
-import { pickValue, pressButton } from './support/planner-steps';
+import { pickValue } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 const SESSION_START = '2038-01-13T18:00+01:00';

@@ -4,7 +4,8 @@ import type { SeedAccount } from '@/dev/seed/create-account';
 import { createTestStudent } from '@/dev/seed/test-accounts';
 
 import { MONDAY, MONDAY_MORNING, saveSlot } from './support/planner-seeds';
-import { pickValue, pressButton, pressRadio } from './support/planner-steps';
+import { pickValue, pressRadio } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 let account: SeedAccount;

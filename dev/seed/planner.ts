@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 
 import { addDays, getMonday, type CalendarDate } from '@/lib/dates/calendar-date';
 import { toInstant, toWallClock } from '@/lib/dates/time-zone';
@@ -10,6 +9,7 @@ import type {
   WeekRotation,
 } from '@/lib/planner/planner-types';
 import { planNewItems } from '@/lib/planner/review-schedule';
+import { randomUUID } from 'node:crypto';
 
 import type { SeedAccount } from './create-account';
 

@@ -6,7 +6,7 @@ import { compareSessions } from '@/lib/planner/scheduled-sessions';
 import type { PendingReminder } from './push-gateway';
 
 /** iOS keeps 64 pending notifications and drops the others. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 /** Lists a reminder for each of the soonest planned sessions that start after `now`. */
 export function listReminders(items: readonly PlannerItem[], now: Date): PendingReminder[] {

@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './press-button';
 
 export async function pressRadio(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));
