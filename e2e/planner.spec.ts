@@ -11,10 +11,7 @@ import {
 } from '@/tests/support/planner-seeds';
 
 import { expect, test } from './support/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/workshop-steps';
 
 async function pickDueDate(page: Page, date: string) {
   await getButton(page, /^Pour quand/).click();

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { seedPlanner } from '@/dev/seed/planner';
 import { createTestStudent } from '@/dev/seed/test-accounts';
 import { saveHomework, saveSlot, saveTest } from '@/tests/support/planner-seeds';
 
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/workshop-steps';
 
 /** A Wednesday that is far ahead, so that the server marks no session missed. */
 const TODAY = '2038-01-13';
@@ -14,10 +13,6 @@ async function openSeededPlanner(app: AppDriver, time = '16:30', route = '/') {
   const account = await createTestStudent();
   await seedPlanner(account, TODAY);
   await app.open({ account, route, now: `${TODAY}T${time}+01:00` });
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('empty planner', async ({ app, page, capture }) => {
