@@ -7,10 +7,13 @@ import (
 	"buvard/server/internal/config"
 	"buvard/server/internal/generator"
 	generatorbuiltin "buvard/server/internal/generator/builtin"
+	generatormodel "buvard/server/internal/generator/modelserver"
+	"buvard/server/internal/llm"
 	"buvard/server/internal/mail"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
 	scanbuiltin "buvard/server/internal/scan/builtin"
+	scanmodel "buvard/server/internal/scan/modelserver"
 )
 
 // PageReader reads the lines of a photo of a lesson or of a past test.
@@ -42,6 +45,15 @@ func NewDependencies(settings config.Config) (Dependencies, error) {
 		PageReader: reader,
 		Now:        time.Now,
 	}
+	if settings.LLM.BaseURL != "" {
+		client, err := llm.NewClient(settings.LLM)
+		if err != nil {
+			return Dependencies{}, err
+		}
+		dependencies.Extractor = scanmodel.NewExtractor(client, dependencies.Extractor)
+		dependencies.Generator = generatormodel.NewGenerator(client, dependencies.Generator)
+	}
+	dependencies.Extractor = scan.WithValidation(dependencies.Extractor)
 	if settings.SMTP.Host != "" {
 		mailer, err := mail.NewSMTPMailer(settings.SMTP)
 		if err != nil {
