@@ -65,7 +65,7 @@ var lessonDefinitions = []definition{
 	{"Chorale", "", "Chant choral"},
 	{"Histoire des arts", "", "HDA"},
 	{"Devoirs faits", "", ""},
-	{"Accompagnement personnalisé", "AP", "Accompagnemt. perso.|Acc. perso"},
+	{"Accompagnement personnalisé", "", "AP|Accompagnemt. perso.|Acc. perso"},
 	{"HLP", "", "Humanités, littérature et philosophie|Human.litter.philo.|Humanités"},
 	{"LLCE", "", "LLCER|LLC Anglais|LLCE Anglais|LLCER Anglais|Litt. anglais"},
 	{"Sciences de l'ingénieur", "", "Sciences ingénieur|Sc. ingénieur"},

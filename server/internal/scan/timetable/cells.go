@@ -20,6 +20,9 @@ func (t *table) findCells(column dayColumn) []cell {
 			continue
 		}
 		area := t.borders.FindCell(written.area, column.area)
+		if min(area.Dx(), area.Dy()) < borderTolerance {
+			continue // The gap between two blocks is no cell.
+		}
 		index := slices.IndexFunc(cells, func(other cell) bool {
 			return centre.In(other.area) && findCentre(other.lines[0].area).In(area)
 		})

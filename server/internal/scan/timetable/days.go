@@ -4,7 +4,9 @@ import (
 	"image"
 	"regexp"
 	"slices"
+	"strings"
 	"time"
+	"unicode"
 
 	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/scan/timetable/grid"
@@ -41,14 +43,19 @@ type dayColumn struct {
 
 // readWeekday reads a line as the header of a school day.
 func readWeekday(header line) (time.Weekday, bool) {
-	words := frenchtext.FoldWords(header.Text)
-	if len(words) > 0 && len(words) <= maxHeaderWordCount {
-		letters := trailingDigitsPattern.ReplaceAllString(words[0], "")
-		if weekday, score := frenchtext.MatchWeekday(letters); score > 0 {
-			return weekday, weekday != time.Sunday
-		}
+	if weekday, isHeader := readPrintedWeekday(header.Text); isHeader {
+		return weekday, true
 	}
 	return readHandwrittenWeekday(header)
+}
+
+func readPrintedWeekday(text string) (time.Weekday, bool) {
+	words := frenchtext.FoldWords(text)
+	if len(words) == 0 || len(words) > maxHeaderWordCount {
+		return time.Sunday, false
+	}
+	weekday, score := frenchtext.MatchWeekday(strings.TrimRightFunc(words[0], unicode.IsDigit))
+	return weekday, score > 0 && weekday != time.Sunday
 }
 
 // findDayHeaders returns the longest row of day names that are in order from left to right.

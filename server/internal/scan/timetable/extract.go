@@ -9,6 +9,7 @@ import (
 	"slices"
 
 	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/handwriting"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/raster"
 	"buvard/server/internal/scan"
@@ -31,13 +32,14 @@ func ExtractRows(ctx context.Context, reader *ocr.Reader, request scan.Request) 
 	if len(foundLines) > maxLineCount {
 		return rows, nil
 	}
-	lines, err := readLines(ctx, reader, foundLines)
+	recognizer, err := handwriting.Load()
 	if err != nil {
-		return nil, fmt.Errorf("read %d timetable lines: %w", len(foundLines), err)
+		return nil, fmt.Errorf("load handwriting recogniser: %w", err)
 	}
 	matcher := subject.NewMatcher(request.Subjects)
-	if err := rereadDoubtfulLines(ctx, reader, lines, matcher); err != nil {
-		return nil, fmt.Errorf("read doubtful timetable lines: %w", err)
+	lines, err := lineReader{reader, recognizer, matcher}.readLines(ctx, foundLines)
+	if err != nil {
+		return nil, fmt.Errorf("read %d timetable lines: %w", len(foundLines), err)
 	}
 	oriented := orientTable(&table{bounds: page.Gray.Rect, borders: borders, lines: lines})
 	lessons := oriented.readPage(matcher)

@@ -21,7 +21,7 @@ const (
 	// scoreTemperature softens the recogniser's scores, which are overconfident on unseen hands.
 	scoreTemperature = 1.5
 	// minChoiceProbability is the probability under which the best candidate is not even proposed.
-	minChoiceProbability   = 0.1
+	minChoiceProbability   = 0.2
 	minSureProbability     = 0.6
 	minSureMarkProbability = 0.9
 )
@@ -86,9 +86,9 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 		chosen.Score = probability
 	case chosen.Name == fromText.Name:
 		chosen.Score = max(probability, fromText.Score)
-	case probability >= minChoiceProbability && !isReliableText:
+	case probability >= minChoiceProbability && !isReliableText && !(written.isSmall() && fromText.Name != ""):
 		chosen.Score = probability
-		if fromText.Score == 1 && !written.IsHandwritten {
+		if written.isSmall() || fromText.Name != "" && !written.IsHandwritten {
 			chosen.Score = min(probability, guessedConfidence)
 		}
 	default:
@@ -97,25 +97,21 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 	return chosen
 }
 
-// cutHandwrittenWeek revises the result of cutWeek for a short line that may be a misread "(A)" or
-// "sem. B", alone or after a room number.
-func cutHandwrittenWeek(written line, week, rest string) (revisedWeek, revisedRest string) {
-	const maxMarkLineLength = 10
-	if written.Handwriting == nil || len(written.Handwriting.Text) > maxMarkLineLength {
-		return week, rest
+// readHandwrittenWeek reads a short line as "(A)" or "sem. B", alone or after a room number.
+func readHandwrittenWeek(written line) (week, room string, isMark bool) {
+	const minWordMarkLength, maxMarkLength = 4, 10
+	if written.Handwriting == nil || len(written.Handwriting.Text) > maxMarkLength {
+		return "", "", false
 	}
-	room := leadingRoomPattern.FindString(written.Handwriting.Text)
+	room = leadingRoomPattern.FindString(written.Handwriting.Text)
 	var choices []choice[string]
 	for _, prefix := range []string{room, "sem", "semaine"} {
 		choices = append(choices, choice[string]{weekA, prefix + weekA}, choice[string]{weekB, prefix + weekB})
 	}
-	chosen, probability := chooseValue(written, choices)
+	week, probability := chooseValue(written, choices)
 	hasBracket := strings.ContainsAny(written.Text+written.Handwriting.Text, "()")
-	startsLikeMark := strings.HasPrefix(frenchtext.Fold(written.Handwriting.Text), "s") && probability >= minSureMarkProbability
-	if probability >= minSureProbability && (hasBracket || startsLikeMark) {
-		return chosen, room
-	}
-	return week, rest
+	isWordMark := countLetters(written.Handwriting.Text) >= minWordMarkLength && probability >= minSureMarkProbability
+	return week, room, probability >= minSureProbability && hasBracket || isWordMark
 }
 
 // readTimeLabel returns the times of a label of the time axis. A doubtful label is chosen among the

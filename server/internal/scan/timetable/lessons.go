@@ -30,11 +30,11 @@ func (t *table) findLessons(column dayColumn, axis timeAxis, matcher *subject.Ma
 	var lessons []lesson
 	var weekHeaders []weekHeader
 	for _, found := range mergeBanners(t.findCells(column)) {
-		entries := readEntries(found.lines, matcher)
-		if week, _ := cutWeek(found.lines[0].Text); len(entries) == 0 && len(lessons) == 0 && week != "" {
-			weekHeaders = append(weekHeaders, weekHeader{week, found.area})
+		if header, isHeader := readWeekHeader(found, axis); isHeader && len(lessons) == 0 {
+			weekHeaders = append(weekHeaders, header)
+			continue
 		}
-		for _, placed := range divideCell(found.area, entries, axis) {
+		for _, placed := range divideCell(found.area, readEntries(found.lines, matcher), axis) {
 			placed.column, placed.isGuessed = column, placed.isGuessed || column.isGuessed
 			placed.inheritWeek(weekHeaders)
 			placed.resolveTimes(axis)

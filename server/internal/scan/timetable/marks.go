@@ -18,7 +18,9 @@ var weekPatterns = []*regexp.Regexp{
 	regexp.MustCompile(`(?i)[(\[]?\b(?:se[mr]\pL{0,5}|quinz\pL*)[.,]?\s*([AB812])\b[)\]]?`),
 	regexp.MustCompile(`[(\[]?\b[Qq]\.?\s?([12AB])\b[)\]]?`),
 	regexp.MustCompile(`[(\[{]\s*(?:[Ss]\.?\s?)?([ABab48])\s*(?:[)\]}]|$)`),
-	regexp.MustCompile(`^\W*(?:S\.?\s?)?([AB])\s*(?:[:)]|$)`),
+	regexp.MustCompile(`^\W*(?:S\.?\s?)?([AB])(?:\s*[:)'’‘]|\s\.|$)`),
+	regexp.MustCompile(`^(8)\s*:\s`),
+	regexp.MustCompile(`^\S?[eo]m\.?\s*([AB8])$`),
 }
 
 // These patterns match the folded reading of a corner mark. A frame reads as "l", "i" or "t".
@@ -30,7 +32,7 @@ var (
 )
 
 var (
-	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
+	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|^.{0,4}\bG[RA]\S?[\])]|\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
 	// noticePattern matches, in folded text, what school software prints over a lesson.
 	noticePattern = regexp.MustCompile(
 		`absent|annul|changement|modifi|deplac|remplac|exceptionn|maintenu|dispens|de salle|^controle$|^evaluation$`,
@@ -45,8 +47,7 @@ var (
 		`^(?:gymnase|stade|piscine|dojo|plateau|terrain|cdi|amphi|labo|atelier \d|foyer|polyvalente|auditorium)`,
 	)
 	// misreadRoomPattern matches a room such as "S107" whose letter was read as a sign, or twice.
-	misreadRoomPattern    = regexp.MustCompile(`^(?:[$§]S?|S[$§5])(\d{3})$`)
-	trailingDigitsPattern = regexp.MustCompile(`\d+$`)
+	misreadRoomPattern = regexp.MustCompile(`^(?:[$§]S?|S[$§5])(\d{3})$`)
 
 	// loneTimePattern is stricter than timePattern, since "1.12" and "B8H" are rooms.
 	loneTimePattern     = regexp.MustCompile(`(?i)^\W*\d{1,2} ?(?:h|:\d\d)`)
@@ -66,7 +67,25 @@ func cutWeek(text string) (week, rest string) {
 			return week, text[:groups[0]] + text[groups[1]:]
 		}
 	}
+	if week = matchMisreadParity(text); week != "" {
+		return week, ""
+	}
 	return "", text
+}
+
+// matchMisreadParity returns the week of a misread "semaine paire" or "semaine impaire", or "".
+func matchMisreadParity(text string) string {
+	const minSimilarity = 0.65
+	key := strings.Join(frenchtext.FoldWords(text), "")
+	even, odd := frenchtext.ComputeSimilarity(key, "semainepaire"), frenchtext.ComputeSimilarity(key, "semaineimpaire")
+	switch {
+	case max(even, odd) < minSimilarity || !strings.Contains(key, "p"):
+		return ""
+	case even > odd && !strings.Contains(key, "mp"):
+		return weekA
+	default:
+		return weekB
+	}
 }
 
 // parseCornerMark returns the week that a corner mark shows, or "". Its reading may repeat it.

@@ -91,7 +91,7 @@ func (t *table) listEdges(columns []dayColumn) (allEdges, sharedEdges []int) {
 
 // joinStackedLabels turns a start and an end, written one above the other in one row, into a range.
 func joinStackedLabels(labels []timeLabel, allEdges, rowEdges []int) []timeLabel {
-	const minPeriod = 30
+	const minPeriod = 40
 	var joined []timeLabel
 	for index := 0; index < len(labels); index++ {
 		label := labels[index]
@@ -102,8 +102,9 @@ func joinStackedLabels(labels []timeLabel, allEdges, rowEdges []int) []timeLabel
 			isCentred := isInRow && pair.Min.Y >= top && pair.Max.Y <= bottom &&
 				computeDistance(pair.Min.Y-top, bottom-pair.Max.Y) < (bottom-top)/4
 			_, isOnEdge := findNearest(allEdges, findCentre(label.area).Y, label.area.Dy())
-			isAdjacent := pair.Dy() < 3*label.area.Dy()
-			if isCentred && (isAdjacent || !isOnEdge) && computeDistance(next.start, label.start) >= minPeriod {
+			_, isAcrossEdge := findNearest(allEdges, findCentre(pair).Y, label.area.Dy()/2)
+			isAdjacent := pair.Dy() < 3*label.area.Dy() && (isCentred || !isAcrossEdge)
+			if (isAdjacent || isCentred && !isOnEdge) && computeDistance(next.start, label.start) >= minPeriod {
 				label = timeLabel{area: pair, start: min(label.start, next.start), end: max(label.start, next.start)}
 				index++
 			}
@@ -150,6 +151,9 @@ func anchorRowLabels(labels []timeLabel, edges []int) []anchor {
 		top, bottom, isFound := findRow(edges, y)
 		if !isFound || bottom-top > 7*pitch/4 {
 			top, bottom = y-pitch/2, y+pitch/2
+		}
+		if isLoneEnd := label.end == noTime && label.area.Min.Y >= (top+bottom)/2-borderTolerance/3; isLoneEnd {
+			top = bottom // The start above it was unreadable.
 		}
 		anchors = append(anchors, anchor{y: top, time: label.start})
 		if label.end != noTime {

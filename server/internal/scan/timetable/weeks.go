@@ -18,6 +18,13 @@ type weekHeader struct {
 	area image.Rectangle
 }
 
+// readWeekHeader reads a cell that holds only a week, above the first time of the axis.
+func readWeekHeader(found cell, axis timeAxis) (weekHeader, bool) {
+	week, rest := cutWeek(found.lines[0].Text)
+	isAboveLessons := axis.isKnown() && findCentre(found.area).Y < axis.anchors[0].y
+	return weekHeader{week, found.area}, week != "" && countLetters(rest) == 0 && isAboveLessons
+}
+
 func (l *lesson) measureWidthShare() float64 {
 	return float64(l.cellArea.Dx()) / float64(l.column.area.Dx())
 }
@@ -54,7 +61,7 @@ func resolveSplitCells(lessons []lesson, isDated bool) {
 			}
 		default:
 			// On a page that marks no week at all, two halves may as well be weeks as groups.
-			isGroup := current.hasGroup || isDated || marksWeeks && hasOtherHalf && !current.isHandwritten
+			isGroup := current.hasGroup || isDated || marksWeeks && hasOtherHalf && !current.hasUnreadText
 			current.isGuessed = current.isGuessed || !isGroup
 		}
 	}
