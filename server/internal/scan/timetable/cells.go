@@ -16,7 +16,7 @@ func (t *table) findCells(column dayColumn) []cell {
 	var cells []cell
 	for _, written := range t.lines {
 		centre := findCentre(written.area)
-		if !centre.In(column.area) {
+		if !centre.In(column.area) || written.isSpeck() {
 			continue
 		}
 		area := t.borders.FindCell(written.area, column.area)

@@ -9,6 +9,9 @@ import (
 	"buvard/server/internal/subject"
 )
 
+// minSureWeekConfidence is the confidence under which a small week mark must fit its position.
+const minSureWeekConfidence = 0.7
+
 // entry is what a cell says about one lesson.
 type entry struct {
 	// subject has no Name when the writing is unreadable.
@@ -21,7 +24,8 @@ type entry struct {
 	week    string
 	times   []clockTime
 	// hasUnreadMark is true when a mark is there, in a corner or on a line of its own, but names no week.
-	hasUnreadMark bool
+	hasUnreadMark  bool
+	isWeekDoubtful bool
 	// hasUnreadText is true when a line is neither the subject, the teacher, the room nor a mark.
 	hasUnreadText bool
 	hasGroup      bool
@@ -84,6 +88,7 @@ func (e *entry) addPhrase(added phrase, isSubject bool, matcher *subject.Matcher
 	e.isCanceled = e.isCanceled || added.isCanceled || isSubject && added.IsStruckThrough
 	if added.week != "" && (e.week == "" || !added.IsCornerMark) {
 		e.week = added.week
+		e.isWeekDoubtful = added.isSmall() && added.Confidence < minSureWeekConfidence && (added.IsCornerMark || added.rest == "")
 	}
 	roomText := added.rest
 	if _, rest, isFound := matcher.MatchPrefix(added.rest); isSubject && (isFound || e.subject.Name != "") {

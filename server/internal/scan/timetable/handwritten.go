@@ -86,11 +86,13 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 		chosen.Score = probability
 	case chosen.Name == fromText.Name:
 		chosen.Score = max(probability, fromText.Score)
-	case probability >= minChoiceProbability && !isReliableText && !(written.isSmall() && fromText.Name != ""):
+	case fromText.Name == "" && probability >= minChoiceProbability && !written.isSmall():
 		chosen.Score = probability
-		if written.isSmall() || fromText.Name != "" && !written.IsHandwritten {
-			chosen.Score = min(probability, guessedConfidence)
+	case probability >= max(fromText.Score/2, minChoiceProbability) && !isReliableText:
+		if probability < fromText.Score || written.isSmall() && fromText.Name != "" {
+			chosen = fromText
 		}
+		chosen.Score = min(probability, guessedConfidence)
 	default:
 		return fromText
 	}

@@ -4,6 +4,7 @@ import (
 	"image"
 	"slices"
 
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan/timetable/grid"
 )
@@ -27,6 +28,11 @@ func (l line) withHandwriting() line {
 
 func (l line) isSmall() bool {
 	return l.Bounds.Dy() <= maxSmallPrintHeight
+}
+
+// isSpeck is true for a small blot that reads as no letter and no digit.
+func (l line) isSpeck() bool {
+	return !l.IsCornerMark && l.isSmall() && l.Bounds.Dx() <= maxSmallPrintHeight && len(frenchtext.FoldWords(l.Text)) == 0
 }
 
 func transposeLines(lines []line) []line {

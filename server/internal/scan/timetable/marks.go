@@ -27,8 +27,8 @@ var weekPatterns = []*regexp.Regexp{
 var (
 	letterAPattern         = regexp.MustCompile(`^[lit]?(?:a[lit]?)+$`)
 	letterBPattern         = regexp.MustCompile(`^[lit]?(?:[b8][lit]?)+$`)
-	firstFortnightPattern  = regexp.MustCompile(`q[1il]|^(?:[o0][1il]|s?a)+$`)
-	secondFortnightPattern = regexp.MustCompile(`q[2z]|^(?:[o0a]2|s?b)+$`)
+	firstFortnightPattern  = regexp.MustCompile(`q[1il]|^(?:[o0][1il]|sa)+$`)
+	secondFortnightPattern = regexp.MustCompile(`q[2z]|^(?:[o0a]2|sb)+$`)
 )
 
 var (

@@ -4,7 +4,10 @@ import (
 	"cmp"
 	"context"
 	"image"
+	"runtime"
 	"slices"
+
+	"golang.org/x/sync/errgroup"
 
 	"buvard/server/internal/handwriting"
 	"buvard/server/internal/ocr"
@@ -26,6 +29,7 @@ const (
 	smallPrintPenalty = 0.4
 	// minSureRating is reached by a meaningful reading with a fair confidence, and by no other.
 	minSureRating = 1.25
+	minFairRating = 0.95
 )
 
 // lineReader reads lines with Tesseract and the handwriting recogniser, and keeps the reading that
@@ -44,36 +48,69 @@ func (r lineReader) readLines(ctx context.Context, found []grid.Line) ([]line, e
 			crops[index] = repeatCrop(foundLine.Image)
 		}
 	}
-	readings, err := r.reader.ReadPrint(ctx, crops)
+	readings, err := r.readPrintInBatches(ctx, crops)
 	if err != nil {
 		return nil, err
 	}
 	lines := make([]line, len(found))
-	var doubtful []*line
+	var unsettled []*line
 	for index, foundLine := range found {
-		if err := ctx.Err(); err != nil {
-			return nil, err
-		}
-		written := &lines[index]
-		*written = line{Line: foundLine, Reading: readings[index], area: foundLine.Bounds}
-		if r.isSettled(*written) {
-			continue
-		}
-		if !written.IsCornerMark {
-			written.Handwriting = new(r.recognizer.RecognizeLine(crops[index]))
-		}
-		if handwritten := written.withHandwriting(); !written.isSmall() && r.rateLine(handwritten) >= minSureRating {
-			*written = r.chooseLine([]line{handwritten, *written})
-		} else {
-			doubtful = append(doubtful, written)
+		lines[index] = line{Line: foundLine, Reading: readings[index], area: foundLine.Bounds}
+		if !r.isSettled(lines[index]) {
+			unsettled = append(unsettled, &lines[index])
 		}
 	}
-	return lines, r.rereadLines(ctx, doubtful)
+	// Large writing is likelier to be by hand, and small writing to be printed.
+	if err := r.addHandwriting(ctx, unsettled, func(written line) bool { return !written.isSmall() }); err != nil {
+		return nil, err
+	}
+	unsettled = slices.DeleteFunc(unsettled, func(written *line) bool {
+		return written.IsHandwritten && r.rateLine(*written) >= minSureRating
+	})
+	if err := r.rereadLines(ctx, unsettled); err != nil {
+		return nil, err
+	}
+	return lines, r.addHandwriting(ctx, unsettled, func(written line) bool {
+		return written.Handwriting == nil && r.rateLine(written) < minFairRating
+	})
+}
+
+// readPrintInBatches shares the crops between two Tesseract processes when they outweigh the cost
+// of starting one.
+func (r lineReader) readPrintInBatches(ctx context.Context, crops []*image.Gray) ([]ocr.Reading, error) {
+	const minBatchSize = 40
+	batchSize := max((len(crops)+1)/2, minBatchSize)
+	readings := make([]ocr.Reading, len(crops))
+	group, groupContext := errgroup.WithContext(ctx)
+	for first := 0; first < len(crops); first += batchSize {
+		group.Go(func() error {
+			batch, err := r.reader.ReadPrint(groupContext, crops[first:min(first+batchSize, len(crops))])
+			copy(readings[first:], batch)
+			return err
+		})
+	}
+	return readings, group.Wait()
+}
+
+// addHandwriting runs the recogniser on the selected lines, and keeps the better reading of each.
+func (r lineReader) addHandwriting(ctx context.Context, lines []*line, isSelected func(line) bool) error {
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for _, written := range lines {
+		group.Go(func() error {
+			if ctx.Err() == nil && !written.IsCornerMark && isSelected(*written) {
+				written.Handwriting = new(r.recognizer.RecognizeLine(trimTicks(written.Image)))
+				*written = r.chooseLine([]line{*written, written.withHandwriting()})
+			}
+			return ctx.Err()
+		})
+	}
+	return group.Wait()
 }
 
 // isSettled reports whether Tesseract's first reading is good enough, or matters too little.
 func (r lineReader) isSettled(written line) bool {
-	const minWordLength = 5
+	const minWordLength, maxLessonLineWidth = 5, 360
 	isSure := written.Confidence >= minSureConfidence
 	switch {
 	case written.IsCornerMark:
@@ -82,6 +119,8 @@ func (r lineReader) isSettled(written line) bool {
 		return true
 	case isSure && countLetters(written.Text) >= minWordLength && (written.isSmall() || teacherPattern.MatchString(written.Text)):
 		return true
+	case written.isSmall() && countLetters(written.Text) >= minWordLength:
+		return r.measureMeaning(written) >= minLaterSubjectScore || written.Bounds.Dx() > maxLessonLineWidth
 	default:
 		return isSure && r.measureMeaning(written) > 0
 	}
@@ -103,7 +142,7 @@ func (r lineReader) rereadLines(ctx context.Context, lines []*line) error {
 		return err
 	}
 	for _, written := range lines {
-		candidates := []line{*written, written.withHandwriting()}
+		candidates := []line{*written}
 		count := min(variantCount, len(readings))
 		for _, reading := range readings[:count] {
 			candidate := *written

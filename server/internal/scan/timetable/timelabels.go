@@ -37,7 +37,11 @@ func (t *table) findTimeAxis(columns []dayColumn) timeAxis {
 		labelColumn = labelColumn.Union(label.area)
 	}
 	allEdges, rowEdges := t.listEdges(columns)
-	if ownEdges := t.borders.ListRows(labelColumn.Min.X, labelColumn.Max.X); 3*len(ownEdges) > len(labels)+3 {
+	ownEdges := slices.DeleteFunc(t.borders.ListRows(labelColumn.Min.X, labelColumn.Max.X), func(edge int) bool {
+		_, isInTable := findNearest(allEdges, edge, borderTolerance)
+		return !isInTable
+	})
+	if isColumnRuled := 3*(len(ownEdges)-1) > len(labels); isColumnRuled {
 		rowEdges = ownEdges
 	}
 	labels = joinStackedLabels(labels, allEdges, rowEdges)

@@ -29,6 +29,18 @@ func (l *lesson) measureWidthShare() float64 {
 	return float64(l.cellArea.Dx()) / float64(l.column.area.Dx())
 }
 
+// guessWeek returns the week that a half cell usually stands for, or "" for any other cell.
+func (l *lesson) guessWeek() string {
+	switch share := l.measureWidthShare(); {
+	case share > maxSplitWidth || share < minHalfWidth:
+		return ""
+	case findCentre(l.cellArea).X < findCentre(l.column.area).X:
+		return weekA
+	default:
+		return weekB
+	}
+}
+
 // inheritWeek gives a half cell without a week that of the header above it.
 func (l *lesson) inheritWeek(headers []weekHeader) {
 	x := findCentre(l.cellArea).X
@@ -42,11 +54,16 @@ func (l *lesson) inheritWeek(headers []weekHeader) {
 // resolveSplitCells settles the half cells that name no week. isDated is true for the view of one
 // given week, which has no rotation.
 func resolveSplitCells(lessons []lesson, isDated bool) {
+	for index := range lessons {
+		if current := &lessons[index]; current.isWeekDoubtful && current.week != current.guessWeek() {
+			current.week, current.hasUnreadMark = "", true
+		}
+	}
 	read := slices.Clone(lessons)
 	marksWeeks := slices.ContainsFunc(read, func(other lesson) bool { return other.week != "" })
 	for index := range lessons {
 		current := &lessons[index]
-		if share := current.measureWidthShare(); current.week != "" || share > maxSplitWidth || share < minHalfWidth {
+		if current.week != "" || current.guessWeek() == "" {
 			continue
 		}
 		otherHalf, hasOtherHalf := findOtherHalf(read, index)
@@ -55,10 +72,7 @@ func resolveSplitCells(lessons []lesson, isDated bool) {
 			current.week = map[string]string{weekA: weekB, weekB: weekA}[otherHalf.week]
 			current.isGuessed = current.isGuessed || !current.hasUnreadMark
 		case current.hasUnreadMark && (marksWeeks || otherHalf.hasUnreadMark) && !isDated:
-			current.week, current.isGuessed = weekA, true
-			if findCentre(current.cellArea).X > findCentre(current.column.area).X {
-				current.week = weekB
-			}
+			current.week, current.isGuessed = current.guessWeek(), true
 		default:
 			// On a page that marks no week at all, two halves may as well be weeks as groups.
 			isGroup := current.hasGroup || isDated || marksWeeks && hasOtherHalf && !current.hasUnreadText

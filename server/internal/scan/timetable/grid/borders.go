@@ -5,6 +5,7 @@ package grid
 import (
 	"image"
 	"slices"
+	"sync"
 
 	"buvard/server/internal/raster"
 )
@@ -31,17 +32,27 @@ type Borders struct {
 
 // Parse returns the borders and the lines of writing of a page whose table is aligned with the axes.
 func Parse(page *raster.Page) (*Borders, []Line) {
-	gray, colors := page.Gray, sampleChroma(page)
-	findBothDirections := func() (horizontal, vertical []segment) {
-		return findSegments(gray, colors), findSegments(raster.TransposeGray(gray), colors.transpose())
+	horizontal, vertical, layers := analyzeImage(page.Gray, sampleChroma(page))
+	if isSquaredPaper(horizontal, vertical, page.Gray.Rect) {
+		noColors := chroma{new(image.Gray), new(image.Gray)}
+		horizontal, vertical, layers = analyzeImage(removeRuling(layers.dark, horizontal), noColors)
 	}
-	horizontal, vertical := findBothDirections()
-	if isSquaredPaper(horizontal, vertical, gray.Rect) {
-		gray, colors = removeRuling(gray, horizontal), chroma{new(image.Gray), new(image.Gray)}
-		horizontal, vertical = findBothDirections()
-	}
-	borders := joinSegments(horizontal, vertical, gray.Rect)
-	return borders, findLines(gray, borders)
+	borders := joinSegments(horizontal, vertical, page.Gray.Rect)
+	return borders, findLines(layers, borders)
+}
+
+// analyzeImage runs the three independent passes over the pixels at once.
+func analyzeImage(gray *image.Gray, colors chroma) (horizontal, vertical []segment, layers inkLayers) {
+	inverted := raster.InvertGray(gray)
+	invertedFill := raster.CloseGray(inverted, lightStrokeRadius, lightStrokeRadius)
+	var group sync.WaitGroup
+	group.Go(func() { horizontal = findSegments(planes{gray, invertedFill, colors}) })
+	group.Go(func() {
+		vertical = findSegments(planes{raster.TransposeGray(gray), raster.TransposeGray(invertedFill), colors.transpose()})
+	})
+	layers = inkLayers{gray, raster.DivideByBackground(gray), raster.DivideByBackground(inverted)}
+	group.Wait()
+	return horizontal, vertical, layers
 }
 
 // joinSegments keeps the segments that form cells.

@@ -32,9 +32,18 @@ const (
 	lightStrokeRadius = 3
 )
 
-// findHorizontalEdges marks the long and even horizontal edges of gray: both sides of a rule, and
+// planes holds the views of a page in which edges are sought.
+type planes struct {
+	gray *image.Gray
+	// invertedFill is the negative of gray without its light strokes.
+	invertedFill *image.Gray
+	colors       chroma
+}
+
+// findHorizontalEdges marks the long and even horizontal edges of page: both sides of a rule, and
 // the step between two fills. Each marked pixel holds the edge's contrast, the others 0.
-func findHorizontalEdges(gray *image.Gray, colors chroma) *image.Gray {
+func findHorizontalEdges(page planes) *image.Gray {
+	gray := page.gray
 	width, height := gray.Rect.Dx(), gray.Rect.Dy()
 	edges := image.NewGray(gray.Rect)
 	gradients := computeGradients(gray)
@@ -59,9 +68,9 @@ func findHorizontalEdges(gray *image.Gray, colors chroma) *image.Gray {
 			})
 		}
 	}
-	markRules(edges, gray)
+	markRules(edges, page)
 	eraseFaintEdges(edges, gray)
-	markColorSteps(edges, gray, colors)
+	markColorSteps(edges, gray, page.colors)
 	return edges
 }
 
@@ -88,9 +97,12 @@ func computeGradients(gray *image.Gray) []int16 {
 	const windowLength = 2*smoothingRadius + 1
 	width, height := gray.Rect.Dx(), gray.Rect.Dy()
 	sums := make([]int16, len(gray.Pix))
-	for index := smoothingRadius; index < len(sums)-smoothingRadius; index++ {
-		for _, value := range gray.Pix[index-smoothingRadius:][:windowLength] {
-			sums[index] += int16(value)
+	var windowSum int16
+	for index, value := range gray.Pix {
+		windowSum += int16(value)
+		if index >= windowLength {
+			windowSum -= int16(gray.Pix[index-windowLength])
+			sums[index-smoothingRadius] = windowSum
 		}
 	}
 	gradients := make([]int16, len(sums))
@@ -137,10 +149,9 @@ func isRough(gray *image.Gray, y, left, right, contrast int) bool {
 }
 
 // markRules adds the thin dark rules, whose edges are uneven wherever writing touches them.
-func markRules(edges, gray *image.Gray) {
+func markRules(edges *image.Gray, page planes) {
+	gray, invertedFill := page.gray, page.invertedFill.Pix
 	closed := raster.CloseGray(gray, ruleRadius, 0).Pix
-	// The gaps between light letters look like rules, but are no darker than the fill.
-	invertedFill := raster.CloseGray(raster.InvertGray(gray), lightStrokeRadius, lightStrokeRadius).Pix
 	width := gray.Stride
 	offset := ruleClearance * width
 	measureContrast := func(index int) int {
@@ -149,10 +160,14 @@ func markRules(edges, gray *image.Gray) {
 		if contrast < minRuleContrast || value > min(closed[index-width], closed[index+width]) {
 			return 0
 		}
+		// The gaps between light letters look like rules, but are no darker than the fill.
 		return min(contrast, int(^min(invertedFill[index-offset], invertedFill[index+offset]))-int(value))
 	}
 	for y := ruleClearance; y < gray.Rect.Dy()-ruleClearance; y++ {
 		for left := 0; left < width; left++ {
+			if index := y*width + left; int(closed[index-offset])-int(closed[index]) < minRuleContrast {
+				continue
+			}
 			right, contrast := left, measureContrast(y*width+left)
 			for right < width && measureContrast(y*width+right) >= minRuleContrast {
 				right++

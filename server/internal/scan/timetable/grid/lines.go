@@ -24,10 +24,9 @@ type Line struct {
 	IsStruckThrough bool
 }
 
-// findLines returns the lines of writing of gray. No line crosses a border, and each region between
+// findLines returns the lines of writing of a page. No line crosses a border, and each region between
 // borders may be dark on light or light on dark.
-func findLines(gray *image.Gray, borders *Borders) []Line {
-	layers := newInkLayers(gray)
+func findLines(layers inkLayers, borders *Borders) []Line {
 	var lines []Line
 	for _, region := range borders.findRegions() {
 		ink := layers.extractRegion(region)

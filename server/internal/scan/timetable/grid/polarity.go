@@ -25,10 +25,6 @@ type inkLayers struct {
 	gray, dark, light *image.Gray
 }
 
-func newInkLayers(gray *image.Gray) inkLayers {
-	return inkLayers{gray, raster.DivideByBackground(gray), raster.DivideByBackground(raster.InvertGray(gray))}
-}
-
 // tiling cuts a region into tiles of about tileSide.
 type tiling struct {
 	region                raster.Component

@@ -1,10 +1,6 @@
 package grid
 
-import (
-	"image"
-
-	"buvard/server/internal/raster"
-)
+import "image"
 
 const (
 	// minRulingCount is more full-length lines, in each direction, than a timetable has in both.
@@ -28,9 +24,8 @@ func sumLengths(segments []segment) int {
 	return total
 }
 
-// removeRuling returns gray with white paper, and without anything as faint as the ruling.
-func removeRuling(gray *image.Gray, ruling []segment) *image.Gray {
-	ink := raster.DivideByBackground(gray)
+// removeRuling erases from ink, in place, everything as faint as the ruling.
+func removeRuling(ink *image.Gray, ruling []segment) *image.Gray {
 	var histogram [256]int32
 	for _, line := range ruling {
 		darkness := make([]uint8, line.Bounds.Dx())

@@ -28,9 +28,9 @@ type segment struct {
 	start, end image.Point
 }
 
-// findSegments joins the horizontal edges of gray into segments.
-func findSegments(gray *image.Gray, colors chroma) []segment {
-	edges := findHorizontalEdges(gray, colors)
+// findSegments joins the horizontal edges of page into segments.
+func findSegments(page planes) []segment {
+	edges := findHorizontalEdges(page)
 	joined := raster.CloseGray(edges, maxBreakRadius, maxThicknessRadius)
 	for index, contrast := range joined.Pix {
 		joined.Pix[index] = background
