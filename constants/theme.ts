@@ -17,7 +17,7 @@ export type SubjectToneName = (typeof SUBJECT_TONE_NAMES)[number];
 export type ToneName = SubjectToneName | 'primary' | 'neutral' | 'success' | 'warning' | 'danger';
 
 /** A text or icon colour, with the tinted surface on which it is legible. */
-export type Tone = {
+type Tone = {
   foreground: string;
   surface: string;
 };

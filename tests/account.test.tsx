@@ -3,13 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_SUBJECTS_BY_GRADE } from '@/constants/subjects';
 import { createTestStudent, createUniqueLogin } from '@/dev/seed/test-accounts';
 
+import { pressRadio } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 const PASSWORD = 'correct horse battery';
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function typeCredentials(login: string, password = PASSWORD) {
   fireEvent.changeText(await screen.findByLabelText('Identifiant ou e-mail'), login);
@@ -18,10 +16,10 @@ async function typeCredentials(login: string, password = PASSWORD) {
 
 async function fillStudentSignUp(login: string) {
   await typeCredentials(login);
-  await pressControl('button', 'Continuer');
+  await pressButton('Continuer');
   fireEvent.changeText(await screen.findByLabelText('Pseudo'), 'Comète');
-  await pressControl('radio', '4e, 13-14 ans');
-  await pressControl('button', 'Continuer');
+  await pressRadio('4e, 13-14 ans');
+  await pressButton('Continuer');
   await screen.findByText('Tes matières');
 }
 
@@ -36,10 +34,10 @@ async function fetchProfile(app: Awaited<ReturnType<typeof renderApp>>) {
 describe('sign-up', () => {
   test('a new student lands on an empty planner that offers Scan', async () => {
     await renderApp();
-    await pressControl('button', 'Créer un compte');
+    await pressButton('Créer un compte');
     await fillStudentSignUp(createUniqueLogin());
 
-    await pressControl('button', 'Créer mon compte');
+    await pressButton('Créer mon compte');
 
     expect(await screen.findByText('Ajoute ton emploi du temps')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Scanner' })).toBeOnTheScreen();
@@ -48,11 +46,11 @@ describe('sign-up', () => {
   test("the profile gets the grade's subjects, as the student adjusted them", async () => {
     const app = await renderApp({ route: '/sign-up' });
     await fillStudentSignUp(createUniqueLogin());
-    await pressControl('checkbox', 'Espagnol');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Espagnol' }));
     fireEvent.changeText(screen.getByLabelText('Autre matière'), 'Théâtre');
-    await pressControl('button', 'Ajouter cette matière');
+    await pressButton('Ajouter cette matière');
 
-    await pressControl('button', 'Créer mon compte');
+    await pressButton('Créer mon compte');
 
     const keptSubjects = DEFAULT_SUBJECTS_BY_GRADE['4e'].filter(
       (subject) => subject !== 'Espagnol',
@@ -65,13 +63,13 @@ describe('sign-up', () => {
 
   test('a parent signs up in one step, with no grade', async () => {
     const app = await renderApp();
-    await pressControl('radio', 'Je suis parent');
-    await pressControl('button', 'Créer un compte');
+    await pressRadio('Je suis parent');
+    await pressButton('Créer un compte');
     await screen.findByText('Créez votre compte');
     await typeCredentials(createUniqueLogin());
     fireEvent.changeText(screen.getByLabelText('Pseudo'), 'Maman');
 
-    await pressControl('button', 'Créer mon compte');
+    await pressButton('Créer mon compte');
 
     expect(await fetchProfile(app)).toMatchObject({ role: 'parent', grade: null });
   });
@@ -81,7 +79,7 @@ describe('sign-up', () => {
     await renderApp({ route: '/sign-up' });
     await fillStudentSignUp(profile.login);
 
-    await pressControl('button', 'Créer mon compte');
+    await pressButton('Créer mon compte');
 
     expect(await screen.findByText(/Cet identifiant est déjà pris/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Mot de passe')).toHaveDisplayValue(PASSWORD);
@@ -91,7 +89,7 @@ describe('sign-up', () => {
     await renderApp({ route: '/sign-up' });
     await typeCredentials(createUniqueLogin(), 'short');
 
-    await pressControl('button', 'Continuer');
+    await pressButton('Continuer');
 
     expect(await screen.findByText('Il faut au moins 8 caractères.')).toBeOnTheScreen();
   });
@@ -103,7 +101,7 @@ describe('sign-in', () => {
     await renderApp({ route: '/sign-in' });
     await typeCredentials(profile.login, password);
 
-    await pressControl('button', 'Se connecter');
+    await pressButton('Se connecter');
 
     expect(await screen.findByText(`Salut, ${profile.display_name}`)).toBeOnTheScreen();
   });
@@ -113,7 +111,7 @@ describe('sign-in', () => {
     await renderApp({ route: '/sign-in' });
     await typeCredentials(profile.login, 'another password');
 
-    await pressControl('button', 'Se connecter');
+    await pressButton('Se connecter');
 
     expect(await screen.findByText('Identifiant ou mot de passe incorrect.')).toBeOnTheScreen();
   });
@@ -123,7 +121,7 @@ describe('sign-in', () => {
     await app.setOnline(false);
     await typeCredentials(createUniqueLogin());
 
-    await pressControl('button', 'Se connecter');
+    await pressButton('Se connecter');
 
     expect(await screen.findByText(/Tu es hors ligne/)).toBeOnTheScreen();
   });

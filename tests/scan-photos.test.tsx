@@ -5,16 +5,13 @@ import { createTestStudent } from '@/dev/seed/test-accounts';
 import { addDays, DAYS_PER_WEEK } from '@/lib/dates/calendar-date';
 
 import { addPhotos, denyNextCameraRequest, setPendingPhoto } from './support/photo-picker';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 const TIMETABLE_PHOTO = 'dev/samples/timetable.jpg';
 const HOMEWORK_PHOTO = 'dev/samples/homework.jpg';
 const BLANK_PHOTO = 'assets/images/favicon.png';
 const READING_TIMEOUT = { timeout: 90_000 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openHomeworkStep() {
   const account = await createTestStudent();

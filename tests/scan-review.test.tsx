@@ -11,6 +11,9 @@ import type { ReviewRow } from '@/lib/scan/review-row';
 import { AccountStorage } from '@/lib/sync/account-storage';
 
 import { formatStarts } from './support/planner-builders';
+import { fetchItems } from './support/planner-seeds';
+import { pressRadio } from './support/planner-steps';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 import { buildItemRow, buildReviewDraft, buildSlotRow } from './support/scan-builders';
 
@@ -31,24 +34,20 @@ async function openReview(
   return { account, app };
 }
 
-/** Presses the last match, which is the open sheet's when there is one. */
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+/** Presses the last Confirm button, which is the sheet's while it is open. */
+async function pressConfirm() {
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Confirmer/ })).at(-1));
 }
 
 async function confirmRows() {
-  await pressControl('button', /^Confirmer/);
+  await pressConfirm();
   await screen.findByText(/à ton planning/);
-}
-
-async function fetchItems({ api }: SeedAccount) {
-  return (await api.request('get', '/items')).items;
 }
 
 test('nothing is saved before Confirm', async () => {
   const { account } = await openReview([buildItemRow({ confidence: 0.4 })]);
 
-  await pressControl('button', 'C’est bon');
+  await pressButton('C’est bon');
 
   expect(await fetchItems(account)).toEqual([]);
 });
@@ -69,7 +68,7 @@ test('Confirm saves a test with its review sessions', async () => {
 test('one tap turns an amber homework into a test', async () => {
   const { account } = await openReview([buildItemRow({ confidence: 0.4 })]);
 
-  await pressControl('radio', 'Contrôle');
+  await pressRadio('Contrôle');
 
   await confirmRows();
   expect(await fetchItems(account)).toMatchObject([{ type: 'test' }]);
@@ -78,31 +77,31 @@ test('one tap turns an amber homework into a test', async () => {
 test('an unreadable line is fixed with one tap and the typing', async () => {
   await openReview([buildItemRow({ title: null, confidence: 0.1 })]);
 
-  await pressControl('button', /Ligne illisible/);
+  await pressButton(/Ligne illisible/);
   fireEvent.changeText(screen.getByLabelText('Titre'), 'Poésie');
-  await pressControl('button', 'Valider');
+  await pressButton('Valider');
 
   expect(await screen.findByRole('button', { name: 'Poésie, Maths · devoir' })).toBeOnTheScreen();
 });
 
 test('Undo brings a deleted row back', async () => {
   await openReview([buildItemRow({ title: 'Poésie' })]);
-  await pressControl('button', /Poésie/);
-  await pressControl('button', 'Supprimer');
+  await pressButton(/Poésie/);
+  await pressButton('Supprimer');
   expect(screen.queryByText('Poésie')).toBeNull();
 
-  await pressControl('button', 'Annuler');
+  await pressButton('Annuler');
 
   expect(screen.getByText('Poésie')).toBeOnTheScreen();
 });
 
 test('a row that was added by hand is saved', async () => {
   const { account } = await openReview([]);
-  await pressControl('button', 'Ajouter à la main');
+  await pressButton('Ajouter à la main');
   fireEvent.changeText(screen.getByLabelText('Titre'), 'Poésie');
-  await pressControl('radio', 'Français');
-  await pressControl('radio', 'Demain');
-  await pressControl('button', 'Valider');
+  await pressRadio('Français');
+  await pressRadio('Demain');
+  await pressButton('Valider');
 
   await confirmRows();
 
@@ -114,7 +113,7 @@ test('a row that was added by hand is saved', async () => {
 test('Confirm warns before it leaves an incomplete row out', async () => {
   await openReview([buildItemRow(), buildItemRow({ due_date: null })]);
 
-  await pressControl('button', /^Confirmer/);
+  await pressConfirm();
 
   expect(screen.getByText(/Une ligne est incomplète/)).toBeOnTheScreen();
 });
@@ -154,9 +153,9 @@ test.each([
     { ...savedSlot, room: null, week_rotation: null },
   ]);
   await openReview([buildSlotRow()], account);
-  await pressControl('button', /^Confirmer/);
+  await pressConfirm();
 
-  await pressControl('radio', new RegExp(choice));
+  await pressRadio(new RegExp(choice));
 
   await confirmRows();
   const { slots } = await account.api.request('get', '/slots');
@@ -165,9 +164,9 @@ test.each([
 
 test('a timetable with A and B weeks asks which one this is', async () => {
   const { account } = await openReview([buildSlotRow({ week_rotation: 'A' })]);
-  await pressControl('button', /^Confirmer/);
+  await pressConfirm();
 
-  await pressControl('radio', 'Semaine B');
+  await pressRadio('Semaine B');
 
   await confirmRows();
   await waitFor(async () =>
@@ -178,7 +177,7 @@ test('a timetable with A and B weeks asks which one this is', async () => {
 test('a Confirm that failed offline keeps the rows for another try', async () => {
   const { account, app } = await openReview([buildItemRow()]);
   await app.setOnline(false);
-  await pressControl('button', /^Confirmer/);
+  await pressConfirm();
   await screen.findByText(/Tu es hors ligne. Vérifie ta connexion/);
   await app.setOnline(true);
 
