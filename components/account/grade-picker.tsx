@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { GRADE_AGES, GRADES, type Grade } from '@/constants/grades';
+import { SPACING } from '@/constants/theme';
 
 import { ChoiceTile } from './choice-tile';
 
@@ -13,8 +14,6 @@ type GradePickerProps = {
   error?: string;
 };
 
-/** Narrow enough for four tiles on a 320-point screen. */
-const TILE_GAP = 6;
 const HIGH_SCHOOL_START_INDEX = GRADES.indexOf('2nde');
 const GRADE_ROWS = [
   GRADES.slice(0, HIGH_SCHOOL_START_INDEX),
@@ -46,7 +45,7 @@ export function GradePicker({ value, onChange, error }: GradePickerProps): React
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: TILE_GAP },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  tile: { flexGrow: 1, paddingHorizontal: 2 },
+  rows: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  tile: { flex: 1 },
 });
