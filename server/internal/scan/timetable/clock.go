@@ -46,7 +46,7 @@ func parseTimes(text string) []clockTime {
 	folded := frenchtext.Fold(text)
 	if groups := digitRangePattern.FindStringSubmatch(folded); groups != nil {
 		start, end := newClockTime(groups[1], groups[2]), newClockTime(groups[3], groups[4])
-		if start != noTime && start < end && end-start <= maxLessonDuration {
+		if start != noTime && end-start >= minLessonDuration && end-start <= maxLessonDuration {
 			return []clockTime{start, end}
 		}
 	}

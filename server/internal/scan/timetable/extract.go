@@ -27,7 +27,7 @@ func ExtractRows(ctx context.Context, reader *ocr.Reader, request scan.Request) 
 	if err != nil {
 		return nil, fmt.Errorf("prepare timetable page: %w", err)
 	}
-	borders, foundLines := grid.Parse(page)
+	borders, foundLines := grid.Parse(page.Gray, page.ColorAt)
 	rows := []scan.Row{}
 	if len(foundLines) > maxLineCount {
 		return rows, nil

@@ -41,7 +41,7 @@ var (
 	// teacherPattern matches "Mme Durand", "M. DURAND", "J. Durand" and "DURAND J.".
 	teacherPattern = regexp.MustCompile(`^(?:(?i:mme|mlle|mr)\b|M\s|\p{Lu}\.\s?\pL{3})|\pL{3}\s\p{Lu}[.,]?$`)
 
-	roomWordPattern   = regexp.MustCompile(`(?i)(?:^|\s)(?:sa[l1i]{1,2}e|s\.)\s*:?\s*(\S.*)$`)
+	roomWordPattern   = regexp.MustCompile(`(?i)(?:^|\s)(?:sa[l1itñ]{1,2}e\s*:?\s*(\S.*)|s\.\s*(\pL?\d.*))$`)
 	roomNumberPattern = regexp.MustCompile(`^[\pL$§]{0,6}[ .-]?\d{1,4}(?:[ .-]?(?:\pL|\d{1,3}|bis))?$`)
 	roomNamePattern   = regexp.MustCompile(
 		`^(?:gymnase|stade|piscine|dojo|plateau|terrain|cdi|amphi|labo|atelier \d|foyer|polyvalente|auditorium)`,
@@ -114,7 +114,7 @@ func isBannerText(text string) bool {
 func parseRoom(text string) string {
 	text = strings.Trim(text, " .,;:-_|'‘’()")
 	if groups := roomWordPattern.FindStringSubmatch(text); groups != nil {
-		text = groups[1]
+		text = groups[1] + groups[2]
 	} else if !roomNumberPattern.MatchString(text) && !misreadRoomPattern.MatchString(text) &&
 		!roomNamePattern.MatchString(frenchtext.Fold(text)) {
 		return ""

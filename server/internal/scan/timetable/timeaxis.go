@@ -157,8 +157,13 @@ func (axis timeAxis) estimateTime(y int) axisTime {
 		isCertain = isCertain && computeDistance(y, from.y) <= 5*axis.pixelsPerHour/4
 	} else {
 		from, to = axis.anchors[index-1], axis.anchors[index]
-		_, isBesideUnreadLabel := findNearest(axis.unreadRows, y, axis.pixelsPerHour/4)
-		isCertain = isCertain || to.time-from.time <= maxCertainGap && !isBesideUnreadLabel
+		isCertain = isCertain || to.time-from.time <= maxCertainGap
+	}
+	if _, isBesideUnreadLabel := findNearest(axis.unreadRows, y, axis.pixelsPerHour/4); isBesideUnreadLabel {
+		// Only a scale of whole and half hours tells what the label said.
+		isCertain = axis.isProportional && !slices.ContainsFunc(axis.anchors, func(other anchor) bool {
+			return other.time%(minutesPerHour/2) != 0
+		})
 	}
 	time := (interpolateTime(from, to, y) + timeStep/2) / timeStep * timeStep
 	if time < earliestHour*minutesPerHour || time > (latestHour+1)*minutesPerHour {

@@ -4,6 +4,7 @@ package grid
 
 import (
 	"image"
+	"image/color"
 	"slices"
 	"sync"
 
@@ -31,13 +32,14 @@ type Borders struct {
 }
 
 // Parse returns the borders and the lines of writing of a page whose table is aligned with the axes.
-func Parse(page *raster.Page) (*Borders, []Line) {
-	horizontal, vertical, layers := analyzeImage(page.Gray, sampleChroma(page))
-	if isSquaredPaper(horizontal, vertical, page.Gray.Rect) {
+// getColor returns the colour of a pixel of gray.
+func Parse(gray *image.Gray, getColor func(x, y int) color.RGBA) (*Borders, []Line) {
+	horizontal, vertical, layers := analyzeImage(gray, sampleChroma(gray.Rect, getColor))
+	if isSquaredPaper(horizontal, vertical, gray.Rect) {
 		noColors := chroma{new(image.Gray), new(image.Gray)}
 		horizontal, vertical, layers = analyzeImage(removeRuling(layers.dark, horizontal), noColors)
 	}
-	borders := joinSegments(horizontal, vertical, page.Gray.Rect)
+	borders := joinSegments(horizontal, vertical, gray.Rect)
 	return borders, findLines(layers, borders)
 }
 

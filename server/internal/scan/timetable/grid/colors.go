@@ -24,11 +24,11 @@ type chroma struct {
 	blue, red *image.Gray
 }
 
-func sampleChroma(page *raster.Page) chroma {
-	bounds := image.Rectangle{Max: page.Gray.Rect.Size().Div(chromaScale)}
+func sampleChroma(page image.Rectangle, getColor func(x, y int) color.RGBA) chroma {
+	bounds := image.Rectangle{Max: page.Size().Div(chromaScale)}
 	sampled := chroma{image.NewGray(bounds), image.NewGray(bounds)}
 	for index := range sampled.blue.Pix {
-		pixel := page.ColorAt(index%bounds.Dx()*chromaScale, index/bounds.Dx()*chromaScale)
+		pixel := getColor(index%bounds.Dx()*chromaScale, index/bounds.Dx()*chromaScale)
 		_, sampled.blue.Pix[index], sampled.red.Pix[index] = color.RGBToYCbCr(pixel.R, pixel.G, pixel.B)
 	}
 	return sampled
