@@ -55,6 +55,14 @@ func TestCardFrontDoesNotHoldItsBack(t *testing.T) {
 	}
 }
 
+func TestGapCardGivesTheInitialsOfItsAnswer(t *testing.T) {
+	lesson := generator.Lesson{Text: "1789 : Prise de la Bastille\n1804 : Sacre de Napoléon\nLes députés siègent chaque jour dans la salle du Manège."}
+
+	assert.Contains(t, generateStudySet(t, lesson).Flashcards, generator.Flashcard{
+		Front: "Complète : « Les députés siègent chaque jour dans la _____. »\nIndice : s… du M…", Back: "salle du Manège",
+	})
+}
+
 func TestCorrectOptionTakesEveryPosition(t *testing.T) {
 	positions := map[int]bool{}
 	for _, question := range generateStudySet(t, readLesson(t, "histoire-revolution")).QuizQuestions {

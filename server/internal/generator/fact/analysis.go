@@ -1,6 +1,7 @@
 package fact
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -95,12 +96,15 @@ const (
 	maxAnswerLength   = 340
 )
 
-// removeFlawedFacts drops each fact that is oversized, gives its answer away or repeats another.
+// markupPattern matches LaTeX and wiki markup, which a card would show as it is.
+var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
+
+// removeFlawedFacts drops each fact that is oversized, holds markup, gives its answer away or repeats another.
 func removeFlawedFacts(facts []Fact) []Fact {
 	seenKeys := map[string]bool{}
 	return slices.DeleteFunc(facts, func(current Fact) bool {
 		if len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
-			!grammar.IsBalanced(current.Question) || givesAnswerAway(current) {
+			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) || givesAnswerAway(current) {
 			return true
 		}
 		key := frenchtext.Fold(current.Question)

@@ -13,8 +13,6 @@ var (
 	parenthesisPattern = regexp.MustCompile(` \(([^()]+)\)`)
 	// glossPattern captures the explanation that follows a term after a comma.
 	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
-	// wrapperPattern matches the words that only introduce a term: "un processus de".
-	wrapperPattern = regexp.MustCompile(`^(?:une?|l[ea]) (?:processus|phénomène|notion|concept) d(?:e |')`)
 	// listTailPattern matches the last two items of a list, which a comma also precedes.
 	listTailPattern     = regexp.MustCompile(`^(?:\S+ ){2,4}(?:et|ou) (?:l|un|des )`)
 	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)

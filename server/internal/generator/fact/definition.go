@@ -15,9 +15,12 @@ const (
 	maxCardLength = 300
 )
 
+// wrapperPattern matches the words that only introduce a term: "le mot", "un processus de".
+var wrapperPattern = regexp.MustCompile(`^(?i:une?|l[ea]) (?:(?:processus|phénomène|notion|concept|terme) d(?:e |')|(?:mot|terme) )|^[Ll]'expression «`)
+
 // newDefinition returns the definition of term, which may have its article.
 func (reader *extractor) newDefinition(term, meaning string) Fact {
-	term = strings.Trim(term, `«»" `)
+	term = strings.Trim(wrapperPattern.ReplaceAllString(term, ""), `«»" `)
 	if !grammar.IsBalanced(term) {
 		term = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(term)
 	}
@@ -40,6 +43,8 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 		if grammar.IsInfinitive(grammar.GetFirstToken(term)) {
 			found.Question = "Que signifie " + grammar.Quote(grammar.Decapitalize(term)) + " ?"
 		}
+	case (strings.HasPrefix(meaning, "que ") || strings.HasPrefix(meaning, "qu'")) && !grammar.GetAgreement(found.Term).IsPlural:
+		found.Question = "Que signifie " + found.Term + " ?"
 	case grammar.GetAgreement(found.Term).IsPlural:
 		found.Question = "Que sont " + found.Term + " ?"
 	default:
@@ -61,7 +66,7 @@ func isTerm(text string) bool {
 	first := grammar.GetFirstToken(text)
 	article, core := grammar.SplitArticle(text)
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
-	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 &&
+	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 && !strings.Contains(text, " vs ") &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }
 

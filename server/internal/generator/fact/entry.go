@@ -69,7 +69,7 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 		return found, true
 	}
 	found, isFound := reader.readDescription(term, content, isGlossary)
-	if match := synonymsPattern.FindStringSubmatch(strings.TrimPrefix(label, term)); match != nil {
+	if match := synonymsPattern.FindStringSubmatch(strings.TrimPrefix(label, term)); match != nil && found.Kind == Definition {
 		found = withDetail(found, formatSynonyms(match[1]))
 	} else if term != label {
 		found = withDetail(found, grammar.Capitalize(label))
@@ -96,24 +96,23 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
+	case isClassroomLabel(term) && !isGlossary:
+		return Fact{}, false
 	case isAnnounced && !isClause || !isGenericLabel && grammar.CountWords(meaning) > 1 && (isNominal || meaning != content || isAnnounced):
 		return reader.newDefinition(term, meaning), true
 	case isClause && grammar.Mentions(content, term), reader.isWorkedExample(content):
 		return Fact{}, false
 	}
-	found := Fact{Kind: Note, Term: term, Answer: content, Question: reader.askForNote(term), Priority: MediumPriority}
-	if grammar.CountWords(content) < minMeaningWordCount {
-		found.Priority = LowPriority
-	}
-	if person, isPerson := matchSubjectPerson(term); isPerson {
-		found.Question, found.Priority = "Que faut-il retenir sur "+term+" ?", HighPriority
-		if person.Field == "philosophers" && isClause && grammar.IsSelfContained(content) {
-			found.Kind, found.Person, found.Question = Thesis, person, reader.addContext("quelle est la thèse "+grammar.PrependWord("de", term)+" ?")
-		}
-	}
-	// A lower-case word is an item of a nested list, whose parent is lost.
-	isNestedLabel := grammar.CountWords(term) == 1 && !grammar.GetFirstToken(term).IsCapitalized()
-	return found, !isNestedLabel && (grammar.CountWords(content) > 1 || first.IsCapitalized())
+	return reader.readNote(term, content)
+}
+
+// aspectNouns are vague, yet name what a lesson's heading makes precise: "Causes", "Bilan".
+var aspectNouns = grammar.NewWordSet("cause conséquence rôle but objectif bilan origine effet résultat")
+
+// isClassroomLabel reports a label that organises the page rather than names a notion: "Leçon principale".
+func isClassroomLabel(label string) bool {
+	head := grammar.GetHeadNoun(label)
+	return grammar.VagueNouns.HasNoun(head) && !aspectNouns.HasNoun(head) && !grammar.CategoryNouns.HasNoun(head)
 }
 
 // isDictionaryStyle reports a short term and a meaning that is one described noun: "Tranchée : fossé creusé dans le sol".
@@ -132,21 +131,3 @@ var documentLabels = grammar.NewWordSet("nature auteur titre date destinataire r
 // attributeLabels name an aspect of the subject under discussion rather than a notion.
 var attributeLabels = grammar.NewWordSet(`durée date lieu titre nature fonction rôle caractéristique avantage limite
 	religion population localisation capitale superficie acteur bilan devise structure emploi utilisation formation`)
-
-// askForNote asks what the lesson says under a label that needs its heading to be understood.
-func (reader *extractor) askForNote(label string) string {
-	return reader.addContext("que faut-il retenir sur " + reader.formatTopic(label) + " ?")
-}
-
-// formatTopic writes a label so that it can follow a preposition.
-func (reader *extractor) formatTopic(label string) string {
-	topic, hasArticle := reader.vocabulary.addArticle(label)
-	if !hasArticle {
-		return grammar.Quote(label)
-	}
-	article, core := grammar.SplitArticle(topic)
-	if definite, isIndefinite := map[string]string{"un": "le", "une": "la", "des": "les"}[article]; isIndefinite && topic != grammar.Decapitalize(label) {
-		return grammar.PrependWord(definite, core)
-	}
-	return topic
-}

@@ -44,7 +44,8 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 	default:
 		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
 	}
-	return question, itemCounts[count], !strings.Contains(phrase, ",") && grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
+	const maxPhraseWordCount = 9
+	return question, itemCounts[count], grammar.CountWords(phrase) <= maxPhraseWordCount && !strings.Contains(phrase, ",") && grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
 }
 
 // extractInlineEnumeration reads "Il existe trois types de X : a, b et c".
@@ -111,12 +112,13 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		found.Question = CompletionVerb + " la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
 		if isTerm(label) {
 			found.Question = reader.askForNote(label)
+			return found, !isClassroomLabel(label) && reader.isAskableLabel(label) && !strings.Contains(found.Answer, " = ")
 		}
 		const maxItemWordCount = 12
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
-		return found, !hasLongItem && (isTerm(label) || grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2)
+		return found, !hasLongItem && grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2
 	}
-	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !reader.section.IsContinuation && !slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
+	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !isClassroomLabel(heading) && !reader.section.IsContinuation && !slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
 		found.Question, found.Priority = reader.askForHeading(), MediumPriority
 		return found, true
 	}

@@ -43,20 +43,6 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 	return found
 }
 
-// addContext prefixes a question with the heading that it depends on.
-func (reader *extractor) addContext(question string) string {
-	const maxContextWordCount = 8
-	heading := grammar.RemoveAsides(reader.section.Heading)
-	if heading == "" || strings.Contains(heading, ":") || strings.HasSuffix(heading, "?") || grammar.CountWords(heading) > maxContextWordCount ||
-		!grammar.GetFirstToken(heading).IsWord() || grammar.GetFirstToken(heading).IsSubordinator() || strings.Contains(heading, "xemple") {
-		heading = reader.title
-	}
-	if heading == "" || grammar.Mentions(question, heading) {
-		return grammar.Capitalize(question)
-	}
-	return grammar.Capitalize(heading) + " : " + question
-}
-
 // extractEvent asks when the action of a dated sentence takes place.
 func (reader *extractor) extractEvent(current statement) (Fact, bool) {
 	_, date, isDated := reader.findFirstDate(current)

@@ -38,6 +38,7 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 	assertCards(t, "SES", map[string]cardCase{
 		"copula":      {"Une norme est une règle de conduite imposée par un groupe.", "Qu'est-ce qu'une norme ?", "une règle de conduite imposée par un groupe"},
 		"verb":        {"L'épargne désigne la part du revenu non consommée.", "Qu'est-ce que l'épargne ?", "la part du revenu non consommée"},
+		"word":        {"Le mot inflation désigne la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
 		"restatement": {"Investir, c'est acheter des biens durables.", "Que signifie « investir » ?", "acheter des biens durables"},
 		"name first":  {"On appelle inflation la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
 		"name last": {

@@ -58,7 +58,7 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	if match[4] >= 0 {
 		end = match[5]
 	}
-	if isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
+	if len(grammar.ListStems(text[:start]+text[end:])) < minClueCount || isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
 		return Fact{}, false
 	}
 	for _, date := range grammar.FindDates(text) {
@@ -75,7 +75,9 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 // once the lesson's defined terms are known.
 func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
 	text, isUsable := selectGapSentence(current)
-	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !reader.isWorkedExample(text) && !strings.Contains(text, "=")
+	// Outside the sciences, what is denied of one thing could be denied of many.
+	isDenial := current.clause.IsNegative() && !reader.isQuantitative
+	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !isDenial && !reader.isWorkedExample(text) && !strings.Contains(text, "=")
 }
 
 // chooseGaps blanks the most salient phrase of each candidate, and drops those that have none.
@@ -139,7 +141,7 @@ func (reader *extractor) findBestGap(sentence string, answerCounts map[string]in
 			salience -= coordinationPenalty
 		}
 		if grammar.Mentions(reader.title, phrase.Core) {
-			salience -= titlePenalty
+			salience = min(salience-titlePenalty, MinKeyPhraseSalience-1)
 		}
 		if salience >= bestSalience {
 			best, bestSalience = phrase, salience

@@ -13,6 +13,9 @@ import (
 func (reader *extractor) askForHeading() string {
 	const minStandaloneStemCount = 2
 	heading, parent := grammar.RemoveAsides(reader.section.Heading), reader.section.ParentHeading
+	if strings.HasSuffix(heading, "?") {
+		return heading
+	}
 	question := "que faut-il retenir sur " + reader.formatTopic(heading) + " ?"
 	if parent == "" {
 		parent = reader.title
@@ -103,11 +106,11 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	const minNoteWordCount = 5
 	isSubstantial := isClause || grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
 	return found, isSubstantial && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
-		!judgementHeadingPattern.MatchString(term)
+		!judgementPattern.MatchString(term)
 }
 
-// judgementHeadingPattern matches a heading such as "Un royaume en crise", which sums up a part rather than naming a notion.
-var judgementHeadingPattern = regexp.MustCompile(`^(?:Une?|Des) `)
+// judgementPattern matches a heading or a label such as "Un royaume en crise", which sums up a part rather than naming a notion.
+var judgementPattern = regexp.MustCompile(`^(?i:une?|des) `)
 
 // isShortSection reports whether two sentences are a fair answer to "what does the section say?".
 func (reader *extractor) isShortSection() bool {
@@ -129,4 +132,25 @@ func demoteFactsFrom(facts []Fact, source string) []Fact {
 		}
 	}
 	return facts
+}
+
+// getContextHeading returns the current heading when it is short and names a subject.
+func (reader *extractor) getContextHeading() (string, bool) {
+	const maxContextWordCount = 8
+	heading := grammar.RemoveAsides(reader.section.Heading)
+	first := grammar.GetFirstToken(heading)
+	return heading, first.IsWord() && !first.IsSubordinator() && !strings.ContainsAny(heading, ":?") &&
+		grammar.CountWords(heading) <= maxContextWordCount && !strings.Contains(heading, "xemple")
+}
+
+// addContext prefixes a question with the heading that it depends on, or else with the title.
+func (reader *extractor) addContext(question string) string {
+	heading, isUsable := reader.getContextHeading()
+	if !isUsable {
+		heading = reader.title
+	}
+	if heading == "" || grammar.Mentions(question, heading) {
+		return grammar.Capitalize(question)
+	}
+	return grammar.Capitalize(heading) + " : " + question
 }

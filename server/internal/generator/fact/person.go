@@ -19,7 +19,7 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 }
 
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
-var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|(?:thèse|position) inverse|\bautres?\b`)
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
 
 // extractActor asks who does what a sentence says of a person.
 func (*extractor) extractActor(current statement) (Fact, bool) {
@@ -30,6 +30,9 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
+	if strings.Contains(clause.Complement, "c'est") {
+		return Fact{}, false // The cut fell inside "c'est … que".
+	}
 	predicate := clause.GetPredicate()
 	if clause.Lead != "" {
 		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
@@ -75,7 +78,8 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		claim = cutAtClause(claim)
 	}
 	person, isPerson := matchSubjectPerson(author)
-	if !isPerson || claim == "" || !grammar.IsSelfContained(claim) {
+	const minClaimStemCount = 3
+	if !isPerson || len(grammar.ListStems(claim)) < minClaimStemCount || !grammar.IsSelfContained(claim) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}

@@ -37,9 +37,9 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		}
 		reason := complement[match[2]:]
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
-		isAim := strings.HasPrefix(reason, "pour ")
+		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
-			isAim && (degreePattern.MatchString(clause.GetPredicate()) || clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) || !startsWithInfinitive(reason)) {
+			isAim && (degreePattern.MatchString(clause.GetPredicate()) || clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) || strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false
 		}
 		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
@@ -104,7 +104,7 @@ var relationVerbs = []struct {
 		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
 		`transmet(?:tent)?|diffuse(?:nt)?|influence(?:nt)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|offre(?:nt)?|aboli(?:t|ssent)|` +
 		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
-		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|distingue(?:nt)?|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
+		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
 	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) [^,]+ d(?:e |')(?:se |s')?\pL+(?:er|ir|re) .+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
@@ -135,6 +135,10 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Relation, Priority: MediumPriority}
+	// A second clause is no part of the answer.
+	if mainComplement := clause.CutComplement(); coordinationPattern.MatchString(strings.TrimPrefix(clause.Complement, mainComplement)) && !strings.Contains(clause.Complement, "mais aussi") {
+		clause.Complement = mainComplement
+	}
 	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
 		agreement := grammar.Agreement{Gender: grammar.GuessGender(match[1])}
 		found.Term, found.Answer = match[1], match[2]
@@ -151,7 +155,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)
 	}
 	found.Question = prependLead(clause.Lead, found.Question)
-	if clause.Apposition != "" {
+	if clause.Apposition != "" || clause.Complement != current.clause.Complement {
 		found = withSentence(found, current)
 	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))

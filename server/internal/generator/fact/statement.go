@@ -68,6 +68,9 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			continue
 		}
 		current := prepareStatement(sentence, previous)
+		if current.hasClause && reader.isUnknownName(current.clause.Subject) {
+			current.hasClause, current.isSelfContained = false, false
+		}
 		if index+1 < len(sentences) && reader.isLessonStatement(sentences[index+1]) {
 			current.next = sentences[index+1]
 		}
@@ -84,6 +87,13 @@ var (
 	hypothesisPattern   = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
 	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
 )
+
+// isUnknownName reports a one-word subject that only its position capitalises, such as a misspelt pronoun.
+func (reader *extractor) isUnknownName(subject string) bool {
+	_, isPerson := grammar.MatchLeadingPerson(subject)
+	return grammar.CountWords(subject) == 1 && grammar.GetFirstToken(subject).IsCapitalized() && !strings.Contains(subject, "'") &&
+		!isPerson && !reader.vocabulary.properNouns[subject]
+}
 
 // describeSymbol returns what hypothesis says that symbol is, or "" when it is about another symbol.
 func describeSymbol(symbol, hypothesis string) string {

@@ -24,7 +24,7 @@ var (
 // documentHeaderPattern matches the header of a table that analyses a document seen in class.
 var documentHeaderPattern = regexp.MustCompile(`(?i)^titre\t|\bdoc(?:ument)?s?\b`)
 
-const maxHeaderWordCount = 6
+const maxHeaderWordCount = 5
 
 func isHeaderIn(headers grammar.WordSet, cell string) bool {
 	words := frenchtext.FoldWords(cell)
@@ -75,7 +75,7 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 		if header[0] == "" {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		return found, isTerm(row[0]) && !strings.Contains(found.Answer, " ?")
+		return found, isTerm(row[0]) && reader.isAskableLabel(row[0]) && !strings.Contains(found.Answer, " ?")
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
 	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {

@@ -28,7 +28,9 @@ type vocabulary struct {
 	usageOrder []*phraseUsage
 	people     []grammar.Person
 	surnames   map[string]bool
-	wordCount  int
+	// properNouns are the words that the lesson capitalises inside a sentence.
+	properNouns grammar.WordSet
+	wordCount   int
 }
 
 // getPhraseKey identifies a phrase regardless of its article, case, accents and number.
@@ -42,7 +44,7 @@ func getPhraseKey(phrase string) string {
 }
 
 func indexVocabulary(sections []outline.Section) *vocabulary {
-	index := &vocabulary{usages: map[string]*phraseUsage{}, surnames: map[string]bool{}}
+	index := &vocabulary{usages: map[string]*phraseUsage{}, surnames: map[string]bool{}, properNouns: grammar.WordSet{}}
 	for _, section := range sections {
 		for _, block := range section.Blocks {
 			for _, text := range slices.Concat([]string{block.Paragraph}, block.Items, slices.Concat(block.Rows...)) {
@@ -67,6 +69,12 @@ func (index *vocabulary) addText(text, heading string) {
 		usage := index.addPhrase(phrase)
 		usage.occurrenceCount++
 		usage.heading = cmp.Or(usage.heading, heading)
+	}
+	tokens := grammar.Tokenize(text)
+	for tokenIndex, token := range tokens {
+		if previous := grammar.GetToken(tokens, tokenIndex-1); token.IsCapitalized() && (previous.IsWord() || previous.Text == ",") {
+			index.properNouns[token.Text] = true
+		}
 	}
 	for _, person := range grammar.FindPeople(text) {
 		if !index.surnames[person.Surname] {
@@ -170,8 +178,10 @@ func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
 			salience += sign.weight
 		}
 	}
-	// A word of every day stays a poor answer, however often the lesson uses it.
-	if wordCount == 1 && !phrase.IsProper && !usage.isDefined && grammar.CategoryNouns.HasNoun(head) {
+	// An everyday word is a poor answer, and so is a name that is on every line.
+	const ubiquitousCount = 8
+	isEveryday := !phrase.IsProper && !usage.isDefined && grammar.CategoryNouns.HasNoun(head)
+	if wordCount == 1 && (isEveryday || phrase.IsProper && usage.occurrenceCount >= ubiquitousCount) {
 		return min(salience, MinKeyPhraseSalience-1)
 	}
 	return salience

@@ -216,6 +216,8 @@ func endsMainClause(tokens []Token, index int) bool {
 	switch tokens[index].Lower {
 	case ":", ";", "mais", "car", "tandis":
 		return true
+	case "-":
+		return next.IsWord() && next.Start > tokens[index].End
 	case "alors":
 		return next.IsSubordinator()
 	case ",":

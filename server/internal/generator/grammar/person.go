@@ -22,6 +22,9 @@ type Person struct {
 	Start, End int
 }
 
+// PhilosopherField is the Person.Field of philosophers.
+const PhilosopherField = "philosophers"
+
 var (
 	listedPeople = readListedPeople()
 
@@ -106,7 +109,7 @@ func matchPerson(text string, tokens []Token) (person Person, tokenCount int) {
 	switch {
 	case isListedPair && (first.IsCapitalized() || first.Lower == "de"):
 		tokenCount = 2
-	case first.IsCapitalized() && (hasFirstName || isListed || first.IsContentWord() && isSecondListed && second.IsCapitalized()):
+	case first.IsCapitalized() && (hasFirstName || isListed || first.IsContentWord() && !eponymOpeners[first.Lower] && isSecondListed && second.IsCapitalized()):
 		tokenCount = countNameTokens(tokens, hasFirstName)
 	}
 	if tokenCount == 0 || tokenCount == 1 && !isListed {

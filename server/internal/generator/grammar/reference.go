@@ -8,7 +8,7 @@ import (
 
 var (
 	// deicticWords always point outside the sentence, to the text before or to the classroom.
-	deicticWords = NewWordSet(`cela ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là ici là
+	deicticWords = NewWordSet(`cela celà ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là ici là
 		ci-dessus ci-dessous ci-contre précédent précédente précédents précédemment suivant suivante suivants suivantes
 		doc je j' tu vous votre vos mon ma mes ton ta tes`)
 	// anaphoricWords need a noun earlier in the sentence.
@@ -19,15 +19,15 @@ var (
 
 	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y a|faut|existe|suffit|convient|arrive qu|(?:doit|peut)(?: pas)? y avoir|` +
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
-	quotationPattern    = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	relativeTimePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après`)
+	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
+	backReferencePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après`)
 )
 
 // IsSelfContained reports whether text can be read without the sentences around it: it has no
 // demonstrative, and no pronoun or possessive ahead of every noun that it could stand for.
 func IsSelfContained(text string) bool {
 	text = quotationPattern.ReplaceAllString(text, "Citation")
-	if relativeTimePattern.MatchString(text) {
+	if backReferencePattern.MatchString(text) {
 		return false
 	}
 	tokens := Tokenize(text)
@@ -43,7 +43,7 @@ func IsSelfContained(text string) bool {
 			if !seenNouns[next.Lower] && !strings.HasPrefix(text[token.Start:], "ce jour ") {
 				return false
 			}
-		case deicticWords[token.Lower]:
+		case deicticWords[token.Lower], isNounOmitted(tokens, index):
 			return false
 		case anaphoricWords[token.Lower], isObjectPronoun(tokens, index):
 			if len(seenNouns) == 0 || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
@@ -80,4 +80,10 @@ func isObjectPronoun(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
 	return objectArticles[tokens[index].Lower] &&
 		(IsFiniteVerb(tokens, index+1) || IsInfinitive(next) && !CategoryNouns[next.Lower])
+}
+
+// isNounOmitted reports the "deux" of "entre les deux".
+func isNounOmitted(tokens []Token, index int) bool {
+	next := GetToken(tokens, index+1)
+	return tokens[index].Lower == "deux" && GetToken(tokens, index-1).IsDeterminer() && (!next.IsContentWord() && next.Lower != "plus" || IsFiniteVerb(tokens, index+1))
 }

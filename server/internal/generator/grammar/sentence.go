@@ -52,7 +52,7 @@ func SplitSentences(paragraph string) []string {
 
 func endsSentence(tokens []Token, index int) bool {
 	token, previous, next := tokens[index], GetToken(tokens, index-1), tokens[index+1]
-	if next.Start == token.End || !next.IsCapitalized() && !next.IsNumber() && next.Text != "«" {
+	if next.Start == token.End || !next.IsCapitalized() && !next.IsNumber() && next.Text != "«" && next.Text != `"` {
 		return false
 	}
 	if token.Text == "»" || token.Text == `"` {
@@ -104,7 +104,7 @@ var (
 	leadingAdverbPattern  = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
 	etymologyPattern      = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
 	innerConnectorPattern = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
-		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|finalement|par ailleurs|quant à (?:lui|elle|eux|elles)) `)
+		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|finalement|par ailleurs|de (?:son|leur) côté|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
 		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre),`)
 	comparisonPattern = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)

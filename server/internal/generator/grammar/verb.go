@@ -66,6 +66,7 @@ func appendEndings(forms []string, stem, endings string) []string {
 var (
 	auxiliaries          = NewWordSet("est sont était étaient fut furent a ont avait avaient sera seront")
 	verbOnlyClitic       = NewWordSet("ne n' se s' on il elle ils elles qui y c'")
+	nounsAfterEn         = NewWordSet("place cause compte charge doute marche forme")
 	directObjectArticles = NewWordSet("le la l' les un une son sa ses leur leurs")
 	objectArticles       = NewWordSet("le la l' les leur en")
 )
@@ -80,7 +81,7 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 	case verbOnlyClitic[previous.Lower]:
 		return true
 	case objectArticles[previous.Lower]:
-		return verbOnlyClitic[GetToken(tokens, index-2).Lower]
+		return verbOnlyClitic[GetToken(tokens, index-2).Lower] || previous.Lower == "en" && (next.Lower == "un" || next.Lower == "une") && !nounsAfterEn[token.Text]
 	case token.Text == "entre":
 		return next.Lower == "en" || next.Lower == "dans" || next.Lower == "à"
 	case token.Text == "a":

@@ -33,7 +33,8 @@ var rubricPatterns = []struct {
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
 		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
-		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi)$`)},
+		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
+		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
 		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|cours|le cours|transition|notations?|astuce|` +
 		`(?:dates?|reperes?|personnages?|chiffres?)(?:[- ](?:cles?|chronologiques?|importante?s?|a retenir))?|chronologie)$`)},
@@ -56,7 +57,7 @@ func parseRubric(text string) rubricLine {
 	if len(label) > maxRubricLabelLength {
 		return rubricLine{}
 	}
-	label = rubricNumberPattern.ReplaceAllString(frenchtext.Fold(grammar.TrimPunctuation(label)), "")
+	label = rubricNumberPattern.ReplaceAllString(frenchtext.Fold(grammar.TrimPunctuation(grammar.RemoveAsides(label))), "")
 	for _, candidate := range rubricPatterns {
 		if candidate.pattern.MatchString(label) {
 			return rubricLine{rubric: candidate.rubric, rest: rest, isFound: true}

@@ -39,6 +39,12 @@ func TestWrongDatesHaveTheFormOfTheRightOne(t *testing.T) {
 	assertOptionsMatch(t, question, `^11 novembre 19\d\d$`)
 }
 
+func TestTwoDayDateKeepsItsDays(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "9-10 novembre 1938 : Nuit de cristal")
+
+	assertOptionsMatch(t, question, `^9-10 novembre 19\d\d$`)
+}
+
 func TestWrongDatesAreNotInTheFuture(t *testing.T) {
 	question := writeFirstQuestion(t, "Histoire", "En 2023, l'Inde dépasse la Chine.")
 

@@ -40,7 +40,8 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 			text:     term,
 			distance: computeLengthRatio(answer, term) + penalize(other.Heading != current.Heading) + penalize(isAbstract(term) != isAnswerAbstract),
 			isSafe: func() bool {
-				return !couldBeSynonyms(current, other) && !grammar.Mentions(current.Answer, term) && !grammar.Mentions(answer, term)
+				return !couldBeSynonyms(current, other) && !grammar.Mentions(current.Answer, term) &&
+					!grammar.Mentions(answer, term) && !grammar.Mentions(term, answer)
 			},
 		})
 	}

@@ -9,6 +9,7 @@ import (
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/computed"
 	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/quiz"
 )
 
@@ -17,7 +18,7 @@ func Build(analysis fact.Analysis, topics []computed.Topic, grade string, random
 	cardFacts := selectCardFacts(analysis)
 	flashcards := make([]generator.Flashcard, len(cardFacts))
 	for index, current := range cardFacts {
-		flashcards[index] = generator.Flashcard{Front: current.Question, Back: formatBack(current)}
+		flashcards[index] = generator.Flashcard{Front: formatFront(current), Back: formatBack(current)}
 	}
 	drawer := computedDrawer{topics: topics, grade: grade, random: random, seenStatements: map[string]bool{}}
 	questions := selectQuizQuestions(analysis, random)
@@ -65,6 +66,22 @@ func selectCardFacts(analysis fact.Analysis) []fact.Fact {
 		selected = append(selected, analysis.Facts[index])
 	}
 	return selected
+}
+
+// formatFront gives the initials of a missing phrase, since other phrases might fit its sentence.
+func formatFront(current fact.Fact) string {
+	if current.Kind != fact.Gap && current.Kind != fact.ForeignGap {
+		return current.Question
+	}
+	var initials []string
+	for _, token := range grammar.Tokenize(current.Answer) {
+		initial := token.Text + " "
+		if token.IsContentWord() || token.IsNumber() {
+			initial = string([]rune(token.Text)[0]) + "… "
+		}
+		initials = append(initials, initial)
+	}
+	return current.Question + "\nIndice : " + strings.ReplaceAll(strings.TrimSpace(strings.Join(initials, "")), "' ", "'")
 }
 
 func formatBack(current fact.Fact) string {

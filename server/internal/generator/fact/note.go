@@ -1,0 +1,57 @@
+package fact
+
+import (
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// readNote reads what the lesson says under a label that it does not define.
+func (reader *extractor) readNote(label, content string) (Fact, bool) {
+	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
+	if person, isPerson := matchSubjectPerson(label); isPerson {
+		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
+		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField && grammar.IsSelfContained(content) {
+			found.Kind, found.Person = Thesis, person
+			found.Question = reader.addContext("quelle est la thèse " + grammar.PrependWord("de", label) + " ?")
+		}
+		return found, true
+	}
+	if grammar.CountWords(content) < minMeaningWordCount {
+		found.Priority = LowPriority
+	}
+	isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
+	return found, isSubstantial && !strings.ContainsAny(content, "=<>") && reader.isAskableLabel(label)
+}
+
+// isAskableLabel reports whether a student can tell what label refers to away from its page.
+func (reader *extractor) isAskableLabel(label string) bool {
+	// A lower-case word is an item of a nested list, whose parent is lost.
+	isNested := grammar.CountWords(label) == 1 && !grammar.GetFirstToken(label).IsCapitalized()
+	if isNested || judgementPattern.MatchString(label) {
+		return false
+	}
+	_, core := grammar.SplitArticle(label)
+	_, hasContext := reader.getContextHeading()
+	isName := lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
+	return hasContext || isName || reader.vocabulary.usages[getPhraseKey(label)] != nil || abstractNounPattern.MatchString(grammar.GetHeadNoun(label)) ||
+		grammar.CountWords(label) == 1 && !attributeLabels.HasNoun(strings.ToLower(label))
+}
+
+// askForNote asks what the lesson says under a label that needs its heading to be understood.
+func (reader *extractor) askForNote(label string) string {
+	return reader.addContext("que faut-il retenir sur " + reader.formatTopic(label) + " ?")
+}
+
+// formatTopic writes a label so that it can follow a preposition.
+func (reader *extractor) formatTopic(label string) string {
+	topic, hasArticle := reader.vocabulary.addArticle(label)
+	if !hasArticle {
+		return grammar.Quote(label)
+	}
+	article, core := grammar.SplitArticle(topic)
+	if definite, isIndefinite := map[string]string{"un": "le", "une": "la", "des": "les"}[article]; isIndefinite && topic != grammar.Decapitalize(label) {
+		return grammar.PrependWord(definite, core)
+	}
+	return topic
+}
