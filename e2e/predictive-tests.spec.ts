@@ -4,7 +4,10 @@ import { expect, test } from './support/fixtures';
 import { addPhoto } from './support/scan-steps';
 import { createStudentWithChapter } from './support/workshop-steps';
 
-test('a chapter and two past tests give 5 to 12 questions, each with a worked answer', async ({ app, page }) => {
+test('a chapter and two past tests give 5 to 12 questions, each with a worked answer', async ({
+  app,
+  page,
+}) => {
   const { account, chapter } = await createStudentWithChapter();
   await app.open({ account, route: `/chapters/${chapter.id}` });
   await page.getByRole('button', { name: 'Contrôle blanc' }).click();
@@ -25,7 +28,10 @@ test('a chapter and two past tests give 5 to 12 questions, each with a worked an
   await expect(page.getByText('+15 points')).toBeVisible();
 });
 
-test('generating in airplane mode shows the offline message and creates no record', async ({ app, page }) => {
+test('generating in airplane mode shows the offline message and creates no record', async ({
+  app,
+  page,
+}) => {
   const { account, chapter } = await createStudentWithChapter();
   await app.open({ account, route: `/chapters/${chapter.id}/predictive-tests/new` });
   await addPhoto(app, PAST_TEST_PHOTOS[0]);
@@ -35,7 +41,9 @@ test('generating in airplane mode shows the offline message and creates no recor
 
   await expect(page.getByText('Tu es hors ligne. Vérifie ta connexion')).toBeVisible();
   await app.setOnline(true);
-  const list = await account.api.request('get', '/predictive-tests', { query: { chapter_id: chapter.id } });
+  const list = await account.api.request('get', '/predictive-tests', {
+    query: { chapter_id: chapter.id },
+  });
   expect(list.predictive_tests).toEqual([]);
 });
 

@@ -41,7 +41,10 @@ test('marking the last question shows the score', async () => {
   const { account, chapter } = await createStudentWithChapter();
   const { id, questions } = await generatePredictiveTest(account, chapter.id, PAST_TEST_PHOTOS[0]);
   for (const { n, points } of questions.slice(1)) {
-    await account.api.request('patch', '/predictive-tests/{id}', { path: { id }, body: { n, points } });
+    await account.api.request('patch', '/predictive-tests/{id}', {
+      path: { id },
+      body: { n, points },
+    });
   }
   await renderApp({ account, route: `/chapters/${chapter.id}/predictive-tests/${id}` });
 
@@ -49,5 +52,7 @@ test('marking the last question shows the score', async () => {
   await screen.findByLabelText('Note de la question 1');
   fireEvent.press(screen.getAllByRole('radio')[0]);
 
-  expect(await screen.findByText(`${20 - questions[0].points}/20`.replace('.', ','))).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`${20 - questions[0].points}/20`.replace('.', ',')),
+  ).toBeOnTheScreen();
 });

@@ -18,7 +18,12 @@ type EarlierPapersFieldProps = {
   onToggle: (url: string) => void;
 };
 
-export function EarlierPapersField({ urls, selectedUrls, isFull, onToggle }: EarlierPapersFieldProps): ReactElement {
+export function EarlierPapersField({
+  urls,
+  selectedUrls,
+  isFull,
+  onToggle,
+}: EarlierPapersFieldProps): ReactElement {
   const { t } = useTranslation('predictive');
   const styles = useStyles();
   return (
@@ -54,6 +59,12 @@ const useStyles = createThemedStyles(({ colors }) =>
     frame: { padding: 2, borderRadius: RADII.card, borderWidth: 2, borderColor: colors.divider },
     selectedFrame: { borderColor: colors.primary },
     image: { width: 96, height: 128 },
-    check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADII.pill, backgroundColor: colors.card },
+    check: {
+      position: 'absolute',
+      top: SPACING.sm,
+      right: SPACING.sm,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.card,
+    },
   }),
 );

@@ -8,18 +8,32 @@ import { Card } from '@/components/ui/card';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 import type { Chapter } from '@/lib/chapter/types';
-import { computeScore, findMark, formatPoints, sumPoints, type PredictiveMark, type PredictiveTest } from '@/lib/predictive-test/predictive-test';
+import {
+  computeScore,
+  findMark,
+  formatPoints,
+  sumPoints,
+  type PredictiveMark,
+  type PredictiveTest,
+} from '@/lib/predictive-test/predictive-test';
 
 import { PaperQuestion } from './paper-question';
 
-type ExamPaperProps = { test: PredictiveTest; chapter: Chapter; onMark: (mark: PredictiveMark) => void };
+type ExamPaperProps = {
+  test: PredictiveTest;
+  chapter: Chapter;
+  onMark: (mark: PredictiveMark) => void;
+};
 
 /** The questions, laid out as a teacher's paper, with the mark's box in its corner. */
 export function ExamPaper({ test, chapter, onMark }: ExamPaperProps): ReactElement {
   const { t } = useTranslation('predictive');
   const styles = useStyles();
   const score = computeScore(test);
-  const details = [chapter.subject, test.duration_min > 0 && t('paper.duration', { minutes: test.duration_min })];
+  const details = [
+    chapter.subject,
+    test.duration_min > 0 && t('paper.duration', { minutes: test.duration_min }),
+  ];
   return (
     <Card style={styles.paper}>
       <View style={styles.header}>
@@ -42,7 +56,13 @@ export function ExamPaper({ test, chapter, onMark }: ExamPaperProps): ReactEleme
         </View>
       </View>
       {test.questions.map((question, index) => (
-        <PaperQuestion key={question.n} question={question} answer={test.answers[index]} mark={findMark(test, question.n)} onMark={onMark} />
+        <PaperQuestion
+          key={question.n}
+          question={question}
+          answer={test.answers[index]}
+          mark={findMark(test, question.n)}
+          onMark={onMark}
+        />
       ))}
     </Card>
   );
@@ -61,7 +81,21 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     titles: { flex: 1, gap: SPACING.xs },
     badge: { alignSelf: 'flex-start' },
-    markBox: { minWidth: 64, alignItems: 'center', gap: 2, padding: SPACING.sm, borderRadius: 6, borderWidth: 1.5, borderColor: colors.text },
-    total: { alignSelf: 'stretch', paddingTop: 2, borderTopWidth: 1.5, borderTopColor: colors.text, textAlign: 'center' },
+    markBox: {
+      minWidth: 64,
+      alignItems: 'center',
+      gap: 2,
+      padding: SPACING.sm,
+      borderRadius: 6,
+      borderWidth: 1.5,
+      borderColor: colors.text,
+    },
+    total: {
+      alignSelf: 'stretch',
+      paddingTop: 2,
+      borderTopWidth: 1.5,
+      borderTopColor: colors.text,
+      textAlign: 'center',
+    },
   }),
 );

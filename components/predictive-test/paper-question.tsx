@@ -10,7 +10,11 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
 import type { Schema } from '@/lib/api/api-request';
-import { formatPoints, listMarkChoices, type PredictiveMark } from '@/lib/predictive-test/predictive-test';
+import {
+  formatPoints,
+  listMarkChoices,
+  type PredictiveMark,
+} from '@/lib/predictive-test/predictive-test';
 
 type PaperQuestionProps = {
   question: Schema<'PredictiveQuestion'>;
@@ -50,7 +54,11 @@ function MarkPicker({ question, mark, onMark }: Omit<PaperQuestionProps, 'answer
   const { t } = useTranslation('predictive');
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={t('paper.markQuestion', { number: question.n })} style={styles.picker}>
+    <View
+      role="radiogroup"
+      aria-label={t('paper.markQuestion', { number: question.n })}
+      style={styles.picker}
+    >
       <AppText variant="supportingStrong">{t('paper.yourMark')}</AppText>
       <View style={styles.choices}>
         {listMarkChoices(question.points).map((points) => {
@@ -60,7 +68,10 @@ function MarkPicker({ question, mark, onMark }: Omit<PaperQuestionProps, 'answer
               key={points}
               role="radio"
               aria-checked={isSelected}
-              aria-label={t('paper.markValue', { points: formatPoints(points), total: formatPoints(question.points) })}
+              aria-label={t('paper.markValue', {
+                points: formatPoints(points),
+                total: formatPoints(question.points),
+              })}
               haptic="selection"
               style={[styles.choice, isSelected && styles.selectedChoice]}
               onPress={() => onMark({ n: question.n, points })}

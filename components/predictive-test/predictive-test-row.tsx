@@ -5,7 +5,13 @@ import { Badge } from '@/components/ui/badge';
 import { CardRow } from '@/components/ui/list-row';
 import { formatDayAndMonth } from '@/lib/dates/format-date';
 import { toWallClock } from '@/lib/dates/time-zone';
-import { computeScore, countMarkedQuestions, formatPoints, sumPoints, type PredictiveTest } from '@/lib/predictive-test/predictive-test';
+import {
+  computeScore,
+  countMarkedQuestions,
+  formatPoints,
+  sumPoints,
+  type PredictiveTest,
+} from '@/lib/predictive-test/predictive-test';
 
 const STATUS_APPEARANCES = {
   generating: { icon: 'hourglass', tone: 'neutral' },
@@ -13,18 +19,38 @@ const STATUS_APPEARANCES = {
   failed: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
-type PredictiveTestRowProps = { test: PredictiveTest; number: number; timeZone: string; onPress: () => void };
+type PredictiveTestRowProps = {
+  test: PredictiveTest;
+  number: number;
+  timeZone: string;
+  onPress: () => void;
+};
 
-export function PredictiveTestRow({ test, number, timeZone, onPress }: PredictiveTestRowProps): ReactElement {
+export function PredictiveTestRow({
+  test,
+  number,
+  timeZone,
+  onPress,
+}: PredictiveTestRowProps): ReactElement {
   const { t } = useTranslation('predictive');
   const score = computeScore(test);
-  const status = t(`list.${test.status}`, { count: countMarkedQuestions(test), total: test.questions.length });
+  const status = t(`list.${test.status}`, {
+    count: countMarkedQuestions(test),
+    total: test.questions.length,
+  });
   return (
     <CardRow
       {...STATUS_APPEARANCES[test.status]}
       title={t('list.paper', { number })}
       subtitle={`${formatDayAndMonth(toWallClock(test.created_at, timeZone).date)} · ${status}`}
-      trailing={score === undefined ? undefined : <Badge tone="success" label={`${formatPoints(score)}/${formatPoints(sumPoints(test.questions))}`} />}
+      trailing={
+        score === undefined ? undefined : (
+          <Badge
+            tone="success"
+            label={`${formatPoints(score)}/${formatPoints(sumPoints(test.questions))}`}
+          />
+        )
+      }
       onPress={onPress}
     />
   );

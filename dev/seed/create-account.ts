@@ -1,4 +1,3 @@
-
 import { ApiClient } from '@/lib/api/api-client';
 import type { Schema } from '@/lib/api/api-request';
 import { createHttpClient } from '@/lib/api/http-client';

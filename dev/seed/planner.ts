@@ -1,4 +1,3 @@
-
 import { addDays, getMonday, type CalendarDate } from '@/lib/dates/calendar-date';
 import { toInstant, toWallClock } from '@/lib/dates/time-zone';
 import type {

@@ -13,12 +13,22 @@ export const PAST_TEST_PHOTOS = ['dev/samples/past-test-1.jpg', 'dev/samples/pas
 const POLL_INTERVAL_MS = 100;
 
 /** Returns a new predictive test once it is ready or failed. `photoPath` starts at the project's root. */
-export async function generatePredictiveTest({ api }: SeedAccount, chapterId: string, photoPath: string): Promise<PredictiveTest> {
+export async function generatePredictiveTest(
+  { api }: SeedAccount,
+  chapterId: string,
+  photoPath: string,
+): Promise<PredictiveTest> {
   const form = new FormData();
-  form.append('file', new Blob([await readFile(path.join(ROOT_DIRECTORY, photoPath))]), 'photo.jpg');
+  form.append(
+    'file',
+    new Blob([await readFile(path.join(ROOT_DIRECTORY, photoPath))]),
+    'photo.jpg',
+  );
   const { url } = await api.request('post', '/media', { body: form });
   const id = randomUUID();
-  let test = await api.request('post', '/predictive-tests', { body: { id, chapter_id: chapterId, past_test_urls: [url] } });
+  let test = await api.request('post', '/predictive-tests', {
+    body: { id, chapter_id: chapterId, past_test_urls: [url] },
+  });
   while (test.status === 'generating') {
     await setTimeout(POLL_INTERVAL_MS);
     test = await api.request('get', '/predictive-tests/{id}', { path: { id } });

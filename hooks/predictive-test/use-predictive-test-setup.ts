@@ -32,15 +32,24 @@ export function usePredictiveTestSetup(chapter: Chapter): PredictiveTestSetup {
   const [id] = useState(randomUUID);
   const { data: earlierUrls = [] } = useQuery({
     queryKey: ['past-tests', chapter.subject],
-    queryFn: async () => (await account.api.request('get', '/past-tests', { query: { subject: chapter.subject } })).urls,
+    queryFn: async () =>
+      (await account.api.request('get', '/past-tests', { query: { subject: chapter.subject } }))
+        .urls,
     staleTime: 0,
   });
   const selectedUrls = earlierUrls.filter((url) => tickedUrls.includes(url));
 
   const creation = useMutation({
     async mutationFn() {
-      const body = { id, chapter_id: chapter.id, past_test_urls: [...selectedUrls, ...(await uploadPhotos(photos))] };
-      const test = await fetchAndStoreTest(account, buildRequest('post', '/predictive-tests', { body }));
+      const body = {
+        id,
+        chapter_id: chapter.id,
+        past_test_urls: [...selectedUrls, ...(await uploadPhotos(photos))],
+      };
+      const test = await fetchAndStoreTest(
+        account,
+        buildRequest('post', '/predictive-tests', { body }),
+      );
       setPhotos(undefined);
       void deletePhotos(photos);
       return test;
@@ -52,7 +61,12 @@ export function usePredictiveTestSetup(chapter: Chapter): PredictiveTestSetup {
     setPhotos,
     earlierUrls,
     selectedUrls,
-    toggleUrl: (url) => setTickedUrls(selectedUrls.includes(url) ? selectedUrls.filter((other) => other !== url) : [...selectedUrls, url]),
+    toggleUrl: (url) =>
+      setTickedUrls(
+        selectedUrls.includes(url)
+          ? selectedUrls.filter((other) => other !== url)
+          : [...selectedUrls, url],
+      ),
     creation,
   };
 }

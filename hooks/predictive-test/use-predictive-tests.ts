@@ -12,7 +12,10 @@ import { findRow, upsertRow } from '@/lib/sync/rows';
 const POLL_INTERVAL_MS = 1000;
 
 /** Sends a request that replies a predictive test, and stores that test with its chapter's. */
-export async function fetchAndStoreTest({ api, cache }: AccountStore, request: ApiRequest<PredictiveTest>): Promise<PredictiveTest> {
+export async function fetchAndStoreTest(
+  { api, cache }: AccountStore,
+  request: ApiRequest<PredictiveTest>,
+): Promise<PredictiveTest> {
   const test = await api.sendRequest(request, IDEMPOTENT_REQUEST);
   await cache.updateData(getPredictiveTestsCollection(test.chapter_id), (tests) =>
     findRow(tests, test.id) ? upsertRow(tests, test) : [test, ...tests],
@@ -29,7 +32,11 @@ export function usePredictiveTests(chapterId: string): CollectionResult<Predicti
       .filter(({ status }) => status === 'generating')
       .map(({ id }) => ({
         queryKey: ['predictive-test-poll', id],
-        queryFn: () => fetchAndStoreTest(account, buildRequest('get', '/predictive-tests/{id}', { path: { id } })),
+        queryFn: () =>
+          fetchAndStoreTest(
+            account,
+            buildRequest('get', '/predictive-tests/{id}', { path: { id } }),
+          ),
         refetchInterval: POLL_INTERVAL_MS,
       })),
   });
@@ -39,6 +46,10 @@ export function usePredictiveTests(chapterId: string): CollectionResult<Predicti
 export function useRetryPredictiveTest(): UseMutationResult<PredictiveTest, Error, string> {
   const account = useAccount();
   return useMutation({
-    mutationFn: (id: string) => fetchAndStoreTest(account, buildRequest('post', '/predictive-tests/{id}/retry', { path: { id } })),
+    mutationFn: (id: string) =>
+      fetchAndStoreTest(
+        account,
+        buildRequest('post', '/predictive-tests/{id}/retry', { path: { id } }),
+      ),
   });
 }

@@ -2,20 +2,33 @@ import fc from 'fast-check';
 
 import { applyMark, computeScore, listMarkChoices } from './predictive-test';
 
-const paper = { status: 'ready', marks: [], questions: [{ n: 1, points: 3 }, { n: 2, points: 2 }] };
+const paper = {
+  status: 'ready',
+  marks: [],
+  questions: [
+    { n: 1, points: 3 },
+    { n: 2, points: 2 },
+  ],
+};
 
 test('there is no score while a revealed answer is unmarked', () => {
   expect(computeScore(applyMark(applyMark(paper, { n: 1, points: 3 }), { n: 2 }))).toBeUndefined();
 });
 
 test('the score adds the latest mark of each question', () => {
-  const marks = [{ n: 1, points: 3 }, { n: 2, points: 0 }, { n: 1, points: 1.5 }];
+  const marks = [
+    { n: 1, points: 3 },
+    { n: 2, points: 0 },
+    { n: 1, points: 1.5 },
+  ];
 
   expect(computeScore(marks.reduce(applyMark, paper))).toBe(1.5);
 });
 
 test('revealing an answer again keeps its mark', () => {
-  expect(applyMark(applyMark(paper, { n: 1, points: 3 }), { n: 1 }).marks).toEqual([{ n: 1, points: 3 }]);
+  expect(applyMark(applyMark(paper, { n: 1, points: 3 }), { n: 1 }).marks).toEqual([
+    { n: 1, points: 3 },
+  ]);
 });
 
 test('the marks offered are half points from nothing to the whole', () => {

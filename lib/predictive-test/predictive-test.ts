@@ -27,7 +27,8 @@ export function countMarkedQuestions(test: PredictiveTest): number {
 
 /** Returns the student's score, or undefined until every question is marked. */
 export function computeScore(test: PredictiveTest): number | undefined {
-  const isComplete = test.status === 'ready' && countMarkedQuestions(test) === test.questions.length;
+  const isComplete =
+    test.status === 'ready' && countMarkedQuestions(test) === test.questions.length;
   return isComplete ? sumPoints(test.marks) : undefined;
 }
 

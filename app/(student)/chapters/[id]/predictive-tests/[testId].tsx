@@ -15,10 +15,17 @@ import { Screen } from '@/components/ui/screen';
 import { useOpenChapter } from '@/contexts/chapter-context';
 import { useServices } from '@/contexts/services-context';
 import { useErrorToast } from '@/hooks/api/use-error-toast';
-import { usePredictiveTests, useRetryPredictiveTest } from '@/hooks/predictive-test/use-predictive-tests';
+import {
+  usePredictiveTests,
+  useRetryPredictiveTest,
+} from '@/hooks/predictive-test/use-predictive-tests';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
 import { deletePredictiveTestEdit, markAnswerEdit } from '@/lib/predictive-test/edit-definitions';
-import { computeScore, countMarkedQuestions, sumPoints } from '@/lib/predictive-test/predictive-test';
+import {
+  computeScore,
+  countMarkedQuestions,
+  sumPoints,
+} from '@/lib/predictive-test/predictive-test';
 import { findRow } from '@/lib/sync/rows';
 
 export default function PredictiveTestRoute(): ReactElement {
@@ -34,27 +41,50 @@ export default function PredictiveTestRoute(): ReactElement {
   const reference = { id: testId, chapter_id: chapter.id };
 
   async function deleteTest(): Promise<void> {
-    if (await enqueueEdit(deletePredictiveTestEdit, reference, { undoMessage: t('deleted') })) navigateBack();
+    if (await enqueueEdit(deletePredictiveTestEdit, reference, { undoMessage: t('deleted') }))
+      navigateBack();
   }
 
   function renderContent(): ReactElement {
     if (tests.data === undefined) return <LoadFallback source={tests} />;
     if (test === undefined) {
       const action = { label: t('common:actions.back'), onPress: navigateBack };
-      return <EmptyState illustration="noResults" title={t('missing.title')} message={t('missing.message')} action={action} />;
+      return (
+        <EmptyState
+          illustration="noResults"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={action}
+        />
+      );
     }
-    if (test.status !== 'ready') return <GenerationState test={test} onRetry={() => retry.mutate(testId, { onError: showError })} />;
+    if (test.status !== 'ready')
+      return (
+        <GenerationState test={test} onRetry={() => retry.mutate(testId, { onError: showError })} />
+      );
 
     const score = computeScore(test);
     return (
       <>
         {ResultNotice && <ResultNotice />}
         <StyleNotes notes={test.style_notes} />
-        <ExamPaper test={test} chapter={chapter} onMark={(mark) => void enqueueEdit(markAnswerEdit, { ...reference, mark })} />
+        <ExamPaper
+          test={test}
+          chapter={chapter}
+          onMark={(mark) => void enqueueEdit(markAnswerEdit, { ...reference, mark })}
+        />
         {score !== undefined && (
           <>
-            <ScoreSummary score={score} total={sumPoints(test.questions)} message={t('paper.scoreMessage')} />
-            <Button icon="sparkles" label={t('paper.another')} onPress={() => router.replace(`/chapters/${chapter.id}/predictive-tests/new`)} />
+            <ScoreSummary
+              score={score}
+              total={sumPoints(test.questions)}
+              message={t('paper.scoreMessage')}
+            />
+            <Button
+              icon="sparkles"
+              label={t('paper.another')}
+              onPress={() => router.replace(`/chapters/${chapter.id}/predictive-tests/new`)}
+            />
           </>
         )}
       </>
@@ -67,8 +97,20 @@ export default function PredictiveTestRoute(): ReactElement {
       header={
         <StackHeader
           title={t('title')}
-          subtitle={test?.status === 'ready' ? t('list.ready', { count: countMarkedQuestions(test), total: test.questions.length }) : chapter.title}
-          actions={test && <IconButton icon="trash-outline" label={t('delete')} onPress={() => void deleteTest()} />}
+          subtitle={
+            test?.status === 'ready'
+              ? t('list.ready', { count: countMarkedQuestions(test), total: test.questions.length })
+              : chapter.title
+          }
+          actions={
+            test && (
+              <IconButton
+                icon="trash-outline"
+                label={t('delete')}
+                onPress={() => void deleteTest()}
+              />
+            )
+          }
         />
       }
     >

@@ -18,7 +18,11 @@ export default function PredictiveTestsRoute(): ReactElement {
   const { time_zone } = useProfile();
   const tests = usePredictiveTests(chapter.id);
   const route = `/chapters/${chapter.id}/predictive-tests`;
-  const createAction = { icon: 'sparkles', label: t('list.create'), onPress: () => router.push(`${route}/new`) } as const;
+  const createAction = {
+    icon: 'sparkles',
+    label: t('list.create'),
+    onPress: () => router.push(`${route}/new`),
+  } as const;
 
   return (
     <Screen
@@ -27,9 +31,22 @@ export default function PredictiveTestsRoute(): ReactElement {
       onRefresh={tests.refetch}
     >
       {tests.data === undefined && <LoadFallback source={tests} />}
-      {tests.data?.length === 0 && <EmptyState illustration="agenda" title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={createAction} />}
+      {tests.data?.length === 0 && (
+        <EmptyState
+          illustration="agenda"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={createAction}
+        />
+      )}
       {tests.data?.map((test, index, allTests) => (
-        <PredictiveTestRow key={test.id} test={test} number={allTests.length - index} timeZone={time_zone} onPress={() => router.push(`${route}/${test.id}`)} />
+        <PredictiveTestRow
+          key={test.id}
+          test={test}
+          number={allTests.length - index}
+          timeZone={time_zone}
+          onPress={() => router.push(`${route}/${test.id}`)}
+        />
       ))}
     </Screen>
   );

@@ -20,14 +20,17 @@ import { MAX_PAST_TEST_COUNT } from '@/lib/predictive-test/predictive-test';
 export default function PredictiveTestSetupRoute(): ReactElement {
   const { t } = useTranslation('predictive');
   const { chapter } = useOpenChapter();
-  const { photos, setPhotos, earlierUrls, selectedUrls, toggleUrl, creation } = usePredictiveTestSetup(chapter);
+  const { photos, setPhotos, earlierUrls, selectedUrls, toggleUrl, creation } =
+    usePredictiveTestSetup(chapter);
   const [wasRefusedEmpty, setWasRefusedEmpty] = useState(false);
   const photoCount = photos.length + selectedUrls.length;
 
   function generateTest(): void {
     setWasRefusedEmpty(photoCount === 0);
     if (photoCount === 0) return;
-    creation.mutate(undefined, { onSuccess: ({ id }) => router.replace(`/chapters/${chapter.id}/predictive-tests/${id}`) });
+    creation.mutate(undefined, {
+      onSuccess: ({ id }) => router.replace(`/chapters/${chapter.id}/predictive-tests/${id}`),
+    });
   }
 
   return (
@@ -37,15 +40,29 @@ export default function PredictiveTestSetupRoute(): ReactElement {
       footer={
         <>
           {creation.error && <Notice tone="danger" message={getErrorText(creation.error)} />}
-          <Button icon="sparkles" label={t('setup.generate')} loading={creation.isPending} onPress={generateTest} />
+          <Button
+            icon="sparkles"
+            label={t('setup.generate')}
+            loading={creation.isPending}
+            onPress={generateTest}
+          />
         </>
       }
     >
       <Field label={t('setup.chapter')}>
-        <CardRow leading={<SubjectTile subject={chapter.subject} />} title={chapter.title} subtitle={chapter.subject} />
+        <CardRow
+          leading={<SubjectTile subject={chapter.subject} />}
+          title={chapter.title}
+          subtitle={chapter.subject}
+        />
       </Field>
       {earlierUrls.length > 0 && (
-        <EarlierPapersField urls={earlierUrls} selectedUrls={selectedUrls} isFull={photoCount >= MAX_PAST_TEST_COUNT} onToggle={toggleUrl} />
+        <EarlierPapersField
+          urls={earlierUrls}
+          selectedUrls={selectedUrls}
+          isFull={photoCount >= MAX_PAST_TEST_COUNT}
+          onToggle={toggleUrl}
+        />
       )}
       <PhotoListField
         label={t('setup.photos')}
@@ -55,7 +72,12 @@ export default function PredictiveTestSetupRoute(): ReactElement {
         maxCount={MAX_PAST_TEST_COUNT - selectedUrls.length}
         onChange={setPhotos}
       />
-      <Notice tone="ochre" icon="sparkles" title={t('setup.howTitle')} message={`${t('setup.how')} ${t('disclaimer')}`} />
+      <Notice
+        tone="ochre"
+        icon="sparkles"
+        title={t('setup.howTitle')}
+        message={`${t('setup.how')} ${t('disclaimer')}`}
+      />
     </Screen>
   );
 }
