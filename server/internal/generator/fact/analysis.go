@@ -14,6 +14,7 @@ import (
 
 var (
 	languageSubjects     = []string{"Anglais", "Espagnol", "Allemand", "Italien", "Latin"}
+	humanitiesSubjects   = []string{"Histoire-Géographie", "HGGSP", "EMC", "Français", "Philosophie"}
 	quantitativeSubjects = []string{"Mathématiques", "Physique-Chimie", "NSI", "SNT", "Technologie"}
 )
 
@@ -24,7 +25,9 @@ type extractor struct {
 	language   string
 	// isQuantitative reports a subject whose numbers are worked examples rather than facts.
 	isQuantitative bool
-	section        outline.Section
+	// isHumanities reports a subject in which "=" is shorthand rather than a formula.
+	isHumanities bool
+	section      outline.Section
 	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
 	hypothesis string
 }
@@ -37,6 +40,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 		vocabulary:     indexVocabulary(sections),
 		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
+		isHumanities:   slices.Contains(humanitiesSubjects, match.Name),
 	}
 	if slices.Contains(languageSubjects, match.Name) {
 		reader.language = strings.ToLower(match.Name)
@@ -104,7 +108,7 @@ func removeFlawedFacts(facts []Fact) []Fact {
 	seenKeys := map[string]bool{}
 	return slices.DeleteFunc(facts, func(current Fact) bool {
 		if len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
-			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) || givesAnswerAway(current) {
+			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) || givesAnswerAway(current) || isAnswerIncomplete(current) {
 			return true
 		}
 		key := frenchtext.Fold(current.Question)
@@ -122,4 +126,14 @@ func givesAnswerAway(current Fact) bool {
 		return frenchtext.Fold(current.Term) == frenchtext.Fold(current.Answer)
 	}
 	return grammar.Mentions(current.Question, current.Answer)
+}
+
+var echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire )`)
+
+// isAnswerIncomplete reports an answer that stops before its list, or that leans on the sentence before.
+func isAnswerIncomplete(current Fact) bool {
+	tokens := grammar.Tokenize(current.Answer)
+	last := grammar.GetToken(tokens, len(tokens)-1)
+	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" || last.Text == "pour")
+	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
 }

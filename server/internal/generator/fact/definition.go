@@ -35,6 +35,8 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 		if !grammar.PersonNouns[grammar.GetHeadNoun(meaning)] {
 			found.Question, found.Priority = "Que faut-il retenir sur "+grammar.Decapitalize(term)+" ?", LowPriority
 		}
+	case strings.HasPrefix(found.Term, "la différence entre "):
+		found.Kind, found.Question = Note, "Quelle est "+found.Term+" ?"
 	case !hasArticle:
 		found.Question = "Que désigne le terme " + grammar.Quote(term) + " ?"
 		if grammar.CountWords(term) > 1 {
@@ -124,7 +126,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 	if isPresentCopula && reader.isNameOf(clause.Complement, clause.Subject) {
 		return clause.Complement, clause.Subject, true
 	}
-	meaning = domainPattern.ReplaceAllString(clause.Complement, "")
+	meaning = domainPattern.ReplaceAllString(cutSecondClause(clause), "")
 	return clause.Subject, meaning, isPresentCopula && reader.isDefiningAttribute(clause.Subject, meaning)
 }
 

@@ -11,6 +11,7 @@ import (
 var (
 	entrySeparatorPattern = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
 	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
+	arrowReplacer         = strings.NewReplacer(" → ", " : ", " => ", " : ", " -> ", " : ")
 	synonymsPattern       = regexp.MustCompile(`^,? \(?ou (\pL{4}.*?)(?:\)|, qui .*)?$`)
 	alternativesPattern   = regexp.MustCompile(`,? ou .*|, qui .*`)
 )
@@ -42,19 +43,19 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact, bool) {
 	content = grammar.TrimPunctuation(referencePattern.ReplaceAllString(content, ""))
 	if date, isDate := grammar.ParseDate(label); isDate && content != "" {
-		event, comment, _ := grammar.CutAtColon(grammar.SplitSentences(content)[0])
+		event, comment, _ := grammar.CutAtColon(arrowReplacer.Replace(grammar.SplitSentences(content)[0]))
 		found := reader.newLabelledEvent(grammar.TrimPunctuation(event), date)
 		if comment != "" {
 			found = withDetail(found, grammar.FormatSentence(comment))
 		}
-		return found, grammar.IsSelfContained(event)
+		return found, grammar.IsSelfContained(event) && !strings.Contains(grammar.RemoveAsides(event), "=")
 	}
 	const minContentLength, maxMetadataWordCount = 3, 5
 	term := strings.TrimSpace(grammar.RemoveAsides(label))
 	if !isTerm(term) || strings.Contains(term, " ou ") && grammar.CountWords(term) > 4 {
 		term = alternativesPattern.ReplaceAllString(term, "")
 	}
-	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.Contains(content, " ?") || strings.HasPrefix(content, "(") ||
+	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.Contains(label+content, " ?") || strings.HasPrefix(content, "(") ||
 		documentLabels[strings.ToLower(term)] && !isGlossary && grammar.CountWords(content) <= maxMetadataWordCount {
 		return Fact{}, false
 	}

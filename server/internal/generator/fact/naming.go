@@ -41,6 +41,8 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 	for index, pattern := range meaningFirstPatterns {
 		if match := pattern.FindStringSubmatch(current.text); match != nil && (isGivenName(match[2]) || index == 0 && isTerm(match[2])) {
 			found, isFound := reader.newDescribedName(match[2], match[1])
+			// "Ce n'est pas X : c'est Y" corrects a judgement.
+			isFound = isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
 			if len(found.Answer) < maxTerseMeaningLength {
 				found = withDetail(found, current.next)
 			}

@@ -26,7 +26,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || clause.IsNegative() || debatePattern.MatchString(clause.GetPredicate()) {
+	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) || debatePattern.MatchString(clause.GetPredicate()) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()

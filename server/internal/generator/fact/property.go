@@ -125,7 +125,7 @@ var (
 // extractFormula reads a general formula, and leaves calculations out.
 func (reader *extractor) extractFormula(current statement) (Fact, bool) {
 	match := formulaPattern.FindStringSubmatch(grammar.TrimPunctuation(current.source))
-	if match == nil || !operatorPattern.MatchString(match[2]) || grammar.HasFiniteVerb(match[1]) || strings.Contains(match[2], ", ") {
+	if match == nil || reader.isHumanities || !operatorPattern.MatchString(match[2]) || grammar.HasFiniteVerb(match[1]) || strings.Contains(match[2], ", ") {
 		return Fact{}, false
 	}
 	name, formula := match[1], match[1]+" = "+match[2]

@@ -135,10 +135,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Relation, Priority: MediumPriority}
-	// A second clause is no part of the answer.
-	if mainComplement := clause.CutComplement(); coordinationPattern.MatchString(strings.TrimPrefix(clause.Complement, mainComplement)) && !strings.Contains(clause.Complement, "mais aussi") {
-		clause.Complement = mainComplement
-	}
+	clause.Complement = cutSecondClause(clause)
 	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
 		agreement := grammar.Agreement{Gender: grammar.GuessGender(match[1])}
 		found.Term, found.Answer = match[1], match[2]

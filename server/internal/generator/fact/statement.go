@@ -113,10 +113,14 @@ func (reader *extractor) applyRules(current statement) []Fact {
 	facts := reader.applySentenceRules(current)
 	if parts := splitClauses(current); len(parts) > 1 && !isAnsweredInFull(facts, parts[len(parts)-1]) {
 		previous := prepareStatement(parts[0], statement{})
+		// What follows a name is that person's view, not a truth to define or to state.
+		isAttributed := len(grammar.FindPeople(parts[0])) > 0
 		for _, part := range parts[1:] {
 			previous = prepareStatement(part, previous)
 			previous.source = current.source
-			facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(previous), func(found Fact) bool { return found.Kind == Gap })...)
+			facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(previous), func(found Fact) bool {
+				return found.Kind == Gap || isAttributed && (found.Kind == Definition || found.Kind == Property)
+			})...)
 		}
 	}
 	asides := reader.extractAsides(current, len(facts) > 0 && facts[0].Kind == Definition)
@@ -125,28 +129,6 @@ func (reader *extractor) applyRules(current statement) []Fact {
 	}
 	return append(facts, asides...)
 }
-
-var coordinationPattern = regexp.MustCompile(`^,? (?:et|mais|puis|tandis que|alors que) (.+)$`)
-
-// splitClauses cuts a statement at its colons and semicolons, or before a coordinated clause.
-func splitClauses(current statement) []string {
-	parts := grammar.SplitOutsideNesting(current.text, clauseSeparators)
-	if len(parts) > 1 || !current.hasClause {
-		return parts
-	}
-	remainder, isPrefix := strings.CutPrefix(current.clause.Complement, current.clause.CutComplement())
-	match := coordinationPattern.FindStringSubmatch(remainder)
-	if !isPrefix || match == nil {
-		return parts
-	}
-	// A second verb with the same subject is worth a question of its own when it has a date.
-	if _, isClause := grammar.ParseClause(match[1]); !isClause && len(grammar.FindDates(match[1])) > 0 {
-		match[1] = current.clause.Subject + " " + match[1]
-	}
-	return []string{strings.TrimSuffix(current.text, remainder), match[1]}
-}
-
-var clauseSeparators = grammar.NewWordSet(": ;")
 
 // isAnsweredInFull reports whether the card of a sentence already asks for its last part.
 func isAnsweredInFull(facts []Fact, lastPart string) bool {
@@ -157,8 +139,8 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 	var facts []Fact
 	for _, rule := range sentenceRules {
 		found, isFound := rule(reader, current)
-		// A definition or a list leaves nothing else to ask of its sentence but a gap.
-		isExhausted := len(facts) > 0 && (facts[0].Kind == Definition || facts[0].Kind == Enumeration) && found.Kind != Gap
+		// A definition, a list or a thesis leaves nothing else to ask of its sentence but a gap.
+		isExhausted := len(facts) > 0 && slices.Contains([]Kind{Definition, Enumeration, Thesis}, facts[0].Kind) && found.Kind != Gap
 		if !isFound || isExhausted || len(found.Question) > maxQuestionLength {
 			continue
 		}

@@ -129,7 +129,7 @@ func (date Date) GetInterrogative() string {
 	switch firstWord {
 	case "depuis":
 		return "Depuis quand"
-	case "à", "dès":
+	case "à":
 		return "À partir de quand"
 	case "jusqu'en", "jusqu'au":
 		return "Jusqu'à quand"

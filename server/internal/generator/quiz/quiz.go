@@ -5,10 +5,10 @@ package quiz
 import (
 	"cmp"
 	"math/rand/v2"
+	"regexp"
 	"slices"
 	"strings"
 
-	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/fact"
 	"buvard/server/internal/generator/grammar"
@@ -96,7 +96,7 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 func NewQuestion(prompt, answer string, distractors []string, random *rand.Rand) (generator.QuizQuestion, bool) {
 	options := []string{answer}
 	for _, distractor := range distractors {
-		isRepeated := slices.ContainsFunc(options, func(option string) bool { return frenchtext.Fold(option) == frenchtext.Fold(distractor) })
+		isRepeated := slices.ContainsFunc(options, func(option string) bool { return foldOption(option) == foldOption(distractor) })
 		if !isRepeated && len(options) < generator.OptionCount {
 			options = append(options, distractor)
 		}
@@ -106,6 +106,13 @@ func NewQuestion(prompt, answer string, distractors []string, random *rand.Rand)
 	}
 	random.Shuffle(len(options), func(left, right int) { options[left], options[right] = options[right], options[left] })
 	return generator.QuizQuestion{Prompt: prompt, Options: options, CorrectIndex: slices.Index(options, answer)}, true
+}
+
+var pluralMarkPattern = regexp.MustCompile(`(\pL{3})s\b`)
+
+// foldOption makes options that differ only by case or number compare equal.
+func foldOption(option string) string {
+	return pluralMarkPattern.ReplaceAllString(strings.ToLower(option), "$1")
 }
 
 // candidate is a wrong option and how unlike the right one it is.
