@@ -27,6 +27,8 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 	for _, match := range parenthesisPattern.FindAllStringSubmatchIndex(text, -1) {
 		if found, isFound := reader.readParenthesis(text[:match[0]], text[match[2]:match[3]]); isFound {
 			facts = append(facts, found)
+		} else if found, isFound := readAsideDate(current, match[2], match[3]); isFound {
+			facts = append(facts, found)
 		}
 	}
 	for _, match := range glossPattern.FindAllStringSubmatchIndex(text, -1) {
@@ -91,6 +93,15 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
 	return reader.newDefinition(term, meaning), isCategory && isGlossable(phrase, opening) ||
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) && !strings.ContainsAny(meaning, "0123456789")
+}
+
+// readAsideDate blanks the date, between the byte offsets start and end, of an event that has no name.
+func readAsideDate(current statement, start, end int) (Fact, bool) {
+	date, isDate := grammar.ParseDate(current.text[start:end])
+	if !isDate || date.Precision > grammar.DayPrecision || date.Preposition != "" || !current.isSelfContained || !current.hasClause {
+		return Fact{}, false
+	}
+	return newDateGap(current.text[:start]+Blank+current.text[end:], date), len(current.text) <= maxGapSentenceLength
 }
 
 // isExplicitGloss tells a meaning from a synonym, an example or a pair of examples.

@@ -72,11 +72,15 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) || date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
 		return Fact{}, false
 	}
-	sentence := grammar.FormatSentence(text[:date.End-len(date.Text)] + Blank + text[date.End:])
+	return newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date), true
+}
+
+func newDateGap(blankedText string, date grammar.Date) Fact {
+	sentence := grammar.FormatSentence(blankedText)
 	return Fact{
 		Kind: Event, Date: date, Answer: date.Text, GapSentence: sentence, Priority: HighPriority,
 		Question: CompletionVerb + " avec la date : " + grammar.Quote(sentence),
-	}, true
+	}
 }
 
 // findFirstDate returns the part of a statement that stands alone, and its first date.

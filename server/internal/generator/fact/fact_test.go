@@ -133,6 +133,13 @@ func TestSubjectPronounIsReplacedByItsOnlyAntecedent(t *testing.T) {
 	})
 }
 
+func TestSentenceThatRefersBackIsShownWithThePreviousOne(t *testing.T) {
+	assertCards(t, "Histoire", map[string]cardCase{"gap": {
+		"Les paysans attaquent les châteaux. Ces violences hâtent la fin du régime seigneurial.",
+		"Complète : « Les paysans attaquent les châteaux. Ces violences hâtent la fin du _____. »", "régime seigneurial",
+	}})
+}
+
 func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 	for name, text := range map[string]string{
 		"dangling pronoun":       "Il signe le traité de Versailles en 1919.",

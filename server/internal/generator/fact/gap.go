@@ -11,7 +11,8 @@ const (
 	minGapSentenceWordCount = 6
 	maxGapSentenceLength    = 230
 	// minClueCount is how many content words must remain around a blank to identify it.
-	minClueCount = 3
+	minClueCount   = 3
+	minGapSalience = MinKeyPhraseSalience - 1
 )
 
 var examplesPattern = regexp.MustCompile(` \((?:ex|par exemple)[^()]*\)`)
@@ -71,13 +72,29 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	return Fact{Kind: Figure, Question: question, GapSentence: sentence, Answer: text[start:end], Priority: HighPriority}, true
 }
 
-// markGapCandidate returns a Gap whose Question is the whole sentence. chooseGaps picks the blank
-// once the lesson's defined terms are known.
+// markGapCandidate returns a Gap whose Question is the whole sentence, and whose Detail is the
+// sentence to show before it, if any. chooseGaps picks the blank once the lesson's defined terms are known.
 func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
 	text, isUsable := selectGapSentence(current)
+	found := Fact{Kind: Gap, Question: text, Priority: LowPriority}
+	if !isUsable {
+		found.Question, found.Detail = current.text, grammar.FormatSentence(current.previous)
+		isUsable = isCompletedByPrevious(current)
+	}
 	// Outside the sciences, what is denied of one thing could be denied of many.
 	isDenial := current.clause.IsNegative() && !reader.isQuantitative
-	return Fact{Kind: Gap, Question: text, Priority: LowPriority}, isUsable && !isDenial && !reader.isWorkedExample(text) && !strings.Contains(text, "=")
+	return found, isUsable && !isDenial && !reader.isWorkedExample(found.Question) && !strings.Contains(found.Question, "=")
+}
+
+var backReferringSubjectPattern = regexp.MustCompile(`^(?:ce|cet|cette|ces|ils?|elles?|son|sa|ses|leurs?)(?: |$)`)
+
+// isCompletedByPrevious reports a sentence whose subject alone refers back, to a sentence short enough to show with it.
+func isCompletedByPrevious(current statement) bool {
+	const maxPairLength = 260
+	clause := current.clause
+	return current.hasClause && current.isPreviousSelfContained && backReferringSubjectPattern.MatchString(clause.Subject) &&
+		len(current.previous)+len(current.text) <= maxPairLength && !strings.HasSuffix(current.source, ":") &&
+		grammar.IsSelfContained("Le sujet "+clause.GetPredicate())
 }
 
 // chooseGaps blanks the most salient phrase of each candidate, and drops those that have none.
@@ -89,13 +106,13 @@ func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 			completed = append(completed, current)
 			continue
 		}
-		sentence := current.Question
-		phrase, salience := reader.findBestGap(sentence, answerCounts)
+		sentence, introduction := current.Question, current.Detail
+		phrase, salience := reader.findBestGap(sentence, introduction, answerCounts)
 		// A page of mathematics or physics has few sentences, and each of them counts.
 		if reader.isQuantitative && salience > 0 {
 			salience++
 		}
-		if salience < MinKeyPhraseSalience {
+		if salience < minGapSalience {
 			continue
 		}
 		if current.Priority != QuizOnlyPriority {
@@ -105,7 +122,8 @@ func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 			current.Priority = MediumPriority
 		}
 		current.Phrase, current.Answer, current.Term = phrase, phrase.Core, formatWithArticle(phrase)
-		current.GapSentence = grammar.FormatSentence(sentence[:phrase.Start] + Blank + sentence[phrase.End:])
+		current.GapSentence = strings.TrimSpace(introduction + " " + grammar.FormatSentence(sentence[:phrase.Start]+Blank+sentence[phrase.End:]))
+		current.Detail = ""
 		current.Question = FormatCompletion(current.GapSentence)
 		completed = append(completed, current)
 	}
@@ -126,10 +144,10 @@ var (
 	coordinatedPattern = regexp.MustCompile(` (?:et|ou) (?:à |de |par )?\S+ ?$`)
 )
 
-func (reader *extractor) findBestGap(sentence string, answerCounts map[string]int) (best grammar.NounPhrase, bestSalience int) {
+func (reader *extractor) findBestGap(sentence, introduction string, answerCounts map[string]int) (best grammar.NounPhrase, bestSalience int) {
 	for _, phrase := range grammar.FindNounPhrases(sentence) {
 		before, after := sentence[:phrase.Start], sentence[phrase.End:]
-		if grammar.SharesStem(phrase.Core, before+" "+after) && grammar.Mentions(before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
+		if grammar.Mentions(introduction+" "+before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
 			cardinalPoints[phrase.Core] || len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) || isListItem(before, after) {
 			continue
 		}
@@ -141,7 +159,7 @@ func (reader *extractor) findBestGap(sentence string, answerCounts map[string]in
 			salience -= coordinationPenalty
 		}
 		if grammar.Mentions(reader.title, phrase.Core) {
-			salience = min(salience-titlePenalty, MinKeyPhraseSalience-1)
+			salience = min(salience-titlePenalty, minGapSalience-1)
 		}
 		if salience >= bestSalience {
 			best, bestSalience = phrase, salience

@@ -21,12 +21,17 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
 var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
 
+func isDebateMove(clause grammar.Clause) bool {
+	clause.Complement = clause.CutComplement()
+	return debatePattern.MatchString(clause.GetPredicate()) || !grammar.IsSelfContained(clause.FormatStatement())
+}
+
 // extractActor asks who does what a sentence says of a person.
 func (*extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) || debatePattern.MatchString(clause.GetPredicate()) {
+	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) || isDebateMove(clause) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -38,7 +43,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
 	}
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
-	if len(grammar.ListStems(predicate)) < minPredicateStemCount || !grammar.IsSelfContained(clause.FormatStatement()) ||
+	if len(grammar.ListStems(predicate)) < minPredicateStemCount ||
 		!grammar.IsSelfContained(clause.Lead) || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
@@ -67,7 +72,7 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		author, claim = match[1], match[2]
 	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
 		claim = match[1]
-	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && debatePattern.MatchString(current.clause.GetPredicate()) {
+	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && isDebateMove(current.clause) && grammar.HasFiniteVerb(explanation) {
 		claim = explanation
 	}
 	claim = grammar.SplitOutsideNesting(claim, semicolon)[0]

@@ -36,6 +36,9 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 			continue
 		}
 		reason := complement[match[2]:]
+		if !strings.HasPrefix(marker.interrogative, "Pourquoi") {
+			reason = cutSecondClause(grammar.Clause{Complement: reason})
+		}
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||

@@ -16,6 +16,8 @@ type statement struct {
 	text string
 	// previous is the text of the sentence before, in the same paragraph.
 	previous string
+	// isPreviousSelfContained reports that previous can introduce a text that refers back to it.
+	isPreviousSelfContained bool
 	// previousTopic is the subject of that sentence when it says what its subject is.
 	previousTopic string
 	// next is the sentence after, in the same paragraph.
@@ -187,7 +189,7 @@ func (reader *extractor) isLessonStatement(sentence string) bool {
 func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
 	text = resolveAttribution(text, previous)
-	current := statement{source: sentence, text: text, previous: previous.text}
+	current := statement{source: sentence, text: text, previous: previous.text, isPreviousSelfContained: previous.isSelfContained}
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() && grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
 		current.previousTopic = topic
 	}

@@ -147,7 +147,7 @@ const (
 	abstractNounWeight = 1
 	maxRepetitionBonus = 2
 	maxPhraseWordCount = 5
-	// MinKeyPhraseSalience is the salience from which a phrase can fill a gap.
+	// MinKeyPhraseSalience is the salience from which a phrase is one of the lesson's notions.
 	MinKeyPhraseSalience = 3
 )
 
@@ -182,7 +182,7 @@ func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
 	const ubiquitousCount = 8
 	isEveryday := !phrase.IsProper && !usage.isDefined && grammar.CategoryNouns.HasNoun(head)
 	if wordCount == 1 && (isEveryday || phrase.IsProper && usage.occurrenceCount >= ubiquitousCount) {
-		return min(salience, MinKeyPhraseSalience-1)
+		return min(salience, minGapSalience-1)
 	}
 	return salience
 }

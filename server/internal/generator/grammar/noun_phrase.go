@@ -161,7 +161,7 @@ func findNounPhraseEnd(tokens []Token, index int) int {
 // isModifier reports whether tokens[index], which follows a noun, describes it and governs nothing.
 func isModifier(tokens []Token, index int) bool {
 	token, next := GetToken(tokens, index), GetToken(tokens, index+1)
-	if !token.IsContentWord() || token.IsNumber() || IsFiniteVerb(tokens, index) || IsInfinitive(token) {
+	if !token.IsContentWord() || token.IsNumber() || IsFiniteVerb(tokens, index) || IsInfinitive(token) || invertedVerbPattern.MatchString(token.Text) {
 		return false
 	}
 	if prenominalAdjectives[GetToken(tokens, index-1).Lower] && GetToken(tokens, index-2).IsDeterminer() {
@@ -170,6 +170,8 @@ func isModifier(tokens []Token, index int) bool {
 	governsComplement := next.IsPreposition() || next.IsDeterminer() || next.IsAdverb() || next.Lower == "comme"
 	return token.IsCapitalized() || !governsComplement || !IsParticiple(token) && !complementAdjectives.HasNoun(token.Lower)
 }
+
+var invertedVerbPattern = regexp.MustCompile(`-(?:ils?|elles?|on|ce|nous|je)$`)
 
 var complementAdjectives = NewWordSet(`capable susceptible propre proche nécessaire commun commune supérieur supérieure
 	inférieur inférieure égal égale favorable hostile responsable disponible présent présente riche contraire`)

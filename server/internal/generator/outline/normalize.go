@@ -18,14 +18,15 @@ var characterReplacer = strings.NewReplacer(
 var monthSpeller = strings.NewReplacer(" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ")
 
 var (
-	spaceRunPattern     = regexp.MustCompile(` {2,}`)
-	tabPattern          = regexp.MustCompile(` *\t *`)
-	gluedMarkPattern    = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
-	gluedAsidePattern   = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
-	spacedMarkPattern   = regexp.MustCompile(`([\pL)]) ([,.])( |$)`)
-	openingQuotePattern = regexp.MustCompile(`« ?`)
-	closingQuotePattern = regexp.MustCompile(` ?»`)
-	markdownRulePattern = regexp.MustCompile(`^[-|:= _*]{3,}$`)
+	spaceRunPattern      = regexp.MustCompile(` {2,}`)
+	tabPattern           = regexp.MustCompile(` *\t *`)
+	gluedMarkPattern     = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
+	gluedAsidePattern    = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
+	gluedSentencePattern = regexp.MustCompile(`(\p{Ll}{3}\.)(\p{Lu}\p{Ll})`)
+	spacedMarkPattern    = regexp.MustCompile(`([\pL)]) ([,.])( |$)`)
+	openingQuotePattern  = regexp.MustCompile(`« ?`)
+	closingQuotePattern  = regexp.MustCompile(` ?»`)
+	markdownRulePattern  = regexp.MustCompile(`^[-|:= _*]{3,}$`)
 )
 
 // NormalizeText returns text on one line, spelt as Parse spells a lesson.
@@ -70,6 +71,7 @@ func normalizeLine(line string) string {
 	line = tabPattern.ReplaceAllString(line, "\t")
 	line = gluedMarkPattern.ReplaceAllString(line, "$1 $2$3")
 	line = gluedAsidePattern.ReplaceAllString(line, "$1 ($2")
+	line = gluedSentencePattern.ReplaceAllString(line, "$1 $2")
 	line = spacedMarkPattern.ReplaceAllString(line, "$1$2$3")
 	line = openingQuotePattern.ReplaceAllString(line, "« ")
 	return strings.TrimSpace(closingQuotePattern.ReplaceAllString(line, " »"))
