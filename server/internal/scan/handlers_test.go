@@ -178,3 +178,16 @@ func TestScansBeyondTheQueueAreRefusedAndTheOthersRunOneAtATime(t *testing.T) {
 	group.Wait()
 	refused.RequireError(http.StatusServiceUnavailable, "server_busy")
 }
+
+func TestScansAreLimitedForEachAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, extractOneRow)
+	student, classmate := server.CreateStudent(), server.CreateStudent()
+	body := servertest.Object{"timetable_url": student.UploadPhoto()}
+	for range 60 {
+		scanPhotos(student, body)
+	}
+
+	student.Post("/scan", body).RequireError(http.StatusTooManyRequests, "rate_limited")
+	classmate.Post("/scan", servertest.Object{"timetable_url": classmate.UploadPhoto()}).RequireStatus(http.StatusOK)
+}
