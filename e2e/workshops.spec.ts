@@ -1,17 +1,12 @@
 import { fetchStudySet, scheduleCard } from '@/dev/seed/chapters';
 import { EARTHQUAKES_LESSON } from '@/dev/seed/lessons';
 import { createTestStudent } from '@/dev/seed/test-accounts';
+import { createStudentWithChapter } from '@/tests/support/chapter-student';
 
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { addPhoto } from './support/scan-steps';
-import {
-  answerCard,
-  createStudentWithChapter,
-  getButton,
-  LESSON_PHOTO,
-  playQuiz,
-} from './support/workshop-steps';
+import { answerCard, getButton, LESSON_PHOTO, playQuiz } from './support/workshop-steps';
 
 /** Before the server's today, so that only the cards scheduled by a test are due. */
 const TODAY = '2024-03-11';

@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createChapter, scheduleCard } from '@/dev/seed/chapters';
 import { TRAVEL_LESSON } from '@/dev/seed/lessons';
 
+import { createStudentWithChapter } from './support/chapter-student';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-import { createStudentWithChapter, pressButton } from './support/workshop-steps';
 
 /** Before the server's today, so that only the cards scheduled by a test are due. */
 const TODAY = '2024-03-11';
@@ -138,8 +139,9 @@ describe('card list', () => {
     const [card] = (await openCardList(TRAVEL_LESSON)).studySet.flashcards;
     fireEvent.press(await screen.findByText(card.front));
     await pressButton('Supprimer la carte');
-    await waitFor(() => expect(screen.queryByText(card.front)).toBeNull());
-    await pressButton('Annuler');
+    const undoButton = await screen.findByLabelText('Annuler');
+    expect(screen.queryByText(card.front)).toBeNull();
+    fireEvent.press(undoButton);
     expect(await screen.findByText(card.front)).toBeOnTheScreen();
   });
 });

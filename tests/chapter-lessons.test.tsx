@@ -5,8 +5,9 @@ import type { SeedAccount } from '@/dev/seed/create-account';
 import { EARTHQUAKES_LESSON, FRACTIONS_LESSON } from '@/dev/seed/lessons';
 import { createTestStudent } from '@/dev/seed/test-accounts';
 
+import { createStudentWithChapter } from './support/chapter-student';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-import { createStudentWithChapter, pressButton } from './support/workshop-steps';
 
 async function typeLesson(text: string) {
   fireEvent.press(await screen.findByRole('radio', { name: 'Texte' }));

@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FRACTIONS_LESSON } from '@/dev/seed/lessons';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
+import { createStudentWithChapter } from './support/chapter-student';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-import { createStudentWithChapter, pressButton } from './support/workshop-steps';
 
 /** Answers the first `correctCount` questions correctly, and ends on the score. */
 async function playQuiz(questions: QuizQuestion[], correctCount: number) {
@@ -96,7 +97,8 @@ describe('exercises', () => {
 
   test('marking an exercise saves it and opens the next one', async () => {
     const { studySet, fetchStudySet } = await openExercises();
-    for (const _ of studySet.exercises[0].answer.split('\n')) {
+    const stepCount = studySet.exercises[0].answer.split('\n').length;
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       await pressButton(/Voir la correction|Étape suivante/);
     }
     await pressButton('Réussi');

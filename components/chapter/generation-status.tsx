@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -71,19 +71,24 @@ export function GenerationStatus({
     );
   }
   return (
-    <EmptyState
-      compact
-      illustration={illustration}
-      title={title}
-      message={message}
-      action={mainButton}
-      secondaryAction={secondaryButton}
-    >
-      {isGenerating && <ActivityIndicator aria-label={title} size="large" color={colors.primary} />}
-    </EmptyState>
+    <View style={styles.status}>
+      <EmptyState
+        compact
+        illustration={illustration}
+        title={title}
+        message={message}
+        action={mainButton}
+        secondaryAction={secondaryButton}
+      >
+        {isGenerating && (
+          <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
+        )}
+      </EmptyState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.md },
   noticeButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });

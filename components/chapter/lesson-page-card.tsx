@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { RADII, SPACING } from '@/constants/theme';
+import { splitLessonBlocks } from '@/lib/chapter/lesson-blocks';
 import type { ChapterPage } from '@/lib/chapter/types';
 
 type LessonPageCardProps = {
@@ -28,7 +29,7 @@ export function LessonPageCard({
   const { t } = useTranslation('chapter');
   const imageUrl = page.image_url;
   const title = t('lesson.page', { pageNumber });
-  const text = page.text.replace(/\n{3,}/g, '\n\n').trim();
+  const blocks = splitLessonBlocks(page.text);
 
   return (
     <Card style={styles.card}>
@@ -59,13 +60,20 @@ export function LessonPageCard({
           <MediaImage url={imageUrl} label={title} style={styles.image} />
         </PressableScale>
       )}
-      {text === '' ? (
+      {blocks.length === 0 && (
         <AppText color="muted">{t(page.is_read ? 'lesson.noText' : 'lesson.unread')}</AppText>
-      ) : (
-        <AppText selectable style={styles.text}>
+      )}
+      {blocks.map(({ text, isHeading }, index) => (
+        <AppText
+          key={index}
+          selectable
+          role={isHeading ? 'heading' : undefined}
+          variant={isHeading ? 'section' : 'body'}
+          style={!isHeading && styles.text}
+        >
           {text}
         </AppText>
-      )}
+      ))}
     </Card>
   );
 }
@@ -75,5 +83,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   title: { flex: 1 },
   image: { width: '100%', height: 160, marginBottom: SPACING.xs, borderRadius: RADII.tile },
-  text: { fontSize: 16, lineHeight: 24 },
+  text: { marginBottom: SPACING.xs, fontSize: 16, lineHeight: 24 },
 });

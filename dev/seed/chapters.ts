@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { buildRequest } from '@/lib/api/api-request';
 import { suggestChapter } from '@/lib/chapter/chapter-suggestion';
 import { selectQuizQuestions } from '@/lib/chapter/quiz';
-import type { Chapter, Flashcard, NewChapterPage, StudySet } from '@/lib/chapter/types';
+import type { Chapter, Flashcard, StudySet } from '@/lib/chapter/types';
 import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { SeedAccount } from './create-account';
 import {
@@ -18,7 +17,7 @@ import {
   type Lesson,
 } from './lessons';
 
-export type SeededChapter = { chapter: Chapter; studySet: StudySet };
+type SeededChapter = { chapter: Chapter; studySet: StudySet };
 
 type DemoChapter = {
   lesson: Lesson;
@@ -32,6 +31,8 @@ const POLL_INTERVAL_MS = 100;
 const GENERATION_TIMEOUT_MS = 90_000;
 /** The cards of higher boxes are not due yet. */
 const LAST_DUE_BOX = 2;
+/** A seeded box must lose to any answer, whatever the phone's clock says. */
+const EARLIEST_EDIT_TIME = '2000-01-01T00:00:00Z';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DEMO_CHAPTERS: DemoChapter[] = [
@@ -48,12 +49,10 @@ export function fetchStudySet({ api }: SeedAccount, id: string): Promise<StudySe
 }
 
 /** Creates a chapter and waits for the end of its generation, whatever the outcome. */
-export async function createChapterWithPages(
-  account: SeedAccount,
-  { subject, title }: Pick<Chapter, 'subject' | 'title'>,
-  pages: NewChapterPage[],
-): Promise<SeededChapter> {
+export async function createChapter(account: SeedAccount, lesson: Lesson): Promise<SeededChapter> {
+  const { subject, title } = lesson;
   const id = randomUUID();
+  const pages = lesson.pages.map((text) => ({ id: randomUUID(), text }));
   const deadline = performance.now() + GENERATION_TIMEOUT_MS;
   let chapter = await account.api.request('post', '/chapters', {
     body: { id, subject, title, pages },
@@ -68,20 +67,15 @@ export async function createChapterWithPages(
   return { chapter, studySet: await fetchStudySet(account, id) };
 }
 
-export function createChapter(account: SeedAccount, lesson: Lesson): Promise<SeededChapter> {
-  const pages = lesson.pages.map((text) => ({ id: randomUUID(), text }));
-  return createChapterWithPages(account, lesson, pages);
-}
-
 export async function scheduleCard(
   { api }: SeedAccount,
   { id }: Flashcard,
   box: number,
   nextDue: CalendarDate,
 ): Promise<void> {
-  await api.request('patch', '/flashcards/{id}', {
-    path: { id },
-    body: { box, next_due: nextDue },
+  const body = { box, next_due: nextDue };
+  await api.sendRequest(buildRequest('patch', '/flashcards/{id}', { path: { id }, body }), {
+    headers: { 'Edited-At': EARLIEST_EDIT_TIME },
   });
 }
 

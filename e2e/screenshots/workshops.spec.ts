@@ -4,13 +4,13 @@ import { scheduleCard, seedChapters } from '@/dev/seed/chapters';
 import { FRACTIONS_LESSON, REVOLUTION_LESSON } from '@/dev/seed/lessons';
 import { seedPlanner } from '@/dev/seed/planner';
 import { createTestStudent } from '@/dev/seed/test-accounts';
+import { createStudentWithChapter } from '@/tests/support/chapter-student';
 
 import { test } from '../support/fixtures';
 import { addPhoto } from '../support/scan-steps';
 import {
   answerCard,
   chooseOption,
-  createStudentWithChapter,
   getButton,
   LESSON_PHOTO,
   playQuiz,

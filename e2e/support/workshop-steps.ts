@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { createChapter } from '@/dev/seed/chapters';
-import { EARTHQUAKES_LESSON } from '@/dev/seed/lessons';
-import { createTestStudent } from '@/dev/seed/test-accounts';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
 /** A printed lesson with one smudged line. */
@@ -10,12 +7,6 @@ export const LESSON_PHOTO = 'dev/samples/lesson.jpg';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
-}
-
-export async function createStudentWithChapter(lesson = EARTHQUAKES_LESSON) {
-  const account = await createTestStudent();
-  const { chapter, studySet } = await createChapter(account, lesson);
-  return { account, chapter, studySet, route: `/chapters/${chapter.id}` };
 }
 
 export async function chooseOption(page: Page, question: QuizQuestion, isCorrect: boolean) {

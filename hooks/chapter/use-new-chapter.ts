@@ -31,7 +31,7 @@ export function useNewChapter(initialSubject: string, testId: string | undefined
   const [storedDraft, setStoredDraft] = useDraft<ChapterDraft>(
     `new-chapter.${testId ?? 'unlinked'}`,
   );
-  const [newId] = useState(randomUUID);
+  const [newId, setNewId] = useState(randomUUID);
 
   const creation = useGenerationRequest(async ({ id, title, subject, material }: ChapterDraft) =>
     buildRequest('post', '/chapters', {
@@ -51,6 +51,7 @@ export function useNewChapter(initialSubject: string, testId: string | undefined
 
   function discardDraft(): void {
     setStoredDraft(undefined);
+    setNewId(randomUUID());
     void deleteMaterial(draft.material);
   }
 

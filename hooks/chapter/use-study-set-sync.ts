@@ -1,34 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useAccount } from '@/contexts/account-context';
-import {
-  chaptersCollection,
-  getStudySetCollection,
-  isStudySetOutdated,
-} from '@/lib/chapter/collections';
+import { chaptersCollection } from '@/lib/chapter/collections';
+import { syncStudySets } from '@/lib/chapter/study-set-sync';
+import type { Chapter } from '@/lib/chapter/types';
 
-const GENERATION_POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_AFTER_ERROR_MS = 10_000;
 
 /** Keeps the study sets on the phone up to date, and polls while a chapter is generating. */
 export function useStudySetSync(): void {
   const { cache } = useAccount();
+  const previousChapters = useRef<readonly Chapter[]>([]);
   const { data: chapters, dataUpdatedAt } = useQuery({
     ...cache.getQueryOptions(chaptersCollection),
     refetchInterval: ({ state }) =>
-      state.data?.some(({ status }) => status === 'generating') && GENERATION_POLL_INTERVAL_MS,
+      state.data?.some(({ status }) => status === 'generating') &&
+      (state.error ? POLL_INTERVAL_AFTER_ERROR_MS : POLL_INTERVAL_MS),
   });
 
   // `dataUpdatedAt` changes on every fetch of the list, so a failed download is tried again.
   useEffect(() => {
-    for (const chapter of chapters ?? []) {
-      const collection = getStudySetCollection(chapter.id);
-      const studySet = cache.getData(collection);
-      // An archived chapter is downloaded only when the student opens it.
-      const isNeeded = !chapter.is_archived || studySet !== undefined;
-      if (isNeeded && isStudySetOutdated(chapter, studySet)) {
-        cache.fetchCollection(collection).catch(() => undefined);
-      }
-    }
+    if (!chapters) return;
+    void syncStudySets(cache, chapters, previousChapters.current);
+    previousChapters.current = chapters;
   }, [cache, chapters, dataUpdatedAt]);
 }

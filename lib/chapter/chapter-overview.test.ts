@@ -61,7 +61,7 @@ describe('formatChapterCaption', () => {
     ['En préparation…', buildChapter({ status: 'generating' }), dueSet, []],
     ['Contrôle aujourd’hui', buildChapter(), dueSet, [buildTest({})]],
     ['Contrôle demain', buildChapter(), dueSet, [buildTest({ due_date: '2027-01-12' })]],
-    ['Contrôle dans 5 jours', buildChapter(), dueSet, [buildTest({ due_date: '2027-01-16' })]],
+    ['Contrôle dans 5\u00a0jours', buildChapter(), dueSet, [buildTest({ due_date: '2027-01-16' })]],
     ['1 carte à revoir', thinChapter, dueSet, []],
     ['À jour', buildChapter(), learnedSet, []],
     ['Pas encore chargé', buildChapter(), undefined, []],

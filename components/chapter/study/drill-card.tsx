@@ -49,7 +49,7 @@ export function DrillCard({ drill, card, subject, onEdit }: DrillCardProps): Rea
         variant="supporting"
         color="muted"
         align="center"
-        numberOfLines={1}
+
         maxFontSizeMultiplier={1.1}
       >
         {t(isFlipped ? 'drill.swipeHint' : 'drill.thinkHint')}

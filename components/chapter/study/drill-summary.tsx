@@ -25,18 +25,16 @@ export function DrillSummary({ drill, nextAction }: DrillSummaryProps): ReactEle
     <Screen
       scrollable={false}
       header={
-        <StackHeader
-          leadingButton="close"
-          actions={
-            <Button
-              compact
-              variant="plain"
-              icon="arrow-undo"
-              label={t('drill.undoLast')}
-              onPress={drill.undoAnswer}
-            />
-          }
-        />
+        <StackHeader leadingButton="close">
+          <Button
+            compact
+            variant="plain"
+            icon="arrow-undo"
+            label={t('drill.undoLast')}
+            onPress={drill.undoAnswer}
+            style={styles.undoButton}
+          />
+        </StackHeader>
       }
       footer={
         <>
@@ -65,4 +63,7 @@ export function DrillSummary({ drill, nextAction }: DrillSummaryProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  undoButton: { alignSelf: 'flex-end', maxWidth: '100%', paddingHorizontal: 0 },
+  centered: { justifyContent: 'center' },
+});

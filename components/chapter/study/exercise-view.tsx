@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme-context';
 import { splitAnswerSteps } from '@/lib/chapter/exercise-order';
 import type { Exercise } from '@/lib/chapter/types';
 
 import { AnswerButtons } from './answer-buttons';
+import { AnswerSteps } from './answer-steps';
 
 type ExerciseViewProps = {
   exercise: Exercise;
@@ -21,26 +21,6 @@ type ExerciseViewProps = {
   onCreateVariant: () => void;
   onMark: (status: Exercise['status']) => void;
 };
-
-function AnswerSteps({ steps }: { steps: readonly string[] }): ReactElement {
-  const { t } = useTranslation('study');
-  const styles = useStyles();
-  return (
-    <Card tone="primary" aria-live="polite" style={styles.card}>
-      <AppText role="heading" variant="overline" color="primary">
-        {t('exercises.answer')}
-      </AppText>
-      {steps.map((step, index) => (
-        <View key={index} style={styles.step}>
-          <View style={styles.bullet} />
-          <AppText selectable style={styles.stepText}>
-            {step}
-          </AppText>
-        </View>
-      ))}
-    </Card>
-  );
-}
 
 /** A statement, and its answer one step at a time. Remount it for each exercise. */
 export function ExerciseView({
@@ -51,7 +31,6 @@ export function ExerciseView({
   onMark,
 }: ExerciseViewProps): ReactElement {
   const { t } = useTranslation('study');
-  const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [shownCount, setShownCount] = useState(0);
   const steps = splitAnswerSteps(exercise.answer);
@@ -80,13 +59,7 @@ export function ExerciseView({
             />
           )}
         </Card>
-        {shownCount > 0 ? (
-          <AnswerSteps steps={steps.slice(0, shownCount)} />
-        ) : (
-          <AppText variant="supporting" color="muted" align="center">
-            {t('exercises.hint')}
-          </AppText>
-        )}
+        <AnswerSteps steps={steps} shownCount={shownCount} />
       </ScrollView>
       <View style={styles.footer}>
         {shownCount > 0 && shownCount < steps.length - 1 && (
@@ -116,19 +89,14 @@ export function ExerciseView({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    card: { gap: SPACING.md, padding: 18, borderRadius: RADII.hero },
-    leading: { alignSelf: 'flex-start' },
-    statement: { fontSize: 18, lineHeight: 27 },
-    step: { flexDirection: 'row', gap: SPACING.md },
-    bullet: { width: 3, borderRadius: RADII.pill, backgroundColor: colors.primary },
-    stepText: { flex: 1, fontSize: 16, lineHeight: 24 },
-    footer: {
-      gap: SPACING.xs,
-      paddingHorizontal: SIZES.gutter,
-      paddingTop: SPACING.sm,
-      paddingBottom: SPACING.lg,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: 18, borderRadius: RADII.hero },
+  leading: { alignSelf: 'flex-start' },
+  statement: { fontSize: 18, lineHeight: 27 },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SIZES.gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -67,6 +68,7 @@ export function FlashcardFormSheet({
         placeholder={t('cards.frontPlaceholder')}
         maxLength={MAX_STUDY_TEXT_LENGTH}
         rules={requireText(t('cards.frontRequired'))}
+        style={styles.input}
       />
       <FormTextField
         multiline
@@ -76,6 +78,7 @@ export function FlashcardFormSheet({
         placeholder={t('cards.backPlaceholder')}
         maxLength={MAX_STUDY_TEXT_LENGTH}
         rules={requireText(t('cards.backRequired'))}
+        style={styles.input}
       />
       {onDelete && (
         <Button
@@ -88,3 +91,6 @@ export function FlashcardFormSheet({
     </BottomSheet>
   );
 }
+
+/** Low enough for both sides to fit above the keyboard. */
+const styles = StyleSheet.create({ input: { minHeight: 72 } });

@@ -90,9 +90,13 @@ func insertVariant(e edit.Edit, originalID uuid.UUID) (model.Exercise, error) {
 
 func drawVariant(topic computed.Topic, grade string, usedStatements []string) generator.Exercise {
 	random := rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64()))
-	drawn := computed.GenerateExercise(topic, grade, random)
-	for drawCount := 1; drawCount < maxVariantDrawCount && slices.Contains(usedStatements, drawn.Statement()); drawCount++ {
-		drawn = computed.GenerateExercise(topic, grade, random)
+	var variant generator.Exercise
+	for range maxVariantDrawCount {
+		drawn := computed.GenerateExercise(topic, grade, random)
+		variant = typesetExercise(generator.Exercise{Statement: drawn.Statement(), Answer: quiz.FormatSolution(drawn), Topic: string(topic)})
+		if !slices.Contains(usedStatements, variant.Statement) {
+			break
+		}
 	}
-	return generator.Exercise{Statement: drawn.Statement(), Answer: quiz.FormatSolution(drawn), Topic: string(topic)}
+	return variant
 }

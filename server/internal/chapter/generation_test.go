@@ -160,3 +160,11 @@ func TestGenerationsAreLimitedToSixtyAnHour(t *testing.T) {
 
 	f.student.Post(path, nil).RequireError(http.StatusTooManyRequests, "rate_limited")
 }
+
+func TestGeneratedTextGetsFrenchTypography(t *testing.T) {
+	f := startFixture(t)
+
+	id := f.createChapter("Qu'est-ce ?: l'onde")
+
+	assert.Equal(t, []string{"Qu’est-ce\u00a0?: l’onde"}, f.listCardTexts(id))
+}

@@ -99,7 +99,7 @@ func (worker *generationWorker) computeOutcome(ctx context.Context, chapter mode
 	if errors.Is(err, generator.ErrMaterialTooThin) {
 		return outcome{status: apitypes.ChapterStatusFailed, failureCode: new(failureMaterialTooThin), studySet: &generator.StudySet{}}, nil
 	}
-	return outcome{status: apitypes.ChapterStatusReady, studySet: &studySet}, err
+	return outcome{status: apitypes.ChapterStatusReady, studySet: new(typesetStudySet(studySet))}, err
 }
 
 // readPages returns the chapter's pages, all read. Each reading is saved at once, so that another

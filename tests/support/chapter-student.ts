@@ -1,12 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createChapter, fetchStudySet } from '@/dev/seed/chapters';
 import { EARTHQUAKES_LESSON } from '@/dev/seed/lessons';
 import { createTestStudent } from '@/dev/seed/test-accounts';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function createStudentWithChapter(lesson = EARTHQUAKES_LESSON) {
   const account = await createTestStudent();
