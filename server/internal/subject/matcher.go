@@ -160,7 +160,9 @@ func (matcher *Matcher) MatchPrefix(line string) (match Match, rest string, isFo
 			continue
 		}
 		rank := candidate.Score + prefixLengthBonus*float64(len(parsePhrase(prefix).key))
+		// "LV2" belongs to the subject, but another qualifier ("TP") starts the rest.
 		isLanguageLevel := strings.HasPrefix(strings.ToLower(line[bounds[0]:bounds[1]]), "lv")
+		// A short word after an exact alias ("Mathématiques DM") is not a misreading of that alias.
 		isOtherWord := candidate.Name == match.Name && candidate.Score < match.Score && match.Score == 1 &&
 			len(parsePhrase(line[bounds[0]:bounds[1]]).key) < minClippedLength
 		if (rank > bestRank && !isOtherWord) || (rank == bestRank && isLanguageLevel) {

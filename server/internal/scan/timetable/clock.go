@@ -12,10 +12,11 @@ import (
 // clockTime is a wall-clock time in minutes after midnight.
 type clockTime int
 
+// noTime is a time that is absent or unreadable.
+const noTime clockTime = 0
+
 const (
-	// noTime is a time that is absent or unreadable.
-	noTime         clockTime = 0
-	minutesPerHour           = 60
+	minutesPerHour = 60
 	// Times outside the school day are reading errors or room numbers.
 	earliestHour = 6
 	latestHour   = 20

@@ -89,7 +89,7 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 	case fromText.Name == "" && probability >= minChoiceProbability && !written.isSmall():
 		chosen.Score = probability
 	case probability >= max(fromText.Score/2, minChoiceProbability) && !isReliableText:
-		if probability < fromText.Score || written.isSmall() && fromText.Name != "" {
+		if probability < fromText.Score*written.Confidence || written.isSmall() && fromText.Name != "" {
 			chosen = fromText
 		}
 		chosen.Score = min(probability, guessedConfidence)

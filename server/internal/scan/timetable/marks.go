@@ -32,7 +32,9 @@ var (
 )
 
 var (
-	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|^.{0,4}\bG[RA]\S?[\])]|\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
+	// groupPattern matches "[4B_GR1]", even without one of its brackets, "Groupe 2" and "G1".
+	groupPattern = regexp.MustCompile(`(?i)[\[<][^\]>]*[\]>]?|\S*_\S+|^.{0,4}\bG[RA]\S?[\])]|` +
+		`\(?\b(?:groupe|grp?|gpe)\.?\s*(?:\d|[A-C]\b)\)?|\(?\bG[1-4]\b\)?$`)
 	// noticePattern matches, in folded text, what school software prints over a lesson.
 	noticePattern = regexp.MustCompile(
 		`absent|annul|changement|modifi|deplac|remplac|exceptionn|maintenu|dispens|de salle|^controle$|^evaluation$`,

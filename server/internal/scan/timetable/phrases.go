@@ -60,7 +60,7 @@ func splitAlternatives(whole phrase, matcher *subject.Matcher) []phrase {
 	var names []string
 	for text := range strings.SplitSeq(strings.ReplaceAll(whole.Text, " ou ", "/"), "/") {
 		part := whole.line
-		part.Reading.Text, part.Handwriting = text, nil
+		part.Text, part.Handwriting = text, nil
 		parsed := parsePhrase(part)
 		match, _ := matcher.MatchWhole(parsed.rest)
 		if match.Score < minLaterSubjectScore || slices.Contains(names, match.Name) {

@@ -37,7 +37,8 @@ func findSubjectSpans(phrases []phrase, matcher *subject.Matcher) []subjectSpan 
 		if span.match.Score == 0 && startsWeekAlternative(phrases, index) {
 			span.match = describeUnknownSubject(phrases[index].rest, phrases[index].line, matcher)
 		}
-		isAccepted := startsWeekAlternative(phrases, index) || span.match.Score >= minLaterSubjectScore || isFirstText && span.match.Score > 0
+		isAccepted := startsWeekAlternative(phrases, index) ||
+			span.match.Score >= minLaterSubjectScore || isFirstText && span.match.Score > 0
 		if isAccepted && (len(spans) == 0 || startsAnotherLesson(phrases, spans[len(spans)-1], index)) {
 			spans, index = append(spans, span), span.end-1
 		}

@@ -160,7 +160,8 @@ func (t *table) readDayList(column dayColumn, matcher *subject.Matcher) []lesson
 			}
 		}
 	}
-	if complete := slices.DeleteFunc(slices.Clone(lessons), func(other lesson) bool { return other.end == noTime }); 3*len(complete) <= 2*len(lessons) {
+	complete := slices.DeleteFunc(slices.Clone(lessons), func(other lesson) bool { return other.end == noTime })
+	if 3*len(complete) <= 2*len(lessons) {
 		return nil
 	}
 	return lessons
@@ -169,7 +170,7 @@ func (t *table) readDayList(column dayColumn, matcher *subject.Matcher) []lesson
 func hasKnownSubjects(lessons []lesson, matcher *subject.Matcher) bool {
 	knownCount := 0
 	for _, found := range lessons {
-		if _, isKnown := matcher.MatchWhole(found.subject.Name); isKnown {
+		if _, isKnown := matcher.MatchWhole(found.subject.Name); isKnown && found.subject.Score > guessedConfidence {
 			knownCount++
 		}
 	}
