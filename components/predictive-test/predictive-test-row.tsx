@@ -35,7 +35,7 @@ export function PredictiveTestRow({
   const { t } = useTranslation('predictive');
   const score = computeScore(test);
   const status = t(`list.${test.status}`, {
-    count: countMarkedQuestions(test),
+    count: score === undefined ? countMarkedQuestions(test) : 0,
     total: test.questions.length,
   });
   return (

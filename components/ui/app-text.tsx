@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type TextVariant, type Theme, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { bindPunctuation } from '@/lib/text/bind-punctuation';
 
 export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | ToneName;
 
@@ -31,6 +32,7 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
@@ -43,6 +45,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? bindPunctuation(children) : children}
+    </Text>
   );
 }
