@@ -22,12 +22,6 @@ import (
 	"buvard/server/internal/servertest"
 )
 
-func encodeJPEG(t *testing.T) []byte {
-	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, 64, 48)), nil))
-	return encoded.Bytes()
-}
-
 func encodePNG(t *testing.T) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, png.Encode(&encoded, image.NewGray(image.Rect(0, 0, 64, 48))))
@@ -59,7 +53,7 @@ func TestPhotoIsStoredUprightAndWithoutExif(t *testing.T) {
 	t.Parallel()
 	student := servertest.Start(t).CreateStudent()
 
-	stored := student.Get(student.UploadFile(addExif(encodeJPEG(t), "48.8584N 2.2945E"))).Body
+	stored := student.Get(student.UploadFile(addExif(servertest.EncodeBlankPhoto(t), "48.8584N 2.2945E"))).Body
 
 	assert.NotContains(t, string(stored), "Exif")
 	assert.NotContains(t, string(stored), "48.8584N")
@@ -72,7 +66,7 @@ func TestFileIsServedWithTheTypeOfItsBytes(t *testing.T) {
 	t.Parallel()
 	student := servertest.Start(t).CreateStudent()
 
-	for expected, content := range map[string][]byte{"image/jpeg": encodeJPEG(t), "image/png": encodePNG(t), "application/pdf": padPDF(media.MaxUploadBytes)} {
+	for expected, content := range map[string][]byte{"image/jpeg": servertest.EncodeBlankPhoto(t), "image/png": encodePNG(t), "application/pdf": padPDF(media.MaxUploadBytes)} {
 		assert.Equal(t, expected, student.Get(student.UploadFile(content)).Header.Get("Content-Type"))
 	}
 }
@@ -81,7 +75,7 @@ func TestBadUploadIsRefusedAndSavesNothing(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	student := server.CreateStudent()
-	photo := encodeJPEG(t)
+	photo := servertest.EncodeBlankPhoto(t)
 
 	student.PostFile([]byte("<html>")).RequireError(http.StatusUnsupportedMediaType, "media_unsupported")
 	student.PostFile(nil).RequireError(http.StatusUnsupportedMediaType, "media_unsupported")
@@ -135,8 +129,8 @@ func TestUploadsAreLimitedForEachAccount(t *testing.T) {
 		student.PostFile(nil).RequireStatus(http.StatusUnsupportedMediaType)
 	}
 
-	student.PostFile(encodeJPEG(t)).RequireError(http.StatusTooManyRequests, "rate_limited")
-	server.CreateStudent().PostFile(encodeJPEG(t)).RequireStatus(http.StatusCreated)
+	student.PostFile(servertest.EncodeBlankPhoto(t)).RequireError(http.StatusTooManyRequests, "rate_limited")
+	server.CreateStudent().PostFile(servertest.EncodeBlankPhoto(t)).RequireStatus(http.StatusCreated)
 }
 
 func TestUnusedMediaIsDeletedAfterTwentyFourHours(t *testing.T) {

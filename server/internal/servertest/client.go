@@ -133,7 +133,13 @@ func (client *Client) UploadFile(content []byte) string {
 // UploadPhoto stores a small blank JPEG photo and returns its media URL.
 func (client *Client) UploadPhoto() string {
 	client.server.t.Helper()
+	return client.UploadFile(EncodeBlankPhoto(client.server.t))
+}
+
+// EncodeBlankPhoto returns a blank JPEG image of 64 by 48 pixels.
+func EncodeBlankPhoto(t testing.TB) []byte {
+	t.Helper()
 	var photo bytes.Buffer
-	require.NoError(client.server.t, jpeg.Encode(&photo, image.NewGray(image.Rect(0, 0, 64, 48)), nil))
-	return client.UploadFile(photo.Bytes())
+	require.NoError(t, jpeg.Encode(&photo, image.NewGray(image.Rect(0, 0, 64, 48)), nil))
+	return photo.Bytes()
 }

@@ -27,11 +27,12 @@ const (
 	writerCount = 4
 	// roundsBetweenFaults is how many rounds all writers together complete before and after a fault.
 	roundsBetweenFaults = 40
-	roundsPerChapter    = 5
+	roundsPerChapter    = 20
 	sessionPoints       = 10
 )
 
-// writeLoad is students who each add a test, complete its session and sometimes add a chapter.
+// writeLoad is students who each add a test, complete its session and sometimes add a chapter
+// with a predictive test.
 type writeLoad struct {
 	server *serverProcess
 	group  *errgroup.Group
@@ -47,9 +48,10 @@ func startWriteLoad(t *testing.T, server *serverProcess) *writeLoad {
 	load.group, load.ctx = errgroup.WithContext(t.Context())
 	for index := range writerCount {
 		token := server.signUp(index)
+		pastTestURL := server.uploadPhoto(token, servertest.EncodeBlankPhoto(t))
 		load.group.Go(func() error {
 			for round := 0; !load.isStopping.Load(); round++ {
-				if err := load.writeRound(token, round); err != nil {
+				if err := load.writeRound(token, pastTestURL, round); err != nil {
 					return err
 				}
 			}
@@ -59,7 +61,7 @@ func startWriteLoad(t *testing.T, server *serverProcess) *writeLoad {
 	return load
 }
 
-func (load *writeLoad) writeRound(token string, round int) error {
+func (load *writeLoad) writeRound(token, pastTestURL string, round int) error {
 	// Each round is on a day of its own, so that the daily cap cannot hide a double payment.
 	doneAt := time.Date(2025, time.January, 1-round, 12, 0, 0, 0, time.UTC).Format(time.RFC3339)
 	sessionID := uuid.New()
@@ -71,9 +73,7 @@ func (load *writeLoad) writeRound(token string, round int) error {
 		{method: http.MethodPatch, path: "/review-sessions/" + sessionID.String(), body: object{"status": "done"}},
 	}
 	if round%roundsPerChapter == 0 {
-		page := object{"id": uuid.New(), "text": strings.Repeat("Une cellule est l’unité de base des êtres vivants.\n", 200)}
-		body := object{"id": uuid.New(), "subject": "SVT", "title": "Cellules", "pages": []object{page}}
-		requests = append(requests, httpRequest{method: http.MethodPost, path: "/chapters", body: body})
+		requests = append(requests, buildGenerationRequests(pastTestURL)...)
 		load.chapterCount.Add(1)
 	}
 	for _, request := range requests {
@@ -84,6 +84,16 @@ func (load *writeLoad) writeRound(token string, round int) error {
 	}
 	load.roundCount.Add(1)
 	return nil
+}
+
+// buildGenerationRequests returns two requests that each start a job.
+func buildGenerationRequests(pastTestURL string) []httpRequest {
+	chapterID := uuid.New()
+	page := object{"id": uuid.New(), "text": strings.Repeat("Une cellule est l’unité de base des êtres vivants.\n", 200)}
+	return []httpRequest{
+		{method: http.MethodPost, path: "/chapters", body: object{"id": chapterID, "subject": "SVT", "title": "Cellules", "pages": []object{page}}},
+		{method: http.MethodPost, path: "/predictive-tests", body: object{"id": uuid.New(), "chapter_id": chapterID, "past_test_urls": []string{pastTestURL}}},
+	}
 }
 
 func (load *writeLoad) waitForRounds(t *testing.T) {
@@ -108,9 +118,11 @@ func queryNumber(t *testing.T, db *gorm.DB, query string) (number int64) {
 	return number
 }
 
-// killDuringAJob kills and restarts the server until a kill has interrupted a job.
+// killDuringAJob kills and restarts the server until a kill has interrupted a predictive test's job.
 func killDuringAJob(t *testing.T, server *serverProcess, db *gorm.DB) {
-	isJobRunning := func() bool { return queryNumber(t, db, "SELECT count(*) FROM river_job WHERE state = 'running'") > 0 }
+	isJobRunning := func() bool {
+		return queryNumber(t, db, "SELECT count(*) FROM river_job WHERE state = 'running' AND kind = 'generate_predictive_test'") > 0
+	}
 	for isInterrupted := false; !isInterrupted; {
 		servertest.WaitUntil(t, "a job is running", isJobRunning)
 		server.kill()
@@ -139,7 +151,9 @@ func TestCrashesUnderWriteLoadLoseNoEditOrJobAndPayNoPointTwice(t *testing.T) {
 	})
 	assert.Equal(t, roundCount, queryNumber(t, db, "SELECT count(*) FROM planner_items"))
 	assert.Equal(t, roundCount, queryNumber(t, db, "SELECT count(*) FROM review_sessions WHERE status = 'done'"))
-	assert.Equal(t, load.chapterCount.Load(), queryNumber(t, db, "SELECT count(*) FROM chapters WHERE status <> 'generating'"))
+	for _, table := range []string{"chapters", "predictive_tests"} {
+		assert.Equal(t, load.chapterCount.Load(), queryNumber(t, db, "SELECT count(*) FROM "+table+" WHERE status <> 'generating'"), table)
+	}
 	assert.Zero(t, queryNumber(t, db, "SELECT count(*) FROM river_job WHERE state = 'discarded'"))
 	for _, table := range []string{"point_events", "profiles", "weekly_totals"} {
 		assert.Equal(t, roundCount*sessionPoints, queryNumber(t, db, "SELECT sum(points) FROM "+table), table)

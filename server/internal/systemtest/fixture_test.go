@@ -153,6 +153,8 @@ func (f *fixture) useWorkshops(t *testing.T) {
 	f.ids["exercises"] = set.Exercises[0].ID.String()
 	answer := object{"question_id": f.ids["quiz-questions"], "selected_index": 0}
 	f.create(t, "quiz-attempts", object{"chapter_id": f.ids["chapters"], "is_retry": false, "answers": []object{answer}})
+	f.create(t, "predictive-tests", object{"chapter_id": f.ids["chapters"], "past_test_urls": []string{f.mediaURL}})
+	f.WaitForJobs()
 }
 
 func (f *fixture) useLibrary(t *testing.T) {

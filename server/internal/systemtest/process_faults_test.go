@@ -142,3 +142,10 @@ func (process *serverProcess) signUp(index int) string {
 		"display_name": "Renard", "grade": "4e", "time_zone": "UTC",
 	}}).Token
 }
+
+// uploadPhoto returns the photo's media URL.
+func (process *serverProcess) uploadPhoto(token string, photo []byte) string {
+	body, contentType := servertest.EncodeUpload(process.t, photo)
+	upload := httpRequest{method: http.MethodPost, path: "/media", token: token, body: body, headers: map[string]string{"Content-Type": contentType}}
+	return requestJSON[apitypes.UploadedMedia](process, upload).URL
+}

@@ -82,9 +82,7 @@ func startRequests(ctx context.Context, server *serverProcess, requests []httpRe
 func uploadSample(b *testing.B, server *serverProcess, token, name string) string {
 	photo, err := os.ReadFile(filepath.Join(sampleDirectory, name))
 	require.NoError(b, err)
-	body, contentType := servertest.EncodeUpload(b, photo)
-	upload := httpRequest{method: http.MethodPost, path: "/media", token: token, body: body, headers: map[string]string{"Content-Type": contentType}}
-	return requestJSON[apitypes.UploadedMedia](server, upload).URL
+	return server.uploadPhoto(token, photo)
 }
 
 func fillPlanner(server *serverProcess, token string) {
