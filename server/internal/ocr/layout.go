@@ -19,13 +19,15 @@ const (
 // follows its fragments from one to the next, so it may slope as handwriting does.
 func GroupRows(fragments []Fragment) [][]Fragment {
 	sorted := slices.Clone(fragments)
-	slices.SortStableFunc(sorted, func(left, right Fragment) int { return left.Bounds.Min.X - right.Bounds.Min.X })
+	slices.SortStableFunc(sorted, func(left, right Fragment) int {
+		return left.Bounds.Min.X + left.Bounds.Max.X - right.Bounds.Min.X - right.Bounds.Max.X
+	})
 	var rows [][]Fragment
 	for _, fragment := range sorted {
 		best, bestOffset := -1, 0
 		for index, row := range rows {
 			last := row[len(row)-1]
-			if offset := measureOffset(last, fragment); canFollow(last, fragment) && (best < 0 || offset < bestOffset) {
+			if offset := measureStep(last, fragment); canFollow(last, fragment) && (best < 0 || offset < bestOffset) {
 				best, bestOffset = index, offset
 			}
 		}
@@ -35,29 +37,31 @@ func GroupRows(fragments []Fragment) [][]Fragment {
 			rows[best] = append(rows[best], fragment)
 		}
 	}
-	slices.SortStableFunc(rows, func(left, right []Fragment) int { return left[0].Centre - right[0].Centre })
+	slices.SortStableFunc(rows, func(left, right []Fragment) int {
+		return left[0].Centre - left[0].Drop/2 - right[0].Centre + right[0].Drop/2
+	})
 	return rows
 }
 
 // canFollow reports whether next may come after last on one row.
 func canFollow(last, next Fragment) bool {
-	const slopeRun = 40 // A row may rise or fall by one pixel in this many.
-	overlap := min(last.Bounds.Max.X, next.Bounds.Max.X) - next.Bounds.Min.X
-	if isStacked := 2*overlap > min(last.Bounds.Dx(), next.Bounds.Dx()); isStacked {
-		return false
-	}
 	height := max(last.TextHeight, next.TextHeight)
-	drift := min((last.Bounds.Dx()+next.Bounds.Dx())/2/slopeRun, height/2)
-	return measureOffset(last, next) <= height+drift
+	overlap := min(last.Bounds.Max.X, next.Bounds.Max.X) - max(last.Bounds.Min.X, next.Bounds.Min.X)
+	if isStacked := 2*overlap > min(last.Bounds.Dx(), next.Bounds.Dx()); isStacked {
+		return 2*measureStep(last, next) <= height
+	}
+	return 4*measureStep(last, next) <= 5*height
 }
 
-func measureOffset(first, second Fragment) int {
-	return max(first.Centre-second.Centre, second.Centre-first.Centre)
+// measureStep returns the vertical distance from the end of last to the start of next.
+func measureStep(last, next Fragment) int {
+	step := next.Centre - next.Drop/2 - (last.Centre + last.Drop/2)
+	return max(step, -step)
 }
 
 // IsLevelWith reports whether two fragments sit on the same line of the page.
 func (fragment Fragment) IsLevelWith(other Fragment) bool {
-	return measureOffset(fragment, other) <= max(fragment.TextHeight, other.TextHeight)
+	return max(fragment.Centre-other.Centre, other.Centre-fragment.Centre) <= max(fragment.TextHeight, other.TextHeight)
 }
 
 // splitColumns returns blocks of fragments in reading order. A line that crosses the gutter, such

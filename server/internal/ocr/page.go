@@ -30,6 +30,8 @@ type Fragment struct {
 	Bounds image.Rectangle
 	// Centre is the row through the middle of the lower-case letters.
 	Centre int
+	// Drop is how many rows lower the fragment ends than it starts.
+	Drop int
 	// TextHeight is about the height of a lower-case letter.
 	TextHeight int
 }
@@ -79,7 +81,9 @@ func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.
 	var fragments []Fragment
 	for index, line := range lines {
 		if !isStrayMark(line, readings[index]) {
-			fragments = append(fragments, Fragment{Reading: readings[index], Bounds: line.Bounds, Centre: line.Centre, TextHeight: line.TextHeight})
+			fragments = append(fragments, Fragment{
+				Reading: readings[index], Bounds: line.Bounds, Centre: line.Centre, Drop: line.Drop, TextHeight: line.TextHeight,
+			})
 		}
 	}
 	slices.SortStableFunc(fragments, func(left, right Fragment) int { return left.Centre - right.Centre })

@@ -23,7 +23,7 @@ type glyphChain struct {
 	glyphs []glyph
 	marks  []Component
 	bounds image.Rectangle
-	// centre and scale are running means over the last glyphs.
+	// centre is a running mean over the last glyphs, and scale over more of them.
 	centre, scale float64
 }
 
@@ -57,7 +57,7 @@ func (chain *glyphChain) append(next glyph) {
 	chain.glyphs = append(chain.glyphs, next)
 	chain.bounds = chain.bounds.Union(next.Bounds)
 	chain.centre += smoothing * (next.centre - chain.centre)
-	chain.scale += smoothing * (next.scale - chain.scale)
+	chain.scale += max(smoothing/3, 1/float64(len(chain.glyphs))) * (next.scale - chain.scale)
 }
 
 // measureNear returns the centre and the scale of the chain's glyphs nearest to an area.
@@ -76,18 +76,21 @@ func measureGap(first, second image.Rectangle) int {
 	return max(first.Min.X-second.Max.X, second.Min.X-first.Max.X, 0)
 }
 
-// findHost returns the chain on whose line a piece of ink lies, or nil.
-func findHost(chains []*glyphChain, area image.Rectangle, row, maxOffset, maxGap float64) *glyphChain {
+// findHost returns the candidate on whose line the chain lies, or nil. It compares the two where
+// they are nearest, since both may slope.
+func (chain *glyphChain) findHost(candidates []*glyphChain, maxOffset, maxGap float64) *glyphChain {
 	var host *glyphChain
 	bestCost := math.Inf(1)
-	for _, chain := range chains {
-		if !chain.bounds.Inset(-2 * chain.bounds.Dy()).Overlaps(area) {
+	for _, candidate := range candidates {
+		if !candidate.bounds.Inset(-2 * candidate.bounds.Dy()).Overlaps(chain.bounds) {
 			continue
 		}
-		centre, scale := chain.measureNear(area)
-		offset, gap := math.Abs(row-centre), float64(measureGap(chain.bounds, area))
+		centre, scale := candidate.measureNear(chain.bounds)
+		ownCentre, _ := chain.measureNear(candidate.bounds)
+		scale = max(scale, candidate.scale)
+		offset, gap := math.Abs(ownCentre-centre), float64(measureGap(candidate.bounds, chain.bounds))
 		if cost := offset + gap/2; offset <= maxOffset*scale && gap <= maxGap*scale && cost < bestCost {
-			host, bestCost = chain, cost
+			host, bestCost = candidate, cost
 		}
 	}
 	return host
@@ -114,8 +117,7 @@ func mergeChains(chains []*glyphChain, findLine func(chain *glyphChain, longerCh
 
 // findLineOfWords returns the chain that these words continue, or nil.
 func (chain *glyphChain) findLineOfWords(longerChains []*glyphChain) *glyphChain {
-	centre, _ := chain.measureNear(chain.bounds)
-	host := findHost(longerChains, chain.bounds, centre, maxCentreOffset, maxWordGap)
+	host := chain.findHost(longerChains, maxCentreOffset, maxWordGap)
 	if index := slices.IndexFunc(longerChains, chain.isBeside); host == nil && index >= 0 {
 		host = longerChains[index]
 	}
@@ -128,8 +130,7 @@ func (chain *glyphChain) findLineOfWords(longerChains []*glyphChain) *glyphChain
 // findLineOfAccent returns the chain of which this one is a large accent or a detached loop, or nil.
 func (chain *glyphChain) findLineOfAccent(longerChains []*glyphChain) *glyphChain {
 	const maxAccentGlyphCount = 2
-	centre, _ := chain.measureNear(chain.bounds)
-	host := findHost(longerChains, chain.bounds, centre, maxMarkOffset, maxMarkGap/2)
+	host := chain.findHost(longerChains, maxMarkOffset, maxMarkGap/2)
 	if host != nil && len(chain.glyphs) > maxAccentGlyphCount && !chain.bounds.In(host.findGlyphsNear(chain.bounds)) {
 		return nil
 	}
@@ -137,7 +138,7 @@ func (chain *glyphChain) findLineOfAccent(longerChains []*glyphChain) *glyphChai
 		return host
 	}
 	// As tall as the line, it is a letter, and must lie nearer.
-	return findHost(longerChains, chain.bounds, centre, maxMarkOffset/2, maxMarkGap/2)
+	return chain.findHost(longerChains, maxMarkOffset/2, maxMarkGap/2)
 }
 
 // isStackedOn reports whether many glyphs of the chain lie above or below those of another.
@@ -179,8 +180,8 @@ func (chain *glyphChain) findGlyphsNear(area image.Rectangle) image.Rectangle {
 }
 
 func attachMark(chains []*glyphChain, mark Component) {
-	row, _ := measureRows(mark)
-	if host := findHost(chains, mark.Bounds, row, maxMarkOffset, maxMarkGap); host != nil {
+	lone := glyphChain{glyphs: []glyph{newGlyph(mark)}, bounds: mark.Bounds}
+	if host := lone.findHost(chains, maxMarkOffset, maxMarkGap); host != nil {
 		host.marks = append(host.marks, mark)
 	}
 }

@@ -1,6 +1,8 @@
 package raster
 
 import (
+	"bytes"
+	"crypto/subtle"
 	"image"
 	"slices"
 )
@@ -94,10 +96,18 @@ func TransposeGray(source *image.Gray) *image.Gray {
 // InvertGray returns the negative of source.
 func InvertGray(source *image.Gray) *image.Gray {
 	inverted := cloneGray(source)
-	for index, value := range inverted.Pix {
-		inverted.Pix[index] = white - value
-	}
+	invertLevels(inverted.Pix, inverted.Pix)
 	return inverted
+}
+
+var whiteLevels = bytes.Repeat([]uint8{white}, 4096)
+
+// invertLevels writes the negative of source to target, with the standard library's vectorised XOR.
+func invertLevels(target, source []uint8) {
+	for len(source) > 0 {
+		count := subtle.XORBytes(target, source, whiteLevels)
+		target, source = target[count:], source[count:]
+	}
 }
 
 // RotateHalfTurn returns source upside down.

@@ -7,20 +7,30 @@ import (
 
 // dilateGray gives each pixel the brightest value within radiusX columns and radiusY rows.
 func dilateGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
-	width, height := source.Rect.Dx(), source.Rect.Dy()
-	padded := newGray(width+2*radiusX, height+2*radiusY)
-	for y := range height {
-		copy(getRow(padded, y+radiusY)[radiusX:], getRow(source, y))
-	}
-	spreadMaximum(padded.Pix, 2*radiusX+1, 1)
-	spreadMaximum(padded.Pix, 2*radiusY+1, padded.Stride)
-	padded.Rect = image.Rect(0, 0, width, height)
-	return cloneGray(padded)
+	return filterMaximum(source, radiusX, radiusY, func(target, row []uint8) { copy(target, row) })
 }
 
 // erodeGray gives each pixel the darkest value within radiusX columns and radiusY rows.
 func erodeGray(source *image.Gray, radiusX, radiusY int) *image.Gray {
-	return InvertGray(dilateGray(InvertGray(source), radiusX, radiusY))
+	return filterMaximum(source, radiusX, radiusY, invertLevels)
+}
+
+// filterMaximum takes the maximum of each window. transfer copies a row into the filter, and back
+// out of it.
+func filterMaximum(source *image.Gray, radiusX, radiusY int, transfer func(target, row []uint8)) *image.Gray {
+	width, height := source.Rect.Dx(), source.Rect.Dy()
+	filtered := newGray(width, height+2*radiusY)
+	paddedRow := make([]uint8, width+2*radiusX)
+	for y := range height {
+		clear(paddedRow)
+		transfer(paddedRow[radiusX:], getRow(source, y))
+		spreadMaximum(paddedRow, 2*radiusX+1, 1)
+		copy(getRow(filtered, y+radiusY), paddedRow)
+	}
+	spreadMaximum(filtered.Pix, 2*radiusY+1, width)
+	filtered.Rect, filtered.Pix = image.Rect(0, 0, width, height), filtered.Pix[:width*height]
+	transfer(filtered.Pix, filtered.Pix)
+	return filtered
 }
 
 // CloseGray erases the dark shapes in which the window does not fit.
@@ -49,16 +59,18 @@ func spreadMaximum(values []uint8, windowLength, step int) {
 // it compares eight bytes at a time in one 64-bit word.
 func keepMaximum(target, other []uint8) {
 	const highBits = 0x8080808080808080
-	for len(other) >= 8 && len(target) >= 8 {
-		left, right := binary.LittleEndian.Uint64(target), binary.LittleEndian.Uint64(other)
+	target = target[:len(other)]
+	index := 0
+	for ; index <= len(other)-8; index += 8 {
+		targetWord := target[index : index+8 : index+8]
+		left, right := binary.LittleEndian.Uint64(targetWord), binary.LittleEndian.Uint64(other[index:index+8:index+8])
 		lowBitsComparison := (left | highBits) - (right &^ highBits)
 		isLeftGreater := (left&^right | ^(left^right)&lowBitsComparison) & highBits
 		leftMask := (isLeftGreater >> 7) * 0xff
-		binary.LittleEndian.PutUint64(target, left&leftMask|right&^leftMask)
-		target, other = target[8:], other[8:]
+		binary.LittleEndian.PutUint64(targetWord, left&leftMask|right&^leftMask)
 	}
-	for index, value := range other {
-		target[index] = max(target[index], value)
+	for ; index < len(other); index++ {
+		target[index] = max(target[index], other[index])
 	}
 }
 

@@ -24,7 +24,7 @@ const (
 	coarseStep       = 0.0125
 	coarseBinSize    = 3
 	coarsePointCount = 3000
-	finePointCount   = 20000
+	finePointCount   = 12000
 	finestStep       = 0.0004
 )
 
@@ -56,9 +56,9 @@ func estimatePerspective(thumbnail *image.Gray) homography {
 	rows, rowScore := rowEdges.fitPrimaryPencil()
 	columns, columnScore := columnEdges.fitPrimaryPencil()
 	if rowScore >= columnScore {
-		columns = columnEdges.fitSecondaryPencil(rows)
+		columns = columnEdges.fitSecondaryPencil(columns, rows)
 	} else {
-		rows = rowEdges.fitSecondaryPencil(columns)
+		rows = rowEdges.fitSecondaryPencil(rows, columns)
 	}
 	rowNorm, columnNorm := math.Hypot(1, rows.slope), math.Hypot(1, columns.slope)
 	return homography{
@@ -119,11 +119,13 @@ func (edges edgeSet) fitPrimaryPencil() (pencil, float64) {
 	return best, edges.scorePencil(best, 1)
 }
 
-// fitSecondaryPencil searches near the perpendicular of primary. Without clear evidence, such as
-// on a cropped page of plain text, it returns that perpendicular.
-func (edges edgeSet) fitSecondaryPencil(primary pencil) pencil {
+// fitSecondaryPencil keeps best if it is near the perpendicular of primary, and else searches
+// there. Without clear evidence, such as on a cropped page of text, it returns that perpendicular.
+func (edges edgeSet) fitSecondaryPencil(best, primary pencil) pencil {
 	perpendicular := pencil{slope: -primary.slope}
-	best := edges.fitPencil(perpendicular.slope, maxShear)
+	if math.Abs(best.slope-perpendicular.slope) > maxShear/2 {
+		best = edges.fitPencil(perpendicular.slope, maxShear)
+	}
 	if edges.scorePencil(best, 1) <= minSecondaryGain*edges.scorePencil(perpendicular, 1) {
 		return perpendicular
 	}

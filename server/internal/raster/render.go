@@ -41,6 +41,7 @@ func (chain *glyphChain) render(ink, allStrokes *image.Gray) TextLine {
 		centreSum, scaleSum, totalArea = centreSum+area*member.centre, scaleSum+area*member.scale, totalArea+area
 	}
 	line := TextLine{Centre: int(centreSum / totalArea), TextHeight: int(heightPerScale * scaleSum / totalArea)}
+	line.Drop = chain.measureDrop()
 	line.Bounds = bounds.Inset(-edgeWidth).Intersect(ink.Rect)
 	line.Image = cloneGray(ink.SubImage(line.Bounds).(*image.Gray))
 
@@ -56,6 +57,21 @@ func (chain *glyphChain) render(ink, allStrokes *image.Gray) TextLine {
 	line.IsFaint = white-strokeLevel < maxFaintDarkness
 	equalizeContrast(line.Image, strokeLevel, 2*line.TextHeight)
 	return line
+}
+
+// measureDrop compares the centres of the two halves of the chain. Few glyphs show no slope.
+func (chain *glyphChain) measureDrop() int {
+	const minElongation = 4
+	var centreSums, areas [2]float64
+	for _, member := range chain.glyphs {
+		half := min(1, (member.Bounds.Min.X+member.Bounds.Max.X-2*chain.bounds.Min.X)/chain.bounds.Dx())
+		centreSums[half] += member.centre * float64(member.Area)
+		areas[half] += float64(member.Area)
+	}
+	if min(areas[0], areas[1]) == 0 || chain.bounds.Dx() < minElongation*chain.bounds.Dy() {
+		return 0
+	}
+	return int(2 * (centreSums[1]/areas[1] - centreSums[0]/areas[0]))
 }
 
 // equalizeContrast darkens the strokes of a line to black, word by word, so that a subject in

@@ -27,6 +27,8 @@ type TextLine struct {
 	Image *image.Gray
 	// Centre is the page row through the middle of the lower-case letters.
 	Centre int
+	// Drop is how many rows lower the line ends than it starts. It is negative for a rising line.
+	Drop int
 	// TextHeight is about the height of a lower-case letter, whatever the ascenders.
 	TextHeight int
 	// IsFaint is true for pale pencil, and also for writing that shows through from the other side.
