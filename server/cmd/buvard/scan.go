@@ -52,7 +52,7 @@ func runScan(command *cobra.Command, options scanOptions, photoPath string) erro
 	if err != nil {
 		return err
 	}
-	rows, err := builtin.NewExtractor(reader).ExtractRows(command.Context(), request)
+	rows, err := scan.WithValidation(builtin.NewExtractor(reader)).ExtractRows(command.Context(), request)
 	if err != nil {
 		return fmt.Errorf("scan %s: %w", photoPath, err)
 	}

@@ -48,7 +48,7 @@ func canFollow(last, next Fragment) bool {
 	height := max(last.TextHeight, next.TextHeight)
 	overlap := min(last.Bounds.Max.X, next.Bounds.Max.X) - max(last.Bounds.Min.X, next.Bounds.Min.X)
 	if isStacked := 2*overlap > min(last.Bounds.Dx(), next.Bounds.Dx()); isStacked {
-		return 2*measureStep(last, next) <= height
+		return 2*max(last.Centre-next.Centre, next.Centre-last.Centre) <= height
 	}
 	return 4*measureStep(last, next) <= 5*height
 }

@@ -104,14 +104,17 @@ func isSpeck(line raster.TextLine) bool {
 	return height < minHeight || (height < minShortLineHeight && width < 2*height) || 3*width < height
 }
 
-// isStrayMark reports whether a line is a stain, an icon, a tick or the ghost of the other side.
+// isStrayMark reports whether a line is a stain, an icon, the desk or the ghost of the other side.
 func isStrayMark(line raster.TextLine, reading Reading) bool {
-	const minLoneCharacterConfidence, minFaintConfidence = 0.7, 0.35
+	const minCredibleConfidence, minFaintConfidence = 0.7, 0.35
+	if line.IsOnTexture && reading.Confidence < minCredibleConfidence {
+		return true
+	}
 	if !strings.ContainsFunc(reading.Text, frenchtext.IsWordCharacter) {
 		return line.IsFaint || line.Bounds.Dx() < 2*line.Bounds.Dy()
 	}
 	isNarrow := 4*line.Bounds.Dx() < 3*line.Bounds.Dy()
-	return (isNarrow && reading.Confidence < minLoneCharacterConfidence) || (line.IsFaint && reading.Confidence < minFaintConfidence)
+	return (isNarrow && reading.Confidence < minCredibleConfidence) || (line.IsFaint && reading.Confidence < minFaintConfidence)
 }
 
 // JoinFragments returns one fragment with the words of all, in the given order. fragments must not

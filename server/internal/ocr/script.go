@@ -3,6 +3,7 @@ package ocr
 import (
 	"slices"
 
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/handwriting"
 )
 
@@ -10,6 +11,8 @@ const (
 	// Tesseract's reading stands alone when it reaches both of these confidences.
 	certainLineConfidence = 0.93
 	certainWordConfidence = 0.85
+	// minCertainLength excludes subjects and dates, where one character changes the meaning.
+	minCertainLength = 18
 	// printConfidence is the confidence that Tesseract seldom reaches on handwriting.
 	printConfidence = 0.75
 	// scriptMargin is the lead in confidence that handwriting is granted over a reading under
@@ -20,7 +23,7 @@ const (
 )
 
 func isCertain(printed Reading) bool {
-	return printed.Confidence >= certainLineConfidence &&
+	return len(printed.Text) >= minCertainLength && printed.Confidence >= certainLineConfidence &&
 		!slices.ContainsFunc(printed.Words, func(word Word) bool { return word.Confidence < certainWordConfidence })
 }
 
@@ -48,26 +51,40 @@ func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pa
 	if !pageHasHandwriting {
 		advantage -= scriptMargin
 	}
-	chosen := printed
-	switch {
-	case len(words) == 0:
+	if len(words) == 0 {
 		return printed
-	case looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore:
-		chosen = confirmWords(printed, written)
-	case written.Confidence+advantage > printed.Confidence:
+	}
+	chosen := mergeWords(printed, written)
+	isSameText := looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore
+	if !isSameText && written.Confidence+advantage > printed.Confidence {
 		chosen = written
 	}
 	chosen.Handwriting = result
 	return chosen
 }
 
-// confirmWords raises the confidence of each printed word that the other recogniser also read.
-func confirmWords(printed, written Reading) Reading {
+// mergeWords returns the printed reading, with each word confirmed by the handwriting recogniser's
+// word at the same place, or replaced by it when that one is all but certain.
+func mergeWords(printed, written Reading) Reading {
+	const minReplacementConfidence = 0.97
 	words := slices.Clone(printed.Words)
 	for index, word := range words {
-		if other := slices.IndexFunc(written.Words, func(candidate Word) bool { return candidate.Text == word.Text }); other >= 0 {
-			words[index].Confidence = max(word.Confidence, written.Words[other].Confidence)
+		otherIndex := slices.IndexFunc(written.Words, word.coincidesWith)
+		if otherIndex < 0 {
+			continue
+		}
+		other := written.Words[otherIndex]
+		if slices.Equal(frenchtext.FoldWords(word.Text), frenchtext.FoldWords(other.Text)) {
+			words[index].Confidence = max(word.Confidence, other.Confidence)
+		} else if other.Confidence >= minReplacementConfidence && word.Confidence < certainLineConfidence {
+			words[index].Text = other.Text
 		}
 	}
 	return NewReading(words, false)
+}
+
+// coincidesWith reports whether two words cover mostly the same columns.
+func (word Word) coincidesWith(other Word) bool {
+	overlap := min(word.Right, other.Right) - max(word.Left, other.Left)
+	return 3*overlap > 2*max(word.Right-word.Left, other.Right-other.Left)
 }

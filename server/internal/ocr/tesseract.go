@@ -12,6 +12,8 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/image/draw"
 
@@ -147,7 +149,20 @@ func parseTSV(output string, crops []*image.Gray) []Reading {
 	}
 	readings := make([]Reading, len(crops))
 	for index := range readings {
-		readings[index] = NewReading(words[index], false)
+		readings[index] = NewReading(lowerArticles(words[index]), false)
 	}
 	return readings
+}
+
+// lowerArticles corrects, in place, "Le", "La" and "Les" between two lower-case words. Tesseract
+// takes the hooked "l" of rounded typefaces for a capital.
+func lowerArticles(words []Word) []Word {
+	for index := 1; index < len(words)-1; index++ {
+		before, _ := utf8.DecodeLastRuneInString(words[index-1].Text)
+		after, _ := utf8.DecodeRuneInString(words[index+1].Text)
+		if unicode.IsLower(before) && unicode.IsLower(after) && slices.Contains([]string{"Le", "La", "Les"}, words[index].Text) {
+			words[index].Text = strings.ToLower(words[index].Text)
+		}
+	}
+	return words
 }

@@ -143,11 +143,13 @@ func (chain *glyphChain) findLineOfAccent(longerChains []*glyphChain) *glyphChai
 
 // isStackedOn reports whether many glyphs of the chain lie above or below those of another.
 func (chain *glyphChain) isStackedOn(other *glyphChain) bool {
-	const maxStackedShare = 0.3
+	const maxStackedShare, minStackedOffset = 0.3, 2.5
 	stackedWidth := 0
 	for _, neighbour := range other.glyphs {
 		for _, member := range chain.glyphs {
-			stackedWidth += max(min(neighbour.Bounds.Max.X, member.Bounds.Max.X)-max(neighbour.Bounds.Min.X, member.Bounds.Min.X), 0)
+			if math.Abs(member.centre-neighbour.centre) > minStackedOffset*max(chain.scale, other.scale) {
+				stackedWidth += max(min(neighbour.Bounds.Max.X, member.Bounds.Max.X)-max(neighbour.Bounds.Min.X, member.Bounds.Min.X), 0)
+			}
 		}
 	}
 	return float64(stackedWidth) > maxStackedShare*float64(chain.bounds.Dx())

@@ -16,6 +16,9 @@ const (
 	minLightDominance = 2
 	// minLightEnergy ignores specks and glare, as a mean contrast in grey levels.
 	minLightEnergy = 0.6
+	// maxDarkGroundLevel is the brightness under which an area with no dark stroke is inverted too.
+	// Divided by so dark a ground, its noise and its faint borders would become ink.
+	maxDarkGroundLevel = 64
 
 	// A banner is a dark rectangle behind a title. These lengths are in blocks.
 	minBannerHeight = 7
@@ -51,7 +54,8 @@ func compareStrokesWithMedian(samples *image.Gray) *image.Gray {
 	// The corner of a fill also differs from the median, but only strokes vanish under a closing.
 	const radius = strokeRadius / polarityBlockSide
 	withoutDark, withoutLight := CloseGray(samples, radius, radius), openGray(samples, radius, radius)
-	for index, median := range filterMedian(samples, medianRadius).Pix {
+	medians := filterMedian(samples, medianRadius).Pix
+	for index, median := range medians {
 		value := int(samples.Pix[index])
 		lightEnergy.values[index] = float32(max(value-int(max(median, withoutLight.Pix[index]))-minPolarityContrast, 0))
 		darkEnergy.values[index] = float32(max(int(min(median, withoutDark.Pix[index]))-value-minPolarityContrast, 0))
@@ -60,7 +64,8 @@ func compareStrokesWithMedian(samples *image.Gray) *image.Gray {
 	darkEnergy.blur(polarityRadiusX, polarityRadiusY)
 	isLight := newGray(width, height)
 	for index, energy := range lightEnergy.values {
-		if energy > minLightEnergy+minLightDominance*darkEnergy.values[index] {
+		isBlankAndDark := medians[index] < maxDarkGroundLevel && darkEnergy.values[index] < minLightEnergy/4
+		if isBlankAndDark || energy > minLightEnergy+minLightDominance*darkEnergy.values[index] {
 			isLight.Pix[index] = white
 		}
 	}

@@ -12,6 +12,8 @@ const (
 	heightPerScale = 3
 	// maxFaintDarkness is the darkness under which a line is faint.
 	maxFaintDarkness = 64
+	// maxPaperDarkness is above the noise of paper in a shadow.
+	maxPaperDarkness = 8
 )
 
 // drawMask returns an image of bounds that is white on the components and within radius of them.
@@ -44,6 +46,9 @@ func (chain *glyphChain) render(ink, allStrokes *image.Gray) TextLine {
 	line.Drop = chain.measureDrop()
 	line.Bounds = bounds.Inset(-edgeWidth).Intersect(ink.Rect)
 	line.Image = cloneGray(ink.SubImage(line.Bounds).(*image.Gray))
+
+	ground := computeHistogram(ink.SubImage(line.Bounds.Inset(-line.TextHeight)).(*image.Gray))
+	line.IsOnTexture = white-ground.findQuantile(0.6, white) > maxPaperDarkness
 
 	strokes := drawMask(line.Bounds, components, edgeWidth)
 	surroundings := dilateGray(strokes, line.TextHeight/2, line.TextHeight/3)

@@ -33,6 +33,8 @@ type TextLine struct {
 	TextHeight int
 	// IsFaint is true for pale pencil, and also for writing that shows through from the other side.
 	IsFaint bool
+	// IsOnTexture is true when the ground around the line is mottled, as a desk is and paper is not.
+	IsOnTexture bool
 }
 
 // glyph is a letter, or several joined letters.

@@ -18,11 +18,14 @@ const (
 )
 
 var (
-	tokenPattern       = regexp.MustCompile(`\d{1,2} ?/ ?\d{1,2}(/\d{2,4})?|\d{1,2}[.-]\d{2}([.-]\d{2,4})?\b|\d+(er|ᵉʳ)?|[\p{L}\p{Mn}]+`)
+	tokenPattern       = regexp.MustCompile(`\d{1,2} ?/ ?\d{1,2}(/\d{2,4})?|\d{1,2}[.-]\d{2}([.-]\d{2,4})?\b|\b[TIl]\d\b|\b[1-3]O\b|\d+(er|ᵉʳ)?|[\p{L}\p{Mn}]+`)
 	numericDatePattern = regexp.MustCompile(`^(\d{1,2}) ?[/.-] ?(\d{1,2})(?:[/.-](\d{2}|20\d{2}))?$`)
 	dayPattern         = regexp.MustCompile(`^(0?[1-9]|[12]\d|3[01])(?:er)?$`)
 	yearPattern        = regexp.MustCompile(`^20\d{2}$`)
 )
+
+// digitLookalikes repairs a misread day number, such as "T9" or "2O".
+var digitLookalikes = strings.NewReplacer("t", "1", "i", "1", "l", "1", "o", "0")
 
 var monthNames = []string{
 	"janvier", "fevrier", "mars", "avril", "mai", "juin",
@@ -39,7 +42,11 @@ type token struct {
 func tokenize(text string) []token {
 	var tokens []token
 	for _, bounds := range tokenPattern.FindAllStringIndex(text, -1) {
-		tokens = append(tokens, token{frenchtext.Fold(text[bounds[0]:bounds[1]]), bounds[0], bounds[1]})
+		folded := frenchtext.Fold(text[bounds[0]:bounds[1]])
+		if strings.ContainsAny(folded, "0123456789") {
+			folded = digitLookalikes.Replace(folded)
+		}
+		tokens = append(tokens, token{folded, bounds[0], bounds[1]})
 	}
 	return tokens
 }

@@ -80,6 +80,9 @@ func parseEntries(finder subjectFinder, fragments []ocr.Fragment, pageWidth int)
 // pre-printed list with nothing beside it.
 func isDecoration(candidate *entry) bool {
 	isHandwritten := slices.ContainsFunc(candidate.lines, func(line textLine) bool { return line.IsHandwritten })
+	if strings.HasPrefix(candidate.lines[0].Text, "«") && candidate.subject.Name == "" {
+		return true
+	}
 	if candidate.title == "" {
 		return !isHandwritten
 	}
@@ -96,6 +99,13 @@ func isDecoration(candidate *entry) bool {
 // isHomeworkPage reports whether one entry at least has two signs of homework among a subject, a
 // date and an instruction. Handwriting under a date is enough, however unreadable.
 func isHomeworkPage(entries []*entry) bool {
+	// Many printed subjects without a single instruction are a timetable or a school report.
+	const maxSubjectOnlyCount = 4
+	if len(entries) > maxSubjectOnlyCount && !slices.ContainsFunc(entries, func(candidate *entry) bool {
+		return hasTaskWord(candidate.title) || candidate.getLastLine().IsHandwritten
+	}) {
+		return false
+	}
 	return slices.ContainsFunc(entries, func(candidate *entry) bool {
 		_, _, hasOwnDate := cutDueDate(candidate.title)
 		isDated := hasOwnDate || candidate.heading != writtenHeading{}

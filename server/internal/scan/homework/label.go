@@ -48,7 +48,7 @@ func findLabel(finder subjectFinder, line textLine) (label, bool) {
 			return afterIcon, true
 		}
 	}
-	if found.Score < 1 && line.parts[0].Handwriting != nil {
+	if found.Score < 1 && (line.parts[0].IsHandwritten || (found.isMarked && found.rest != "")) {
 		if chosen, isChosen := finder.chooseHandwrittenLabel(line); isChosen && (!found.isKnown || chosen.Name == found.Name || chosen.Score > found.Score) {
 			if chosen.isGuessed = chosen.Name != found.Name; !chosen.isGuessed && found.Score >= minUnmarkedScore {
 				chosen.Score = max(chosen.Score, found.Score)
@@ -66,7 +66,7 @@ func isShortWord(word string) bool {
 func readLabel(finder subjectFinder, line textLine) (label, bool) {
 	head, rest, isMarked := line.cutHead()
 	if match, isKnown := finder.MatchWhole(head); isMarked && isKnown && match.IsLesson && !isTaskWord(frenchtext.Fold(head)) {
-		return label{Match: match, isMarked: true, isKnown: true, rest: rest}, true
+		return label{Match: match, isMarked: true, isKnown: true, rest: dropTeacher(rest)}, true
 	}
 	match, prefixRest, isKnown := finder.MatchPrefix(line.text)
 	if isKnown && match.IsLesson && match.Score >= minUnmarkedScore && !startsWithTaskWord(line.text) {

@@ -105,7 +105,7 @@ func (t table) addCell(fragment ocr.Fragment) {
 func (t table) parseEntries(finder subjectFinder) []*entry {
 	subjects := joinWrappedCells(t.getColumn(subjectColumn).cells, func(text string) bool {
 		match, isKnown := finder.MatchWhole(text)
-		return isKnown && match.Score >= minUnmarkedScore
+		return isKnown && match.Score > minUnmarkedScore
 	})
 	dates := joinWrappedCells(t.getColumn(dateColumn).cells, func(text string) bool {
 		_, isDate := parseOnlyDate(text)
@@ -138,7 +138,7 @@ func joinWrappedCells(lines []ocr.Fragment, isOneValue func(text string) bool) [
 	const maxWrapPitch = 3.5 // In text heights.
 	var cells []ocr.Fragment
 	for _, line := range lines {
-		if last := len(cells) - 1; last >= 0 && float64(line.Centre-cells[last].Centre) <= maxWrapPitch*float64(line.TextHeight) {
+		if last := len(cells) - 1; last >= 0 && float64(line.Centre-cells[last].Centre) <= maxWrapPitch*float64(min(line.TextHeight, cells[last].TextHeight)) {
 			if joined := ocr.JoinFragments([]ocr.Fragment{cells[last], line}); isOneValue(joined.Text) {
 				joined.Centre = (cells[last].Centre + line.Centre) / 2
 				cells[last] = joined
