@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"slices"
+	"strings"
 
 	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/handwriting"
@@ -76,11 +77,17 @@ func mergeWords(printed, written Reading) Reading {
 		other := written.Words[otherIndex]
 		if slices.Equal(frenchtext.FoldWords(word.Text), frenchtext.FoldWords(other.Text)) {
 			words[index].Confidence = max(word.Confidence, other.Confidence)
-		} else if other.Confidence >= minReplacementConfidence && word.Confidence < certainLineConfidence {
+		} else if other.Confidence >= minReplacementConfidence && word.Confidence < certainLineConfidence && !hasSymbol(word.Text) {
 			words[index].Text = other.Text
 		}
 	}
 	return NewReading(words, false)
+}
+
+// hasSymbol reports whether text holds a sign of a mark or a formula, which the handwriting
+// recogniser takes for a digit or a letter.
+func hasSymbol(text string) bool {
+	return strings.ContainsAny(text, "/=<>%°²³×÷[]")
 }
 
 // coincidesWith reports whether two words cover mostly the same columns.
