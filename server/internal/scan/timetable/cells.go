@@ -58,14 +58,16 @@ func mergeBanners(cells []cell) []cell {
 	const maxBannerLineHeights = 2
 	for index := 0; index < len(cells); index++ {
 		banner := cells[index]
-		isStrip := len(banner.lines) == 1 && banner.area.Dy() <= maxBannerLineHeights*banner.lines[0].area.Dy()
-		if !isStrip || !isBannerText(banner.lines[0].Text) {
+		textIndex := slices.IndexFunc(banner.lines, func(written line) bool {
+			return banner.area.Dy() <= maxBannerLineHeights*written.area.Dy() && isBannerText(written.Text)
+		})
+		if textIndex < 0 {
 			continue
 		}
 		below := image.Pt(findCentre(banner.area).X, banner.area.Max.Y+2*borderTolerance)
 		if host := slices.IndexFunc(cells, func(other cell) bool { return below.In(other.area) }); host > index {
 			cells[host].area.Min.Y = banner.area.Min.Y
-			cells[host].lines = slices.Concat(banner.lines, cells[host].lines)
+			cells[host].lines = slices.Insert(cells[host].lines, 0, banner.lines[textIndex])
 			cells = slices.Delete(cells, index, index+1)
 			index--
 		}

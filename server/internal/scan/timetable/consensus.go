@@ -11,8 +11,8 @@ import (
 const (
 	minTeacherSimilarity = 0.75
 	minNameSimilarity    = 0.75
-	// A room letter is the page's convention when one lesson in minRoomLetterRatio has it.
-	minRoomLetterRatio = 5
+	// A room letter is the page's convention when this many rooms have it.
+	minRoomLetterCount = 2
 )
 
 // applyConsensus corrects doubtful lessons from the others of the same page, since a subject and
@@ -32,7 +32,8 @@ func applyConsensus(lessons []lesson, matcher *subject.Matcher) {
 	}
 	for index := range lessons {
 		current := &lessons[index]
-		if current.subject.Score >= scan.FlagThreshold {
+		isLegible := isUnknown(*current) && current.subject.Score >= guessedConfidence
+		if current.subject.Score >= scan.FlagThreshold || isLegible {
 			continue
 		}
 		if name, isFound := findTeacherSubject(current.teacher, lessons); isFound {
@@ -87,7 +88,7 @@ func restoreRoomLetter(room string, lessons []lesson) string {
 				sameLengthCount++
 			}
 		}
-		if sameLengthCount*minRoomLetterRatio > len(lessons) {
+		if sameLengthCount >= minRoomLetterCount {
 			return string(letter) + room[1:]
 		}
 	}

@@ -26,6 +26,7 @@ type entry struct {
 	// hasUnreadMark is true when a mark is there, in a corner or on a line of its own, but names no week.
 	hasUnreadMark  bool
 	isWeekDoubtful bool
+	isWeekInCorner bool
 	// hasUnreadText is true when a line is neither the subject, the teacher, the room nor a mark.
 	hasUnreadText bool
 	hasGroup      bool
@@ -86,9 +87,10 @@ func (e *entry) addPhrase(added phrase, isSubject bool, matcher *subject.Matcher
 	e.hasGroup = e.hasGroup || added.hasGroup
 	e.hasUnreadMark = e.hasUnreadMark || added.IsCornerMark && added.week == ""
 	e.isCanceled = e.isCanceled || added.isCanceled || isSubject && added.IsStruckThrough
-	if added.week != "" && (e.week == "" || !added.IsCornerMark) {
+	if added.week != "" && (e.week == "" || e.isWeekInCorner) {
 		e.week = added.week
-		e.isWeekDoubtful = added.isSmall() && added.Confidence < minSureWeekConfidence && (added.IsCornerMark || added.rest == "")
+		e.isWeekDoubtful = added.isSmall() && added.Confidence < minSureWeekConfidence
+		e.isWeekInCorner = added.IsCornerMark
 	}
 	roomText := added.rest
 	if _, rest, isFound := matcher.MatchPrefix(added.rest); isSubject && (isFound || e.subject.Name != "") {

@@ -68,7 +68,8 @@ func readHandwrittenWeekday(header line) (time.Weekday, bool) {
 // the known spellings. Two readers that agree are sure, and two that disagree are not.
 func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matcher) subject.Match {
 	const minReliableLength = 4
-	isReliableText := fromText.Score >= minLaterSubjectScore && countLetters(written.rest) >= minReliableLength
+	isReliableText := fromText.Score >= minLaterSubjectScore && countLetters(written.rest) >= minReliableLength &&
+		(written.isSmall() || fromText.Score == 1 || countLetters(written.rest) > minReliableLength)
 	isOtherField := parseRoom(written.rest) != "" && written.Confidence >= minSureProbability || written.rest == "" && written.Text != ""
 	if written.Handwriting == nil || written.IsCornerMark || isReliableText && !written.IsHandwritten || isOtherField {
 		return fromText
@@ -107,11 +108,15 @@ func readHandwrittenWeek(written line) (week, room string, isMark bool) {
 	}
 	room = leadingRoomPattern.FindString(written.Handwriting.Text)
 	var choices []choice[string]
-	for _, prefix := range []string{room, "sem", "semaine"} {
+	prefixes := []string{"sem", "semaine"}
+	hasBracket := strings.ContainsAny(written.Text+written.Handwriting.Text, "()")
+	if hasBracket {
+		prefixes = append(prefixes, room)
+	}
+	for _, prefix := range prefixes {
 		choices = append(choices, choice[string]{weekA, prefix + weekA}, choice[string]{weekB, prefix + weekB})
 	}
 	week, probability := chooseValue(written, choices)
-	hasBracket := strings.ContainsAny(written.Text+written.Handwriting.Text, "()")
 	isWordMark := countLetters(written.Handwriting.Text) >= minWordMarkLength && probability >= minSureMarkProbability
 	return week, room, probability >= minSureProbability && hasBracket || isWordMark
 }

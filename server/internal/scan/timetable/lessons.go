@@ -91,8 +91,14 @@ func (l *lesson) resolveTimes(axis timeAxis) {
 	if isOpenBelow := l.cellArea.Max.Y >= l.column.area.Max.Y; isOpenBelow && len(l.times) < 2 {
 		end.isGuessed = true
 	}
+	l.isGuessed = l.isGuessed || start.isGuessed || end.isGuessed || !l.hasPlausibleTimes()
+}
+
+// hasPlausibleTimes is false for a lesson that is too short, too long or runs through lunch.
+func (l *lesson) hasPlausibleTimes() bool {
+	const noon, afternoonStart = 12 * minutesPerHour, 13*minutesPerHour + 30
 	duration := l.end - l.start
-	l.isGuessed = l.isGuessed || start.isGuessed || end.isGuessed || duration < minLessonDuration || duration > maxLessonDuration
+	return duration >= minLessonDuration && duration <= maxLessonDuration && (l.start >= noon || l.end < afternoonStart)
 }
 
 // preferPrintedTime returns the time printed in a cell, unless the axis shows that it was misread.

@@ -14,11 +14,12 @@ const (
 
 // weekPatterns match a week rotation in a line as written. Their first group names the week.
 var weekPatterns = []*regexp.Regexp{
-	regexp.MustCompile(`(?i)[(\[]?\b(?:sem(?:aines?)?\.?\s*)?(impaire?s?|paire?s?)\b[)\]]?`),
+	regexp.MustCompile(`(?i)[(\[]?\b(?:sem(?:aines?)?\.?\s*)?(imp[ao]{1,2}i?re?s?|p[ao]ire?s?)\b[)\]]?`),
 	regexp.MustCompile(`(?i)[(\[]?\b(?:se[mr]\pL{0,5}|quinz\pL*)[.,]?\s*([AB812])\b[)\]]?`),
 	regexp.MustCompile(`[(\[]?\b[Qq]\.?\s?([12AB])\b[)\]]?`),
 	regexp.MustCompile(`[(\[{]\s*(?:[Ss]\.?\s?)?([ABab48])\s*(?:[)\]}]|$)`),
 	regexp.MustCompile(`^\W*(?:S\.?\s?)?([AB])(?:\s*[:)'’‘]|\s\.|$)`),
+	regexp.MustCompile(`^\S?([AB])\)$`),
 	regexp.MustCompile(`^(8)\s*:\s`),
 	regexp.MustCompile(`^\S?[eo]m\.?\s*([AB8])$`),
 }

@@ -122,7 +122,8 @@ func (r lineReader) isSettled(written line) bool {
 	case written.isSmall() && countLetters(written.Text) >= minWordLength:
 		return r.measureMeaning(written) >= minLaterSubjectScore || written.Bounds.Dx() > maxLessonLineWidth
 	default:
-		return isSure && r.measureMeaning(written) > 0
+		meaning := r.measureMeaning(written)
+		return isSure && (meaning == 1 || meaning > 0 && (written.isSmall() || parseRoom(written.Text) != ""))
 	}
 }
 

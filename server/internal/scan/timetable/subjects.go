@@ -18,6 +18,7 @@ const (
 	// minLegibleConfidence is the reading confidence under which text is not worth showing.
 	minLegibleConfidence = 0.35
 	unknownConfidence    = 0.65
+	minSureUnknownLength = 4
 	minUnknownLength     = 2
 )
 
@@ -135,7 +136,8 @@ func describeUnknownSubject(text string, written line, matcher *subject.Matcher)
 	match := subject.Match{IsLesson: true, Score: min(written.Confidence, guessedConfidence)}
 	if !teacherPattern.MatchString(text) && countLetters(text) >= minUnknownLength && written.Confidence >= minLegibleConfidence {
 		match.Name = subject.FormatUnknown(text)
-		if written.Confidence >= minUnknownConfidence && !written.IsHandwritten && countLetters(text) > 3 {
+		if written.Confidence >= minUnknownConfidence && (written.isSmall() || !written.IsHandwritten) &&
+			countLetters(text) >= minSureUnknownLength {
 			match.Score = unknownConfidence
 		}
 	}

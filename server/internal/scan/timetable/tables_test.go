@@ -171,3 +171,9 @@ func TestWeeklyMenuIsNotATimetable(t *testing.T) {
 	}
 	assert.Empty(t, page.readLessons())
 }
+
+func TestLessonThatRunsThroughLunchIsFlagged(t *testing.T) {
+	page := newTestPage([]string{"lundi", "mardi"}, "11h00", "12h00", "13h30")
+	page.addBox(locateCell(0, 0, 1, 2), "Latin")
+	assert.Equal(t, []string{"Monday 11:00-13:30 Latin ?"}, page.readLessons())
+}

@@ -55,7 +55,11 @@ func (l *lesson) inheritWeek(headers []weekHeader) {
 // given week, which has no rotation.
 func resolveSplitCells(lessons []lesson, isDated bool) {
 	for index := range lessons {
-		if current := &lessons[index]; current.isWeekDoubtful && current.week != current.guessWeek() {
+		current := &lessons[index]
+		if isDated && current.isWeekInCorner && current.guessWeek() == "" {
+			current.week = "" // An icon, or the rounded corner of a block.
+		} else if current.isWeekDoubtful && current.week != current.guessWeek() {
+			current.isGuessed = current.isGuessed || current.measureWidthShare() > maxSplitWidth
 			current.week, current.hasUnreadMark = "", true
 		}
 	}

@@ -11,12 +11,14 @@ const (
 	// minEdgeLength is longer than any straight stroke of a printed letter.
 	minEdgeLength = 26
 	// An edge needs minEdgeContrast, plus a share of the brightness since noise grows with it.
-	minEdgeContrast      = 4
-	brightnessPerLevel   = 64
-	smoothingRadius      = 2
-	edgeRadius           = 1
-	rampRadius           = 5
-	maxContrastVariation = 2
+	minEdgeContrast    = 4
+	brightnessPerLevel = 64
+	// A screenshot has no noise, and its pale blocks differ from white by a few levels.
+	minScreenshotContrast = 3
+	smoothingRadius       = 2
+	edgeRadius            = 1
+	rampRadius            = 5
+	maxContrastVariation  = 2
 	// Along a border, neighbouring pixels differ by the noise and a small share of the contrast.
 	noiseLevel           = 3
 	contrastPerRoughness = 7
@@ -47,6 +49,7 @@ func findHorizontalEdges(page planes) *image.Gray {
 	width, height := gray.Rect.Dx(), gray.Rect.Dy()
 	edges := image.NewGray(gray.Rect)
 	gradients := computeGradients(gray)
+	isScreenshot := isNoiseless(gray)
 	strongest := make([]int16, width)
 	for y := rampRadius + 1; y < height-rampRadius-1; y++ {
 		above, row, below := gradients[(y-1)*width:], gradients[y*width:], gradients[(y+1)*width:]
@@ -55,7 +58,7 @@ func findHorizontalEdges(page planes) *image.Gray {
 			for x := range strongest {
 				strongest[x] = max(sign*above[x], sign*row[x], sign*below[x])
 			}
-			visitEvenRuns(strongest, gray.Pix[y*width:], func(left, right int) {
+			visitEvenRuns(strongest, gray.Pix[y*width:], isScreenshot, func(left, right int) {
 				if isRough(gray, y-int(sign), left, right, int(strongest[(left+right)/2])) ||
 					isRough(gray, y+int(sign), left, right, int(strongest[(left+right)/2])) {
 					return
@@ -69,7 +72,9 @@ func findHorizontalEdges(page planes) *image.Gray {
 		}
 	}
 	markRules(edges, page)
-	eraseFaintEdges(edges, gray)
+	if !isScreenshot {
+		eraseFaintEdges(edges, gray)
+	}
 	markColorSteps(edges, gray, page.colors)
 	return edges
 }
@@ -120,11 +125,12 @@ func computeGradients(gray *image.Gray) []int16 {
 
 // visitEvenRuns calls visit for each long run of similar contrast. The top of a printed word is
 // long too, but its contrast drops between letters.
-func visitEvenRuns(contrasts []int16, brightness []uint8, visit func(left, right int)) {
+func visitEvenRuns(contrasts []int16, brightness []uint8, isScreenshot bool, visit func(left, right int)) {
 	left, sum := 0, 0
 	for x, value := range contrasts {
 		contrast, length := int(value), x-left
-		isEdge := contrast >= minEdgeContrast+int(brightness[x])/brightnessPerLevel
+		isEdge := contrast >= minEdgeContrast+int(brightness[x])/brightnessPerLevel ||
+			isScreenshot && contrast >= minScreenshotContrast
 		isEven := contrast*length*maxContrastVariation >= sum && contrast*length <= sum*maxContrastVariation
 		if isEdge && isEven && x < len(contrasts)-1 {
 			sum += contrast
@@ -180,4 +186,17 @@ func markRules(edges *image.Gray, page planes) {
 			left = right
 		}
 	}
+}
+
+// isNoiseless reports whether most pixels equal those near them, as on a screen and on no photo.
+func isNoiseless(gray *image.Gray) bool {
+	const sampleStep, distance, minEqualShare = 101, 3, 0.65
+	equalCount, sampleCount := 0, 0
+	for index := 0; index+distance*gray.Stride < len(gray.Pix); index += sampleStep {
+		sampleCount++
+		if value := gray.Pix[index]; value == gray.Pix[index+distance] && value == gray.Pix[index+distance*gray.Stride] {
+			equalCount++
+		}
+	}
+	return float64(equalCount) > minEqualShare*float64(sampleCount)
 }
