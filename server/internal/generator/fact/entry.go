@@ -11,7 +11,7 @@ import (
 var (
 	entrySeparatorPattern = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
 	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
-	arrowReplacer         = strings.NewReplacer(" → ", " : ", " => ", " : ", " -> ", " : ")
+	commentSeparatorReplacer         = strings.NewReplacer(" → ", " : ", " => ", " : ", " -> ", " : ", " ; ", " : ")
 	synonymsPattern       = regexp.MustCompile(`^,? \(?ou (\pL{4}.*?)(?:\)|, qui .*)?$`)
 	alternativesPattern   = regexp.MustCompile(`,? ou .*|, qui .*`)
 )
@@ -43,7 +43,7 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact, bool) {
 	content = grammar.TrimPunctuation(referencePattern.ReplaceAllString(content, ""))
 	if date, isDate := grammar.ParseDate(label); isDate && content != "" {
-		event, comment, _ := grammar.CutAtColon(arrowReplacer.Replace(grammar.SplitSentences(content)[0]))
+		event, comment, _ := grammar.CutAtColon(commentSeparatorReplacer.Replace(grammar.SplitSentences(content)[0]))
 		found := reader.newLabelledEvent(grammar.TrimPunctuation(event), date)
 		if comment != "" {
 			found = withDetail(found, grammar.FormatSentence(comment))

@@ -24,6 +24,9 @@ var (
 // documentHeaderPattern matches the header of a table that analyses a document seen in class.
 var documentHeaderPattern = regexp.MustCompile(`(?i)^titre\t|\bdoc(?:ument)?s?\b`)
 
+// minutesPattern matches a cell of a table that times the phases of a class.
+var minutesPattern = regexp.MustCompile(`^\d+ ?min$`)
+
 const maxHeaderWordCount = 5
 
 func isHeaderIn(headers grammar.WordSet, cell string) bool {
@@ -42,7 +45,8 @@ func (reader *extractor) extractTable(rows [][]string) []Fact {
 	_, isDated := grammar.ParseDate(header[0])
 	hasKeyColumn := header[0] == "" || isHeaderIn(meaningHeaders, header[1]) || isHeaderIn(attributeHeaders, header[1])
 	switch {
-	case identifierPattern.MatchString(strings.Join(header, " ")), documentHeaderPattern.MatchString(strings.Join(header, "\t")):
+	case identifierPattern.MatchString(strings.Join(header, " ")), documentHeaderPattern.MatchString(strings.Join(header, "\t")),
+		slices.ContainsFunc(rows[len(rows)-1], minutesPattern.MatchString):
 		return nil
 	case len(header) == 2 && !hasKeyColumn && (isDated || grammar.CountWords(header[1]) > 2*grammar.CountWords(header[0])+1):
 		return reader.extractRows([]string{"", ""}, rows)
