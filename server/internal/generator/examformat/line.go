@@ -24,7 +24,7 @@ var (
 	headingPattern     = regexp.MustCompile(`^\W*([\pL\d]+)\.? ?(?:n ?[°o] ?)?(\d{1,2}|[ivl]{1,3}|[a-d])?\b(.*)$`)
 	romanPattern       = regexp.MustCompile(`^([ivl]{1,3}) ?[-./)] (.+)$`)
 	numberPattern      = regexp.MustCompile(`^(?:(?:question|q) ?(\d{1,2})\b ?[-.:)]?|(\d{1,2}|l) ?(?:°? ?\)|[./°-](?: |$))) ?(.*)$`)
-	letterPattern      = regexp.MustCompile(`^(?:\(?[a-h] ?[.)]|[-•□☐○o]|\[ ?x?\]) (.+)$`)
+	letterPattern      = regexp.MustCompile(`^(?:\(?[a-h] ?\) ?|(?:[a-h] ?\.|[-•□☐○o]|\[ ?x?\]) )(.+)$`)
 	// inlineOptionsPattern matches three options printed on one line.
 	inlineOptionsPattern = regexp.MustCompile(`\ba ?[.)] .+ b ?[.)] .+ c ?[.)] |(?:(?:[□☐○]|\[ ?x?\]) ?[^□☐○\[]+){3}`)
 )
@@ -48,7 +48,8 @@ func cutPoints(line string) (rest string, points float64) {
 		}
 		isPerAnswer := pattern == pointsPattern && match[4] >= 0
 		// In geometry, "2 points" that the sentence goes on after are not a scale.
-		isInSentence := match[1] < len(line) && !strings.ContainsAny(line[match[0]:match[1]], "()[]{}") && !strings.Contains(line[match[0]:match[1]], "pt")
+		isInSentence := match[1] < len(line) && !strings.ContainsAny(line[match[0]:match[1]], "()[]{}") &&
+			!strings.Contains(line[match[0]:match[1]], "pt")
 		points = math.Round(parseNumber(line[match[2]:match[3]])/generator.PointStep) * generator.PointStep
 		if !isPerAnswer && !isInSentence && points <= maxItemPoints {
 			start := match[0] + strings.IndexAny(line[match[0]:], "([{/s0123456789lio|")

@@ -57,9 +57,11 @@ func classify(text, context string) Question {
 	isProof := question.Verb == "montrer" && calculationPattern.MatchString(context+" "+text)
 	isArithmetic := question.Kind == Ordering && calculationPattern.MatchString(text) || strings.Contains(text, "croissant")
 	switch {
-	case isProof, isArithmetic, question.Kind == CourseQuestion && (hasNumbers && quantityPattern.MatchString(text) || calculationPattern.MatchString(text) && strings.Contains(text, "=")):
+	case isProof, isArithmetic, question.Kind == CourseQuestion &&
+		(hasNumbers && quantityPattern.MatchString(text) || calculationPattern.MatchString(text) && strings.Contains(text, "=")):
 		question.Kind = Calculation
-	case question.Kind == Calculation && !hasNumbers && question.Verb != "calculer" && question.Verb != "résoudre" && question.Verb != "factoriser":
+	case question.Kind == Calculation && !hasNumbers && question.Verb != "calculer" && question.Verb != "résoudre" &&
+		question.Verb != "factoriser":
 		question.Kind = CourseQuestion
 	}
 	if question.Kind == Calculation && isStory(context+" "+text) {
@@ -76,7 +78,8 @@ var (
 
 func isStory(text string) bool {
 	const minStoryWordCount = 12
-	return len(wordPattern.FindAllString(text, -1)) >= minStoryWordCount && strings.ContainsAny(text, "0123456789") && !abstractPattern.MatchString(text)
+	return len(wordPattern.FindAllString(text, -1)) >= minStoryWordCount && strings.ContainsAny(text, "0123456789") &&
+		!abstractPattern.MatchString(text)
 }
 
 // readQuestions tells the questions of an exercise from its givens, options and shared instructions.
@@ -125,7 +128,10 @@ func takeSubordinates(entries []entry, index int) []entry {
 // areOptions reports whether items are the choices of the question stem.
 func areOptions(stem entry, items []entry, lead string) bool {
 	const minOptionCount = 3
-	if len(items) == 0 || slices.ContainsFunc(items, func(item entry) bool { return item.level != letterLevel || isPrompt(item.text) || item.points > 0 }) {
+	if len(items) == 0 || slices.ContainsFunc(items, func(item entry) bool {
+		return item.level != letterLevel ||
+			isPrompt(item.text) || item.points > 0
+	}) {
 		return false
 	}
 	if kind, isNamed := findNamedKind(lead + ". " + stem.text); isNamed {

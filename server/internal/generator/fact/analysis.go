@@ -108,7 +108,8 @@ func removeFlawedFacts(facts []Fact) []Fact {
 	seenKeys := map[string]bool{}
 	return slices.DeleteFunc(facts, func(current Fact) bool {
 		if len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
-			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) || givesAnswerAway(current) || isAnswerIncomplete(current) {
+			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
+			givesAnswerAway(current) || isAnswerIncomplete(current) {
 			return true
 		}
 		key := frenchtext.Fold(current.Question)
@@ -134,6 +135,7 @@ var echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire )`)
 func isAnswerIncomplete(current Fact) bool {
 	tokens := grammar.Tokenize(current.Answer)
 	last := grammar.GetToken(tokens, len(tokens)-1)
-	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" || last.Text == "pour")
+	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" ||
+		last.Text == "pour")
 	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
 }

@@ -51,7 +51,8 @@ func resolvePronoun(clause grammar.Clause, previous statement) (string, bool) {
 	subject, hasTopic := getTopic(previous)
 	agreement := previous.clause.GetSubjectAgreement()
 	isSubjectCompatible := hasTopic && agreement.GetPronoun() == clause.Subject
-	if person, isFound := findSolePerson(previous); isFound && (grammar.Agreement{Gender: person.Gender}).GetPronoun() == clause.Subject {
+	if person, isFound := findSolePerson(previous); isFound &&
+		(grammar.Agreement{Gender: person.Gender}).GetPronoun() == clause.Subject {
 		return person.Name, !isSubjectCompatible || strings.HasSuffix(subject, person.Name)
 	}
 	if !isSubjectCompatible || clause.Subject == "il" && len(grammar.FindPeople(previous.text)) > 0 {
@@ -97,8 +98,10 @@ func resolvePossessive(possessive, noun string, previous statement) (string, boo
 	_, isPerson := matchSubjectPerson(owner)
 	article := map[string]string{"son": "le", "sa": "la", "ses": "les"}[possessive]
 	isOwnerCertain := isPerson && len(grammar.FindPeople(previous.text)) == 1 ||
-		previous.clause.HasCopula() && !grammar.IsPluralVerb(previous.clause.Verb) && grammar.GetFirstToken(previous.clause.Complement).IsDeterminer()
-	return grammar.PrependWord(article, noun) + " " + grammar.PrependWord("de", owner), hasTopic && isOwnerCertain && grammar.CountWords(noun) <= 2
+		previous.clause.HasCopula() && !grammar.IsPluralVerb(previous.clause.Verb) &&
+			grammar.GetFirstToken(previous.clause.Complement).IsDeterminer()
+	return grammar.PrependWord(article, noun) + " " + grammar.PrependWord("de", owner), hasTopic && isOwnerCertain &&
+		grammar.CountWords(noun) <= 2
 }
 
 var attributedPronounPattern = regexp.MustCompile(`^(Selon|Pour|D'après) (?:lui|elle|l'auteur|le philosophe),`)

@@ -89,10 +89,12 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	}
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
 	head := grammar.GetHeadNoun(meaning)
-	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") && !grammar.GetFirstToken(meaning).IsCapitalized() &&
+	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") &&
+		!grammar.GetFirstToken(meaning).IsCapitalized() &&
 		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
 	return reader.newDefinition(term, meaning), isCategory && isGlossable(phrase, opening) ||
-		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) && !strings.ContainsAny(meaning, "0123456789")
+		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) &&
+			!strings.ContainsAny(meaning, "0123456789")
 }
 
 // readAsideDate blanks the date, between the byte offsets start and end, of an event that has no name.
@@ -182,7 +184,8 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(meaning) &&
 		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
 	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
-	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) && isGlossable(phrase, opening)
+	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) &&
+		isGlossable(phrase, opening)
 }
 
 // cutAtMainVerb ends a gloss where the sentence around it resumes.
@@ -206,7 +209,8 @@ func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
 	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
 	name, _, _ = strings.Cut(cutAtRelativeClause(name), " pour ")
 	before := current.text[:match[0]]
-	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") || strings.HasSuffix(before, " ce") {
+	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") ||
+		strings.HasSuffix(before, " ce") {
 		return Fact{}, false
 	}
 	found := reader.newDefinition(name, current.text)

@@ -68,7 +68,9 @@ func isTerm(text string) bool {
 	first := grammar.GetFirstToken(text)
 	article, core := grammar.SplitArticle(text)
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
-	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" || first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount && len(core) > 1 && !strings.Contains(text, " vs ") &&
+	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" ||
+		first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount &&
+		len(core) > 1 && !strings.Contains(text, " vs ") &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }
 
@@ -83,7 +85,8 @@ var (
 // extractDirectDefinition reads a sentence whose subject is the term: "Une norme est une règle…".
 func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool) {
 	term, meaning, isFound := reader.cutDirectDefinition(current)
-	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative || !grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
+	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative ||
+		!grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
 		return Fact{}, false
 	}
 	detail := ""
@@ -108,10 +111,12 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 		return grammar.Decapitalize(match[1]), match[2], true
 	}
 	if meaning, isRestated := strings.CutPrefix(current.text, "C'est "); isRestated && current.previousTopic != "" {
-		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") && reader.isDefiningAttribute(current.previousTopic, meaning)
+		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") &&
+			reader.isDefiningAttribute(current.previousTopic, meaning)
 	}
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() || ellipsisPattern.MatchString(clause.Subject) || !scopeLeadPattern.MatchString(clause.Lead) {
+	if !current.hasClause || clause.HasPronounSubject() || ellipsisPattern.MatchString(clause.Subject) ||
+		!scopeLeadPattern.MatchString(clause.Lead) {
 		return "", "", false
 	}
 	predicate := clause.GetPredicate()
@@ -120,7 +125,8 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 		if article := map[string]string{" au": "le ", " aux": "les "}[match[1]]; article != "" {
 			meaning = article + meaning
 		}
-		return clause.Subject, meaning, !strings.HasPrefix(clause.Verb, "correspond") || reader.isDefiningAttribute(clause.Subject, meaning)
+		return clause.Subject, meaning, !strings.HasPrefix(clause.Verb, "correspond") ||
+			reader.isDefiningAttribute(clause.Subject, meaning)
 	}
 	isPresentCopula := clause.Clitics == "" && (clause.Verb == "est" || clause.Verb == "sont")
 	if isPresentCopula && reader.isNameOf(clause.Complement, clause.Subject) {
@@ -155,7 +161,8 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	isPlace := grammar.GetFirstToken(subjectCore).IsCapitalized() && placeNouns.HasNoun(head)
 	switch {
 	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace,
-		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric && strings.Contains(subjectCore, " d"):
+		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric &&
+			strings.Contains(subjectCore, " d"):
 		return false
 	case isAnnounced:
 		return !isJudgement || isGeneric || reader.section.Rubric == outline.DefinitionRubric

@@ -9,11 +9,11 @@ import (
 )
 
 var (
-	entrySeparatorPattern = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
-	presentativePattern   = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
-	commentSeparatorReplacer         = strings.NewReplacer(" → ", " : ", " => ", " : ", " -> ", " : ", " ; ", " : ")
-	synonymsPattern       = regexp.MustCompile(`^,? \(?ou (\pL{4}.*?)(?:\)|, qui .*)?$`)
-	alternativesPattern   = regexp.MustCompile(`,? ou .*|, qui .*`)
+	entrySeparatorPattern    = regexp.MustCompile(`^([^:=→]{2,60}?) (?:=|→|=>|->|-) (.+)$`)
+	presentativePattern      = regexp.MustCompile(`^(?i:c'est |ce sont |il s'agit (?:de |d')?|cela correspond à |cela désigne |désigne )`)
+	commentSeparatorReplacer = strings.NewReplacer(" → ", " : ", " => ", " : ", " -> ", " : ", " ; ", " : ")
+	synonymsPattern          = regexp.MustCompile(`^,? \(?ou (\pL{4}.*?)(?:\)|, qui .*)?$`)
+	alternativesPattern      = regexp.MustCompile(`,? ou .*|, qui .*`)
 )
 
 // extractEntry reads a paragraph that opens with "terme : sens" or "date : événement". It returns
@@ -23,7 +23,8 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 		return Fact{}, 0
 	}
 	label, content, isFound := grammar.CutAtColon(sentences[0])
-	if match := entrySeparatorPattern.FindStringSubmatch(sentences[0]); !isFound && match != nil && !operatorPattern.MatchString(match[2]) {
+	if match := entrySeparatorPattern.FindStringSubmatch(sentences[0]); !isFound && match != nil &&
+		!operatorPattern.MatchString(match[2]) {
 		label, content, isFound = match[1], match[2], !reader.isQuantitative
 	}
 	if !isFound || !reader.isLessonStatement(sentences[0]) && !strings.Contains(content, "«") {
@@ -55,7 +56,8 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 	if !isTerm(term) || strings.Contains(term, " ou ") && grammar.CountWords(term) > 4 {
 		term = alternativesPattern.ReplaceAllString(term, "")
 	}
-	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength || strings.Contains(label+content, " ?") || strings.HasPrefix(content, "(") ||
+	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength ||
+		strings.Contains(label+content, " ?") || strings.HasPrefix(content, "(") ||
 		documentLabels[strings.ToLower(term)] && !isGlossary && grammar.CountWords(content) <= maxMetadataWordCount {
 		return Fact{}, false
 	}
@@ -87,19 +89,23 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	clause, isClause := grammar.ParseClause(meaning)
 	termHead := grammar.GetHeadNoun(term)
 	isAnnounced := isGlossary || reader.section.Rubric == outline.DefinitionRubric
-	if isClause && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() && (clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
+	if isClause && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() &&
+		(clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
 		term, meaning, isClause = clause.Subject, clause.Complement, false
 	}
-	isGenericLabel := grammar.CountWords(term) <= 2 && (grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
+	isGenericLabel := grammar.CountWords(term) <= 2 &&
+		(grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
-	isNominal := !first.IsPreposition() && !isClause && !isList && (grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
+	isNominal := !first.IsPreposition() && !isClause && !isList &&
+		(grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
 		!isClause && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
 	case isClassroomLabel(term) && !isGlossary:
 		return Fact{}, false
-	case isAnnounced && !isClause || !isGenericLabel && grammar.CountWords(meaning) > 1 && (isNominal || meaning != content || isAnnounced):
+	case isAnnounced && !isClause || !isGenericLabel && grammar.CountWords(meaning) > 1 &&
+		(isNominal || meaning != content || isAnnounced):
 		return reader.newDefinition(term, meaning), true
 	case isClause && grammar.Mentions(content, term), reader.isWorkedExample(content):
 		return Fact{}, false
@@ -121,8 +127,10 @@ func isDictionaryStyle(term, meaning string) bool {
 	const maxDictionaryTermWordCount, minOpeningWordCount = 3, 5
 	opening := cutAtClause(strings.Split(meaning, ", ")[0])
 	first := grammar.GetFirstToken(meaning)
-	isBareNoun := first.IsContentWord() && !first.IsNumber() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) && !grammar.IsInfinitive(first)
-	return isBareNoun && grammar.CountWords(term) <= maxDictionaryTermWordCount && grammar.CountWords(opening) >= minOpeningWordCount &&
+	isBareNoun := first.IsContentWord() && !first.IsNumber() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) &&
+		!grammar.IsInfinitive(first)
+	return isBareNoun && grammar.CountWords(term) <= maxDictionaryTermWordCount &&
+		grammar.CountWords(opening) >= minOpeningWordCount &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(opening))
 }
 

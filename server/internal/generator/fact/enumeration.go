@@ -45,7 +45,8 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
 	}
 	const maxPhraseWordCount = 9
-	return question, itemCounts[count], grammar.CountWords(phrase) <= maxPhraseWordCount && !strings.Contains(phrase, ",") && grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
+	return question, itemCounts[count], grammar.CountWords(phrase) <= maxPhraseWordCount && !strings.Contains(phrase, ",") &&
+		grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
 }
 
 // extractInlineEnumeration reads "Il existe trois types de X : a, b et c".
@@ -78,7 +79,8 @@ func (reader *extractor) extractList(blockIndex int) []Fact {
 	var itemFacts []Fact
 	for _, item := range block.Items {
 		// A numbered list holds steps, or the answers to questions that the text leaves out.
-		if !block.IsOrdered || strings.HasSuffix(item, ".") && !grammar.IsInfinitive(grammar.GetFirstToken(item)) || strings.Contains(item, " : ") {
+		if !block.IsOrdered || strings.HasSuffix(item, ".") && !grammar.IsInfinitive(grammar.GetFirstToken(item)) ||
+			strings.Contains(item, " : ") {
 			itemFacts = append(itemFacts, reader.extractParagraph(closeSentence(item))...)
 		}
 	}
@@ -108,7 +110,8 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		found.Question = question
 		return found, announcedCount == 0 || announcedCount == len(items)
 	}
-	if label := grammar.TrimPunctuation(introduction); strings.HasSuffix(introduction, ":") && reader.isLessonStatement(introduction) && grammar.IsSelfContained(label) {
+	if label := grammar.TrimPunctuation(introduction); strings.HasSuffix(introduction, ":") &&
+		reader.isLessonStatement(introduction) && grammar.IsSelfContained(label) {
 		found.Question = CompletionVerb + " la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
 		if isTerm(label) {
 			found.Question = reader.askForNote(label)
@@ -118,7 +121,8 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
 		return found, !hasLongItem && grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2
 	}
-	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !isClassroomLabel(heading) && !reader.section.IsContinuation && !slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
+	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !isClassroomLabel(heading) && !reader.section.IsContinuation &&
+		!slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
 		found.Question, found.Priority = reader.askForHeading(), MediumPriority
 		return found, true
 	}

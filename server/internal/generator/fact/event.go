@@ -27,7 +27,8 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 	}
 	name, hasArticle := reader.vocabulary.addArticle(label)
 	head := grammar.GetFirstToken(label).Lower
-	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle && (eventNouns[head] || actionNounPattern.MatchString(head)) && article != "" {
+	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle &&
+		(eventNouns[head] || actionNounPattern.MatchString(head)) && article != "" {
 		name, hasArticle = grammar.PrependWord(article, lowerFirstWord(label)), true
 	}
 	switch {
@@ -69,7 +70,8 @@ func withSentence(found Fact, current statement) Fact {
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
-		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) || date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
+		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) ||
+		date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
 		return Fact{}, false
 	}
 	return newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date), true
@@ -118,7 +120,8 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 	clause := current.clause
 	isUnfitRange := date.Precision == grammar.RangePrecision && !durativeVerbPattern.MatchString(clause.GetPredicate())
 	if !current.hasClause || clause.HasPronounSubject() || isUnfitRange || indefiniteSubjectPattern.MatchString(clause.Subject) ||
-		strings.HasPrefix(clause.Subject, "un") || statePattern.MatchString(clause.GetPredicate()) && !strings.HasPrefix(date.Preposition, "depuis") {
+		strings.HasPrefix(clause.Subject, "un") || statePattern.MatchString(clause.GetPredicate()) &&
+		!strings.HasPrefix(date.Preposition, "depuis") {
 		return clause, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -126,13 +129,15 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 	if leadDate, isDate := grammar.ParseDate(strings.Split(clause.Lead, ", ")[0]); isDate && leadDate.Text == date.Text {
 		return clause, len(complementDates) == 0 && isSpecificAction(clause)
 	}
-	if len(complementDates) != 1 || complementDates[0].Text != date.Text || date.Preposition == "" && !grammar.GetFirstToken(date.Text).IsPreposition() {
+	if len(complementDates) != 1 || complementDates[0].Text != date.Text ||
+		date.Preposition == "" && !grammar.GetFirstToken(date.Text).IsPreposition() {
 		return clause, false
 	}
 	before, after := clause.Complement[:complementDates[0].Start], clause.Complement[complementDates[0].End:]
 	for index, token := range grammar.Tokenize(before) {
 		isAuxiliaryComplement := index <= 1 && (clause.HasCopula() || clause.Verb == "a" || clause.Verb == "ont")
-		if token.IsSubordinator() && token.Lower != "comme" || grammar.IsParticiple(token) && !isAuxiliaryComplement && token.Text == token.Lower && !eventNouns[token.Lower] {
+		if token.IsSubordinator() && token.Lower != "comme" ||
+			grammar.IsParticiple(token) && !isAuxiliaryComplement && token.Text == token.Lower && !eventNouns[token.Lower] {
 			return clause, false
 		}
 	}

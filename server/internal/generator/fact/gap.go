@@ -30,7 +30,8 @@ func selectGapSentence(current statement) (string, bool) {
 		text = formatMainClause(current.clause)
 	}
 	first := grammar.GetFirstToken(text)
-	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !first.IsSubordinator() && (!first.IsContentWord() || len(grammar.FindPeople(text)) > 0)
+	isStatement := current.hasClause || grammar.HasFiniteVerb(cutAtRelativeClause(text)) && !first.IsSubordinator() &&
+		(!first.IsContentWord() || len(grammar.FindPeople(text)) > 0)
 	return text, isStatement && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minGapSentenceWordCount &&
 		isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
@@ -59,7 +60,8 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	if match[4] >= 0 {
 		end = match[5]
 	}
-	if len(grammar.ListStems(text[:start]+text[end:])) < minClueCount || isInsideAside(text[:start]) || rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
+	if len(grammar.ListStems(text[:start]+text[end:])) < minClueCount || isInsideAside(text[:start]) ||
+		rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
 		return Fact{}, false
 	}
 	for _, date := range grammar.FindDates(text) {
@@ -148,14 +150,16 @@ func (reader *extractor) findBestGap(sentence, introduction string, answerCounts
 	for _, phrase := range grammar.FindNounPhrases(sentence) {
 		before, after := sentence[:phrase.Start], sentence[phrase.End:]
 		if grammar.Mentions(introduction+" "+before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
-			cardinalPoints[phrase.Core] || len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) || isListItem(before, after) {
+			cardinalPoints[phrase.Core] || len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) ||
+			isListItem(before, after) {
 			continue
 		}
 		salience := reader.vocabulary.computeSalience(phrase) - repetitionPenalty*answerCounts[getPhraseKey(phrase.Core)]
 		if incompletePattern.MatchString(after) && grammar.CountWords(phrase.Core) == 1 || strings.HasPrefix(after, "(") {
 			continue
 		}
-		if strings.HasPrefix(after, " et l") || strings.HasPrefix(after, ", l") && grammar.HasFiniteVerb(before) || coordinatedPattern.MatchString(before) {
+		if strings.HasPrefix(after, " et l") || strings.HasPrefix(after, ", l") && grammar.HasFiniteVerb(before) ||
+			coordinatedPattern.MatchString(before) {
 			salience -= coordinationPenalty
 		}
 		if grammar.Mentions(reader.title, phrase.Core) {
@@ -176,6 +180,7 @@ var exampleOpeningPattern = regexp.MustCompile(`(?:comme|notamment|par exemple|t
 
 // isListItem reports whether the phrase between before and after is one example among others.
 func isListItem(before, after string) bool {
-	return exampleOpeningPattern.MatchString(before) && (strings.HasPrefix(after, ",") || strings.HasPrefix(after, " ou ") || strings.Contains(before, " ou ")) ||
+	return exampleOpeningPattern.MatchString(before) &&
+		(strings.HasPrefix(after, ",") || strings.HasPrefix(after, " ou ") || strings.Contains(before, " ou ")) ||
 		strings.HasPrefix(after, "...") || strings.HasPrefix(after, ", etc")
 }

@@ -20,7 +20,8 @@ func (reader *extractor) askForHeading() string {
 	if parent == "" {
 		parent = reader.title
 	}
-	if len(grammar.ListStems(heading)) >= minStandaloneStemCount || parent == "" || strings.HasSuffix(parent, "?") || grammar.Mentions(heading, parent) {
+	if len(grammar.ListStems(heading)) >= minStandaloneStemCount || parent == "" || strings.HasSuffix(parent, "?") ||
+		grammar.Mentions(heading, parent) {
 		return grammar.Capitalize(question)
 	}
 	return parent + " : " + question
@@ -37,10 +38,12 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 	term := definitionQuestionPattern.ReplaceAllString(grammar.RemoveAsides(section.Heading), "$1")
 	sentences := reader.listOpeningSentences()
 	const minPreciseHeadingWordCount = 4
-	isStale := section.IsContinuation && section.Rubric != outline.DefinitionRubric && (!reader.isQuantitative || grammar.CountWords(term) < minPreciseHeadingWordCount)
-	if len(sentences) == 0 || !isTerm(term) || reader.language != "" && !grammar.HasFiniteVerb(sentences[0]) || isStale || slices.ContainsFunc(facts, func(existing Fact) bool {
-		return existing.Source == sentences[0] && isSufficientUnderHeading(existing, term)
-	}) {
+	isStale := section.IsContinuation && section.Rubric != outline.DefinitionRubric &&
+		(!reader.isQuantitative || grammar.CountWords(term) < minPreciseHeadingWordCount)
+	if len(sentences) == 0 || !isTerm(term) || reader.language != "" && !grammar.HasFiniteVerb(sentences[0]) || isStale ||
+		slices.ContainsFunc(facts, func(existing Fact) bool {
+			return existing.Source == sentences[0] && isSufficientUnderHeading(existing, term)
+		}) {
 		return facts
 	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
@@ -75,20 +78,24 @@ func (reader *extractor) listOpeningSentences() []string {
 func isSufficientUnderHeading(existing Fact, term string) bool {
 	const maxOwnLabelWordCount = 3
 	isEntry := existing.Kind == Definition || existing.Kind == Note
-	hasOwnLabel := isEntry && grammar.CountWords(existing.Term) <= maxOwnLabelWordCount && !strings.ContainsAny(existing.Source[:1], `"«`)
-	return existing.Priority >= HighPriority && grammar.Mentions(existing.Question, term) || hasOwnLabel && !strings.Contains(existing.Source, " = ") ||
+	hasOwnLabel := isEntry && grammar.CountWords(existing.Term) <= maxOwnLabelWordCount &&
+		!strings.ContainsAny(existing.Source[:1], `"«`)
+	return existing.Priority >= HighPriority && grammar.Mentions(existing.Question, term) ||
+		hasOwnLabel && !strings.Contains(existing.Source, " = ") ||
 		existing.Kind == Enumeration || existing.Kind == Property && existing.GapSentence == ""
 }
 
 func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	section := reader.section
-	if match := theoremPattern.FindStringSubmatch(term); match != nil && !strings.ContainsAny(term, "0123456789") && (reader.isQuantitative || section.Rubric == outline.PropertyRubric) {
+	if match := theoremPattern.FindStringSubmatch(term); match != nil && !strings.ContainsAny(term, "0123456789") &&
+		(reader.isQuantitative || section.Rubric == outline.PropertyRubric) {
 		name := lowerFirstWord(match[1])
 		article := grammar.Agreement{Gender: grammar.GuessGender(grammar.GetHeadNoun(name))}.Inflect("le", "la")
 		return Fact{Kind: Property, Term: term, Question: "Que dit " + grammar.PrependWord(article, name) + " ?", Answer: sentence, Priority: TopPriority}, true
 	}
 	_, isClause := grammar.ParseClause(sentence)
-	isFragment := !isClause || !grammar.GetFirstToken(sentence).IsDeterminer() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(sentence))
+	isFragment := !isClause || !grammar.GetFirstToken(sentence).IsDeterminer() &&
+		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(sentence))
 	isBox := section.ParentHeading != "" || section.Rubric == outline.DefinitionRubric
 	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord()
 	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
@@ -96,8 +103,11 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {
 		return Fact{}, false
 	}
-	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) || presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric && !grammar.SharesStem(term, sentence) {
-		if found, isFound := reader.readDescription(term, sentence, false); isFound && grammar.CountWords(sentence) >= minMeaningWordCount &&
+	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) ||
+		presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric &&
+		!grammar.SharesStem(term, sentence) {
+		if found, isFound := reader.readDescription(term, sentence, false); isFound &&
+			grammar.CountWords(sentence) >= minMeaningWordCount &&
 			(found.Kind != Note || strings.HasPrefix(found.Question, "Qui ")) {
 			return found, true
 		}

@@ -34,12 +34,14 @@ var (
 // extractNamedDefinition reads a sentence that gives a name: "On appelle X…", "… : c'est X".
 func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) {
 	for _, pattern := range nameFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) && !grammar.GetFirstToken(match[1]).IsNumber() {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) &&
+			!grammar.GetFirstToken(match[1]).IsNumber() {
 			return reader.newDescribedName(match[1], strings.TrimPrefix(match[2], "pour désigner "))
 		}
 	}
 	for index, pattern := range meaningFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && (isGivenName(match[2]) || index == 0 && isTerm(match[2])) {
+		if match := pattern.FindStringSubmatch(current.text); match != nil &&
+			(isGivenName(match[2]) || index == 0 && isTerm(match[2])) {
 			found, isFound := reader.newDescribedName(match[2], match[1])
 			// "Ce n'est pas X : c'est Y" corrects a judgement.
 			isFound = isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
@@ -64,7 +66,8 @@ func isGivenName(text string) bool {
 	const maxNameWordCount = 6
 	text = possessivePattern.ReplaceAllString(text, "")
 	head := grammar.GetHeadNoun(text)
-	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") && !superlativePattern.MatchString(text+" ") &&
+	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") &&
+		!superlativePattern.MatchString(text+" ") &&
 		!grammar.EvaluationNouns.HasNoun(head) && (!grammar.VagueNouns.HasNoun(head) || head == "effet")
 }
 

@@ -11,7 +11,8 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
 	if person, isPerson := matchSubjectPerson(label); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
-		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField && grammar.IsSelfContained(content) {
+		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
+			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
 			found.Question = reader.addContext("quelle est la thèse " + grammar.PrependWord("de", label) + " ?")
 		}
@@ -34,7 +35,8 @@ func (reader *extractor) isAskableLabel(label string) bool {
 	_, core := grammar.SplitArticle(label)
 	_, hasContext := reader.getContextHeading()
 	isName := lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
-	return hasContext || isName || reader.vocabulary.usages[getPhraseKey(label)] != nil || abstractNounPattern.MatchString(grammar.GetHeadNoun(label)) ||
+	return hasContext || isName || reader.vocabulary.usages[getPhraseKey(label)] != nil ||
+		abstractNounPattern.MatchString(grammar.GetHeadNoun(label)) ||
 		grammar.CountWords(label) == 1 && !attributeLabels.HasNoun(strings.ToLower(label))
 }
 
@@ -50,7 +52,8 @@ func (reader *extractor) formatTopic(label string) string {
 		return grammar.Quote(label)
 	}
 	article, core := grammar.SplitArticle(topic)
-	if definite, isIndefinite := map[string]string{"un": "le", "une": "la", "des": "les"}[article]; isIndefinite && topic != grammar.Decapitalize(label) {
+	if definite, isIndefinite := map[string]string{"un": "le", "une": "la", "des": "les"}[article]; isIndefinite &&
+		topic != grammar.Decapitalize(label) {
 		return grammar.PrependWord(definite, core)
 	}
 	return topic

@@ -12,7 +12,8 @@ import (
 // SortDistinctEvents returns, oldest first, the named events whose dates put them in one certain order.
 func SortDistinctEvents(events []Fact) []Fact {
 	events = slices.DeleteFunc(slices.Clone(events), func(event Fact) bool {
-		isPoint := event.Date.Precision < grammar.CenturyPrecision && !strings.HasPrefix(event.Date.Preposition, "jusqu") && event.Date.Preposition != "depuis"
+		isPoint := event.Date.Precision < grammar.CenturyPrecision && !strings.HasPrefix(event.Date.Preposition, "jusqu") &&
+			event.Date.Preposition != "depuis"
 		return event.Term == "" || !isPoint || strings.ContainsAny(event.Term, "0123456789")
 	})
 	slices.SortStableFunc(events, func(left, right Fact) int { return left.Date.Compare(right.Date) })

@@ -31,7 +31,8 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) || isDebateMove(clause) {
+	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
+		isDebateMove(clause) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -72,11 +73,13 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		author, claim = match[1], match[2]
 	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
 		claim = match[1]
-	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && isDebateMove(current.clause) && grammar.HasFiniteVerb(explanation) {
+	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && isDebateMove(current.clause) &&
+		grammar.HasFiniteVerb(explanation) {
 		claim = explanation
 	}
 	claim = grammar.SplitOutsideNesting(claim, semicolon)[0]
-	if title, rest, hasComma := strings.Cut(claim, ", "); hasComma && grammar.PersonNouns[grammar.GetHeadNoun(title)] && !grammar.HasFiniteVerb(title) {
+	if title, rest, hasComma := strings.Cut(claim, ", "); hasComma && grammar.PersonNouns[grammar.GetHeadNoun(title)] &&
+		!grammar.HasFiniteVerb(title) {
 		claim = rest
 	}
 	if len(claim) > maxClaimLength || !grammar.IsSelfContained(claim) {
@@ -89,7 +92,8 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
 	clause, isClause := grammar.ParseClause(claim)
-	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) {
+	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) &&
+		strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) {
 		found.Term = clause.Subject
 		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)

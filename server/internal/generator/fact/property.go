@@ -41,8 +41,10 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 	if match := correlationPattern.FindStringSubmatch(text); match != nil {
 		return newCompletion(match[1], match[2]), true
 	}
-	if condition, consequence, isFound := cutImplication(text); isFound && (reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
-		isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric || grammar.HasFiniteVerb(consequence) && grammar.CountWords(consequence) <= maxConsequenceWordCount
+	if condition, consequence, isFound := cutImplication(text); isFound &&
+		(reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
+		isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric ||
+			grammar.HasFiniteVerb(consequence) && grammar.CountWords(consequence) <= maxConsequenceWordCount
 		return newCompletion(condition+" ", consequence), isRule && !strings.Contains(consequence, "possible")
 	}
 	return readCondition(current)
@@ -61,7 +63,8 @@ func newCompletion(opening, ending string) Fact {
 func (reader *extractor) extractRule(current statement) (Fact, bool) {
 	const minWordCount, maxWordCount = 5, 24
 	wordCount := grammar.CountWords(current.text)
-	if !reader.isQuantitative || !current.isSelfContained || reader.isWorkedExample(current.text) || wordCount < minWordCount || wordCount > maxWordCount ||
+	if !reader.isQuantitative || !current.isSelfContained || reader.isWorkedExample(current.text) || wordCount < minWordCount ||
+		wordCount > maxWordCount ||
 		strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
@@ -79,7 +82,8 @@ func (reader *extractor) extractRule(current statement) (Fact, bool) {
 	found := newCompletion(opening, ending)
 	found.Priority = MediumPriority
 	isSpecific := grammar.CountWords(clause.Subject) > 2 || clause.IsNegative() || reader.hypothesis != ""
-	return found, isSuffix && ending != "" && isSpecific && grammar.CountWords(ending) <= maxEndingWordCount && !strings.Contains(ending, "...")
+	return found, isSuffix && ending != "" && isSpecific && grammar.CountWords(ending) <= maxEndingWordCount &&
+		!strings.Contains(ending, "...")
 }
 
 var (
@@ -125,7 +129,8 @@ var (
 // extractFormula reads a general formula, and leaves calculations out.
 func (reader *extractor) extractFormula(current statement) (Fact, bool) {
 	match := formulaPattern.FindStringSubmatch(grammar.TrimPunctuation(current.source))
-	if match == nil || reader.isHumanities || !operatorPattern.MatchString(match[2]) || grammar.HasFiniteVerb(match[1]) || strings.Contains(match[2], ", ") {
+	if match == nil || reader.isHumanities || !operatorPattern.MatchString(match[2]) || grammar.HasFiniteVerb(match[1]) ||
+		strings.Contains(match[2], ", ") {
 		return Fact{}, false
 	}
 	name, formula := match[1], match[1]+" = "+match[2]

@@ -42,7 +42,9 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
-			isAim && (degreePattern.MatchString(clause.GetPredicate()) || clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) || strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
+			isAim && (degreePattern.MatchString(clause.GetPredicate()) ||
+				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
+				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false
 		}
 		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
@@ -70,7 +72,8 @@ var (
 func startsWithInfinitive(aim string) bool {
 	tokens := grammar.Tokenize(aimOpeningPattern.ReplaceAllString(aim, ""))
 	first := grammar.GetToken(tokens, 0)
-	return grammar.IsInfinitive(first) || first.IsContentWord() && strings.HasSuffix(first.Text, "er") && grammar.GetToken(tokens, 1).IsDeterminer()
+	return grammar.IsInfinitive(first) || first.IsContentWord() && strings.HasSuffix(first.Text, "er") &&
+		grammar.GetToken(tokens, 1).IsDeterminer()
 }
 
 func hasSubordinateClause(text string) bool {
@@ -133,7 +136,8 @@ var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fon
 func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	const minComplementStemCount, maxSubjectWordCount = 2, 8
 	clause := current.clause
-	if !current.hasClause || !current.isSelfContained || clause.HasPronounSubject() || grammar.CountWords(clause.Subject) > maxSubjectWordCount ||
+	if !current.hasClause || !current.isSelfContained || clause.HasPronounSubject() ||
+		grammar.CountWords(clause.Subject) > maxSubjectWordCount ||
 		strings.HasSuffix(current.source, ":") || reader.isWorkedExample(current.text) {
 		return Fact{}, false
 	}
@@ -159,7 +163,8 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found = withSentence(found, current)
 	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
-	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !grammar.HasFiniteVerb(clause.Lead)
+	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite &&
+		!grammar.HasFiniteVerb(clause.Lead)
 }
 
 // formatIndirectQuestion rewords a question whose subject follows its verb, or is "qui".

@@ -182,7 +182,8 @@ func (reader *extractor) isLessonStatement(sentence string) bool {
 	first := grammar.GetFirstToken(sentence)
 	isNounInOns := first.IsDeterminer() || strings.HasSuffix(first.Lower, "tions")
 	isQuestion := strings.HasSuffix(strings.TrimRight(sentence, "."), "?")
-	return !isQuestion && (isNounInOns || !classroomPattern.MatchString(sentence)) && !metaPattern.MatchString(strings.ReplaceAll(sentence, "u cours d", "")) &&
+	return !isQuestion && (isNounInOns || !classroomPattern.MatchString(sentence)) &&
+		!metaPattern.MatchString(strings.ReplaceAll(sentence, "u cours d", "")) &&
 		!strings.Contains(sentence, "|") && (!reader.isQuantitative || !workedExamplePattern.MatchString(sentence))
 }
 
@@ -190,7 +191,8 @@ func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
 	text = resolveAttribution(text, previous)
 	current := statement{source: sentence, text: text, previous: previous.text, isPreviousSelfContained: previous.isSelfContained}
-	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() && grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
+	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
+		grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
 		current.previousTopic = topic
 	}
 	current.clause, current.hasClause = grammar.ParseClause(text)
@@ -210,7 +212,9 @@ var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:
 func isVagueSubject(subject string) bool {
 	article, core := grammar.SplitArticle(subject)
 	head := grammar.GetHeadNoun(subject)
-	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") || strings.HasPrefix(core, "deuxi")
+	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") ||
+		strings.HasPrefix(core, "deuxi")
 	return head == "" && subject != "on" && subject != "il" || ellipsisPattern.MatchString(subject) ||
-		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) || isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
+		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) ||
+			isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
 }

@@ -95,7 +95,8 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 func (reader *extractor) askForCell(header []string, key string) string {
 	topic, attribute := reader.formatTopic(key), lowerFirstWord(header[1])
 	keyName := lowerFirstWord(header[0])
-	if article := getNounAgreement(keyName).Inflect("le", "la"); isHeaderIn(aspectHeaders, keyName) && len(article) == len("le") && grammar.CountWords(keyName) == 1 {
+	if article := getNounAgreement(keyName).Inflect("le", "la"); isHeaderIn(aspectHeaders, keyName) &&
+		len(article) == len("le") && grammar.CountWords(keyName) == 1 {
 		topic = grammar.PrependWord(article, keyName) + " " + grammar.Quote(key)
 	}
 	which := getNounAgreement(attribute).Inflect("quel", "quelle")

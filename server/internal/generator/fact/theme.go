@@ -29,7 +29,8 @@ func (analysis Analysis) ListThemes() []Theme {
 		if title == "" {
 			title = analysis.Title
 		}
-		if title == "" || current.Kind == Translation || !strings.HasSuffix(current.Source, ".") || len(current.Source) > maxAnswerLength {
+		if title == "" || current.Kind == Translation || !strings.HasSuffix(current.Source, ".") ||
+			len(current.Source) > maxAnswerLength {
 			continue
 		}
 		if len(themes) == 0 || themes[len(themes)-1].Title != title {
@@ -52,7 +53,8 @@ func (theme *Theme) addFact(current Fact) {
 	if current.Kind == Gap && current.Priority > QuizOnlyPriority {
 		keyword = term
 	}
-	if keyword != "" && len(theme.Keywords) < maxThemeKeywordCount && !grammar.Mentions(theme.Title+" "+strings.Join(theme.Keywords, " "), keyword) {
+	if keyword != "" && len(theme.Keywords) < maxThemeKeywordCount &&
+		!grammar.Mentions(theme.Title+" "+strings.Join(theme.Keywords, " "), keyword) {
 		theme.Keywords = append(theme.Keywords, keyword)
 	}
 }

@@ -60,7 +60,8 @@ func (reader *extractor) extractTranslationLine(line string) []Fact {
 	var facts []Fact
 	for _, pair := range pairs {
 		match := pairPattern.FindStringSubmatch(pair)
-		if match == nil || grammarNotePattern.MatchString(pair) || max(grammar.CountWords(match[1]), grammar.CountWords(match[2])) > maxExpressionWordCount {
+		if match == nil || grammarNotePattern.MatchString(pair) ||
+			max(grammar.CountWords(match[1]), grammar.CountWords(match[2])) > maxExpressionWordCount {
 			return nil
 		}
 		foreign, french := match[1], strings.TrimSuffix(match[2], ".")

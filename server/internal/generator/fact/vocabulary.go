@@ -111,7 +111,8 @@ func (index *vocabulary) addArticle(term string) (string, bool) {
 	if article, core := grammar.SplitArticle(term); article != "" {
 		return grammar.JoinArticle(article, core), true
 	}
-	if grammar.IsInfinitive(grammar.GetFirstToken(term)) && !grammar.CategoryNouns[strings.ToLower(term)] && !strings.HasPrefix(strings.ToLower(term), "pouvoir ") {
+	if grammar.IsInfinitive(grammar.GetFirstToken(term)) && !grammar.CategoryNouns[strings.ToLower(term)] &&
+		!strings.HasPrefix(strings.ToLower(term), "pouvoir ") {
 		return term, false
 	}
 	if usage := index.usages[getPhraseKey(term)]; usage != nil && frenchtext.Fold(usage.phrase.Core) == frenchtext.Fold(term) {
@@ -119,7 +120,8 @@ func (index *vocabulary) addArticle(term string) (string, bool) {
 	}
 	head, lowerTerm := grammar.GetFirstToken(term), lowerFirstWord(term)
 	isCommonAbstraction := abstractNounPattern.MatchString(head.Lower) && !strings.HasSuffix(head.Lower, "ie")
-	isCompound := grammar.CountWords(term) > 1 && (grammar.CategoryNouns[head.Lower] || eventNouns[head.Lower] || grammar.EvaluationNouns[head.Lower])
+	isCompound := grammar.CountWords(term) > 1 && (grammar.CategoryNouns[head.Lower] || eventNouns[head.Lower] ||
+		grammar.EvaluationNouns[head.Lower])
 	article := grammar.Agreement{Gender: grammar.GuessGender(head.Lower)}.Inflect("le", "la")
 	if article == "" || !isCommonAbstraction && !isCompound || !grammar.IsNounPhrase(term) {
 		return term, false

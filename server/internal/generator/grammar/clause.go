@@ -128,7 +128,8 @@ func (clause Clause) hasValidSubject() bool {
 func isName(subject string) bool {
 	tokens := Tokenize(subject)
 	const maxShortNameTokenCount = 2
-	return len(tokens) <= maxShortNameTokenCount && !CategoryNouns.HasNoun(tokens[0].Lower) || tokens[len(tokens)-1].IsCapitalized() && !CategoryNouns.HasNoun(tokens[0].Lower)
+	return len(tokens) <= maxShortNameTokenCount && !CategoryNouns.HasNoun(tokens[0].Lower) ||
+		tokens[len(tokens)-1].IsCapitalized() && !CategoryNouns.HasNoun(tokens[0].Lower)
 }
 
 var feminineParticiplePattern = regexp.MustCompile(`^\pL+(?:ée|ie|ue|ise|ite)s?$`)

@@ -147,8 +147,9 @@ func findNounPhraseEnd(tokens []Token, index int) int {
 		switch {
 		case isModifier(tokens, index+1):
 			index++
-		case (next.Lower == "de" || next.Lower == "d'") && afterNext.IsContentWord() && !afterNext.IsNumber() && !IsInfinitive(afterNext),
-			(next.Lower == "du" || next.Lower == "des") && afterNext.IsCapitalized() && !IsRomanOrdinal(afterNext):
+		case (next.Lower == "de" || next.Lower == "d'") && afterNext.IsContentWord() && !afterNext.IsNumber() &&
+			!IsInfinitive(afterNext),
+			(next.Lower == "du" || next.Lower == "des") && afterNext.IsCapitalized() && !isRomanOrdinal(afterNext):
 			index += 2
 		case next.Lower == "de" && articles[afterNext.Lower] && GetToken(tokens, index+3).IsCapitalized():
 			index += 3
@@ -161,7 +162,8 @@ func findNounPhraseEnd(tokens []Token, index int) int {
 // isModifier reports whether tokens[index], which follows a noun, describes it and governs nothing.
 func isModifier(tokens []Token, index int) bool {
 	token, next := GetToken(tokens, index), GetToken(tokens, index+1)
-	if !token.IsContentWord() || token.IsNumber() || IsFiniteVerb(tokens, index) || IsInfinitive(token) || invertedVerbPattern.MatchString(token.Text) {
+	if !token.IsContentWord() || token.IsNumber() || IsFiniteVerb(tokens, index) || IsInfinitive(token) ||
+		invertedVerbPattern.MatchString(token.Text) {
 		return false
 	}
 	if prenominalAdjectives[GetToken(tokens, index-1).Lower] && GetToken(tokens, index-2).IsDeterminer() {
@@ -188,9 +190,11 @@ func IsNounPhrase(text string) bool {
 		previous := GetToken(tokens, index-1)
 		// An article after a noun betrays a verb that the lexicon lacks.
 		isStrayArticle := articles[token.Lower] && !token.IsPreposition() && token.Lower != "des" &&
-			previous.IsContentWord() && !IsInfinitive(previous) && !IsParticiple(previous) && !token.IsCapitalized() && !previous.IsCapitalized()
+			previous.IsContentWord() && !IsInfinitive(previous) && !IsParticiple(previous) && !token.IsCapitalized() &&
+			!previous.IsCapitalized()
 		isPunctuation := !token.IsWord() && !token.IsNumber() && !nounPhraseMarks[token.Text]
-		if isStrayArticle || isPunctuation || token.IsSubordinator() || pronouns[token.Lower] && !previous.IsPreposition() && !previous.IsDeterminer() ||
+		if isStrayArticle || isPunctuation || token.IsSubordinator() ||
+			pronouns[token.Lower] && !previous.IsPreposition() && !previous.IsDeterminer() ||
 			IsFiniteVerb(tokens, index) {
 			return false
 		}

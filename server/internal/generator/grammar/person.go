@@ -65,8 +65,8 @@ func ListPeopleInField(field string) []Person {
 	return people
 }
 
-// IsRomanOrdinal reports whether token is an ordinal such as "XIXe".
-func IsRomanOrdinal(token Token) bool { return romanOrdinalPattern.MatchString(token.Text) }
+// isRomanOrdinal reports whether token is an ordinal such as "XIXe".
+func isRomanOrdinal(token Token) bool { return romanOrdinalPattern.MatchString(token.Text) }
 
 // FindPeople returns the names in text that have a listed surname or first name.
 func FindPeople(text string) []Person {
@@ -109,7 +109,8 @@ func matchPerson(text string, tokens []Token) (person Person, tokenCount int) {
 	switch {
 	case isListedPair && (first.IsCapitalized() || first.Lower == "de"):
 		tokenCount = 2
-	case first.IsCapitalized() && (hasFirstName || isListed || first.IsContentWord() && !eponymOpeners[first.Lower] && isSecondListed && second.IsCapitalized()):
+	case first.IsCapitalized() && (hasFirstName || isListed ||
+		first.IsContentWord() && !eponymOpeners[first.Lower] && isSecondListed && second.IsCapitalized()):
 		tokenCount = countNameTokens(tokens, hasFirstName)
 	}
 	if tokenCount == 0 || tokenCount == 1 && !isListed {

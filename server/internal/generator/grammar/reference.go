@@ -72,7 +72,8 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 	}
 	const firstComplementIndex = 3
 	// A possessive is bound in "le roi et ses ministres", and not in "l'étude de ses os".
-	return previous.Text == "," || previous.IsDeterminer() || previous.Lower == "de" && tokens[0].IsDeterminer() && index == firstComplementIndex
+	return previous.Text == "," || previous.IsDeterminer() ||
+		previous.Lower == "de" && tokens[0].IsDeterminer() && index == firstComplementIndex
 }
 
 // isObjectPronoun tells the "le" of "il le voit" and of "pour le voir" from the article.
@@ -85,5 +86,6 @@ func isObjectPronoun(tokens []Token, index int) bool {
 // isNounOmitted reports the "deux" of "entre les deux".
 func isNounOmitted(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
-	return tokens[index].Lower == "deux" && GetToken(tokens, index-1).IsDeterminer() && (!next.IsContentWord() && next.Lower != "plus" || IsFiniteVerb(tokens, index+1))
+	return tokens[index].Lower == "deux" && GetToken(tokens, index-1).IsDeterminer() &&
+		(!next.IsContentWord() && next.Lower != "plus" || IsFiniteVerb(tokens, index+1))
 }

@@ -47,7 +47,8 @@ func TrimPunctuation(text string) string {
 // FormatSentence returns text with a capital letter and a final stop.
 func FormatSentence(text string) string {
 	text = Capitalize(strings.Trim(text, " ,;:"))
-	if last, _ := utf8.DecodeLastRuneInString(text); strings.ContainsRune(".!?…", last) || strings.HasSuffix(text, `."`) || strings.HasSuffix(text, ". »") {
+	if last, _ := utf8.DecodeLastRuneInString(text); strings.ContainsRune(".!?…", last) || strings.HasSuffix(text, `."`) ||
+		strings.HasSuffix(text, ". »") {
 		return text
 	}
 	return text + "."
@@ -95,17 +96,6 @@ func PrependWord(word, text string) string {
 var contractions = map[string]string{
 	"de le": "du", "de les": "des", "de des": "des", "à le": "au", "à les": "aux",
 }
-
-// ExpandContraction undoes a leading contraction: "du roi" gives "de le roi".
-func ExpandContraction(text string) string {
-	first, rest, _ := strings.Cut(text, " ")
-	if expanded, isContracted := expansions[first]; isContracted {
-		return expanded + " " + rest
-	}
-	return text
-}
-
-var expansions = map[string]string{"du": "de le", "des": "de les", "au": "à le", "aux": "à les"}
 
 // JoinList joins items as "a, b et c".
 func JoinList(items []string) string {

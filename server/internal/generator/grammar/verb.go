@@ -81,7 +81,8 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 	case verbOnlyClitic[previous.Lower]:
 		return true
 	case objectArticles[previous.Lower]:
-		return verbOnlyClitic[GetToken(tokens, index-2).Lower] || previous.Lower == "en" && (next.Lower == "un" || next.Lower == "une") && !nounsAfterEn[token.Text]
+		return verbOnlyClitic[GetToken(tokens, index-2).Lower] ||
+			previous.Lower == "en" && (next.Lower == "un" || next.Lower == "une") && !nounsAfterEn[token.Text]
 	case token.Text == "entre":
 		return next.Lower == "en" || next.Lower == "dans" || next.Lower == "à"
 	case token.Text == "a":
@@ -146,11 +147,6 @@ func HasFiniteVerb(text string) bool {
 // IsInfinitive reports whether token is the infinitive of a listed verb.
 func IsInfinitive(token Token) bool {
 	return infinitives[token.Lower] && !nonInfinitives[token.Lower] || token.Lower == "être"
-}
-
-// IsImperative reports whether token is the "vous" imperative of a verb.
-func IsImperative(token Token) bool {
-	return strings.HasSuffix(token.Lower, "ez") && len(token.Lower) > len("assez")
 }
 
 var (

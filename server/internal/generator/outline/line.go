@@ -155,7 +155,8 @@ func continuesLine(previous line, lastFragment string, current line, wrapWidth i
 	if strings.Count(lastFragment, " ") > 2 && (isCutMidPhrase || strings.HasSuffix(lastFragment, ",")) {
 		return !current.isAfterBlank || startsInLowerCase(current.text)
 	}
-	if entryPattern.MatchString(current.text) && entryPattern.MatchString(previous.text) || isFormula(current.text) || isFormula(lastFragment) {
+	if entryPattern.MatchString(current.text) && entryPattern.MatchString(previous.text) || isFormula(current.text) ||
+		isFormula(lastFragment) {
 		return false
 	}
 	length := float64(utf8.RuneCountInString(lastFragment))
@@ -167,7 +168,8 @@ func continuesLine(previous line, lastFragment string, current line, wrapWidth i
 	}
 	first := grammar.GetFirstToken(current.text)
 	opensSentence := first.IsCapitalized() && !first.IsContentWord() || parseRubric(current.text).isFound
-	return !current.isAfterBlank && !opensSentence && previous.marker != headingMarker && length >= upperCaseWrapRatio*float64(wrapWidth)
+	return !current.isAfterBlank && !opensSentence && previous.marker != headingMarker &&
+		length >= upperCaseWrapRatio*float64(wrapWidth)
 }
 
 // isMeaningOfLabel reports whether current completes a line such as "Le secteur primaire :".

@@ -57,7 +57,8 @@ func normalizeCharacter(character rune) rune {
 		return ' '
 	case unicode.In(character, unicode.Co):
 		return '•' // Word processors export their bullets as private-use characters.
-	case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector), character >= firstEmoji && unicode.IsSymbol(character):
+	case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector), character >= firstEmoji &&
+		unicode.IsSymbol(character):
 		return -1
 	}
 	return character

@@ -101,7 +101,8 @@ func (builder *sectionBuilder) addRubric(label rubricLine) {
 	section := builder.getSection()
 	switch {
 	case label.rest == "":
-	case label.rubric != PlainRubric && label.rubric != exampleRubric && looksLikeHeading(label.rest) && !grammar.HasFiniteVerb(label.rest):
+	case label.rubric != PlainRubric && label.rubric != exampleRubric && looksLikeHeading(label.rest) &&
+		!grammar.HasFiniteVerb(label.rest):
 		section.Heading, section.IsContinuation = label.rest, false
 	default:
 		section.Blocks = []Block{{Paragraph: label.rest}}
@@ -151,17 +152,21 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 	case numberMarker:
 		isInList := previous.marker == numberMarker || next.marker == numberMarker && !next.isAfterBlank
 		isSentence := strings.HasSuffix(current.text, ".") && grammar.HasFiniteVerb(current.text)
-		return !isInList && !isSentence && wordCount <= maxHeadingWordCount && !grammar.IsInfinitive(grammar.GetFirstToken(current.text))
+		return !isInList && !isSentence && wordCount <= maxHeadingWordCount &&
+			!grammar.IsInfinitive(grammar.GetFirstToken(current.text))
 	}
-	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) || !looksLikeHeading(current.text) || startsInLowerCase(current.text) {
+	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) ||
+		!looksLikeHeading(current.text) || startsInLowerCase(current.text) {
 		return false
 	}
-	return !builder.isBoxContent(index) && (current.isAfterBlank || index == 0 || endsSentence(previous.text) || next.marker == noMarker)
+	return !builder.isBoxContent(index) && (current.isAfterBlank || index == 0 || endsSentence(previous.text) ||
+		next.marker == noMarker)
 }
 
 // isTitle reports whether the line at index opens the text and stands apart from what follows.
 func (builder *sectionBuilder) isTitle(index int) bool {
-	return index == 0 && len(builder.lines) > 1 && builder.lines[1].isAfterBlank && grammar.GetFirstToken(builder.lines[0].text).IsWord()
+	return index == 0 && len(builder.lines) > 1 && builder.lines[1].isAfterBlank &&
+		grammar.GetFirstToken(builder.lines[0].text).IsWord()
 }
 
 // isBoxContent reports whether the short line at index is the text under a heading or a label,

@@ -29,7 +29,8 @@ func (writer *Writer) prepareClaim(current fact.Fact) (draft, func(option string
 		}
 	case current.Kind == fact.Event && current.GapSentence != "", current.Kind == fact.Figure:
 		return writer.listDrafts(current)[0], current.FillGapSentence
-	case current.Kind == fact.Event && current.Term != "" && (current.Date.Preposition == "" || current.Date.Preposition == "en" || current.Date.Preposition == "le"):
+	case current.Kind == fact.Event && current.Term != "" &&
+		(current.Date.Preposition == "" || current.Date.Preposition == "en" || current.Date.Preposition == "le"):
 		return writer.listDrafts(current)[0], func(date string) string {
 			return grammar.Capitalize(current.Term) + " : " + date + "."
 		}

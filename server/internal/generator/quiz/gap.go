@@ -28,7 +28,8 @@ func (writer *Writer) listWrongPhrases(current fact.Fact) []string {
 	for _, phrase := range writer.analysis.KeyPhrases {
 		fitsArticle := !elidingArticles[answer.Article] || grammar.StartsWithVowelSound(phrase.Core) == (answer.Article == "l'")
 		fitsGender := phrase.Agreement.Gender == answer.Agreement.Gender || !isGenderShown
-		if phrase.Agreement.IsPlural != answer.Agreement.IsPlural || !fitsGender || !fitsArticle || isName(phrase.Core) != isName(answer.Core) ||
+		if phrase.Agreement.IsPlural != answer.Agreement.IsPlural || !fitsGender || !fitsArticle ||
+			isName(phrase.Core) != isName(answer.Core) ||
 			computeLengthRatio(answer.Core, phrase.Core) > maxLengthRatio || phrase.Salience < minDistractorSalience {
 			continue
 		}
@@ -37,7 +38,8 @@ func (writer *Writer) listWrongPhrases(current fact.Fact) []string {
 			penalize(phrase.IsProper != answer.IsProper) + penalize(phrase.Salience < fact.MinKeyPhraseSalience) +
 			penalize(phrase.Heading == current.Heading && !hasSameHead) // A neighbour might fit the sentence too.
 		candidates = append(candidates, candidate{text: phrase.Core, distance: distance, isSafe: func() bool {
-			return !grammar.Mentions(current.Source+" "+current.Question, phrase.Core) && !grammar.Mentions(phrase.Core, answer.Core) &&
+			return !grammar.Mentions(current.Source+" "+current.Question, phrase.Core) &&
+				!grammar.Mentions(phrase.Core, answer.Core) &&
 				(hasSameHead || !grammar.SharesStem(phrase.Core, answer.Core))
 		}})
 	}

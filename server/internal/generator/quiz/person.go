@@ -24,9 +24,11 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 	lessonPeople := writer.analysis.People[:min(len(writer.analysis.People), maxPeerCount)]
 	var candidates []candidate
 	for index, person := range slices.Concat(lessonPeople, grammar.ListPeopleInField(field)) {
-		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) || isNapoleon(person) && (isNapoleon(answer) || index >= len(lessonPeople))
+		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) ||
+			isNapoleon(person) && (isNapoleon(answer) || index >= len(lessonPeople))
 		isGenderRevealed := strings.HasPrefix(prompt, "Quelle femme") || answer.Gender == grammar.Masculine
-		if isSamePerson || strings.Contains(current.Source+prompt, person.Surname) || isGenderRevealed && person.Gender != answer.Gender {
+		if isSamePerson || strings.Contains(current.Source+prompt, person.Surname) ||
+			isGenderRevealed && person.Gender != answer.Gender {
 			continue
 		}
 		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field) +

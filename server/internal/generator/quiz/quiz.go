@@ -136,7 +136,8 @@ func (writer *Writer) rankCandidates(candidates []candidate) []string {
 	const spareCount = 2
 	var texts []string
 	for _, nearest := range candidates {
-		if len(texts) < distractorCount+spareCount && !slices.Contains(texts, nearest.text) && (nearest.isSafe == nil || nearest.isSafe()) {
+		if len(texts) < distractorCount+spareCount && !slices.Contains(texts, nearest.text) &&
+			(nearest.isSafe == nil || nearest.isSafe()) {
 			texts = append(texts, nearest.text)
 		}
 	}

@@ -23,13 +23,15 @@ func formatTerm(term string) string {
 func couldBeSynonyms(left, right fact.Fact) bool {
 	sharedCount, stemCount := grammar.CountSharedStems(left.Answer, right.Answer)
 	const maxSharedRatio = 0.8
-	return float64(sharedCount) > maxSharedRatio*float64(stemCount) || left.Source == right.Source && grammar.Mentions(left.Answer, right.Term)
+	return float64(sharedCount) > maxSharedRatio*float64(stemCount) ||
+		left.Source == right.Source && grammar.Mentions(left.Answer, right.Term)
 }
 
 // draftTermQuestion gives a meaning and asks for its term.
 func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	answer := formatTerm(current.Term)
-	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) || grammar.CountWords(current.Answer) < minDefinitionWordCount {
+	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) ||
+		grammar.CountWords(current.Answer) < minDefinitionWordCount {
 		return draft{}
 	}
 	isAnswerAbstract := isAbstract(answer)
@@ -83,7 +85,8 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 		candidates = append(candidates, candidate{text: meaning, distance: ratio + penalize(other.Heading != current.Heading), isSafe: func() bool {
 			isNarrowerOrBroader := grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) ||
 				grammar.Mentions(current.Answer, other.Term)
-			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) && isClause(meaning) == isClause(answer)
+			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) &&
+				isClause(meaning) == isClause(answer)
 		}})
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}
@@ -109,7 +112,8 @@ func formatMeaning(meaning string) string {
 // draftLabelQuestion gives a note and asks for its label among those of the same table or list.
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" ||
-		strings.Contains(current.Question, "exemple") || !grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
+		strings.Contains(current.Question, "exemple") ||
+		!grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
 		return draft{}
 	}
 	var candidates []candidate
@@ -142,7 +146,8 @@ func (writer *Writer) draftComplementQuestion(current fact.Fact) draft {
 	for _, other := range writer.factsByKind[current.Kind] {
 		ratio := computeLengthRatio(current.Answer, other.Answer)
 		if other.Term == current.Term && ratio <= maxLengthRatio && max(len(answer), len(other.Answer)) <= maxMeaningLength &&
-			hasEarlyInfinitive(other.Answer) == hasEarlyInfinitive(current.Answer) && !grammar.SharesStem(other.Question, current.Question) &&
+			hasEarlyInfinitive(other.Answer) == hasEarlyInfinitive(current.Answer) &&
+			!grammar.SharesStem(other.Question, current.Question) &&
 			grammar.IsSelfContained(other.Answer) {
 			candidates = append(candidates, candidate{text: grammar.Capitalize(other.Answer), distance: ratio})
 		}
