@@ -34,7 +34,7 @@ def warp_ink(ink: FloatArray, random: Random) -> FloatArray:
     sizes = 1 + 0.09 * sample_smooth_field(1, width, 30, random)
     slants = slant + 0.08 * sample_smooth_field(1, width, 40, random)
     cell_size = random.uniform(8, 20)
-    amplitude = cell_size * random.uniform(0.02, 0.12)
+    amplitude = cell_size * random.uniform(0.02, 0.1)
     source_x = x + ink.shape[1] / 2 + slants * y
     source_y = y * sizes + (slope * x + ink.shape[0] / 2)
     source_x += amplitude * sample_smooth_field(height, width, cell_size, random)
@@ -61,7 +61,7 @@ def add_ruling(ink: FloatArray, random: Random) -> FloatArray:
         return ink * (1 - ruling * random.uniform(0.4, 1))
     if random.random() < 0.5:
         ruling *= np.clip(sample_smooth_field(height, width, 15, random), 0, 1)
-    return np.asarray(np.maximum(ink, ruling * random.uniform(0.1, 0.5)), np.float32)
+    return np.asarray(np.maximum(ink, ruling * random.uniform(0.08, 0.4)), np.float32)
 
 
 def add_underline(ink: FloatArray, random: Random) -> None:
@@ -85,25 +85,25 @@ def add_neighbor_strokes(ink: FloatArray, random: Random) -> FloatArray:
 
 
 def simulate_camera(ink: FloatArray, random: Random) -> GrayImage:
-    if random.random() < 0.35:
+    if random.random() < 0.25:
         ink = np.asarray(cv2.GaussianBlur(ink, (5, 5), random.uniform(0.5, 1.3)), np.float32)
-    if random.random() < 0.3:
+    if random.random() < 0.2:
         scale = random.uniform(0.5, 0.9)
         resized = cv2.resize(ink, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
         ink = np.asarray(resized, np.float32)
     height, width = ink.shape
     contrast = random.uniform(90, 190)
     pressure = 1 + random.uniform(0, 0.18) * sample_smooth_field(height, width, 12, random)
-    noise = random.uniform(0, 0.025) * contrast * sample_noise(height, width, random)
+    noise = random.uniform(0, 0.02) * contrast * sample_noise(height, width, random)
     return np.asarray(np.clip(230 - contrast * pressure * ink + noise, 0, 255), np.uint8)
 
 
 def augment_line(ink: FloatArray, random: Random) -> GrayImage:
     ink = warp_ink(vary_stroke_width(ink, random), random)
-    if random.random() < 0.12:
+    if random.random() < 0.06:
         ink = add_neighbor_strokes(ink, random)
     if random.random() < 0.07:
         add_underline(ink, random)
-    if random.random() < 0.25:
+    if random.random() < 0.15:
         ink = add_ruling(ink, random)
     return simulate_camera(ink, random)

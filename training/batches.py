@@ -8,7 +8,7 @@ import numpy as np
 
 from normalize import FRAME_WIDTH, LINE_HEIGHT, FloatArray
 
-ROW_COUNT = 4
+ROW_COUNT = 8
 ROW_WIDTH = 1024
 POOL_SIZE = 12
 MAX_GAP_FRAMES = 5

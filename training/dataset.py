@@ -47,7 +47,10 @@ def extract_working_ink(image: GrayImage) -> FloatArray:
     source_x = np.tile(np.arange(ink.shape[1], dtype=np.float32), (band_height, 1))
     band = cv2.remap(ink, source_x, source_y, cv2.INTER_LINEAR)
     size = (round(ink.shape[1] * scale), WORKING_HEIGHT)
-    return np.asarray(cv2.resize(band, size, interpolation=cv2.INTER_AREA), np.float32)
+    resized = np.asarray(cv2.resize(band, size, interpolation=cv2.INTER_AREA), np.float32)
+    # Downscaling fades a fine pen, which simulated ruling would then drown.
+    stroke_level = np.median(resized[resized > resized.max() / 2])
+    return np.asarray(np.minimum(resized / stroke_level, 1), np.float32)
 
 
 def remove_slant(ink: FloatArray) -> FloatArray:

@@ -12,13 +12,15 @@ MARGIN_WIDTH = 8
 FRAME_WIDTH = 4
 BACKGROUND_WINDOW = 21
 MIN_CONTRAST = 0.08
-INK_THRESHOLD = 0.2
-INK_RANGE = 0.8
+INK_THRESHOLD = 0.12
+INK_RANGE = 0.65
 MIN_COLUMN_MASS = 0.25
 HEIGHT_IN_DEVIATIONS = 9
 SMOOTHING_RADIUS_IN_DEVIATIONS = 10
 MIN_DEVIATION = 1.0
-PIXELS_PER_CROSSING = 6.3
+MAX_CENTERING_PASSES = 4
+CONVERGENCE_RATIO = 0.9
+PIXELS_PER_CROSSING = 7.3
 CROSSING_GAIN = 3
 MIN_STRETCH, MAX_STRETCH = 0.8, 2.4
 CORE_ROWS = slice(12, 20)
@@ -63,12 +65,21 @@ def find_center_line(ink: FloatArray) -> tuple[FloatArray, float]:
     rows = np.arange(ink.shape[0], dtype=np.float32) + 0.5
     masses, moments = weights.sum(axis=0), rows @ weights
     total_mass = float(masses.sum())
-    centroid = float(moments.sum()) / total_mass
-    spread = float(np.abs(rows - centroid) @ weights.sum(axis=1)) / total_mass
-    radius = int(SMOOTHING_RADIUS_IN_DEVIATIONS * spread) + 1
-    # One unit of mass at the global centroid defines the centre of wide gaps.
-    centers = (smooth_columns(moments, radius) + centroid) / (smooth_columns(masses, radius) + 1)
-    deviation = float(np.vdot(np.abs(rows[:, None] - centers), weights)) / total_mass
+
+    def measure_deviation(centers: FloatArray) -> float:
+        return float(np.vdot(np.abs(rows[:, None] - centers), weights)) / total_mass
+
+    centers = np.full_like(masses, float(moments.sum()) / total_mass)
+    deviation = measure_deviation(centers)
+    # A slope inflates the deviation and hence the radius, so a sloped line needs several passes.
+    for _ in range(MAX_CENTERING_PASSES):
+        radius = int(SMOOTHING_RADIUS_IN_DEVIATIONS * deviation) + 1
+        residuals = smooth_columns(moments - masses * centers, radius)
+        # One more unit of mass leaves the centres of wide gaps where they are.
+        centers = centers + residuals / (smooth_columns(masses, radius) + 1)
+        previous_deviation, deviation = deviation, measure_deviation(centers)
+        if deviation > CONVERGENCE_RATIO * previous_deviation:
+            break
     return centers, max(deviation, MIN_DEVIATION)
 
 
@@ -96,7 +107,7 @@ def resample_columns(band: FloatArray, output_width: int) -> FloatArray:
 
 
 def normalize_line(image: GrayImage) -> FloatArray | None:
-    """Return the network's input, about 9 pixels a character, or None if image has no ink."""
+    """Return the network's input, about 10 pixels a character, or None if image has no ink."""
     ink = trim_columns(extract_ink(image))
     if ink.size == 0:
         return None

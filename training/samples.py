@@ -17,8 +17,8 @@ from texts import TextSampler
 
 # Shares of samples. The rest is rendered from fonts.
 WHOLE_LINE_SHARE = 0.08
-SHUFFLED_SHARE = 0.26
-COMPOSED_SHARE = 0.22
+SHUFFLED_SHARE = 0.3
+COMPOSED_SHARE = 0.2
 MAX_INK_WIDTH = 3000
 MAX_WIDTH_CHANGE = 0.18
 

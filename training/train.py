@@ -16,6 +16,7 @@ from alphabet import encode_text
 from batches import Batch, pack_batches
 from dataset import read_labelled_lines
 from fonts import load_font
+from muon import Muon
 from network import Network
 from samples import SampleSource
 from texts import TextSampler
@@ -24,7 +25,7 @@ PEAK_LEARNING_RATE = 2e-3
 ADAM_BETAS = (0.8, 0.99)
 WEIGHT_DECAY = 0.08
 MAX_GRADIENT_NORM = 2
-WARMUP_STEP_COUNT = 60
+WARMUP_STEP_COUNT = 20
 # Fractions of the training time.
 DECAY_START = 0.25
 ALIGNMENT_POINTS = (0.1, 0.28)
@@ -66,8 +67,10 @@ def run_worker(network: Network, source: SampleSource, schedule: Schedule, seed:
     """Update network, whose parameters are in shared memory, until schedule ends."""
     random = Random(seed)
     torch.manual_seed(seed)
-    optimizer = torch.optim.AdamW(
-        network.parameters(), betas=ADAM_BETAS, weight_decay=WEIGHT_DECAY, fused=True
+    parameters: list[Tensor] = list(network.parameters())
+    muon = Muon([parameter for parameter in parameters if parameter.dim() == 4], WEIGHT_DECAY)
+    adam = torch.optim.AdamW(
+        [parameter for parameter in parameters if parameter.dim() != 4], betas=ADAM_BETAS
     )
     alignment_points = list(ALIGNMENT_POINTS)
     for step, batch in enumerate(pack_batches(source.generate_samples(random), random)):
@@ -77,13 +80,14 @@ def run_worker(network: Network, source: SampleSource, schedule: Schedule, seed:
         if alignment_points and progress >= alignment_points[0]:
             alignment_points = [point for point in alignment_points if point > progress]
             source.align_lines(copy.deepcopy(network).eval())
-        optimizer.param_groups[0]["lr"] = schedule.get_learning_rate(step)
-        optimizer.zero_grad()
+        network.zero_grad()
         loss = compute_loss(network, batch)
         torch.autograd.backward(loss)
         nn.utils.clip_grad_norm_(network.parameters(), MAX_GRADIENT_NORM)
-        optimizer.step()
-        if step % 500 == 0:
+        adam.param_groups[0]["lr"] = learning_rate = schedule.get_learning_rate(step)
+        adam.step()
+        muon.update_weights(learning_rate)
+        if step % 200 == 0:
             print(f"seed={seed} step={step} {progress=:.3f} loss={loss.item():.3f}", flush=True)
 
 

@@ -2,25 +2,28 @@ package handwriting
 
 import (
 	"math"
+	"strings"
+	"unicode"
 	"unicode/utf8"
 )
 
 // Coefficients of a logistic regression of "the word is right", fitted on the validation lines.
 const (
-	confidenceIntercept = 0.3
+	confidenceIntercept = -0.1
 	posteriorWeight     = 0.6
-	likelihoodWeight    = 0.2
-	// Bounds keep one extreme feature from deciding alone.
-	minRivalShare        = 1e-4
-	minWordLogLikelihood = -15
+	unknownWordWeight   = -1.6
+	digitWeight         = -1.15
 )
+
+// minRivalShare keeps the log-odds of the posterior finite.
+const minRivalShare = 1e-4
 
 // wordEvidence holds the features of the regression.
 type wordEvidence struct {
 	// posteriorLogOdds compares the word with the other readings of its frames.
 	posteriorLogOdds float64
-	// logLikelihood is the network's own support for the word, without the language model.
-	logLikelihood float64
+	hasDigit         bool
+	isKnown          bool
 }
 
 // measureEvidence decodes the frames of one word alone, so that the whole beam holds its rivals.
@@ -34,12 +37,20 @@ func (r *Recognizer) measureEvidence(frames [][]float64, classIndices []int) wor
 		}
 	}
 	posterior := min(max(matching/total, minRivalShare), 1-minRivalShare)
-	logLikelihood := computeLogLikelihood(foldFrames(frames, r.alphabet), encodeFolded(r.alphabet.formatText(classIndices)))
-	return wordEvidence{math.Log(posterior / (1 - posterior)), max(logLikelihood, minWordLogLikelihood)}
+	return wordEvidence{
+		posteriorLogOdds: math.Log(posterior / (1 - posterior)),
+		hasDigit:         strings.ContainsFunc(key, unicode.IsDigit),
+		isKnown:          r.model.containsWords(r.alphabet.formatText(classIndices)),
+	}
 }
 
 func (e wordEvidence) computeConfidence() float64 {
-	logOdds := confidenceIntercept + posteriorWeight*e.posteriorLogOdds + likelihoodWeight*e.logLikelihood
+	logOdds := confidenceIntercept + posteriorWeight*e.posteriorLogOdds
+	if e.hasDigit {
+		logOdds += digitWeight
+	} else if !e.isKnown {
+		logOdds += unknownWordWeight
+	}
 	return 1 / (1 + math.Exp(-logOdds))
 }
 

@@ -65,6 +65,14 @@ func (l *lexicon) getProbability(keys keyRange) float64 {
 	return float64(count) / float64(l.cumulativeCounts[len(l.keys)])
 }
 
+// containsWords reports whether every run of letters and digits of text is in the lexicon.
+func (l *lexicon) containsWords(text string) bool {
+	return !slices.ContainsFunc(frenchtext.FoldWords(text), func(key string) bool {
+		_, isKnown := slices.BinarySearch(l.keys, key)
+		return !isKnown
+	})
+}
+
 // restoreAccents respells each run of letters of text whose accents match no form in the lexicon.
 func (l *lexicon) restoreAccents(text string) string {
 	characters := []rune(text)

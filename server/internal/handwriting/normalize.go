@@ -14,13 +14,15 @@ const (
 	frameWidth                  = 4
 	backgroundRadius            = 10
 	minContrast                 = 0.08
-	inkThreshold                = 0.2
-	inkRange                    = 0.8
+	inkThreshold                = 0.12
+	inkRange                    = 0.65
 	minColumnMass               = 0.25
 	heightInDeviations          = 9
 	smoothingRadiusInDeviations = 10
 	minDeviation                = 1.0
-	pixelsPerCrossing           = 6.3
+	maxCenteringPasses          = 4
+	convergenceRatio            = 0.9
+	pixelsPerCrossing           = 7.3
 	crossingGain                = 3
 	minStretch, maxStretch      = 0.8, 2.4
 	coreTop, coreBottom         = 12, 20
@@ -42,7 +44,7 @@ func (l normalizedLine) getSourceColumn(frame int) int {
 	return min(max(l.left+offset, l.left), l.right)
 }
 
-// normalizeLine straightens and scales a line to about 9 pixels a character. It returns false
+// normalizeLine straightens and scales a line to about 10 pixels a character. It returns false
 // when source has no ink.
 func normalizeLine(source *image.Gray) (normalizedLine, bool) {
 	if source.Rect.Empty() {
@@ -136,16 +138,32 @@ func findCenterLine(columns plane) (centers []float64, deviation float64) {
 		totalMass += float64(masses.values[x])
 		totalMoment += float64(moments.values[x])
 	}
-	centroid := totalMoment / totalMass
-	centers = slices.Repeat([]float64{centroid}, columns.height)
-	radius := int(smoothingRadiusInDeviations*sumDeviations(columns, centers)/totalMass) + 1
-	masses = masses.filterRows(radius, filterSum, filterSum)
-	moments = moments.filterRows(radius, filterSum, filterSum)
-	for x := range centers {
-		// One unit of mass at the global centroid defines the centre of wide gaps.
-		centers[x] = (float64(moments.values[x]) + centroid) / (float64(masses.values[x]) + 1)
+	centers = slices.Repeat([]float64{totalMoment / totalMass}, columns.height)
+	deviation = sumDeviations(columns, centers) / totalMass
+	// A slope inflates the deviation and hence the radius, so a sloped line needs several passes.
+	for range maxCenteringPasses {
+		refineCenters(centers, masses, moments, int(smoothingRadiusInDeviations*deviation)+1)
+		previousDeviation := deviation
+		deviation = sumDeviations(columns, centers) / totalMass
+		if deviation > convergenceRatio*previousDeviation {
+			break
+		}
 	}
-	return centers, max(sumDeviations(columns, centers)/totalMass, minDeviation)
+	return centers, max(deviation, minDeviation)
+}
+
+// refineCenters moves each centre by the mean offset of the ink from centers around its column.
+func refineCenters(centers []float64, masses, moments plane, radius int) {
+	residuals := newPlane(len(centers), 1)
+	for x, center := range centers {
+		residuals.values[x] = moments.values[x] - masses.values[x]*float32(center)
+	}
+	residuals = residuals.filterRows(radius, filterSum, filterSum)
+	masses = masses.filterRows(radius, filterSum, filterSum)
+	for x := range centers {
+		// One more unit of mass leaves the centres of wide gaps where they are.
+		centers[x] += float64(residuals.values[x] / (masses.values[x] + 1))
+	}
 }
 
 func sumDeviations(columns plane, centers []float64) float64 {

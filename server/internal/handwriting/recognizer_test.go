@@ -101,6 +101,10 @@ func TestCursiveOnShadedRuledPaperIsReadWithItsAccents(t *testing.T) {
 	assert.Equal(t, "Réviser la leçon pour le contrôle", recognizeFile(t, "cursive-ruled.png").Text)
 }
 
+func TestSteeplySlopedLineIsRead(t *testing.T) {
+	assert.Equal(t, "apprendre la poésie et relire le chapitre", recognizeFile(t, "sloped.png").Text)
+}
+
 func TestWordOutsideTheLexiconSurvives(t *testing.T) {
 	assert.Equal(t, "exposé sur Zorglub", recognizeFile(t, "unknown-word.png").Text)
 }
