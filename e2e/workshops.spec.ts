@@ -1,7 +1,7 @@
 import { fetchStudySet, scheduleCard } from '@/dev/seed/chapters';
 import { EARTHQUAKES_LESSON } from '@/dev/seed/lessons';
 import { createTestStudent } from '@/dev/seed/test-accounts';
-import { createStudentWithChapter } from '@/tests/support/chapter-student';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';

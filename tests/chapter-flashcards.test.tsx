@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createChapter, scheduleCard } from '@/dev/seed/chapters';
 import { TRAVEL_LESSON } from '@/dev/seed/lessons';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
-import { createStudentWithChapter } from './support/chapter-student';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 

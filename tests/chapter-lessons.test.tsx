@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import type { SeedAccount } from '@/dev/seed/create-account';
 import { EARTHQUAKES_LESSON, FRACTIONS_LESSON } from '@/dev/seed/lessons';
 import { createTestStudent } from '@/dev/seed/test-accounts';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
-import { createStudentWithChapter } from './support/chapter-student';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 

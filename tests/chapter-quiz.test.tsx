@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FRACTIONS_LESSON } from '@/dev/seed/lessons';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
-import { createStudentWithChapter } from './support/chapter-student';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 

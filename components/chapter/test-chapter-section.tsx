@@ -37,7 +37,7 @@ export function TestChapterSection({ test }: { test: PlannerItem }): ReactElemen
             tone="ochre"
             title={t('link.createPredictiveTest')}
             subtitle={t('tiles.predictiveTest')}
-            onPress={() => router.push(`/predictive-tests/new?chapterId=${chapter.id}`)}
+            onPress={() => router.push(`/chapters/${chapter.id}/predictive-tests/new`)}
           />
         </ListGroup>
       ) : (

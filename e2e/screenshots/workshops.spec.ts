@@ -4,7 +4,7 @@ import { scheduleCard, seedChapters } from '@/dev/seed/chapters';
 import { FRACTIONS_LESSON, REVOLUTION_LESSON } from '@/dev/seed/lessons';
 import { seedPlanner } from '@/dev/seed/planner';
 import { createTestStudent } from '@/dev/seed/test-accounts';
-import { createStudentWithChapter } from '@/tests/support/chapter-student';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import { test } from '../support/fixtures';
 import { addPhoto } from '../support/scan-steps';

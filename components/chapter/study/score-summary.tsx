@@ -10,6 +10,7 @@ type ScoreSummaryProps = { score: number; total: number; message: string };
 
 const RING_SIZE = 168;
 const RING_STROKE_WIDTH = 14;
+const MAX_LARGE_FRACTION_LENGTH = 5;
 const GOOD_RATIO = 0.7;
 const FAIR_RATIO = 0.4;
 
@@ -23,16 +24,21 @@ function getRating(ratio: number): 'perfect' | 'good' | 'fair' | 'low' {
 export function ScoreSummary({ score, total, message }: ScoreSummaryProps): ReactElement {
   const { t } = useTranslation('study');
   const ratio = score / total;
+  const values = { score: score.toLocaleString('fr'), total: total.toLocaleString('fr') };
+  const fraction = `${values.score}/${values.total}`;
   return (
     <View style={styles.summary}>
       <ProgressRing
         value={ratio}
-        label={t('score', { score, total })}
+        label={t('score', values)}
         size={RING_SIZE}
         strokeWidth={RING_STROKE_WIDTH}
       >
-        <AppText variant={total < 100 ? 'display' : 'title'} maxFontSizeMultiplier={1}>
-          {`${score}/${total}`}
+        <AppText
+          variant={fraction.length > MAX_LARGE_FRACTION_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={1}
+        >
+          {fraction}
         </AppText>
       </ProgressRing>
       <AppText role="heading" variant="title" align="center" style={styles.title}>

@@ -60,7 +60,7 @@ export default function ChapterScreen(): ReactElement {
 
   function openWorkshop(workshop: Workshop): void {
     const hasNoCards = workshop === 'flashcards' && studySet.flashcards.length === 0;
-    if (workshop === 'predictiveTest') router.push(`/predictive-tests?chapterId=${id}`);
+    if (workshop === 'predictiveTest') router.push(`/chapters/${id}/predictive-tests`);
     else router.push(`/chapters/${id}/${hasNoCards ? 'cards' : workshop}`);
   }
 
