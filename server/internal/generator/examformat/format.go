@@ -22,6 +22,8 @@ const (
 	Ordering
 	Calculation
 	Problem
+	// Explanation asks for a few sentences, and WrittenAnswer for a paragraph or more.
+	Explanation
 	WrittenAnswer
 )
 

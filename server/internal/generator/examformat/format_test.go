@@ -54,7 +54,7 @@ var pastTests = []struct {
 	},
 	{
 		[]string{"histoire-vous-page-1", "histoire-vous-page-2"}, []float64{10, 12, 18}, 40, 120, examformat.VousImperative,
-		kindCounts{examformat.CourseQuestion: 4, examformat.Ordering: 1, examformat.WrittenAnswer: 1},
+		kindCounts{examformat.CourseQuestion: 3, examformat.Explanation: 1, examformat.Ordering: 1, examformat.WrittenAnswer: 1},
 	},
 	{
 		[]string{"francais-no-scale"}, []float64{0}, 20, 0, examformat.NoMood,

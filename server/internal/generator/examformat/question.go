@@ -84,8 +84,9 @@ func isStory(text string) bool {
 
 // readQuestions tells the questions of an exercise from its givens, options and shared instructions.
 func (exercise *exerciseText) readQuestions() Exercise {
+	const maxTitleWordCount = 5
 	title := exercise.heading.title
-	result := Exercise{Points: exercise.points, HasTitle: title != "" && !isPrompt(title) || strings.HasPrefix(title, "vrai")}
+	result := Exercise{Points: exercise.points, HasTitle: title != "" && len(strings.Fields(title)) <= maxTitleWordCount}
 	// lead is the text that the next items depend on: the title, a shared instruction, givens.
 	lead := title
 	entries := slices.DeleteFunc(slices.Clone(exercise.entries), isBonus)

@@ -62,14 +62,15 @@ func (mood Mood) Choose(withTu, withVous, neutral string) string {
 
 // instructionVerbs lists the verbs that open an instruction, by the kind of question that they suggest.
 var instructionVerbs = map[Kind]string{
-	CourseQuestion: `définir citer donner nommer indiquer rappeler énoncer dater préciser identifier expliquer décrire présenter
+	CourseQuestion: `définir citer donner nommer indiquer rappeler énoncer dater préciser identifier
 		relever repérer situer localiser légender traduire conjuguer réécrire écrire répondre dire justifier distinguer
-		caractériser interpréter comparer souligner proposer relier associer mettre`,
+		souligner proposer relier associer mettre`,
 	MultipleChoice: "cocher entourer choisir",
 	GapFill:        "compléter",
 	Ordering:       "remettre classer ranger ordonner",
 	Calculation: `calculer résoudre développer factoriser simplifier réduire effectuer déterminer exprimer convertir
 		démontrer déduire décomposer vérifier tracer construire dériver trouver`,
+	Explanation:   "expliquer décrire présenter caractériser interpréter comparer",
 	WrittenAnswer: "rédiger raconter montrer argumenter analyser commenter discuter imaginer résumer",
 }
 

@@ -36,6 +36,8 @@ func (source *itemSource) writeFactClaim(current fact.Fact) (item, bool) {
 	return source.formatClaim(trueClaim, falseClaim, formatCitation(current)), true
 }
 
+const trueOrFalseInstruction = "Vrai ou faux ?"
+
 // formatClaim asks about one of the two claims, at random.
 func (source *itemSource) formatClaim(trueClaim, falseClaim, explanation string) item {
 	claim, verdict := trueClaim, "Vrai"
@@ -47,7 +49,7 @@ func (source *itemSource) formatClaim(trueClaim, falseClaim, explanation string)
 		criteria = append(criteria, "La justification est correcte")
 	}
 	return item{
-		prompt:       "Vrai ou faux ?" + source.formatJustificationRequest() + "\n" + claim,
+		prompt:       trueOrFalseInstruction + source.formatJustificationRequest() + "\n" + claim,
 		workedAnswer: verdict + ".\n" + explanation,
 		criteria:     criteria,
 	}

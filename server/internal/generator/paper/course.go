@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"buvard/server/internal/generator/examformat"
 	"buvard/server/internal/generator/fact"
 	"buvard/server/internal/generator/grammar"
 )
@@ -13,7 +14,7 @@ import (
 var factKindsByVerb = map[string][]fact.Kind{
 	"définir": {fact.Definition}, "dater": {fact.Event}, "situer": {fact.Event},
 	"citer": {fact.Enumeration, fact.Relation}, "nommer": {fact.Actor, fact.Enumeration}, "identifier": {fact.Actor},
-	"expliquer": {fact.Cause, fact.Relation, fact.Thesis}, "énoncer": {fact.Property}, "rappeler": {fact.Property, fact.Definition},
+	"énoncer": {fact.Property}, "rappeler": {fact.Property, fact.Definition},
 	"traduire": {fact.Translation},
 }
 
@@ -21,7 +22,10 @@ var factKindsByVerb = map[string][]fact.Kind{
 func (source *itemSource) writeCourseQuestion(verb string) (item, bool) {
 	for _, isSuitable := range []func(fact.Fact) bool{
 		func(current fact.Fact) bool { return slices.Contains(factKindsByVerb[verb], current.Kind) },
-		func(current fact.Fact) bool { return current.Kind != fact.Note },
+		func(current fact.Fact) bool {
+			// A cause is kept for the explanations, when the teacher asks for some.
+			return current.Kind != fact.Note && (current.Kind != fact.Cause || source.format.KindCounts[examformat.Explanation] == 0)
+		},
 		func(fact.Fact) bool { return true },
 	} {
 		written, isWritten := source.takeFact(func(current fact.Fact) (item, bool) {
@@ -39,16 +43,13 @@ func (source *itemSource) writeCourseQuestion(verb string) (item, bool) {
 
 // wordCourseQuestion turns the fact's direct question into an instruction when the teacher's was one.
 func (source *itemSource) wordCourseQuestion(current fact.Fact, plannedVerb string) string {
-	article, term := grammar.SplitArticle(current.Term)
+	_, term := grammar.SplitArticle(current.Term)
 	_, listName, isListQuestion := strings.Cut(current.Question, "s sont les ")
 	switch {
 	case plannedVerb == "":
 		return current.Question
 	case current.Kind == fact.Definition:
-		name := grammar.Quote(term)
-		if strings.HasPrefix(article, "l") {
-			name = current.Term
-		}
+		name := "le terme " + grammar.Quote(grammar.Capitalize(term))
 		if verb := source.chooseVerb(plannedVerb, "définir", "donner", "rappeler"); verb != "définir" {
 			return source.conjugate(verb) + " la définition " + grammar.PrependWord("de", name) + "."
 		}
@@ -140,40 +141,4 @@ func formatOptions(options []string) string {
 		lines[index] = fmt.Sprintf("%c. %s", 'A'+index, option)
 	}
 	return strings.Join(lines, "\n")
-}
-
-func (source *itemSource) writeEssay(plannedVerb string) (item, bool) {
-	if len(source.themes) == 0 {
-		return item{}, false
-	}
-	// The subject whose sentences the other questions have given away least.
-	slices.SortStableFunc(source.themes, func(left, right fact.Theme) int {
-		return source.countUsed(left.Sentences) - source.countUsed(right.Sentences)
-	})
-	theme := source.themes[0]
-	source.themes = source.themes[1:]
-	subject := grammar.Quote(theme.Title)
-	instruction := source.conjugate("rédiger") + " un paragraphe organisé sur le sujet " + subject + "."
-	if verb := source.chooseVerb(plannedVerb, "rédiger", "expliquer", "présenter", "résumer"); verb != "rédiger" {
-		instruction = "En un paragraphe organisé, " + strings.ToLower(source.conjugate(verb)) + " l'essentiel du sujet " + subject + "."
-	}
-	var criteria []string
-	for index := range theme.Sentences {
-		criteria = append(criteria, fmt.Sprintf("L'idée %d du corrigé est présente", index+1))
-	}
-	return item{
-		prompt:       instruction + theme.FormatKeywordHint(source.conjugate("utiliser")),
-		workedAnswer: "Commence par une phrase qui annonce le sujet, puis développe ces idées :\n" + fact.FormatNumbered(theme.Sentences),
-		criteria:     append(criteria, "Le paragraphe est organisé, avec des phrases complètes"),
-	}, true
-}
-
-func (source *itemSource) countUsed(sentences []string) int {
-	count := 0
-	for _, sentence := range sentences {
-		if source.usedKeys[sentence] {
-			count++
-		}
-	}
-	return count
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"math/rand/v2"
 	"slices"
+	"strings"
 
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/computed"
@@ -90,6 +91,7 @@ func markExercises(exercises []exercise, format examformat.ExamFormat) []generat
 	var questions []generator.PredictiveQuestion
 	for exerciseIndex, exercisePoints := range splitPoints(format.TotalPoints, shares, format.UsesHalfPoints) {
 		current := exercises[exerciseIndex]
+		heading := formatHeading(format.HeadingWord, exerciseIndex+1, current)
 		var itemShares []share
 		for _, next := range current.items {
 			itemShares = append(itemShares, share{weight: next.weight, partCount: 1})
@@ -99,8 +101,11 @@ func markExercises(exercises []exercise, format examformat.ExamFormat) []generat
 			question := generator.PredictiveQuestion{
 				Prompt: next.prompt, Points: points, WorkedAnswer: next.workedAnswer, MarkingScheme: writeMarkingScheme(next.criteria, points),
 			}
-			if itemIndex == 0 && format.HeadingWord != "" {
-				question.Heading = formatHeading(format.HeadingWord, exerciseIndex+1, current)
+			if itemIndex == 0 {
+				question.Heading = heading
+			}
+			if strings.HasSuffix(heading, kindDescriptions[examformat.TrueOrFalse].title) {
+				question.Prompt = strings.TrimSpace(strings.TrimPrefix(question.Prompt, trueOrFalseInstruction))
 			}
 			questions = append(questions, question)
 		}
@@ -109,6 +114,9 @@ func markExercises(exercises []exercise, format examformat.ExamFormat) []generat
 }
 
 func formatHeading(headingWord string, number int, current exercise) string {
+	if headingWord == "" {
+		return ""
+	}
 	heading := fmt.Sprintf("%s %d", headingWord, number)
 	if !current.hasTitle {
 		return heading

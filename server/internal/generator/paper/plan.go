@@ -23,6 +23,7 @@ var kindDescriptions = map[examformat.Kind]kindDescription{
 	examformat.Ordering:       {"Repères", "des éléments à remettre dans l'ordre", 2},
 	examformat.Calculation:    {"Calculs", "des calculs", 2},
 	examformat.Problem:        {"Problème", "des problèmes", 3},
+	examformat.Explanation:    {"Explications", "des explications à rédiger", 3},
 	examformat.WrittenAnswer:  {"Réponse rédigée", "des réponses rédigées", 6},
 }
 

@@ -59,6 +59,7 @@ var substituteKinds = map[examformat.Kind][]examformat.Kind{
 	examformat.Ordering:       {examformat.CourseQuestion, examformat.Calculation, examformat.GapFill},
 	examformat.Calculation:    {examformat.Problem, examformat.CourseQuestion, examformat.GapFill},
 	examformat.Problem:        {examformat.Calculation, examformat.CourseQuestion, examformat.GapFill},
+	examformat.Explanation:    {examformat.Problem, examformat.CourseQuestion, examformat.Calculation, examformat.GapFill},
 	examformat.WrittenAnswer:  {examformat.Problem, examformat.CourseQuestion, examformat.Calculation, examformat.GapFill},
 }
 
@@ -84,6 +85,8 @@ func (source *itemSource) writeItemOfKind(kind examformat.Kind, verb string) (it
 		return source.takeFact(source.writeGap)
 	case examformat.Ordering:
 		return source.writeChronology()
+	case examformat.Explanation:
+		return source.writeExplanation()
 	case examformat.WrittenAnswer:
 		return source.writeEssay(verb)
 	}

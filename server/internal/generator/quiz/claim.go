@@ -24,9 +24,7 @@ func (writer *Writer) prepareClaim(current fact.Fact) (draft, func(option string
 	predicate, isWhoQuestion := strings.CutPrefix(current.Question, "Qui ")
 	switch {
 	case current.Kind == fact.Definition && !isClause(current.Answer):
-		return writer.draftTermQuestion(current), func(term string) string {
-			return "La définition " + grammar.Quote(current.Answer) + " est celle du terme " + grammar.Quote(term) + "."
-		}
+		return writer.draftMeaningQuestion(current), func(meaning string) string { return stateDefinition(current.Term, meaning) }
 	case current.Kind == fact.Event && current.GapSentence != "", current.Kind == fact.Figure:
 		return writer.listDrafts(current)[0], current.FillGapSentence
 	case current.Kind == fact.Event && current.Term != "" &&
@@ -44,4 +42,18 @@ func (writer *Writer) prepareClaim(current fact.Fact) (draft, func(option string
 		}
 	}
 	return draft{}, nil
+}
+
+// stateDefinition says "Une faille est une cassure…", or "Faille : cassure…" when an article is missing.
+func stateDefinition(term, meaning string) string {
+	termArticle, _ := grammar.SplitArticle(term)
+	meaningArticle, _ := grammar.SplitArticle(meaning)
+	if termArticle == "" || meaningArticle == "" {
+		return grammar.FormatSentence(formatTerm(term) + " : " + grammar.Decapitalize(meaning))
+	}
+	verb := " est "
+	if grammar.GetAgreement(term).IsPlural {
+		verb = " sont "
+	}
+	return grammar.FormatSentence(term + verb + grammar.Decapitalize(meaning))
 }

@@ -103,3 +103,12 @@ func TestClaimsDifferByTheAnswerAlone(t *testing.T) {
 	assert.Regexp(t, `^Selon .+, la peur fonde l'État\.$`, falseClaim)
 	assert.NotContains(t, falseClaim, "Hobbes")
 }
+
+func TestDefinitionClaimIsAPlainSentence(t *testing.T) {
+	writer, first := createWriter("SVT", "Une faille est une cassure profonde des roches. Un sismographe est un appareil qui enregistre les ondes.")
+
+	trueClaim, falseClaim, _ := writer.WriteClaims(first)
+
+	assert.Equal(t, "Une faille est une cassure profonde des roches.", trueClaim)
+	assert.Equal(t, "Une faille est un appareil qui enregistre les ondes.", falseClaim)
+}
