@@ -57,6 +57,43 @@ export function NewLoginField<Values extends FieldValues>({
   );
 }
 
+export function CurrentPasswordField<Values extends FieldValues>({
+  tone,
+  ...fieldProps
+}: AccountFieldProps<Values>): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <FormTextField
+      {...VERBATIM_INPUT_PROPS}
+      secureTextEntry
+      label={t('password.label')}
+      rules={{ required: t('password.required', { context: tone }) }}
+      autoComplete="current-password"
+      {...fieldProps}
+    />
+  );
+}
+
+export function ExistingLoginField<Values extends FieldValues>({
+  tone,
+  ...fieldProps
+}: AccountFieldProps<Values>): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <FormTextField
+      {...VERBATIM_INPUT_PROPS}
+      label={t('login.label')}
+      rules={{
+        validate: (login: string) => login.trim() !== '' || t('login.required', { context: tone }),
+      }}
+      maxLength={MAX_LOGIN_LENGTH}
+      inputMode="email"
+      autoComplete="username"
+      {...fieldProps}
+    />
+  );
+}
+
 export function NewPasswordField<Values extends FieldValues>({
   tone,
   ...fieldProps

@@ -3,7 +3,6 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_SUBJECTS_BY_GRADE } from '@/constants/subjects';
-import { MAX_SUBJECT_COUNT } from '@/lib/account/account-rules';
 import { getRoleTone } from '@/lib/account/role-tone';
 import type { SignUpRole, SignUpValues } from '@/lib/account/sign-up';
 
@@ -15,7 +14,7 @@ import {
 } from './account-fields';
 import { FormHeading } from './form-heading';
 import { GradePicker } from './grade-picker';
-import { SubjectListPicker } from './subject-list-picker';
+import { SubjectListField } from './subject-list-field';
 
 type StepProps = { form: UseFormReturn<SignUpValues> };
 
@@ -82,22 +81,7 @@ export function SubjectsStep({ form: { control } }: StepProps): ReactElement {
   return (
     <>
       <FormHeading title={t('signUp.subjects.title')} message={t('signUp.subjects.message')} />
-      <Controller
-        control={control}
-        name="subjects"
-        rules={{
-          required: t('subjects.required'),
-          validate: ({ length }) =>
-            length <= MAX_SUBJECT_COUNT || t('subjects.tooMany', { count: MAX_SUBJECT_COUNT }),
-        }}
-        render={({ field, fieldState }) => (
-          <SubjectListPicker
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <SubjectListField control={control} name="subjects" />
     </>
   );
 }
