@@ -1,5 +1,9 @@
 version: '2'
 
+run:
+  build-tags:
+    - faults
+
 linters:
   default: standard
   enable:

@@ -5,7 +5,7 @@ import { generatePredictiveTest, PAST_TEST_PHOTOS } from '@/dev/seed/predictive-
 import { addPhotos } from './support/photo-picker';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-import { createStudentWithChapter } from './support/workshop-steps';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 async function listTests(account, chapter) {
   const query = { chapter_id: chapter.id };
