@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '@/dev/seed/demo-accounts';
+import { EXPIRED_PARENT_CODE } from '@/dev/seed/parent-links';
 import { seedDemoData } from '@/dev/seed/seed-demo-data';
 
 import { DATA_DIRECTORY, getDatabaseUrl, loadEnvironmentFile, ROOT_DIRECTORY } from './environment';
@@ -45,6 +46,7 @@ Buvard is ready. Ctrl-C stops the app and the server.
   Browser      http://localhost:${expoPort}
   API          ${apiUrl}
   Photos       dev/samples/
+  Expired code ${EXPIRED_PARENT_CODE}
 
 Logins, all with the password "${DEMO_PASSWORD}":
 

@@ -6,6 +6,6 @@ export const DEMO_ACCOUNTS = {
   firstClassmate: { login: 'comete', description: 'student, for rankings and reports' },
   secondClassmate: { login: 'pixel', description: 'student, for rankings and reports' },
   thirdClassmate: { login: 'lune', description: 'student, for rankings and reports' },
-  parent: { login: 'parent', description: 'parent' },
+  parent: { login: 'parent', description: 'parent, linked to comete' },
   moderator: { login: 'moderation', description: 'moderator' },
 };

@@ -6,7 +6,9 @@ import { seedChapters } from './chapters';
 import { createAccount, createModerator, type SeedAccount } from './create-account';
 import { DEMO_ACCOUNTS } from './demo-accounts';
 import { seedLibrary } from './library';
+import { seedParentLinks } from './parent-links';
 import { seedPlanner } from './planner';
+import { seedProgress } from './progress';
 
 /** The empty student is created last, so its age tells whether a seed finished today. */
 async function isSeededToday({ databaseUrl }: ServerAddresses): Promise<boolean> {
@@ -33,21 +35,23 @@ export async function seedDemoData(
     createAccount(server, { login, display_name: displayName, time_zone: timeZone });
 
   const student = await createStudent(DEMO_ACCOUNTS.student, 'Plume');
-  const classmates = [
+  const classmates: [SeedAccount, ...SeedAccount[]] = [
     await createStudent(DEMO_ACCOUNTS.firstClassmate, 'Comète'),
     await createStudent(DEMO_ACCOUNTS.secondClassmate, 'Pixel'),
     await createStudent(DEMO_ACCOUNTS.thirdClassmate, 'Lune_42'),
   ];
-  await createAccount(server, {
+  const parent = await createAccount(server, {
     login: DEMO_ACCOUNTS.parent.login,
     role: 'parent',
-    display_name: 'Parent de Plume',
+    display_name: 'Maman',
   });
   const moderator = await createModerator(server, DEMO_ACCOUNTS.moderator.login);
 
   const today = toWallClock(new Date(), timeZone).date;
   await seedPlanner(student, today);
   await seedChapters(student, today);
+  await seedProgress(student, classmates, today);
+  await seedParentLinks(parent, classmates[0], today);
   await seedLibrary(student, classmates, moderator);
   await createStudent(DEMO_ACCOUNTS.emptyStudent, 'Nouveau');
 }

@@ -60,6 +60,12 @@ export class AuthSession {
     await this.startSession(await this.anonymousApi.request('post', '/auth/signup', { body }));
   }
 
+  async confirmPasswordReset(body: Schema<'PasswordResetConfirmation'>): Promise<void> {
+    await this.startSession(
+      await this.anonymousApi.request('post', '/auth/password-reset/confirm', { body }),
+    );
+  }
+
   /** Works offline too: the server then expires the unused session by itself. */
   async signOut(): Promise<void> {
     const account = await this.endSession();
