@@ -52,16 +52,17 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 		return nil, err
 	}
 	results := make([]*handwriting.Result, len(crops))
-	hasHandwriting := false
+	handwritingEvidence := 0
 	for index, printed := range readings {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
 		if !isCertain(printed) {
 			results[index] = new(reader.recognizer.RecognizeLine(crops[index]))
-			hasHandwriting = hasHandwriting || isClearHandwriting(printed, results[index])
+			handwritingEvidence += weighHandwriting(printed, results[index])
 		}
 	}
+	hasHandwriting := handwritingEvidence >= clearEvidence
 	for index, result := range results {
 		// Tesseract is overconfident on neat handwriting, so a page that shows some is all read twice.
 		if result == nil && hasHandwriting {

@@ -19,6 +19,10 @@ const (
 	// scriptMargin is the lead in confidence that handwriting is granted over a reading under
 	// printConfidence, and that print is granted on a page with no clear handwriting.
 	scriptMargin = 0.2
+	// minSymbolScore is the log-likelihood that keeps a printed "/3" from becoming "13".
+	minSymbolScore = -7
+	// clearEvidence is the sum of weighHandwriting from which a page has handwriting.
+	clearEvidence = 2
 	// minAgreementScore is the log-likelihood from which both recognisers read the same text.
 	minAgreementScore = -1
 )
@@ -28,12 +32,19 @@ func isCertain(printed Reading) bool {
 		!slices.ContainsFunc(printed.Words, func(word Word) bool { return word.Confidence < certainWordConfidence })
 }
 
-// isClearHandwriting reports whether the handwriting recogniser read a line well, and as something
-// else than Tesseract, which read it poorly.
-func isClearHandwriting(printed Reading, result *handwriting.Result) bool {
-	const minLength, minLead, maxScore = 5, 0.15, -4
-	return len(result.Text) >= minLength && printed.Confidence < printConfidence+minLead/2 &&
-		result.Confidence >= max(printed.Confidence+minLead, printConfidence-minLead) && result.ScoreText(printed.Text) < maxScore
+// weighHandwriting rates one line as evidence that its page has handwriting. The handwriting
+// recogniser must read it well, and as something else than Tesseract does.
+func weighHandwriting(printed Reading, result *handwriting.Result) int {
+	const minLength, minLead, maxScore = 5, 0.15, -3
+	switch {
+	case len(result.Text) < minLength || result.ScoreText(printed.Text) > maxScore:
+		return 0
+	case printed.Confidence < printConfidence && result.Confidence >= max(printed.Confidence+minLead, printConfidence-minLead):
+		return clearEvidence
+	case result.Confidence > max(printed.Confidence, certainLineConfidence):
+		return 1
+	}
+	return 0
 }
 
 // chooseReading returns the more credible of two readings of one crop. cropLeft is the first column
@@ -56,8 +67,10 @@ func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pa
 		return printed
 	}
 	chosen := mergeWords(printed, written)
-	isSameText := looksPrinted && result.ScoreText(printed.Text) >= minAgreementScore
-	if !isSameText && written.Confidence+advantage > printed.Confidence {
+	score := result.ScoreText(printed.Text)
+	isSameText := looksPrinted && score >= minAgreementScore
+	isMark := strings.HasPrefix(printed.Text, "/") && score >= minSymbolScore
+	if !isSameText && !isMark && written.Confidence+advantage > printed.Confidence {
 		chosen = written
 	}
 	chosen.Handwriting = result

@@ -156,3 +156,15 @@ func TestDegeneratePhotosHaveNoLines(t *testing.T) {
 		assert.Empty(t, findLines(NewPage(NewBlankImage(image.Rectangle{Max: size}))), "size %v", size)
 	}
 }
+
+func TestDottedAnswerLineIsNotPartOfTheAnswer(t *testing.T) {
+	t.Parallel()
+	sheet := rastertest.NewSheet(t, color.White)
+	sheet.Write(80, 200, color.Black, "la lave")
+	for x := 150; x < 600; x += 6 {
+		sheet.Fill(image.Rect(x, 199, x+2, 201), color.Black)
+	}
+	page := NewPage(sheet)
+	box := page.LocateInPhoto(findLines(page)[0].Bounds)
+	require.Less(t, box.X+box.Width, 148.0/rastertest.Width)
+}

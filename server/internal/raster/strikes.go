@@ -12,8 +12,8 @@ const (
 	minStrikePercent = 55
 	// minCrossedShare is the share of a strike-through that has letters above it, and below it.
 	minCrossedShare = 0.18
-	// minBareShare is the share that has neither. Blurred small print is dark all along its middle.
-	minBareShare = 0.15
+	// minBareShare is the share that has paper on both sides. Blurred small print is dark all along its middle.
+	minBareShare = 0.12
 	// minCrossedOutShare is the share of a line that strikes must cover to cancel all of it.
 	minCrossedOutShare = 0.85
 )
@@ -25,7 +25,7 @@ var strikeSlopes = []float64{0, -0.015, 0.015, -0.035, 0.035, -0.06, 0.06, -0.1,
 func EraseStruckWords(ink *image.Gray, line TextLine) (hasWriting bool) {
 	area := ink.SubImage(line.Bounds).(*image.Gray)
 	peakDarkness := white - computeHistogram(area).findQuantile(0.1, white-minInkDarkness)
-	search := strikeSearch{area: area, maxLevel: uint8(white - peakDarkness*minStrikePercent/100), textHeight: line.TextHeight}
+	search := strikeSearch{area: area, minDarkness: peakDarkness * minStrikePercent / 100, textHeight: line.TextHeight}
 	isStruck := make([]bool, line.Bounds.Dx())
 	for _, slope := range strikeSlopes {
 		reach := line.TextHeight/2 + int(math.Abs(slope)*float64(line.Bounds.Dx())/2)
@@ -46,15 +46,18 @@ func EraseStruckWords(ink *image.Gray, line TextLine) (hasWriting bool) {
 // strikeSearch follows straight paths across the ink of one line.
 type strikeSearch struct {
 	area *image.Gray
-	// maxLevel is the brightest level that counts as a stroke.
-	maxLevel   uint8
-	textHeight int
+	// minDarkness is the darkness that counts as a stroke.
+	minDarkness int
+	textHeight  int
 }
 
-// isInk takes a column of the line and a row of the page.
-func (search strikeSearch) isInk(x, y int) bool {
+// getDarkness takes a column of the line and a row of the page. It is 0 outside the line.
+func (search strikeSearch) getDarkness(x, y int) int {
 	bounds := search.area.Rect
-	return y >= bounds.Min.Y && y < bounds.Max.Y && search.area.Pix[(y-bounds.Min.Y)*search.area.Stride+x] <= search.maxLevel
+	if y < bounds.Min.Y || y >= bounds.Max.Y {
+		return 0
+	}
+	return white - int(search.area.Pix[(y-bounds.Min.Y)*search.area.Stride+x])
 }
 
 // markStrikes marks the columns where the path from firstRow follows a strike-through.
@@ -63,7 +66,7 @@ func (search strikeSearch) markStrikes(isStruck []bool, firstRow, slope float64)
 	getRow := func(x int) int { return int(firstRow + slope*float64(x)) }
 	start := 0
 	for x := 0; x <= len(isStruck); x++ {
-		if x < len(isStruck) && search.isInk(x, getRow(x)) {
+		if x < len(isStruck) && search.getDarkness(x, getRow(x)) >= search.minDarkness {
 			continue
 		}
 		if x-start >= max(minLength, minStrikeLength*search.textHeight) && search.crossesLetters(start, x, getRow) {
@@ -81,14 +84,14 @@ func (search strikeSearch) crossesLetters(left, right int, getRow func(x int) in
 	offset := clearance + search.textHeight/8
 	var aboveCount, belowCount, bareCount float64
 	for x := left; x < right; x++ {
-		isAbove, isBelow := search.isInk(x, getRow(x)-offset), search.isInk(x, getRow(x)+offset)
-		if isAbove {
+		above, below := search.getDarkness(x, getRow(x)-offset), search.getDarkness(x, getRow(x)+offset)
+		if above >= search.minDarkness {
 			aboveCount++
 		}
-		if isBelow {
+		if below >= search.minDarkness {
 			belowCount++
 		}
-		if !isAbove && !isBelow {
+		if 3*max(above, below) < search.minDarkness {
 			bareCount++
 		}
 	}

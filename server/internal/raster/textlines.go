@@ -57,7 +57,7 @@ func FindTextLines(ink *image.Gray) []TextLine {
 	}
 	components = removeRuleResidue(components, ink)
 	allStrokes := drawMask(ink.Rect, components, edgeWidth)
-	components = slices.DeleteFunc(components, isClutter)
+	components = slices.DeleteFunc(removeDotLeaders(components), isClutter)
 	scale := measureTextScale(components)
 	if scale == 0 {
 		return nil

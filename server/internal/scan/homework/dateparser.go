@@ -245,7 +245,8 @@ func introducesDate(before []token) bool {
 	if last == "rendre" {
 		return true
 	}
-	isAnnouncement := slices.ContainsFunc(before, func(word token) bool { return isTestWord(word.folded) }) &&
+	const maxAnnouncementLength = 6
+	isAnnouncement := len(before) <= maxAnnouncementLength && slices.ContainsFunc(before, func(word token) bool { return isTestWord(word.folded) }) &&
 		!slices.ContainsFunc(before, func(word token) bool { return isFollowUpWord(word.folded) })
 	return isAnnouncement && !slices.Contains([]string{"sur", "cours", "lecon", "le", "de", "du"}, last)
 }

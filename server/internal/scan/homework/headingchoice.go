@@ -25,7 +25,7 @@ const (
 // correctHeading reads a handwritten heading again as a whole date. The weekday, the number and the
 // month then check each other, and a misread digit alone no longer decides.
 func correctHeading(fragment ocr.Fragment, today time.Time) ocr.Fragment {
-	if fragment.Handwriting == nil || len(fragment.Words) > maxHeadingWordCount || !mayBeHeading(fragment) {
+	if fragment.Handwriting == nil || len(fragment.Words) > maxHeadingWordCount || !mayBeHeading(fragment, today) {
 		return fragment
 	}
 	choices := listHeadingChoices(today)
@@ -48,10 +48,10 @@ func correctHeading(fragment ocr.Fragment, today time.Time) ocr.Fragment {
 
 // mayBeHeading reports whether a fragment starts like a date, and is not a sure one without digits,
 // such as "pour jeudi", or a printed one whose parts already agree.
-func mayBeHeading(fragment ocr.Fragment) bool {
+func mayBeHeading(fragment ocr.Fragment, today time.Time) bool {
 	const minOpeningScore = -8
 	parsed, isHeading := parseHeading(fragment.Text)
-	isPrintedInFull := !fragment.IsHandwritten && parsed.date.hasWeekday && !strings.Contains(fragment.Text, "/")
+	isPrintedInFull := !fragment.IsHandwritten && parsed.date.hasWeekday && !(calendar{today: today}).resolve(parsed.date, "").isGuessed
 	if isHeading && parsed.rest == "" && ((parsed.date.day == 0 && fragment.Confidence >= maxDoubtfulConfidence) || isPrintedInFull) {
 		return false
 	}

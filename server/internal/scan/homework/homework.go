@@ -8,6 +8,7 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
@@ -76,11 +77,17 @@ func parseEntries(finder subjectFinder, fragments []ocr.Fragment, pageWidth int)
 	return entries
 }
 
-// isDecoration reports whether an entry is a printed title, quotation or footer, or a subject of a
+// isDecoration reports whether an entry is a stain, a printed title, quotation or footer, or a subject of a
 // pre-printed list with nothing beside it.
 func isDecoration(candidate *entry) bool {
 	isHandwritten := slices.ContainsFunc(candidate.lines, func(line textLine) bool { return line.IsHandwritten })
 	if strings.HasPrefix(candidate.lines[0].Text, "«") && candidate.subject.Name == "" {
+		return true
+	}
+	// A stain reads as two or three doubtful letters, which is not a line of writing.
+	const maxStainLength = 3
+	if first := candidate.lines[0]; len(candidate.lines) == 1 && utf8.RuneCountInString(first.Text) <= maxStainLength &&
+		first.Confidence < scan.FlagThreshold && first.Bounds.Dx() < maxStainLength*first.Bounds.Dy() {
 		return true
 	}
 	if candidate.title == "" {

@@ -62,6 +62,7 @@ func TestLongTitleIsCutAfterAWord(t *testing.T) {
 func TestUnrelatedPagesHaveNoRows(t *testing.T) {
 	for name, page := range map[string]string{
 		"prose":        "Le marché du village\nChaque samedi, on y entend parler\nfrançais et italien.",
+		"history":      "L'histoire de ce marché est longue. Un contrôle des poids avait lieu chaque lundi.",
 		"menu":         "Lundi 11 janvier\nEntrée : carottes râpées\nPlat : poulet",
 		"lesson":       "Histoire : la Révolution\nEn 1789, le royaume est en crise.",
 		"blank agenda": "Mardi 19 janvier          Marius\n\n« Le savoir est une richesse. »",
