@@ -1,45 +1,62 @@
 package raster
 
-const (
-	maxDotSide = 7
-	// maxDotPitch is the largest distance between the starts of two dots of a leader.
-	maxDotPitch = 18
-	// minLeaderDotCount is more than an ellipsis has.
-	minLeaderDotCount = 6
+import (
+	"image"
+	"slices"
 )
 
-// removeDotLeaders drops the rows of dots on which a worksheet's answers are written.
+const (
+	maxDotSide = 7
+	// maxDotPitch and maxDotOffset bound the horizontal and vertical steps between two dots.
+	maxDotPitch  = 18
+	maxDotOffset = 2
+	// minLeaderDotCount is more than an ellipsis has.
+	minLeaderDotCount = 6
+	// leaderReach is how far a leader may run under an answer, showing only between its words.
+	leaderReach = 500
+)
+
+// removeDotLeaders drops the rows of dots on which a worksheet's answers are written. components
+// is ordered by top edge.
 func removeDotLeaders(components []Component) []Component {
-	isDot := func(component Component) bool { return max(component.Bounds.Dx(), component.Bounds.Dy()) <= maxDotSide }
-	var dots []int
-	for index, component := range components {
+	var dots []image.Rectangle
+	for _, component := range components {
 		if isDot(component) {
-			dots = append(dots, index)
+			dots = append(dots, component.Bounds)
 		}
 	}
-	// components is ordered by top edge, so the dots of one leader are near each other in dots.
-	leaders := newDisjointSets(len(components))
-	for position, index := range dots {
-		dot := components[index].Bounds
-		for _, otherIndex := range dots[position+1:] {
-			other := components[otherIndex].Bounds
-			if other.Min.Y-dot.Min.Y > 2 {
-				break
+	leaders := findLeaders(dots)
+	return slices.DeleteFunc(components, func(component Component) bool {
+		return isDot(component) && slices.ContainsFunc(leaders, component.Bounds.In)
+	})
+}
+
+func isDot(component Component) bool {
+	return max(component.Bounds.Dx(), component.Bounds.Dy()) <= maxDotSide
+}
+
+// findLeaders returns the area that each long row of dots may cover.
+func findLeaders(dots []image.Rectangle) []image.Rectangle {
+	rows := newDisjointSets(len(dots))
+	for index, dot := range dots {
+		for other := index + 1; other < len(dots) && dots[other].Min.Y-dot.Min.Y <= maxDotOffset; other++ {
+			if abs(dots[other].Min.X-dot.Min.X) <= maxDotPitch {
+				rows.join(index, other)
 			}
-			if abs(other.Min.X-dot.Min.X) <= maxDotPitch {
-				leaders.join(index, otherIndex)
-			}
 		}
 	}
-	dotCounts := make([]int, len(components))
-	for _, index := range dots {
-		dotCounts[leaders.findRoot(index)]++
+	dotCounts, bounds := make([]int, len(dots)), make([]image.Rectangle, len(dots))
+	for index, dot := range dots {
+		root := rows.findRoot(index)
+		dotCounts[root]++
+		bounds[root] = bounds[root].Union(dot)
 	}
-	kept := make([]Component, 0, len(components))
-	for index, component := range components {
-		if dotCounts[leaders.findRoot(index)] < minLeaderDotCount {
-			kept = append(kept, component)
+	var leaders []image.Rectangle
+	margin := image.Pt(leaderReach, maxDotOffset)
+	for root, dotCount := range dotCounts {
+		if dotCount >= minLeaderDotCount {
+			leaders = append(leaders, image.Rectangle{Min: bounds[root].Min.Sub(margin), Max: bounds[root].Max.Add(margin)})
 		}
 	}
-	return kept
+	return leaders
 }

@@ -3,7 +3,6 @@ package homework
 import (
 	"fmt"
 	"slices"
-	"strings"
 	"time"
 
 	"buvard/server/internal/frenchtext"

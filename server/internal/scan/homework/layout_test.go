@@ -228,3 +228,11 @@ func TestDateUnderAnEntryBelongsToIt(t *testing.T) {
 		"2027-01-14|Mathématiques|homework|ex 3 p 12",
 		"2027-01-12|SVT|homework|lire p 40")
 }
+
+func TestShortCellUnderACentredHeaderStaysInItsColumn(t *testing.T) {
+	requireRows(t, `
+       Matière           Date                  Devoirs
+
+SES                     15/01     Ex 3`,
+		"2027-01-15|SES|homework|Ex 3")
+}

@@ -91,13 +91,13 @@ func (t table) getColumn(kind columnKind) *tableColumn {
 func (t table) addCell(fragment ocr.Fragment) {
 	measureOverlap := func(column *tableColumn) int {
 		header := column.header.Bounds
-		overlap := min(header.Max.X, fragment.Bounds.Max.X) - max(header.Min.X, fragment.Bounds.Min.X)
-		if overlap < 0 && column.kind == taskColumn && fragment.Bounds.Min.X < header.Min.X {
-			return -1
-		}
-		return overlap
+		return min(header.Max.X, fragment.Bounds.Max.X) - max(header.Min.X, fragment.Bounds.Min.X)
 	}
 	column := slices.MaxFunc(t.columns, func(left, right *tableColumn) int { return measureOverlap(left) - measureOverlap(right) })
+	next := slices.IndexFunc(t.columns, func(other *tableColumn) bool { return other.header.Bounds.Min.X > fragment.Bounds.Min.X })
+	if measureOverlap(column) <= 0 && next >= 0 {
+		column = t.columns[next]
+	}
 	column.cells = append(column.cells, fragment)
 }
 
