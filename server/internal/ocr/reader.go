@@ -51,28 +51,38 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 	if err != nil {
 		return nil, err
 	}
-	results := make([]*handwriting.Result, len(crops))
-	handwritingEvidence := 0
-	for index, printed := range readings {
-		if err := ctx.Err(); err != nil {
-			return nil, err
-		}
-		if !isCertain(printed) {
-			results[index] = new(reader.recognizer.RecognizeLine(crops[index]))
-			handwritingEvidence += weighHandwriting(printed, results[index])
-		}
+	results, evidence, err := reader.recognizeHandwriting(ctx, crops, readings)
+	if err != nil {
+		return nil, err
 	}
-	hasHandwriting := handwritingEvidence >= clearEvidence
 	for index, result := range results {
-		// Tesseract is overconfident on neat handwriting, so a page that shows some is all read twice.
-		if result == nil && hasHandwriting {
-			result = new(reader.recognizer.RecognizeLine(crops[index]))
-		}
 		if result != nil {
-			readings[index] = chooseReading(readings[index], result, crops[index].Rect.Min.X, hasHandwriting)
+			readings[index] = chooseReading(readings[index], result, crops[index].Rect.Min.X, evidence >= clearEvidence)
 		}
 	}
 	return readings, nil
+}
+
+// recognizeHandwriting reads again the lines that Tesseract is unsure of, and sums the evidence that
+// they are handwritten. Tesseract is overconfident on a neat hand, so with any evidence it reads
+// the other lines too. The result of a line that it skips is nil.
+func (reader *Reader) recognizeHandwriting(ctx context.Context, crops []*image.Gray, printed []Reading) (results []*handwriting.Result, evidence int, err error) {
+	results = make([]*handwriting.Result, len(crops))
+	for _, certainty := range []bool{false, true} {
+		for index, crop := range crops {
+			if err := ctx.Err(); err != nil {
+				return nil, 0, err
+			}
+			if isCertain(printed[index]) == certainty {
+				results[index] = new(reader.recognizer.RecognizeLine(crop))
+				evidence += weighHandwriting(printed[index], results[index])
+			}
+		}
+		if evidence == 0 {
+			break
+		}
+	}
+	return results, evidence, nil
 }
 
 // NewReading joins words into a Reading whose confidence is their mean, weighted by their length.

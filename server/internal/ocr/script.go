@@ -41,7 +41,7 @@ func weighHandwriting(printed Reading, result *handwriting.Result) int {
 		return 0
 	case printed.Confidence < printConfidence && result.Confidence >= max(printed.Confidence+minLead, printConfidence-minLead):
 		return clearEvidence
-	case result.Confidence > max(printed.Confidence, certainLineConfidence):
+	case result.Confidence > max(printed.Confidence, certainWordConfidence):
 		return 1
 	}
 	return 0
@@ -50,6 +50,9 @@ func weighHandwriting(printed Reading, result *handwriting.Result) int {
 // chooseReading returns the more credible of two readings of one crop. cropLeft is the first column
 // of the crop, from which Word.Left counts.
 func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pageHasHandwriting bool) Reading {
+	if len(result.Words) == 0 {
+		return printed
+	}
 	words := make([]Word, len(result.Words))
 	for index, word := range result.Words {
 		words[index] = Word{Text: word.Text, Confidence: word.Confidence, Left: word.Left - cropLeft, Right: word.Right - cropLeft}
@@ -62,9 +65,6 @@ func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pa
 	}
 	if !pageHasHandwriting {
 		advantage -= scriptMargin
-	}
-	if len(words) == 0 {
-		return printed
 	}
 	chosen := mergeWords(printed, written)
 	score := result.ScoreText(printed.Text)
@@ -82,7 +82,12 @@ func chooseReading(printed Reading, result *handwriting.Result, cropLeft int, pa
 func mergeWords(printed, written Reading) Reading {
 	const minReplacementConfidence = 0.97
 	words := slices.Clone(printed.Words)
-	for index, word := range words {
+	for index := range words {
+		// Tesseract's word boxes can be off by a letter, which matters to ScoreWords.
+		if len(written.Words) == len(words) {
+			words[index].Left, words[index].Right = written.Words[index].Left, written.Words[index].Right
+		}
+		word := words[index]
 		otherIndex := slices.IndexFunc(written.Words, word.coincidesWith)
 		if otherIndex < 0 {
 			continue

@@ -16,16 +16,16 @@ func newGray(width, height int) *image.Gray {
 // NewBlankImage returns a white image with the given bounds.
 func NewBlankImage(bounds image.Rectangle) *image.Gray {
 	blank := image.NewGray(bounds)
-	fillRectangle(blank, bounds, white)
+	fillWhite(blank, bounds)
 	return blank
 }
 
-func fillRectangle(target *image.Gray, area image.Rectangle, level uint8) {
+func fillWhite(target *image.Gray, area image.Rectangle) {
 	area = area.Intersect(target.Rect)
 	for y := area.Min.Y; y < area.Max.Y; y++ {
 		row := target.Pix[target.PixOffset(area.Min.X, y):][:area.Dx()]
 		for x := range row {
-			row[x] = level
+			row[x] = white
 		}
 	}
 }

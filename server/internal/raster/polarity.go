@@ -41,7 +41,7 @@ func findLightText(gray *image.Gray) *image.Gray {
 	isLight := compareStrokesWithMedian(samples)
 	for _, banner := range findBanners(samples) {
 		if hasLightStrokes(samples.SubImage(banner.Inset(1)).(*image.Gray)) {
-			fillRectangle(isLight, banner, white)
+			fillWhite(isLight, banner)
 		}
 	}
 	return isLight

@@ -21,7 +21,7 @@ func drawMask(bounds image.Rectangle, components []Component, radius int) *image
 	mask := image.NewGray(bounds)
 	for _, component := range components {
 		for _, run := range component.Runs {
-			fillRectangle(mask, image.Rect(run.Left, run.Y, run.Right, run.Y+1), white)
+			fillWhite(mask, image.Rect(run.Left, run.Y, run.Right, run.Y+1))
 		}
 	}
 	mask = dilateGray(mask, radius, radius)

@@ -37,7 +37,7 @@ func EraseStruckWords(ink *image.Gray, line TextLine) (hasWriting bool) {
 	for x, isColumnStruck := range isStruck {
 		if isColumnStruck {
 			struckCount++
-			fillRectangle(line.Image, image.Rect(x, 0, x+1, line.Bounds.Dy()), white)
+			fillWhite(line.Image, image.Rect(x, 0, x+1, line.Bounds.Dy()))
 		}
 	}
 	return float64(struckCount) < minCrossedOutShare*float64(len(isStruck))

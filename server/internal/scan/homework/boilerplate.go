@@ -63,7 +63,7 @@ func removeBoilerplate(finder subjectFinder, column []ocr.Fragment) []ocr.Fragme
 		for index, fragment := range row {
 			isApart := index == 0 || fragment.Bounds.Min.X-row[index-1].Bounds.Max.X > bounds.Dx()/5
 			isFarRight := 10*(fragment.Bounds.Min.X-bounds.Min.X) > 7*bounds.Dx()
-			if !isBoilerplate(fragment) && !(isApart && isFarRight && isSideNote(finder, fragment)) {
+			if isLabel := isApart && isFarRight && isSideNote(finder, fragment); !isLabel && !isBoilerplate(fragment) {
 				kept = append(kept, fragment)
 			}
 		}

@@ -194,7 +194,7 @@ func parseHeading(text string) (heading, bool) {
 		tokens = tokens[1:]
 	}
 	date, tokenCount := parseDate(tokens)
-	if tokenCount == 0 || !(date.isComplete() || (result.hasPreposition && date.day != 0)) {
+	if isLoneDay := result.hasPreposition && date.day != 0; !date.isComplete() && !isLoneDay {
 		return heading{}, false
 	}
 	result.date, result.rest = date, trimSeparators(text[tokens[tokenCount-1].end:])

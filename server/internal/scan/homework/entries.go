@@ -132,7 +132,7 @@ func (parser *entryParser) opensEntry(line textLine, found label) bool {
 		return true
 	}
 	isWrapped := parser.isMidSentence(line) || parser.isIndented(line)
-	if found.isKnown && found.isMarked && found.rest != "" && !(found.isGuessed && isWrapped) {
+	if found.isKnown && found.isMarked && found.rest != "" && (!found.isGuessed || !isWrapped) {
 		return true
 	}
 	if found.isGuessed && parser.current.title == "" {

@@ -61,7 +61,7 @@ func mayBeHeading(fragment ocr.Fragment, today time.Time) bool {
 	for weekday := time.Monday; weekday <= time.Saturday; weekday++ {
 		openings = append(openings, frenchtext.FormatWeekday(weekday))
 	}
-	return slices.ContainsFunc(openings, func(opening string) bool {
+	return isHeading || slices.ContainsFunc(openings, func(opening string) bool {
 		return fragment.ScoreWords(opening, fragment.Words[:1]) > minOpeningScore
 	})
 }
