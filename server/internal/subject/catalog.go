@@ -9,7 +9,8 @@ type definition struct {
 	printed string
 }
 
-var lessonDefinitions = []definition{
+// commonDefinitions are the subjects that most students take.
+var commonDefinitions = []definition{
 	{"Français", "Fr|Franç|Frs", "Fran|Fra|Franc|Fçs|Fçais|Lettres|Lettres modernes"},
 	{"Mathématiques", "Maths|Math", "Mathématique|Mathém|Mat"},
 	{
@@ -45,10 +46,14 @@ var lessonDefinitions = []definition{
 		"SES", "Éco",
 		"Sciences économiques et sociales|Sc. écono.& sociales|Sciences éco|Sc. éco|Économie|Sciences économiques",
 	},
+}
+
+// rareDefinitions are the subjects of one grade, and the options.
+var rareDefinitions = []definition{
 	{"SNT", "", "Sciences numériques et technologie|Sc.numériq.technol.|Sciences numériques"},
 	{"NSI", "", "Numérique et sciences informatiques|Numérique sc.inform.|Numérique sciences informatiques"},
 	{"Philosophie", "Philo", ""},
-	{"Enseignement scientifique", "Ens. sci|Ens. scientifique", "Enseign.scientifique|Ens. sc|ES"},
+	{"Enseignement scientifique", "Ens. sci|Ens. scientifique", "Enseign.scientifique|Ens. sc"},
 	{
 		"HGGSP", "Géopo",
 		"Histoire-géographie, géopolitique et sciences politiques|Hist.géo.géopol.s.p.|Géopolitique",

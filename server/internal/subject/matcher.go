@@ -42,6 +42,8 @@ type Match struct {
 type Spelling struct {
 	Text  string
 	Match Match
+	// IsExpected is true for a subject of the student's list or, without a list, a common one.
+	IsExpected bool
 }
 
 type alias struct {
@@ -58,7 +60,7 @@ type Matcher struct {
 // NewMatcher returns a Matcher for a student's subject list, which may be empty.
 func NewMatcher(studentSubjects []string) *Matcher {
 	matcher := &Matcher{}
-	for _, lesson := range lessonDefinitions {
+	for _, lesson := range slices.Concat(commonDefinitions, rareDefinitions) {
 		matcher.addDefinition(lesson, true)
 	}
 	for _, nonLesson := range nonLessonDefinitions {
@@ -73,7 +75,17 @@ func NewMatcher(studentSubjects []string) *Matcher {
 		renamed[name] = true
 		matcher.addStudentSubject(name)
 	}
+	for index, spelling := range matcher.spellings {
+		matcher.spellings[index].IsExpected = isExpected(spelling.Match, studentSubjects)
+	}
 	return matcher
+}
+
+func isExpected(match Match, studentSubjects []string) bool {
+	if len(studentSubjects) > 0 {
+		return !match.IsLesson || slices.Contains(studentSubjects, match.Name)
+	}
+	return !slices.ContainsFunc(rareDefinitions, func(rare definition) bool { return rare.name == match.Name })
 }
 
 func (matcher *Matcher) addDefinition(entry definition, isLesson bool) {

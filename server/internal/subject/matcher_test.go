@@ -97,3 +97,11 @@ func TestEverySpellingMatchesItsOwnSubject(t *testing.T) {
 func TestUnknownSubjectIsKeptAsText(t *testing.T) {
 	assert.Equal(t, "Atelier cinéma", subject.FormatUnknown(" ATELIER  CINÉMA :"))
 }
+
+func TestOnlyTheStudentSubjectsAreExpected(t *testing.T) {
+	for _, spelling := range subject.NewMatcher([]string{"SNT"}).ListSpellings() {
+		if spelling.Match.IsLesson {
+			assert.Equal(t, spelling.Match.Name == "SNT", spelling.IsExpected, spelling.Text)
+		}
+	}
+}

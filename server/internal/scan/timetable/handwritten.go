@@ -20,6 +20,8 @@ const (
 	unlistedPenaltyPerLetter = 1.0
 	// scoreTemperature softens the recogniser's scores, which are overconfident on unseen hands.
 	scoreTemperature = 1.5
+	// unexpectedPenalty decides between SVT and SNT by the subjects that the student takes.
+	unexpectedPenalty = 3.0
 	// minChoiceProbability is the probability under which the best candidate is not even proposed.
 	minChoiceProbability   = 0.2
 	minSureProbability     = 0.6
@@ -32,6 +34,8 @@ var leadingRoomPattern = regexp.MustCompile(`^\d{2,3}`)
 type choice[Value comparable] struct {
 	value Value
 	text  string
+	// penalty lowers the score of a value that is unlikely whatever the writing.
+	penalty float64
 }
 
 // chooseValue returns the value that a handwritten line most probably shows, with that probability.
@@ -45,7 +49,7 @@ func chooseValue[Value comparable](written line, choices []choice[Value]) (best 
 	total := math.Exp(-(unlistedPenalty + unlistedPenaltyPerLetter*float64(letterCount)) / scoreTemperature)
 	bestWeight := 0.0
 	for _, candidate := range choices {
-		weight := math.Exp(written.Handwriting.ScoreText(candidate.text) / scoreTemperature)
+		weight := math.Exp((written.Handwriting.ScoreText(candidate.text) - candidate.penalty) / scoreTemperature)
 		total += max(weight-weights[candidate.value], 0)
 		weights[candidate.value] = max(weight, weights[candidate.value])
 		if weight > bestWeight {
@@ -58,7 +62,7 @@ func chooseValue[Value comparable](written line, choices []choice[Value]) (best 
 func readHandwrittenWeekday(header line) (time.Weekday, bool) {
 	var choices []choice[time.Weekday]
 	for weekday := time.Monday; weekday <= time.Saturday; weekday++ {
-		choices = append(choices, choice[time.Weekday]{weekday, frenchtext.FormatWeekday(weekday)})
+		choices = append(choices, choice[time.Weekday]{value: weekday, text: frenchtext.FormatWeekday(weekday)})
 	}
 	weekday, probability := chooseValue(header, choices)
 	return weekday, probability >= minSureProbability
@@ -76,9 +80,14 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 	}
 	var choices []choice[subject.Match]
 	for _, spelling := range matcher.ListSpellings() {
-		choices = append(choices, choice[subject.Match]{spelling.Match, spelling.Text})
+		listed := choice[subject.Match]{value: spelling.Match, text: spelling.Text}
+		if !spelling.IsExpected {
+			listed.penalty = unexpectedPenalty
+		}
+		choices = append(choices, listed)
 		if written.week != "" {
-			choices = append(choices, choice[subject.Match]{spelling.Match, spelling.Text + written.week})
+			listed.text += written.week
+			choices = append(choices, listed)
 		}
 	}
 	chosen, probability := chooseValue(written.line, choices)
@@ -114,7 +123,7 @@ func readHandwrittenWeek(written line) (week, room string, isMark bool) {
 		prefixes = append(prefixes, room)
 	}
 	for _, prefix := range prefixes {
-		choices = append(choices, choice[string]{weekA, prefix + weekA}, choice[string]{weekB, prefix + weekB})
+		choices = append(choices, choice[string]{value: weekA, text: prefix + weekA}, choice[string]{value: weekB, text: prefix + weekB})
 	}
 	week, probability := chooseValue(written, choices)
 	isWordMark := countLetters(written.Handwriting.Text) >= minWordMarkLength && probability >= minSureMarkProbability
@@ -174,7 +183,7 @@ func listTimeChoices(readings ...[]clockTime) []choice[period] {
 	var choices []choice[period]
 	for _, listed := range periods {
 		for _, text := range spellTimes(listed.listTimes()) {
-			choices = append(choices, choice[period]{listed, text})
+			choices = append(choices, choice[period]{value: listed, text: text})
 		}
 	}
 	return choices

@@ -17,7 +17,7 @@ import (
 
 const (
 	// maxRereadCount bounds the cost of a blurred photo, on which every line is doubtful.
-	maxRereadCount = 30
+	maxRereadCount = 20
 	// minSureConfidence is the confidence from which a meaningful reading is not checked.
 	minSureConfidence = 0.85
 	// maxSmallPrintHeight, in page pixels, is lower than a line written with a pen.
@@ -48,7 +48,7 @@ func (r lineReader) readLines(ctx context.Context, found []grid.Line) ([]line, e
 			crops[index] = repeatCrop(foundLine.Image)
 		}
 	}
-	readings, err := r.readPrintInBatches(ctx, crops)
+	readings, err := r.reader.ReadPrint(ctx, crops)
 	if err != nil {
 		return nil, err
 	}
@@ -65,7 +65,8 @@ func (r lineReader) readLines(ctx context.Context, found []grid.Line) ([]line, e
 		return nil, err
 	}
 	unsettled = slices.DeleteFunc(unsettled, func(written *line) bool {
-		return written.IsHandwritten && r.rateLine(*written) >= minSureRating
+		return written.IsHandwritten && written.Confidence >= minSureProbability ||
+			r.rateLine(*written) >= minSureRating && !written.isSmall()
 	})
 	if err := r.rereadLines(ctx, unsettled); err != nil {
 		return nil, err
@@ -73,23 +74,6 @@ func (r lineReader) readLines(ctx context.Context, found []grid.Line) ([]line, e
 	return lines, r.addHandwriting(ctx, unsettled, func(written line) bool {
 		return written.Handwriting == nil && r.rateLine(written) < minFairRating
 	})
-}
-
-// readPrintInBatches shares the crops between two Tesseract processes when they outweigh the cost
-// of starting one.
-func (r lineReader) readPrintInBatches(ctx context.Context, crops []*image.Gray) ([]ocr.Reading, error) {
-	const minBatchSize = 40
-	batchSize := max((len(crops)+1)/2, minBatchSize)
-	readings := make([]ocr.Reading, len(crops))
-	group, groupContext := errgroup.WithContext(ctx)
-	for first := 0; first < len(crops); first += batchSize {
-		group.Go(func() error {
-			batch, err := r.reader.ReadPrint(groupContext, crops[first:min(first+batchSize, len(crops))])
-			copy(readings[first:], batch)
-			return err
-		})
-	}
-	return readings, group.Wait()
 }
 
 // addHandwriting runs the recogniser on the selected lines, and keeps the better reading of each.
@@ -116,6 +100,9 @@ func (r lineReader) isSettled(written line) bool {
 	case written.IsCornerMark:
 		return parseCornerMark(written) != ""
 	case written.isSmall() && (teacherPattern.MatchString(written.Text) || groupPattern.MatchString(written.Text)):
+		return true
+	case written.isSmall() && written.Confidence >= minSureProbability && parseRoom(written.Text) != "" &&
+		len(parseTimeLabel(written.Text)) == 0:
 		return true
 	case isSure && countLetters(written.Text) >= minWordLength && (written.isSmall() || teacherPattern.MatchString(written.Text)):
 		return true
