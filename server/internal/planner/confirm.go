@@ -1,7 +1,6 @@
 package planner
 
 import (
-	"errors"
 	"fmt"
 	"net/http"
 
@@ -33,7 +32,7 @@ func (h handlers) confirmScan(c echo.Context) error {
 		if err := saveScannedSlots(e, body.Slots, body.TimetableMode); err != nil {
 			return err
 		}
-		return saveScannedItems(e, body.Items)
+		return insertItems(e, body.Items, apitypes.PlannerItemSourceScan)
 	})
 	if err != nil {
 		return err
@@ -72,17 +71,18 @@ func saveScannedSlots(e edit.Edit, scanned []apitypes.TimetableSlotCreate, mode 
 		isKept[getSlotKey(slot)] = true
 	}
 
+	var newSlots []model.TimetableSlot
 	for index, body := range scanned {
 		slot := buildSlot(e.Owner.ID, body)
 		if err := checkSlotTimes(slot, fmt.Sprintf("slots[%d].end_time", index)); err != nil {
 			return err
 		}
-		if isKept[getSlotKey(slot)] {
-			continue
+		if !isKept[getSlotKey(slot)] {
+			newSlots = append(newSlots, slot)
 		}
-		if _, err := e.CreateRow(slot.ID, &slot); err != nil && !errors.Is(err, edit.ErrRowDeleted) {
-			return err
-		}
+	}
+	if _, err := edit.CreateRows(e, newSlots, func(slot model.TimetableSlot) uuid.UUID { return slot.ID }); err != nil {
+		return err
 	}
 	return checkSlotLimit(e)
 }
@@ -99,15 +99,6 @@ func deleteOtherSlots(e edit.Edit, scanned []apitypes.TimetableSlotCreate) error
 		return fmt.Errorf("delete the old timetable: %w", err)
 	}
 	return e.AddTombstones(deletedIDs)
-}
-
-func saveScannedItems(e edit.Edit, scanned []apitypes.PlannerItemCreate) error {
-	for _, body := range scanned {
-		if err := insertItem(e, body, apitypes.PlannerItemSourceScan); err != nil && !errors.Is(err, edit.ErrRowDeleted) {
-			return err
-		}
-	}
-	return checkItemLimit(e)
 }
 
 func getSlotKey(slot model.TimetableSlot) slotKey {

@@ -1,12 +1,10 @@
 package planner
 
 import (
-	"errors"
 	"net/http"
 
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v4"
-	"github.com/oapi-codegen/nullable"
 
 	"buvard/server/internal/apitypes"
 	"buvard/server/internal/auth"
@@ -48,10 +46,7 @@ func (h handlers) createItem(c echo.Context) error {
 		return err
 	}
 	err = h.Edits.Apply(c, func(e edit.Edit) error {
-		if err := insertItem(e, body, apitypes.PlannerItemSourceManual); err != nil {
-			return err
-		}
-		return checkItemLimit(e)
+		return insertItems(e, []apitypes.PlannerItemCreate{body}, apitypes.PlannerItemSourceManual)
 	})
 	if err != nil {
 		return err
@@ -104,37 +99,8 @@ func (h handlers) replyItem(c echo.Context, status int, id uuid.UUID) error {
 	return c.JSON(status, item)
 }
 
-func insertItem(e edit.Edit, body apitypes.PlannerItemCreate, source apitypes.PlannerItemSource) error {
-	chapterID, err := resolveChapter(e, body.ChapterID)
-	if err != nil {
-		return err
-	}
-	item := model.PlannerItem{
-		ID:             body.ID,
-		OwnerID:        e.Owner.ID,
-		Type:           body.Type,
-		Subject:        body.Subject,
-		Title:          body.Title,
-		DueDate:        body.DueDate.Time,
-		Done:           body.Done != nil && *body.Done,
-		Source:         source,
-		Confidence:     apitypes.ToPointer(body.Confidence),
-		ChapterID:      apitypes.ToPointer(chapterID),
-		ScannedTitle:   apitypes.ToPointer(body.ScannedTitle),
-		ScannedSubject: apitypes.ToPointer(body.ScannedSubject),
-	}
-	if date := apitypes.ToPointer(body.ScannedDueDate); date != nil {
-		item.ScannedDueDate = &date.Time
-	}
-	isCreated, err := e.CreateRow(item.ID, &item)
-	if err != nil || !isCreated || body.PlannedSessions == nil {
-		return err
-	}
-	return saveSessionSet(e, item, *body.PlannedSessions, needsRevision(item))
-}
-
 func applyItemPatch(e edit.Edit, id uuid.UUID, body apitypes.PlannerItemPatch) error {
-	chapterID, err := resolveChapter(e, body.ChapterID)
+	chapters, err := lockLinkedChapters(e, body.ChapterID)
 	if err != nil {
 		return err
 	}
@@ -144,7 +110,7 @@ func applyItemPatch(e edit.Edit, id uuid.UUID, body apitypes.PlannerItemPatch) e
 	edit.Set(changes, "title", body.Title)
 	edit.Set(changes, "due_date", body.DueDate)
 	edit.Set(changes, "done", body.Done)
-	edit.SetNullable(changes, "chapter_id", chapterID)
+	edit.SetNullable(changes, "chapter_id", chapters.resolveLink(body.ChapterID))
 
 	var item model.PlannerItem
 	winners, err := e.UpdateRow(id, &item, changes)
@@ -152,26 +118,4 @@ func applyItemPatch(e edit.Edit, id uuid.UUID, body apitypes.PlannerItemPatch) e
 		return err
 	}
 	return updateSessionSet(e, item, body.PlannedSessions, winners)
-}
-
-// resolveChapter checks that the owner has the chapter. A link to a chapter that was deleted
-// meanwhile becomes null, so that the rest of the edit is not lost.
-func resolveChapter(e edit.Edit, chapterID nullable.Nullable[uuid.UUID]) (nullable.Nullable[uuid.UUID], error) {
-	id := apitypes.ToPointer(chapterID)
-	if id == nil {
-		return chapterID, nil
-	}
-	var chapter struct{ ID uuid.UUID }
-	found := e.Tx.Raw("SELECT id FROM chapters WHERE id = ? AND owner_id = ? FOR KEY SHARE", id, e.Owner.ID).Scan(&chapter)
-	if found.Error != nil || found.RowsAffected > 0 {
-		return chapterID, found.Error
-	}
-	if err := edit.ExplainMissingRow(e.Tx, e.Owner.ID, *id); !errors.Is(err, edit.ErrRowDeleted) {
-		return nil, err
-	}
-	return nullable.NewNullNullable[uuid.UUID](), nil
-}
-
-func checkItemLimit(e edit.Edit) error {
-	return e.CheckRowLimit(&model.PlannerItem{}, "items", maxItemCount)
 }

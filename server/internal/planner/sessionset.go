@@ -43,55 +43,74 @@ func updateSessionSet(e edit.Edit, item model.PlannerItem, sessions *apitypes.Pl
 			return fmt.Errorf("replace the planned sessions: %w", err)
 		}
 	}
-	if sessions == nil {
+	if sessions == nil || len(*sessions) == 0 {
 		return nil
 	}
-	return saveSessionSet(e, item, *sessions, isSetWinning && needsRevision(item))
+	if err := saveSessions(e, buildSessionSet(item, *sessions, isSetWinning && needsRevision(item))); err != nil {
+		return err
+	}
+	return checkSessionLimit(e, item.ID)
 }
 
-// saveSessionSet stores sessions as planned if isCurrent, else as replaced: the phone that sent a
-// losing set may have completed one of its sessions since. Done and missed sessions never change.
-func saveSessionSet(e edit.Edit, test model.PlannerItem, sessions apitypes.PlannedSessionList, isCurrent bool) error {
-	if len(sessions) == 0 {
-		return nil
-	}
+// buildSessionSet returns sessions as planned if isCurrent, else as replaced: the phone that sent a
+// losing set may have completed one of its sessions since.
+func buildSessionSet(test model.PlannerItem, sessions apitypes.PlannedSessionList, isCurrent bool) []model.ReviewSession {
 	status := model.ReviewSessionReplaced
 	if isCurrent {
 		status = apitypes.ReviewSessionStatusPlanned
 	}
 	rows := make([]model.ReviewSession, len(sessions))
-	ids := make(map[uuid.UUID]bool, len(sessions))
 	for index, session := range sessions {
-		if ids[session.ID] {
-			return apierror.Invalid(sessionSetField, "session id %s is repeated", session.ID)
-		}
-		ids[session.ID] = true
 		rows[index] = model.ReviewSession{
 			ID:          session.ID,
-			OwnerID:     e.Owner.ID,
+			OwnerID:     test.OwnerID,
 			TestID:      test.ID,
 			ScheduledAt: session.ScheduledAt,
 			DurationMin: session.DurationMin,
 			Status:      status,
 		}
 	}
+	return rows
+}
 
-	var foreign []model.ReviewSession
-	if err := e.Tx.Find(&foreign, "id IN ? AND test_id <> ?", slices.Collect(maps.Keys(ids)), test.ID).Error; err != nil {
-		return err
+// saveSessions stores the sessions of one or more tests. Done and missed sessions never change.
+func saveSessions(e edit.Edit, sessions []model.ReviewSession) error {
+	if len(sessions) == 0 {
+		return nil
 	}
-	if len(foreign) > 0 {
-		return edit.NewIDConflict(foreign[0].ID)
+	if err := checkSessionIDs(e, sessions); err != nil {
+		return err
 	}
 	err := e.Tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"scheduled_at", "duration_min", "status"}),
 		Where:     clause.Where{Exprs: []clause.Expression{clause.Eq{Column: "review_sessions.status", Value: model.ReviewSessionReplaced}}},
-	}).Create(&rows).Error
+	}).Create(&sessions).Error
 	if err != nil {
-		return fmt.Errorf("save the sessions of test %s: %w", test.ID, err)
+		return fmt.Errorf("save %d sessions: %w", len(sessions), err)
 	}
-	return checkSessionLimit(e, test.ID)
+	return nil
+}
+
+// checkSessionIDs refuses an id that is repeated, or that names a session of another test.
+func checkSessionIDs(e edit.Edit, sessions []model.ReviewSession) error {
+	testIDsBySession := make(map[uuid.UUID]uuid.UUID, len(sessions))
+	for _, session := range sessions {
+		if _, isRepeated := testIDsBySession[session.ID]; isRepeated {
+			return apierror.Invalid(sessionSetField, "session id %s is repeated", session.ID)
+		}
+		testIDsBySession[session.ID] = session.TestID
+	}
+	var existing []model.ReviewSession
+	if err := e.Tx.Find(&existing, "id IN ?", slices.Collect(maps.Keys(testIDsBySession))).Error; err != nil {
+		return err
+	}
+	for _, session := range existing {
+		if session.TestID != testIDsBySession[session.ID] {
+			return edit.NewIDConflict(session.ID)
+		}
+	}
+	return nil
 }
 
 func checkSessionLimit(e edit.Edit, testID uuid.UUID) error {
