@@ -3,7 +3,6 @@ import { Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type TextVariant, type Theme, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
-import { bindPunctuation } from '@/lib/text/bind-punctuation';
 
 export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | ToneName;
 
@@ -32,7 +31,6 @@ export function AppText({
   color = 'text',
   align,
   style,
-  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
@@ -45,8 +43,6 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    >
-      {typeof children === 'string' ? bindPunctuation(children) : children}
-    </Text>
+    />
   );
 }

@@ -38,7 +38,6 @@ export async function startServer(options: ServerOptions): Promise<ChildProcess>
   const server = spawn(path.join(BINARY_DIRECTORY, 'dev'), options.flags, {
     stdio: options.stdio,
     env: {
-      JWT_SECRET: 'a-development-secret-that-signs-no-real-token',
       // The seed and the tests create many accounts from one address.
       RATE_LIMIT_MULTIPLIER: '1000',
       ...process.env,
