@@ -11,7 +11,7 @@ import {
 } from '@/tests/support/planner-seeds';
 
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/workshop-steps';
+import { getButton } from './support/get-button';
 
 async function pickDueDate(page: Page, date: string) {
   await getButton(page, /^Pour quand/).click();

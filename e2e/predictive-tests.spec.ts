@@ -1,8 +1,8 @@
 import { generatePredictiveTest, PAST_TEST_PHOTOS } from '@/dev/seed/predictive-tests';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import { expect, test } from './support/fixtures';
 import { addPhoto } from './support/scan-steps';
-import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 test('a chapter and two past tests give 5 to 12 questions, each with a worked answer', async ({
   app,

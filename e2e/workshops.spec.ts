@@ -5,8 +5,9 @@ import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/get-button';
 import { addPhoto } from './support/scan-steps';
-import { answerCard, getButton, LESSON_PHOTO, playQuiz } from './support/workshop-steps';
+import { answerCard, LESSON_PHOTO, playQuiz } from './support/workshop-steps';
 
 /** Before the server's today, so that only the cards scheduled by a test are due. */
 const TODAY = '2024-03-11';

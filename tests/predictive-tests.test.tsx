@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generatePredictiveTest, PAST_TEST_PHOTOS } from '@/dev/seed/predictive-tests';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import { addPhotos } from './support/photo-picker';
 import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
-import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 async function listTests(account, chapter) {
   const query = { chapter_id: chapter.id };

@@ -1,6 +1,7 @@
-import { runSql } from '@/dev/launcher/database';
 import type { Schema } from '@/lib/api/api-request';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+
+import { runSql } from '@/dev/launcher/database';
 
 import { seedChapters } from './chapters';
 import type { SeedAccount } from './create-account';

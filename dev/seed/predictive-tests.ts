@@ -1,10 +1,10 @@
+import type { PredictiveTest } from '@/lib/predictive-test/predictive-test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { ROOT_DIRECTORY } from '@/dev/launcher/environment';
-import type { PredictiveTest } from '@/lib/predictive-test/predictive-test';
 
 import type { SeedAccount } from './create-account';
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 
 import { buildRequest, type ApiRequest } from '@/lib/api/api-request';
 import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import { toInstant } from '@/lib/dates/time-zone';
+import { randomUUID } from 'node:crypto';
 
 import type { SeedAccount } from './create-account';
 

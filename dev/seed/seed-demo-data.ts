@@ -1,6 +1,7 @@
+import { toWallClock } from '@/lib/dates/time-zone';
+
 import { runSql } from '@/dev/launcher/database';
 import type { ServerAddresses } from '@/dev/launcher/server-process';
-import { toWallClock } from '@/lib/dates/time-zone';
 
 import { seedChapters } from './chapters';
 import { createAccount, createModerator, type SeedAccount } from './create-account';

@@ -4,7 +4,7 @@ import { saveHomework, saveSlot, saveTest } from '@/tests/support/planner-seeds'
 
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/workshop-steps';
+import { getButton } from '../support/get-button';
 
 /** A Wednesday that is far ahead, so that the server marks no session missed. */
 const TODAY = '2038-01-13';

@@ -1,8 +1,8 @@
 import { generatePredictiveTest, PAST_TEST_PHOTOS } from '@/dev/seed/predictive-tests';
+import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import { test } from '../support/fixtures';
 import { addPhoto } from '../support/scan-steps';
-import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 test('predictive test', async ({ app, page, capture }) => {
   const { account, chapter } = await createStudentWithChapter();

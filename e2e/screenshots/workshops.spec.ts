@@ -7,14 +7,9 @@ import { createTestStudent } from '@/dev/seed/test-accounts';
 import { createStudentWithChapter } from '@/dev/seed/test-chapters';
 
 import { test } from '../support/fixtures';
+import { getButton } from '../support/get-button';
 import { addPhoto } from '../support/scan-steps';
-import {
-  answerCard,
-  chooseOption,
-  getButton,
-  LESSON_PHOTO,
-  playQuiz,
-} from '../support/workshop-steps';
+import { answerCard, chooseOption, LESSON_PHOTO, playQuiz } from '../support/workshop-steps';
 
 /** A Wednesday that is far ahead, so that the server marks no session missed. */
 const TODAY = '2038-01-13';

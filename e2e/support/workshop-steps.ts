@@ -3,11 +3,9 @@ import type { Page } from '@playwright/test';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
 /** A printed lesson with one smudged line. */
-export const LESSON_PHOTO = 'dev/samples/lesson.jpg';
+import { getButton } from './get-button';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+export const LESSON_PHOTO = 'dev/samples/lesson.jpg';
 
 export async function chooseOption(page: Page, question: QuizQuestion, isCorrect: boolean) {
   const index = (question.correct_index + Number(!isCorrect)) % question.options.length;

@@ -15,14 +15,6 @@ import (
 
 const maxPastTestCount = 10
 
-// orEmpty keeps a nil slice from being encoded as null.
-func orEmpty[Item any](items []Item) []Item {
-	if items == nil {
-		return []Item{}
-	}
-	return items
-}
-
 func convertTest(test model.PredictiveTest) apitypes.PredictiveTest {
 	return apitypes.PredictiveTest{
 		ID:           test.ID,
@@ -88,7 +80,7 @@ func (h handlers) listPastTests(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	var urls []string
+	urls := []string{}
 	err = h.GetDB(c).Raw(`
 		SELECT url
 		FROM predictive_tests AS test
@@ -100,5 +92,5 @@ func (h handlers) listPastTests(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	return c.JSON(http.StatusOK, apitypes.PastTestList{Urls: orEmpty(urls)})
+	return c.JSON(http.StatusOK, apitypes.PastTestList{Urls: urls})
 }

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"buvard/server/internal/apitypes"
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/generator"
 	"buvard/server/internal/jobs"
 	"buvard/server/internal/media"
@@ -162,15 +163,28 @@ func convertPaper(paper generator.PredictiveTest) model.PredictiveTest {
 	test := model.PredictiveTest{
 		Status:      apitypes.PredictiveTestStatusReady,
 		DurationMin: paper.DurationMinutes,
-		StyleNotes:  paper.StyleNotes,
+		StyleNotes:  applyTypography(paper.StyleNotes),
 	}
 	for index, question := range paper.Questions {
 		test.Questions = append(test.Questions, apitypes.PredictiveQuestion{
-			N: index + 1, Heading: question.Heading, Prompt: question.Prompt, Points: question.Points,
+			N:       index + 1,
+			Heading: frenchtext.ApplyTypography(question.Heading),
+			Prompt:  frenchtext.ApplyTypography(question.Prompt),
+			Points:  question.Points,
 		})
 		test.Answers = append(test.Answers, apitypes.PredictiveAnswer{
-			N: index + 1, WorkedAnswer: question.WorkedAnswer, MarkingScheme: orEmpty(question.MarkingScheme),
+			N:             index + 1,
+			WorkedAnswer:  frenchtext.ApplyTypography(question.WorkedAnswer),
+			MarkingScheme: applyTypography(question.MarkingScheme),
 		})
 	}
 	return test
+}
+
+func applyTypography(texts []string) []string {
+	typesetTexts := make([]string, len(texts))
+	for index, text := range texts {
+		typesetTexts[index] = frenchtext.ApplyTypography(text)
+	}
+	return typesetTexts
 }
