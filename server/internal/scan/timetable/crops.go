@@ -42,6 +42,17 @@ func trimTicks(crop *image.Gray) *image.Gray {
 	return trimmed
 }
 
+// listVariants returns the altered crops of a second reading. A long line gets one only: it costs
+// more, and a subject is matched despite a few wrong letters.
+func listVariants(crop *image.Gray) []*image.Gray {
+	const maxShortElongation = 5
+	thinned := thinStrokes(crop)
+	if crop.Rect.Dx() > maxShortElongation*crop.Rect.Dy() {
+		return []*image.Gray{padCrop(thinned)}
+	}
+	return []*image.Gray{widenCrop(thinned), padCrop(thinned)}
+}
+
 // thinStrokes lightens the grey fringe of the strokes, which fills the loops of blurred letters.
 func thinStrokes(crop *image.Gray) *image.Gray {
 	thinned := raster.InvertGray(crop)

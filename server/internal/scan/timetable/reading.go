@@ -117,21 +117,20 @@ func (r lineReader) isSettled(written line) bool {
 // rereadLines reads lines again from altered crops, since Tesseract's errors on short, small text
 // change with the slightest alteration, and gives each line its best reading.
 func (r lineReader) rereadLines(ctx context.Context, lines []*line) error {
-	const variantCount = 2
 	// The margins come first: one wrong time label shifts a whole row of lessons.
 	slices.SortStableFunc(lines, func(left, right *line) int { return rankForRereading(*left) - rankForRereading(*right) })
 	var crops []*image.Gray
-	for _, written := range lines[:min(len(lines), maxRereadCount)] {
-		thinned := thinStrokes(trimTicks(written.Image))
-		crops = append(crops, widenCrop(thinned), padCrop(thinned))
+	variantCounts := make([]int, len(lines))
+	for index, written := range lines[:min(len(lines), maxRereadCount)] {
+		variants := listVariants(trimTicks(written.Image))
+		crops, variantCounts[index] = append(crops, variants...), len(variants)
 	}
 	readings, err := r.reader.ReadRawPrint(ctx, crops)
 	if err != nil {
 		return err
 	}
-	for _, written := range lines {
-		candidates := []line{*written}
-		count := min(variantCount, len(readings))
+	for index, written := range lines {
+		candidates, count := []line{*written}, variantCounts[index]
 		for _, reading := range readings[:count] {
 			candidate := *written
 			candidate.Reading, candidate.Handwriting = reading, written.Handwriting
