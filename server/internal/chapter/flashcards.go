@@ -1,7 +1,6 @@
 package chapter
 
 import (
-	"errors"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -40,8 +39,9 @@ func insertFlashcards(e edit.Edit, body apitypes.FlashcardsCreate) error {
 	if err != nil {
 		return err
 	}
+	cards := make([]model.Flashcard, len(body.Flashcards))
 	for index, newCard := range body.Flashcards {
-		_, err := e.CreateRow(newCard.ID, &model.Flashcard{
+		cards[index] = model.Flashcard{
 			ID:        newCard.ID,
 			OwnerID:   e.Owner.ID,
 			ChapterID: body.ChapterID,
@@ -50,11 +50,11 @@ func insertFlashcards(e edit.Edit, body apitypes.FlashcardsCreate) error {
 			Back:      newCard.Back,
 			Box:       firstBox,
 			NextDue:   body.NextDue.Time,
-		})
-		// A card deleted before its list arrived stays deleted, and the others are still added.
-		if err != nil && !errors.Is(err, edit.ErrRowDeleted) {
-			return err
 		}
+	}
+	// A card deleted before its list arrived stays deleted, and the others are still added.
+	if _, err := edit.CreateRows(e, cards, func(card model.Flashcard) uuid.UUID { return card.ID }); err != nil {
+		return err
 	}
 	cardCount, err := countFlashcards(e, body.ChapterID)
 	if err != nil {

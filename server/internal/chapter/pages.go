@@ -48,10 +48,9 @@ func (h handlers) correctLines(c echo.Context) error {
 		if err := e.Tx.Find(&pages, "chapter_id = ? AND uncertain_lines <> '[]'", id).Error; err != nil {
 			return err
 		}
-		for _, page := range pages {
-			if err := savePageText(e.Tx, applyCorrections(page, body.Corrections)); err != nil {
-				return err
-			}
+		corrected := convertAll(pages, func(page model.ChapterPage) model.ChapterPage { return applyCorrections(page, body.Corrections) })
+		if err := savePageTexts(e, corrected); err != nil {
+			return err
 		}
 		return checkLessonSize(e.Tx, id)
 	})
@@ -93,45 +92,81 @@ func (h handlers) findRequestedPage(c echo.Context) (model.ChapterPage, error) {
 }
 
 func insertPages(e edit.Edit, chapterID uuid.UUID, newPages []apitypes.NewChapterPage) error {
-	firstPosition, err := findNextPosition(e.Tx, &model.ChapterPage{}, chapterID)
+	pages, err := buildPages(e, chapterID, newPages)
 	if err != nil {
 		return err
 	}
-	for index, newPage := range newPages {
-		if newPage.Text == nil && newPage.ImageURL == nil {
-			return apierror.Invalid(fmt.Sprintf("pages[%d]", index), "page %s has neither text nor image_url", newPage.ID)
+	created, err := edit.CreateRows(e, pages, func(page model.ChapterPage) uuid.UUID { return page.ID })
+	if err != nil {
+		return err
+	}
+	var references []media.Reference
+	for _, page := range created {
+		if page.MediaID != nil {
+			references = append(references, media.Reference{Referrer: media.Referrer{Column: "chapter_page_id", ID: page.ID}, MediaID: *page.MediaID})
 		}
-		if err := insertPage(e, chapterID, firstPosition+index, newPage); err != nil {
-			return err
-		}
+	}
+	if err := media.AddReferences(e.Tx, references); err != nil {
+		return err
 	}
 	return checkLessonSize(e.Tx, chapterID)
 }
 
-func insertPage(e edit.Edit, chapterID uuid.UUID, position int, newPage apitypes.NewChapterPage) error {
-	page := model.ChapterPage{
-		ID:             newPage.ID,
-		OwnerID:        e.Owner.ID,
-		ChapterID:      chapterID,
-		Position:       position,
-		Status:         model.PageUnread,
-		UncertainLines: []apitypes.UncertainLine{},
+// buildPages places newPages after the chapter's last page, and checks that the owner has their images.
+func buildPages(e edit.Edit, chapterID uuid.UUID, newPages []apitypes.NewChapterPage) ([]model.ChapterPage, error) {
+	firstPosition, err := findNextPosition(e.Tx, &model.ChapterPage{}, chapterID)
+	if err != nil {
+		return nil, err
 	}
-	if newPage.Text != nil {
-		page.Status, page.Text = model.PageReady, *newPage.Text
+	mediaIDsByURL, err := findPageImages(e, newPages)
+	if err != nil {
+		return nil, err
 	}
-	var images []model.Media
-	if newPage.ImageURL != nil {
-		var err error
-		if images, err = media.FindOwnedImages(e.Tx, e.Owner.ID, []string{*newPage.ImageURL}); err != nil {
-			return err
+	pages := make([]model.ChapterPage, len(newPages))
+	for index, newPage := range newPages {
+		if newPage.Text == nil && newPage.ImageURL == nil {
+			return nil, apierror.Invalid(fmt.Sprintf("pages[%d]", index), "page %s has neither text nor image_url", newPage.ID)
 		}
-		page.MediaID = &images[0].ID
+		page := model.ChapterPage{
+			ID:             newPage.ID,
+			OwnerID:        e.Owner.ID,
+			ChapterID:      chapterID,
+			Position:       firstPosition + index,
+			Status:         model.PageUnread,
+			UncertainLines: []apitypes.UncertainLine{},
+		}
+		if newPage.Text != nil {
+			page.Status, page.Text = model.PageReady, *newPage.Text
+		}
+		if newPage.ImageURL != nil {
+			page.MediaID = new(mediaIDsByURL[*newPage.ImageURL])
+		}
+		pages[index] = page
 	}
-	if isNew, err := e.CreateRow(page.ID, &page); err != nil || !isNew {
-		return err
+	return pages, nil
+}
+
+func findPageImages(e edit.Edit, newPages []apitypes.NewChapterPage) (mediaIDsByURL map[string]uuid.UUID, err error) {
+	var urls []string
+	for _, newPage := range newPages {
+		if newPage.ImageURL != nil {
+			urls = append(urls, *newPage.ImageURL)
+		}
 	}
-	return media.SetReferences(e.Tx, media.Referrer{Column: "chapter_page_id", ID: page.ID}, images)
+	images, err := media.FindOwnedImages(e.Tx, e.Owner.ID, urls)
+	mediaIDsByURL = make(map[string]uuid.UUID, len(images))
+	for index, image := range images {
+		mediaIDsByURL[urls[index]] = image.ID
+	}
+	return mediaIDsByURL, err
+}
+
+// savePageTexts is savePageText for pages that were read in e, whose lock keeps them from deletion.
+func savePageTexts(e edit.Edit, pages []model.ChapterPage) error {
+	if len(pages) == 0 {
+		return nil
+	}
+	return e.Tx.Save(&pages).Error
 }
 
 func savePageText(db *gorm.DB, page model.ChapterPage) error {

@@ -36,13 +36,14 @@ func (h handlers) importPDF(c echo.Context) error {
 		return explainPDFError(err)
 	}
 
+	images, err := h.media.SaveFiles(ctx, ownerID, media.ContentTypeJPEG, convertAll(pages, func(page pdf.Page) []byte { return page.Image })...)
+	if err != nil {
+		return err
+	}
+
 	newPages := make([]apitypes.NewChapterPage, len(pages))
 	for index, page := range pages {
-		image, err := h.media.SaveFile(ctx, ownerID, media.ContentTypeJPEG, page.Image)
-		if err != nil {
-			return err
-		}
-		newPages[index] = apitypes.NewChapterPage{ID: uuid.New(), ImageURL: new(media.FormatURL(image.ID))}
+		newPages[index] = apitypes.NewChapterPage{ID: uuid.New(), ImageURL: new(media.FormatURL(images[index].ID))}
 		if page.Text != "" {
 			newPages[index].Text = &page.Text
 		}

@@ -70,11 +70,11 @@ func (h handlers) uploadMedia(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	media, err := h.store.SaveFile(ctx, owner.ID, contentType, content)
+	saved, err := h.store.SaveFiles(ctx, owner.ID, contentType, content)
 	if err != nil {
 		return err
 	}
-	return c.JSON(http.StatusCreated, apitypes.UploadedMedia{URL: FormatURL(media.ID)})
+	return c.JSON(http.StatusCreated, apitypes.UploadedMedia{URL: FormatURL(saved[0].ID)})
 }
 
 func (h handlers) sanitizeBounded(ctx context.Context, upload []byte) (contentType string, content []byte, err error) {

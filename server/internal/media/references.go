@@ -26,18 +26,36 @@ type Referrer struct {
 	ID     uuid.UUID
 }
 
+// Reference is one use of one media.
+type Reference struct {
+	Referrer Referrer
+	MediaID  uuid.UUID
+}
+
 // SetReferences records that referrer uses exactly these media, which FindOwned returned. That keeps
 // them from the cleanup. Deleting the referrer's row releases them.
 func SetReferences(tx *gorm.DB, referrer Referrer, used []model.Media) error {
 	err := tx.Exec("DELETE FROM ? WHERE ? = ?", clause.Table{Name: referencesTable}, clause.Column{Name: referrer.Column}, referrer.ID).Error
-	if err != nil || len(used) == 0 {
+	if err != nil {
 		return err
 	}
-	references := make([]map[string]any, len(used))
+	references := make([]Reference, len(used))
 	for index, media := range used {
-		references[index] = map[string]any{"media_id": media.ID, referrer.Column: referrer.ID}
+		references[index] = Reference{Referrer: referrer, MediaID: media.ID}
 	}
-	return tx.Table(referencesTable).Create(references).Error
+	return AddReferences(tx, references)
+}
+
+// AddReferences stores the references of new rows, which must all be of one table, in one query.
+func AddReferences(tx *gorm.DB, references []Reference) error {
+	if len(references) == 0 {
+		return nil
+	}
+	rows := make([]map[string]any, len(references))
+	for index, reference := range references {
+		rows[index] = map[string]any{"media_id": reference.MediaID, reference.Referrer.Column: reference.Referrer.ID}
+	}
+	return tx.Table(referencesTable).Create(rows).Error
 }
 
 // deleteUnused removes the media uploaded before cutoff that nothing refers to.

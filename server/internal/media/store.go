@@ -110,24 +110,31 @@ func (store *Store) ReadFile(media model.Media) ([]byte, error) {
 	return os.ReadFile(store.getPath(media))
 }
 
-// SaveFile stores content as it is, for the owner. Unless SetReferences marks it as in use, it is
-// deleted after 24 hours. It uses a connection of its own, so call it outside any transaction.
-func (store *Store) SaveFile(ctx context.Context, ownerID uuid.UUID, contentType string, content []byte) (model.Media, error) {
-	media := model.Media{ID: uuid.New(), OwnerID: ownerID, ContentType: contentType, ByteCount: int64(len(content))}
-	// The row commits first: the cleanup finds a row without a file, but not a file without a row.
+// SaveFiles stores each of contents as it is, for the owner. Unless a reference marks a file as in use,
+// it is deleted after 24 hours. It uses a connection of its own, so call it outside any transaction.
+func (store *Store) SaveFiles(ctx context.Context, ownerID uuid.UUID, contentType string, contents ...[]byte) ([]model.Media, error) {
+	saved := make([]model.Media, len(contents))
+	var addedBytes int64
+	for index, content := range contents {
+		saved[index] = model.Media{ID: uuid.New(), OwnerID: ownerID, ContentType: contentType, ByteCount: int64(len(content))}
+		addedBytes += int64(len(content))
+	}
+	// The rows commit first: the cleanup finds a row without a file, but not a file without a row.
 	err := store.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := checkQuota(tx, media); err != nil {
+		if err := checkQuota(tx, ownerID, addedBytes); err != nil {
 			return err
 		}
-		return tx.Create(&media).Error
+		return tx.Create(&saved).Error
 	})
 	if err != nil {
-		return model.Media{}, err
+		return nil, err
 	}
-	if err := writeDurably(store.getPath(media), content); err != nil {
-		return model.Media{}, fmt.Errorf("write media %s: %w", media.ID, err)
+	for index, media := range saved {
+		if err := writeDurably(store.getPath(media), contents[index]); err != nil {
+			return nil, fmt.Errorf("write media %s: %w", media.ID, err)
+		}
 	}
-	return media, nil
+	return saved, nil
 }
 
 // DeleteAccountFiles removes every file of an account. Their rows go with its profile.
@@ -146,17 +153,17 @@ func (store *Store) getPath(media model.Media) string {
 	return filepath.Join(store.directory, media.OwnerID.String(), media.ID.String())
 }
 
-func checkQuota(tx *gorm.DB, media model.Media) error {
-	if _, err := model.LockProfile(tx, media.OwnerID); err != nil {
+func checkQuota(tx *gorm.DB, ownerID uuid.UUID, addedBytes int64) error {
+	if _, err := model.LockProfile(tx, ownerID); err != nil {
 		return err
 	}
 	var storedBytes int64
 	err := tx.Model(&model.Media{}).Select("coalesce(sum(byte_count), 0)").
-		Where("owner_id = ?", media.OwnerID).Scan(&storedBytes).Error
+		Where("owner_id = ?", ownerID).Scan(&storedBytes).Error
 	if err != nil {
 		return fmt.Errorf("sum stored bytes: %w", err)
 	}
-	if storedBytes+media.ByteCount > MaxAccountBytes {
+	if storedBytes+addedBytes > MaxAccountBytes {
 		return apierror.New(http.StatusConflict, "storage_full", "the account's media would exceed %d bytes", int64(MaxAccountBytes))
 	}
 	return nil
