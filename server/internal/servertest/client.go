@@ -96,8 +96,9 @@ func (client *Client) Send(method, path string, body any, options ...RequestOpti
 	}
 
 	recorder := httptest.NewRecorder()
+	start := time.Now()
 	client.server.Router.ServeHTTP(recorder, request)
-	response := &Response{Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.Bytes(), t: t}
+	response := &Response{Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.Bytes(), Latency: time.Since(start), t: t}
 	if err := checkContract(request, response); err != nil {
 		t.Errorf("%s %s breaks the contract: %v", method, path, err)
 	}

@@ -14,7 +14,12 @@ func ReportLatency(b *testing.B, send func()) {
 		send()
 		durations = append(durations, time.Since(start))
 	}
-	slices.Sort(durations)
-	b.ReportMetric(durations[len(durations)/2].Seconds()*1000, "p50-ms")
-	b.ReportMetric(durations[len(durations)*95/100].Seconds()*1000, "p95-ms")
+	b.ReportMetric(ComputePercentile(durations, 50), "p50-ms")
+	b.ReportMetric(ComputePercentile(durations, 95), "p95-ms")
+}
+
+// ComputePercentile returns a percentile of durations, in milliseconds.
+func ComputePercentile(durations []time.Duration, percent int) float64 {
+	sorted := slices.Sorted(slices.Values(durations))
+	return sorted[len(sorted)*percent/100].Seconds() * 1000
 }

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -34,6 +35,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// Latency is the time that the server took, without the check against the contract.
+	Latency time.Duration
 
 	t testing.TB
 }

@@ -24,7 +24,9 @@ var collectionsByField = map[string]string{
 // exampleBuilder makes valid requests from the contract. Every id and URL in them is the owner's.
 type exampleBuilder struct {
 	*fixture
-	t *testing.T
+	t testing.TB
+	// arrayLength is the length of each array whose schema allows it. Zero counts as one.
+	arrayLength int
 }
 
 func (builder exampleBuilder) buildPath(op operation) string {
@@ -78,7 +80,11 @@ func (builder exampleBuilder) buildValue(field string, schema *openapi3.Schema) 
 		}
 		return value
 	case schema.Type.Is(openapi3.TypeArray):
-		values := make([]any, max(1, schema.MinItems))
+		length := max(1, uint64(builder.arrayLength), schema.MinItems)
+		if schema.MaxItems != nil {
+			length = min(length, *schema.MaxItems)
+		}
+		values := make([]any, length)
 		for index := range values {
 			values[index] = builder.buildValue(fmt.Sprint(field, index), schema.Items.Value)
 		}

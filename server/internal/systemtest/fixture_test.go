@@ -33,7 +33,7 @@ type operation struct {
 	roles []apitypes.Role
 }
 
-func listOperations(t *testing.T) []operation {
+func listOperations(t testing.TB) []operation {
 	contract, err := servertest.LoadContract()
 	require.NoError(t, err)
 
@@ -184,7 +184,7 @@ func (f *fixture) useAccount(t *testing.T) {
 }
 
 // getID fails the test when the contract has gained a collection that the fixture does not fill.
-func (f *fixture) getID(t *testing.T, collection string) string {
+func (f *fixture) getID(t testing.TB, collection string) string {
 	require.Contains(t, f.ids, collection, "createFixture must create a row of this collection")
 	return f.ids[collection]
 }
@@ -193,7 +193,7 @@ func exportTables(client *servertest.Client) map[string][]map[string]any {
 	return servertest.Decode[apitypes.DataExport](client.Get("/me/export"), http.StatusOK).Tables
 }
 
-func requireSuccess(t *testing.T, response *servertest.Response) {
+func requireSuccess(t testing.TB, response *servertest.Response) {
 	t.Helper()
 	require.Less(t, response.Status, http.StatusMultipleChoices, "response body: %s", response.Body)
 }

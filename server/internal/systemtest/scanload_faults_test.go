@@ -10,7 +10,6 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
-	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -59,9 +58,8 @@ func BenchmarkTwentyScans(b *testing.B) {
 		}
 		require.NoError(b, group.Wait())
 	}
-	slices.Sort(latencies)
 	b.ReportMetric(float64(peakKilobytes)/1024, "peak-MiB")
-	b.ReportMetric(latencies[len(latencies)*95/100].Seconds()*1000, "planner-p95-ms")
+	b.ReportMetric(servertest.ComputePercentile(latencies, 95), "planner-p95-ms")
 }
 
 // startRequests sends requests at once. The context ends when all of them have succeeded, or one fails.
