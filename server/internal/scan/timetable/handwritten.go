@@ -92,6 +92,8 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 	}
 	chosen, probability := chooseValue(written.line, choices)
 	switch {
+	case !chosen.IsLesson && probability < minSureProbability:
+		return fromText // A guess must not remove the row.
 	case chosen.Name == fromText.Name && written.IsHandwritten && !isReliableText:
 		chosen.Score = probability
 	case chosen.Name == fromText.Name:
@@ -140,7 +142,7 @@ func readTimeLabel(label line) []clockTime {
 	}
 	choices := listTimeChoices(times, parseTimeLabel(label.Handwriting.Text))
 	chosen, probability := chooseValue(label, choices)
-	isPrintReliable := !label.IsHandwritten && label.Confidence >= minSureProbability && len(times) > 0
+	isPrintReliable := !label.IsHandwritten && label.Confidence >= minLegibleConfidence && len(times) > 0
 	if probability < minSureProbability || isPrintReliable && len(times) >= len(chosen.listTimes()) && times[0]%timeStep == 0 {
 		return times
 	}

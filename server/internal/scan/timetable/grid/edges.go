@@ -194,7 +194,8 @@ func isNoiseless(gray *image.Gray) bool {
 	equalCount, sampleCount := 0, 0
 	for index := 0; index+distance*gray.Stride < len(gray.Pix); index += sampleStep {
 		sampleCount++
-		if value := gray.Pix[index]; value == gray.Pix[index+distance] && value == gray.Pix[index+distance*gray.Stride] {
+		value, right, below := gray.Pix[index], gray.Pix[index+distance], gray.Pix[index+distance*gray.Stride]
+		if max(value, right, below) == min(value, right, below) {
 			equalCount++
 		}
 	}
