@@ -10,8 +10,12 @@ import (
 	"buvard/server/internal/raster"
 )
 
-// maxFragmentCount bounds the work on one photo. A dense two-column page has about 150 fragments.
-const maxFragmentCount = 400
+const (
+	// maxLineCount is twice the number of lines that a dense two-column page has.
+	maxLineCount = 350
+	// maxClutteredLineCount is the number of lines that are read on a photo over maxLineCount.
+	maxClutteredLineCount = 60
+)
 
 // Line is one line of a page.
 type Line struct {
@@ -67,7 +71,7 @@ func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.
 	if err != nil {
 		return nil, nil, err
 	}
-	lines = slices.DeleteFunc(keepWidest(lines, maxFragmentCount), func(line raster.TextLine) bool {
+	lines = slices.DeleteFunc(limitLines(lines), func(line raster.TextLine) bool {
 		return isSpeck(line) || !raster.EraseStruckWords(page.Ink, line)
 	})
 	crops := make([]*image.Gray, len(lines))
@@ -88,6 +92,18 @@ func (reader *Reader) ReadFragments(ctx context.Context, photo []byte) (*raster.
 	}
 	slices.SortStableFunc(fragments, func(left, right Fragment) int { return left.Centre - right.Centre })
 	return page, fragments, nil
+}
+
+// limitLines bounds the work on one photo. More lines than any page has come from gravel or fabric
+// around it, so only the long ones on plain paper are kept.
+func limitLines(lines []raster.TextLine) []raster.TextLine {
+	const minElongation = 4
+	if len(lines) <= maxLineCount {
+		return lines
+	}
+	return keepWidest(slices.DeleteFunc(lines, func(line raster.TextLine) bool {
+		return line.IsOnTexture || line.Bounds.Dx() < minElongation*line.Bounds.Dy()
+	}), maxClutteredLineCount)
 }
 
 // keepWidest returns the lineCount widest lines, widest first.

@@ -2,11 +2,14 @@ package ocr
 
 import (
 	"image"
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"buvard/server/internal/raster"
 )
 
 func TestTesseractWordsGoToTheirCrop(t *testing.T) {
@@ -51,4 +54,12 @@ func TestPupilAnswerBesidePrintIsItsOwnLine(t *testing.T) {
 	question, answer := newFragment(0, 400, 100, 0), newFragment(520, 800, 100, 0)
 	question.Confidence, answer.IsHandwritten = 0.95, true
 	require.Len(t, joinSameScript([]Fragment{question, answer}), 2)
+}
+
+func TestClutteredPhotoKeepsOnlyLongLinesOnPaper(t *testing.T) {
+	writing := raster.TextLine{Bounds: image.Rect(0, 0, 400, 30)}
+	blob := raster.TextLine{Bounds: image.Rect(0, 0, 60, 30)}
+	grain := raster.TextLine{Bounds: image.Rect(0, 0, 900, 30), IsOnTexture: true}
+	lines := append(slices.Repeat([]raster.TextLine{blob, grain}, maxLineCount), writing)
+	require.Equal(t, []raster.TextLine{writing}, limitLines(lines))
 }
