@@ -50,7 +50,7 @@ func (h handlers) confirmScan(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	return c.JSON(http.StatusOK, apitypes.ScanConfirmReply{Slots: slots, Items: items})
+	return c.JSON(http.StatusOK, scanConfirmReply{Slots: slots, Items: items})
 }
 
 func saveScannedSlots(e edit.Edit, scanned []apitypes.TimetableSlotCreate, mode apitypes.ScanConfirmRequestTimetableMode) error {

@@ -98,3 +98,42 @@ func TestRepeatedConfirmChangesNothing(t *testing.T) {
 	assert.Len(t, reply.Slots, 2)
 	assert.Len(t, listItems(student, ""), 1)
 }
+
+func TestConfirmListsTheItemsOfOneDayInTheirScannedOrder(t *testing.T) {
+	t.Parallel()
+	student := servertest.Start(t).CreateStudent()
+	expected := []string{"Premier", "Deuxième", "Troisième", "Quatrième", "Cinquième"}
+	var scanned []object
+	for _, title := range expected {
+		scanned = append(scanned, buildItem(object{"title": title}))
+	}
+
+	var titles []string
+	for _, item := range confirmScan(student, buildConfirm("merge", nil, scanned...)).Items {
+		titles = append(titles, item.Title)
+	}
+
+	assert.Equal(t, expected, titles)
+}
+
+func TestConfirmSavesTheOtherItemsWhenOneWasDeleted(t *testing.T) {
+	t.Parallel()
+	student := servertest.Start(t).CreateStudent()
+	deletedID := uuid.New()
+	student.Delete("/items/" + deletedID.String()).RequireStatus(http.StatusNoContent)
+	deleted := buildItem(object{"id": deletedID, "planned_sessions": buildSessions(12)})
+
+	items := confirmScan(student, buildConfirm("merge", nil, deleted, buildItem(object{"planned_sessions": buildSessions(13)}))).Items
+
+	require.Len(t, items, 1)
+	assert.Equal(t, []string{"13 planned"}, describeSessions(items[0]))
+}
+
+func TestConfirmRefusesOneSessionIDInTwoTests(t *testing.T) {
+	t.Parallel()
+	student := servertest.Start(t).CreateStudent()
+	shared := object{"planned_sessions": buildSessions(13)}
+
+	student.Post("/scan/confirm", buildConfirm("merge", nil, buildItem(shared), buildItem(shared))).
+		RequireError(http.StatusUnprocessableEntity, "validation_failed")
+}

@@ -29,7 +29,7 @@ func (h handlers) listItems(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	return c.JSON(http.StatusOK, apitypes.PlannerItemList{Items: items})
+	return c.JSON(http.StatusOK, itemListReply{Items: items})
 }
 
 func (h handlers) getItem(c echo.Context) error {

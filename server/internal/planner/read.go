@@ -1,16 +1,14 @@
 package planner
 
 import (
+	"database/sql"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 	"gorm.io/gorm"
 
-	"buvard/server/internal/apitypes"
 	"buvard/server/internal/edit"
-	"buvard/server/internal/model"
 )
 
 // selectItemsWithSessions starts the planner's read: one row for each visible session of the
@@ -27,14 +25,14 @@ func selectItemsWithSessions(db *gorm.DB, ownerID uuid.UUID) *gorm.DB {
 
 // readItems runs a query from selectItemsWithSessions. It scans the rows itself, because this is
 // the server's most frequent read and GORM's reflection would dominate it.
-func readItems(query *gorm.DB) ([]apitypes.PlannerItem, error) {
+func readItems(query *gorm.DB) ([]itemReply, error) {
 	rows, err := query.Rows()
 	if err != nil {
 		return nil, fmt.Errorf("query items: %w", err)
 	}
 	defer rows.Close()
 
-	items := []apitypes.PlannerItem{}
+	items := []itemReply{}
 	var row itemRow
 	destinations := row.listDestinations()
 	for rows.Next() {
@@ -42,9 +40,9 @@ func readItems(query *gorm.DB) ([]apitypes.PlannerItem, error) {
 			return nil, fmt.Errorf("scan item: %w", err)
 		}
 		if len(items) == 0 || items[len(items)-1].ID != row.item.ID {
-			items = append(items, convertItem(row.item))
+			items = append(items, row.convertItem())
 		}
-		if row.sessionID != nil {
+		if row.sessionID.Valid {
 			item := &items[len(items)-1]
 			item.Sessions = append(item.Sessions, row.convertSession())
 		}
@@ -53,59 +51,52 @@ func readItems(query *gorm.DB) ([]apitypes.PlannerItem, error) {
 }
 
 // readItem returns one item, or says whether it is unknown or deleted.
-func readItem(db *gorm.DB, ownerID, id uuid.UUID) (apitypes.PlannerItem, error) {
+func readItem(db *gorm.DB, ownerID, id uuid.UUID) (itemReply, error) {
 	items, err := readItems(selectItemsWithSessions(db, ownerID).Where("item.id = ?", id))
 	if err != nil {
-		return apitypes.PlannerItem{}, err
+		return itemReply{}, err
 	}
 	if len(items) == 0 {
-		return apitypes.PlannerItem{}, edit.ExplainMissingRow(db, ownerID, id)
+		return itemReply{}, edit.ExplainMissingRow(db, ownerID, id)
 	}
 	return items[0], nil
 }
 
-// itemRow is a row of selectItemsWithSessions. The session's fields are nil for an item without one.
+// itemRow is a row of selectItemsWithSessions. The session's fields are null for an item without one.
 type itemRow struct {
-	item        model.PlannerItem
-	sessionID   *uuid.UUID
-	scheduledAt *time.Time
-	durationMin *int
-	status      *apitypes.ReviewSessionStatus
+	item           itemReply
+	dueDate        time.Time
+	scannedDueDate sql.NullTime
+	sessionID      sql.NullString
+	scheduledAt    sql.NullTime
+	durationMin    sql.NullInt64
+	status         sql.NullString
 }
 
 func (row *itemRow) listDestinations() []any {
 	item := &row.item
 	return []any{
-		&item.ID, &item.Type, &item.Subject, &item.Title, &item.DueDate, &item.Done, &item.Source,
-		&item.Confidence, &item.ChapterID, &item.ScannedTitle, &item.ScannedSubject, &item.ScannedDueDate,
+		&item.ID, &item.Type, &item.Subject, &item.Title, &row.dueDate, &item.Done, &item.Source,
+		&item.Confidence, &item.ChapterID, &item.ScannedTitle, &item.ScannedSubject, &row.scannedDueDate,
 		&row.sessionID, &row.scheduledAt, &row.durationMin, &row.status,
 	}
 }
 
-func (row *itemRow) convertSession() apitypes.ReviewSession {
-	return apitypes.ReviewSession{
-		ID:          *row.sessionID,
-		TestID:      row.item.ID,
-		ScheduledAt: row.scheduledAt.UTC(),
-		DurationMin: *row.durationMin,
-		Status:      *row.status,
+func (row *itemRow) convertItem() itemReply {
+	item := row.item
+	item.DueDate, item.Sessions = row.dueDate.Format(time.DateOnly), []sessionReply{}
+	if row.scannedDueDate.Valid {
+		item.ScannedDueDate = new(row.scannedDueDate.Time.Format(time.DateOnly))
 	}
+	return item
 }
 
-func convertItem(item model.PlannerItem) apitypes.PlannerItem {
-	return apitypes.PlannerItem{
-		ID:             item.ID,
-		Type:           item.Type,
-		Subject:        item.Subject,
-		Title:          item.Title,
-		DueDate:        types.Date{Time: item.DueDate},
-		Done:           item.Done,
-		Source:         item.Source,
-		Confidence:     apitypes.ToNullable(item.Confidence),
-		ChapterID:      apitypes.ToNullable(item.ChapterID),
-		ScannedTitle:   apitypes.ToNullable(item.ScannedTitle),
-		ScannedSubject: apitypes.ToNullable(item.ScannedSubject),
-		ScannedDueDate: apitypes.ToNullableDate(item.ScannedDueDate),
-		Sessions:       []apitypes.ReviewSession{},
+func (row *itemRow) convertSession() sessionReply {
+	return sessionReply{
+		ID:          row.sessionID.String,
+		TestID:      row.item.ID,
+		ScheduledAt: row.scheduledAt.Time.UTC(),
+		DurationMin: int(row.durationMin.Int64),
+		Status:      row.status.String,
 	}
 }

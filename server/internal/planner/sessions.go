@@ -69,7 +69,7 @@ func (h handlers) replySession(c echo.Context, status int, id uuid.UUID, award *
 	if err != nil {
 		return err
 	}
-	return c.JSON(status, apitypes.ReviewSessionReply{Item: item, Award: apitypes.ToNullable(award)})
+	return c.JSON(status, sessionEditReply{Item: item, Award: apitypes.ToNullable(award)})
 }
 
 func insertSession(e edit.Edit, body apitypes.ReviewSessionCreate) (*apitypes.PointAward, error) {

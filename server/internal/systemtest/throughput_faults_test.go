@@ -66,7 +66,7 @@ func writePgbenchScript(b *testing.B, seeded *seededServer) string {
 	operations := listOperations(b)
 	plannerRead := operations[slices.IndexFunc(operations, func(op operation) bool { return op.String() == "GET /items" })]
 	statements := seeded.recordStatements(b, plannerRead, 1)
-	statement := uuidLiteralPattern.ReplaceAllString(statements[len(statements)-1], "seed_id('student', :student)")
+	statement := uuidLiteralPattern.ReplaceAllString(statements[len(statements)-1], "(SELECT seed_id('student', :student))")
 	require.Regexp(b, `(?s)planner_items.*:student`, statement)
 
 	path := filepath.Join(b.TempDir(), "planner.sql")
