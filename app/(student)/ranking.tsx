@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Podium } from '@/components/progress/podium';
 import { RankingCard } from '@/components/progress/ranking-card';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { StackHeader } from '@/components/ui/header';
@@ -37,6 +38,7 @@ export default function RankingScreen(): ReactElement {
         onChange={setIsPastWeek}
       />
       {!profile.visible_in_ranking && <Notice icon="eye-off" message={t('ranking.hidden')} />}
+      {ranking.data && <Podium entries={ranking.data.entries} />}
       <RankingCard ranking={ranking} isPastWeek={isPastWeek} />
     </Screen>
   );

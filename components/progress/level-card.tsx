@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
@@ -11,6 +11,8 @@ import { SPACING } from '@/constants/theme';
 import type { Progress } from '@/lib/progress/progress-collection';
 
 const RING_SIZE = 92;
+/** Under this width, the total needs a smaller type to stay on one line. */
+const NARROW_WINDOW_WIDTH = 375;
 const RING_MAX_FONT_SCALE = 1.15;
 
 const STATUS_ICONS: Record<Progress['status'], IconName> = {
@@ -22,6 +24,7 @@ const STATUS_ICONS: Record<Progress['status'], IconName> = {
 
 export function LevelCard({ progress }: { progress: Progress }): ReactElement {
   const { t } = useTranslation('progress');
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { level, level_points, points_per_level, points, status } = progress;
   return (
     <Card variant="hero" style={styles.card}>
@@ -31,7 +34,7 @@ export function LevelCard({ progress }: { progress: Progress }): ReactElement {
         value={level_points / points_per_level}
         label={t('level.label', { level })}
       >
-        <AppText variant="chip" color="onPrimary" maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
+        <AppText variant="tab" color="onPrimary">
           {t('level.caption')}
         </AppText>
         <AppText
@@ -45,7 +48,7 @@ export function LevelCard({ progress }: { progress: Progress }): ReactElement {
       </ProgressRing>
       <View style={styles.texts}>
         <Badge tone="inverse" icon={STATUS_ICONS[status]} label={t(`status.${status}`)} />
-        <AppText variant="title" color="onPrimary">
+        <AppText variant={isNarrow ? 'hero' : 'title'} color="onPrimary">
           {t('points', { count: points })}
         </AppText>
         <AppText variant="supporting" color="onPrimary">

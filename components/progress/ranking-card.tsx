@@ -36,7 +36,7 @@ function RankingContent({ ranking, limit, isPastWeek }: RankingCardProps): React
     return (
       <EmptyState
         compact
-        illustration="success"
+        illustration="noResults"
         title={t(isPastWeek ? 'ranking.pastEmptyTitle' : 'ranking.emptyTitle')}
         message={t(isPastWeek ? 'ranking.pastEmptyMessage' : 'ranking.emptyMessage')}
       />

@@ -18,6 +18,17 @@ const LABEL_MAX_FONT_SCALE = 1.3;
 
 type WeekChartProps = { progress: Progress; today: CalendarDate };
 
+function Total({ caption, value }: { caption: string; value: string }): ReactElement {
+  return (
+    <View accessible>
+      <AppText variant="supporting" color="muted">
+        {caption}
+      </AppText>
+      <AppText variant="section">{value}</AppText>
+    </View>
+  );
+}
+
 export function WeekChart({ progress: { week, daily_cap }, today }: WeekChartProps): ReactElement {
   const { t } = useTranslation('progress');
   const styles = useStyles();
@@ -28,11 +39,12 @@ export function WeekChart({ progress: { week, daily_cap }, today }: WeekChartPro
   return (
     <Card style={styles.card}>
       <View style={styles.totals}>
-        <AppText variant="hero">{t('points', { count: weekPoints })}</AppText>
+        <Total caption={t('week.total')} value={t('points', { count: weekPoints })} />
         {todayPoints !== undefined && (
-          <AppText variant="supporting" color="muted">
-            {t('week.today', { points: todayPoints, cap: daily_cap })}
-          </AppText>
+          <Total
+            caption={t('week.today')}
+            value={t('week.todayOfCap', { points: todayPoints, cap: daily_cap })}
+          />
         )}
       </View>
       <View style={styles.days}>
@@ -71,11 +83,10 @@ export function WeekChart({ progress: { week, daily_cap }, today }: WeekChartPro
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    card: { gap: SPACING.md, paddingBottom: SPACING.md },
+    card: { gap: SPACING.sm, paddingVertical: SPACING.md },
     totals: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'baseline',
       justifyContent: 'space-between',
       columnGap: SPACING.md,
     },

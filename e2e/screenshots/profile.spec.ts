@@ -23,6 +23,15 @@ test('profile', async ({ app, page, capture }) => {
   }
   await page.getByRole('button', { name: 'Rappels' }).click();
   await capture('profile-reminders');
+  await page.getByRole('button', { name: 'Retour' }).click();
+  await page.getByRole('button', { name: 'Changer de pseudo' }).click();
+  await page.getByRole('textbox', { name: 'Pseudo' }).fill('06 12 34 56 78');
+  await page.getByRole('button', { name: 'Enregistrer' }).click();
+  await page.getByText('a été refusé').waitFor();
+  await capture('profile-nickname-refused');
+  await page.getByRole('button', { name: 'Auteurs bloqués' }).click();
+  await page.getByText('Personne n’est bloqué').waitFor();
+  await capture('profile-blocked-authors-empty');
 });
 
 test('parent link', async ({ app, page, capture }) => {

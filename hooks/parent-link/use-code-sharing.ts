@@ -9,6 +9,7 @@ import { formatParentCode } from '@/lib/parent-link/parent-code';
 
 type CodeSharing = {
   copyCode: (code: string) => void;
+  /** Copies the code instead when the share sheet cannot open. */
   shareCode: (code: string) => void;
   mailCode: (linkId: string, email: string) => Promise<void>;
 };
@@ -18,14 +19,16 @@ export function useCodeSharing(): CodeSharing {
   const { api } = useAccount();
   const { showToast } = useToast();
   const showError = useErrorToast();
+
+  function copyCode(code: string): void {
+    setStringAsync(code).then(() => showToast({ message: t('parents.copied') }), showError);
+  }
+
   return {
-    copyCode(code) {
-      setStringAsync(code).then(() => showToast({ message: t('parents.copied') }), showError);
-    },
+    copyCode,
     shareCode(code) {
-      Share.share({ message: t('parents.shareMessage', { code: formatParentCode(code) }) }).catch(
-        showError,
-      );
+      const message = t('parents.shareMessage', { code: formatParentCode(code) });
+      Share.share({ message }).catch(() => copyCode(code));
     },
     async mailCode(id, email) {
       await api.request('post', '/parent-links/{id}/mail', { path: { id }, body: { email } });

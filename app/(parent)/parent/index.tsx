@@ -51,13 +51,13 @@ export default function ParentHomeScreen(): ReactElement {
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
+      {query.data?.length === 0 && (
+        <EmptyState illustration="parent" title={t('emptyTitle')} message={t('emptyMessage')} />
+      )}
       {query.data ? (
         <CodeForm hasLinkedStudent={links.length > 0} onRedeem={redeemCode} />
       ) : (
         <LoadFallback source={query} tone="formal" />
-      )}
-      {query.data?.length === 0 && (
-        <EmptyState illustration="parent" title={t('emptyTitle')} message={t('emptyMessage')} />
       )}
       {links.length > 1 && (
         <ChipGroup
