@@ -19,7 +19,6 @@ import { useHardwareBack } from '@/hooks/navigation/use-hardware-back';
 import { createRequestSubmit } from '@/lib/account/request-submit';
 import { getRoleTone } from '@/lib/account/role-tone';
 import { parseSignUpRole } from '@/lib/account/sign-up';
-import type { Schema } from '@/lib/api/api-request';
 
 const RESET_CODE_PATTERN = /^\s*(\d\s*){8}$/;
 
@@ -40,11 +39,6 @@ export default function ResetPasswordScreen(): ReactElement {
     setRequestedLogin(login);
   }
 
-  async function confirmReset(body: Schema<'PasswordResetConfirmation'>): Promise<void> {
-    await session.anonymousApi.request('post', '/auth/password-reset/confirm', { body });
-    await session.signIn({ login: body.login, password: body.new_password });
-  }
-
   function resendCode(login: string): void {
     requestCode(login).then(() => showToast({ message: t('reset.resent') }), showError);
   }
@@ -54,7 +48,7 @@ export default function ResetPasswordScreen(): ReactElement {
     fieldsByErrorCode: { reset_code_invalid: 'code', password_too_long: 'new_password' },
     sendRequest: ({ login, code, new_password }) =>
       requestedLogin
-        ? confirmReset({ login: requestedLogin, code, new_password })
+        ? session.confirmPasswordReset({ login: requestedLogin, code, new_password })
         : requestCode(login.trim()),
   });
 
