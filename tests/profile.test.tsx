@@ -159,7 +159,7 @@ describe('personal data', () => {
     await waitForProfile(account, { id: account.profile.id });
   });
 
-  test('signing out warns about unsent edits', async () => {
+  test('signing out offline warns about unsent edits first', async () => {
     const { app } = await openProfile();
     await app.setOnline(false);
     await toggleRankingVisibility();
@@ -167,5 +167,7 @@ describe('personal data', () => {
     await pressButton('Se déconnecter');
 
     expect(await screen.findByText(/^1 modification n’est pas encore envoyée/)).toBeOnTheScreen();
+    await pressButton('Me déconnecter');
+    expect(await screen.findByRole('button', { name: 'Créer un compte' })).toBeOnTheScreen();
   });
 });

@@ -35,7 +35,7 @@ export function Podium({ entries }: Pick<Schema<'Ranking'>, 'entries'>): ReactEl
             {is_self ? t('ranking.self') : display_name}
           </AppText>
           <AppText {...labelProps} variant="supporting" style={styles.label}>
-            {t('points', { count: points })}
+            {points}
           </AppText>
           <View
             style={[styles.step, { height: FIRST_STEP_HEIGHT - (rank - 1) * STEP_HEIGHT_PER_RANK }]}
