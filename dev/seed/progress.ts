@@ -1,4 +1,3 @@
-
 import { buildRequest, type ApiRequest } from '@/lib/api/api-request';
 import { addDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import { toInstant } from '@/lib/dates/time-zone';
