@@ -31,6 +31,7 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => {
     void session.restore();
+    return () => void session.suspend();
   }, [session]);
 
   return <AuthContext value={session}>{children}</AuthContext>;

@@ -52,6 +52,11 @@ export class AuthSession {
     );
   }
 
+  /** Stops sending edits when the app unmounts, as Android may do while its process lives on. */
+  async suspend(): Promise<void> {
+    if (this.state.status === 'signedIn') await this.state.account.editQueue.close();
+  }
+
   async signIn(body: Schema<'LogInRequest'>): Promise<void> {
     await this.startSession(await this.anonymousApi.request('post', '/auth/login', { body }));
   }

@@ -1,0 +1,2 @@
+// Package apitypes holds the request and reply types generated from api/openapi.yaml.
+package apitypes
