@@ -102,7 +102,8 @@ func saveTotals(tx *gorm.DB, profile model.Profile, event model.PointEvent) erro
 		return err
 	}
 	return tx.Exec(`
-		INSERT INTO weekly_totals (owner_id, week_start, grade, points) VALUES (?, ?, ?, ?)
+		INSERT INTO weekly_totals (owner_id, week_start, grade, points, is_ranked)
+		SELECT id, ?, grade, ?, is_ranked FROM profiles WHERE id = ?
 		ON CONFLICT (owner_id, week_start) DO UPDATE SET points = weekly_totals.points + excluded.points`,
-		profile.ID, calendar.FindMonday(event.EarnedOn), profile.Grade, event.Points).Error
+		calendar.FindMonday(event.EarnedOn), event.Points, profile.ID).Error
 }

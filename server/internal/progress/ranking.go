@@ -70,7 +70,7 @@ func readTopEntries(db *gorm.DB, own model.WeeklyTotal) ([]apitypes.RankingEntry
 		FROM (
 			SELECT owner_id, display_name, total.points
 			FROM weekly_totals AS total JOIN profiles ON profiles.id = total.owner_id
-			WHERE week_start = ? AND total.grade = ? AND visible_in_ranking AND deletion_requested_at IS NULL
+			WHERE week_start = ? AND total.grade = ? AND total.is_ranked
 			ORDER BY total.points DESC, owner_id LIMIT ?
 		) AS top
 		ORDER BY points DESC, display_name, owner_id`,
@@ -81,15 +81,9 @@ func readTopEntries(db *gorm.DB, own model.WeeklyTotal) ([]apitypes.RankingEntry
 	return entries, nil
 }
 
-// countHigherTotals excludes the few unranked profiles, which have an index of their own, instead
-// of joining every ranked one.
 func countHigherTotals(db *gorm.DB, own model.WeeklyTotal) (int, error) {
 	var higherCount int
-	err := db.Raw(`
-		SELECT count(*) FROM weekly_totals
-		WHERE week_start = ? AND grade = ? AND points > ? AND NOT EXISTS (
-			SELECT FROM profiles
-			WHERE id = owner_id AND (NOT visible_in_ranking OR deletion_requested_at IS NOT NULL))`,
+	err := db.Raw("SELECT count(*) FROM weekly_totals WHERE week_start = ? AND grade = ? AND points > ? AND is_ranked",
 		own.WeekStart, own.Grade, own.Points).Scan(&higherCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count the higher totals: %w", err)
@@ -103,11 +97,11 @@ func countHigherTotals(db *gorm.DB, own model.WeeklyTotal) (int, error) {
 func (h handlers) storeWeeklyTotals(ctx context.Context) error {
 	end := calendar.FindMonday(calendar.ToDate(h.Now(), time.UTC))
 	return h.DB.WithContext(ctx).Exec(`
-		INSERT INTO weekly_totals (owner_id, week_start, grade, points)
-		SELECT owner_id, CAST(@start AS date), profiles.grade, sum(event.points)
+		INSERT INTO weekly_totals (owner_id, week_start, grade, points, is_ranked)
+		SELECT owner_id, CAST(@start AS date), profiles.grade, sum(event.points), profiles.is_ranked
 		FROM point_events AS event JOIN profiles ON profiles.id = event.owner_id
 		WHERE earned_on >= @start AND earned_on < @end AND event.points > 0
-		GROUP BY owner_id, profiles.grade
+		GROUP BY owner_id, profiles.grade, profiles.is_ranked
 		ON CONFLICT (owner_id, week_start) DO UPDATE SET points = excluded.points
 		WHERE weekly_totals.points < excluded.points`,
 		map[string]any{"start": end.AddDate(0, 0, -calendar.DaysPerWeek), "end": end}).Error

@@ -103,6 +103,30 @@ func TestStudentWhoLeavesTheRankingIsNeitherShownNorCounted(t *testing.T) {
 	assert.True(t, getRanking(hidden, "").OwnRank.IsNull())
 }
 
+func TestStudentWhoReturnsToTheRankingCountsWithThePointsEarnedMeanwhile(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	student := createRankedStudent(t, server, "Biche", 20)
+	returning := server.CreateStudent(func(profile *model.Profile) { profile.VisibleInRanking = false })
+	earn(t, server, returning, earning{pointCount: 30})
+	require.Equal(t, 1, getRanking(student, "").OwnRank.MustGet())
+
+	returning.Patch("/me", servertest.Object{"visible_in_ranking": true}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 2, getRanking(student, "").OwnRank.MustGet())
+}
+
+func TestDeletedAccountIsNotCountedInARank(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	student := createRankedStudent(t, server, "Biche", 20)
+
+	createRankedStudent(t, server, "Aigle", 30).Post("/me/deletion", servertest.Object{"password": servertest.Password}).
+		RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, getRanking(student, "").OwnRank.MustGet())
+}
+
 func TestChangeOfGradeMovesOnlyTheCurrentWeek(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
@@ -179,8 +203,8 @@ func seedRankedStudents(b *testing.B, server *servertest.Server, last model.Prof
 			n, '18:00', true, n % 20 <> 0, '[]', false, '2027-01-01'
 		FROM generate_series(1, 99999) AS n`, gradeCount).Error)
 	require.NoError(b, server.DB.Exec(`
-		INSERT INTO weekly_totals (owner_id, week_start, grade, points)
-		SELECT id, DATE '2027-01-11' - 7 * week, grade, CASE WHEN id = ? THEN 1 ELSE 5 + (points * 31 + week) % 1000 END
+		INSERT INTO weekly_totals (owner_id, week_start, grade, points, is_ranked)
+		SELECT id, DATE '2027-01-11' - 7 * week, grade, CASE WHEN id = ? THEN 1 ELSE 5 + (points * 31 + week) % 1000 END, is_ranked
 		FROM generate_series(3, 0, -1) AS week, profiles`, last.ID).Error)
 	require.NoError(b, server.DB.Exec("VACUUM ANALYZE profiles, weekly_totals").Error)
 }
