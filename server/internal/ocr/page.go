@@ -117,7 +117,7 @@ func keepWidest(lines []raster.TextLine, lineCount int) []raster.TextLine {
 func isSpeck(line raster.TextLine) bool {
 	const minHeight, minShortLineHeight = 13, 18
 	width, height := line.Bounds.Dx(), line.Bounds.Dy()
-	return height < minHeight || (height < minShortLineHeight && width < 2*height) || 3*width < height
+	return height < minHeight || (height < minShortLineHeight && width < 2*height) || 4*width < height
 }
 
 // isStrayMark reports whether a line is a stain, an icon, the desk or the ghost of the other side.

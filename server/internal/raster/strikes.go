@@ -14,6 +14,8 @@ const (
 	minCrossedShare = 0.18
 	// minBareShare is the share that has paper on both sides. Blurred small print is dark all along its middle.
 	minBareShare = 0.12
+	// minSharpTextHeight is the height under which blur greys the paper between letters.
+	minSharpTextHeight = 12
 	// minCrossedOutShare is the share of a line that strikes must cover to cancel all of it.
 	minCrossedOutShare = 0.85
 )
@@ -82,6 +84,10 @@ func (search strikeSearch) markStrikes(isStruck []bool, firstRow, slope float64)
 func (search strikeSearch) crossesLetters(left, right int, getRow func(x int) int) bool {
 	const clearance = 3 // Rows that the stroke itself may cover on each side of the path.
 	offset := clearance + search.textHeight/8
+	maxBareDarkness := search.minDarkness
+	if search.textHeight < minSharpTextHeight {
+		maxBareDarkness /= 3
+	}
 	var aboveCount, belowCount, bareCount float64
 	for x := left; x < right; x++ {
 		above, below := search.getDarkness(x, getRow(x)-offset), search.getDarkness(x, getRow(x)+offset)
@@ -91,7 +97,7 @@ func (search strikeSearch) crossesLetters(left, right int, getRow func(x int) in
 		if below >= search.minDarkness {
 			belowCount++
 		}
-		if 3*max(above, below) < search.minDarkness {
+		if max(above, below) < maxBareDarkness {
 			bareCount++
 		}
 	}

@@ -10,6 +10,8 @@ import (
 
 const (
 	daysPerWeek = 7
+	// middleOfMonth is nearer to 1 February than to 1 March, which usually share their weekday.
+	middleOfMonth = 14
 	// A date outside this range around today is more likely misread than meant.
 	maxPastDays   = 45
 	maxFutureDays = 120
@@ -26,7 +28,7 @@ type dueDate struct {
 type calendar struct {
 	today           time.Time
 	upcomingClasses []scan.UpcomingClass
-	// pageMonth is the 15th of the month that the page is titled with, or zero.
+	// pageMonth is the middle of the month that the page is titled with, or zero.
 	pageMonth time.Time
 	// pageWeek is the first day of the week that the page is titled with, or zero.
 	pageWeek time.Time
@@ -37,7 +39,8 @@ func (c calendar) resolve(written writtenDate, subjectName string) dueDate {
 	case written.day != 0:
 		return c.resolveDay(written)
 	case written.hasWeekday && written.relative == notRelative:
-		return dueDate{date: c.resolveWeekday(written.weekday), isGuessed: !written.isWeekdayExact}
+		// A month without a day means that the number was not read.
+		return dueDate{date: c.resolveWeekday(written.weekday), isGuessed: !written.isWeekdayExact || written.month != 0}
 	case written.relative == nextClass:
 		return c.findClass(subjectName, c.today)
 	case written.relative == nextWeek:
@@ -136,7 +139,7 @@ func (c *calendar) readPageTitle(text string) bool {
 		return false // An abbreviation alone, such as "sept", is more likely a wrapped word.
 	}
 	if c.pageMonth.IsZero() {
-		written.day = 15
+		written.day = middleOfMonth
 		c.pageMonth = listCandidates(written, c.today)[0]
 	}
 	return true

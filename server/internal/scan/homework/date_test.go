@@ -62,6 +62,10 @@ func TestWeekdayThatContradictsTheNumberIsAGuess(t *testing.T) {
 	require.True(t, resolveHeading(t, "Mardi 13 janvier", monday).isGuessed)
 }
 
+func TestHeadingWhoseNumberWasNotReadIsAGuess(t *testing.T) {
+	require.True(t, resolveHeading(t, "Vendredi février", monday).isGuessed)
+}
+
 func TestImpossibleDateIsMissing(t *testing.T) {
 	require.Zero(t, resolveHeading(t, "31 février", monday))
 }

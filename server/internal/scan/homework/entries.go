@@ -191,13 +191,15 @@ func (parser *entryParser) continuesCurrent(line textLine) bool {
 	if tokens := tokenize(line.text); len(tokens) > 0 && startsWithTest(tokens) && !parser.isAfterFullLine(line) {
 		return false
 	}
-	if parser.isNewParagraph(line) && !hasTaskWord(line.text) {
+	endsList := current.getLastLine().hasBullet && !line.IsHandwritten && !parser.isIndented(line) && !parser.isAfterFullLine(line)
+	if (endsList || parser.isNewParagraph(line)) && !hasTaskWord(line.text) {
 		return false
 	}
 	if current.hasSubjectLine || parser.isIndented(line) || isSum {
 		return true
 	}
-	return parser.isAfterFullLine(line) && !startsWithCapital(line.text) && !startsWithTaskWord(line.text)
+	mayOpenWithSubject := startsWithCapital(line.text) && len(line.Words) > 1
+	return parser.isAfterFullLine(line) && !mayOpenWithSubject && !startsWithTaskWord(line.text)
 }
 
 func (parser *entryParser) isNewParagraph(line textLine) bool {

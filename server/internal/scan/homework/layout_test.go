@@ -236,3 +236,18 @@ func TestShortCellUnderACentredHeaderStaysInItsColumn(t *testing.T) {
 SES                     15/01     Ex 3`,
 		"2027-01-15|SES|homework|Ex 3")
 }
+
+func TestPageMonthWinsOverTheNextWithTheSameWeekday(t *testing.T) {
+	requireRows(t, "Février 2027\nLundi 1\n~Maths : ex 3", "2027-02-01|Mathématiques|homework|ex 3")
+}
+
+func TestClosingWordsAreNotPartOfTheLastBullet(t *testing.T) {
+	requireRows(t, `
+Jeudi 14
+Espagnol
+- apprendre les verbes irréguliers du passé simple
+- DST
+Bon courage !`,
+		"2027-01-14|Espagnol|homework|apprendre les verbes irréguliers du passé simple",
+		"2027-01-14|Espagnol|test|DST")
+}

@@ -96,8 +96,13 @@ func newSubjectFinder(studentSubjects []string) subjectFinder {
 		if len(spelling.Text) <= 2 {
 			choice.Penalty += shortSpellingPenalty
 		}
-		if spelling.Match.IsLesson {
-			finder.choices = append(finder.choices, choice)
+		if !spelling.Match.IsLesson {
+			continue
+		}
+		finder.choices = append(finder.choices, choice)
+		// The recogniser reads two narrow letters that touch, as in "All", as one.
+		if single := strings.Replace(choice.Text, "ll", "l", 1); single != choice.Text {
+			finder.choices = append(finder.choices, ocr.Choice[subject.Match]{Value: choice.Value, Text: single, Penalty: choice.Penalty + 1})
 		}
 	}
 	return finder
