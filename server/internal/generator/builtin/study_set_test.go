@@ -56,11 +56,23 @@ func TestCardFrontDoesNotHoldItsBack(t *testing.T) {
 }
 
 func TestGapCardGivesTheInitialsOfItsAnswer(t *testing.T) {
-	lesson := generator.Lesson{Text: "1789 : Prise de la Bastille\n1804 : Sacre de Napoléon\nLes députés siègent chaque jour dans la salle du Manège."}
+	lesson := generator.Lesson{Text: "1789 : Prise de la Bastille\n1804 : Sacre de Napoléon\nLes députés élus siègent chaque jour dans la salle du Manège."}
 
 	assert.Contains(t, generateStudySet(t, lesson).Flashcards, generator.Flashcard{
-		Front: "Complète : « Les députés siègent chaque jour dans la _____. »\nIndice : s… du M…", Back: "salle du Manège",
+		Front: "Complète : « Les députés élus siègent chaque jour dans la _____. »\nIndice : s… du M…", Back: "salle du Manège",
 	})
+}
+
+func TestReserveFactGivesACardOnlyToAShortDeck(t *testing.T) {
+	const reserveSentence = "Les paysans pauvres redoutent chaque hiver une crise alimentaire.\n"
+	hasReserveCard := func(text string) bool {
+		return slices.ContainsFunc(generateStudySet(t, generator.Lesson{Text: text}).Flashcards, func(card generator.Flashcard) bool {
+			return card.Back == "crise alimentaire"
+		})
+	}
+
+	assert.True(t, hasReserveCard(reserveSentence+"1789 : Prise de la Bastille\n1804 : Sacre de Napoléon"))
+	assert.False(t, hasReserveCard(reserveSentence+readLesson(t, "histoire-revolution").Text))
 }
 
 func TestCorrectOptionTakesEveryPosition(t *testing.T) {

@@ -59,7 +59,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 	reader.vocabulary.markDefinedTerms(facts)
 	return Analysis{
 		Title:      reader.title,
-		Facts:      removeFlawedFacts(reader.chooseGaps(removeFalseTranslations(facts))),
+		Facts:      reader.assignContexts(removeFlawedFacts(reader.chooseGaps(removeFalseTranslations(facts)))),
 		KeyPhrases: reader.vocabulary.listKeyPhrases(),
 		People:     reader.vocabulary.people,
 		Language:   reader.language,
@@ -89,6 +89,9 @@ func (reader *extractor) extractParagraph(text string) []Fact {
 	}
 	sentences := grammar.SplitSentences(text)
 	if entry, sentenceCount := reader.extractEntry(sentences); sentenceCount > 0 {
+		if strings.HasSuffix(entry.Source, ".") {
+			entry.Statement = entry.Source
+		}
 		return append([]Fact{entry}, reader.extractSentences(sentences[sentenceCount:])...)
 	}
 	return reader.extractSentences(sentences)

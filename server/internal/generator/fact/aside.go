@@ -1,6 +1,7 @@
 package fact
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -15,8 +16,9 @@ var (
 	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
 	// listTailPattern matches the last two items of a list, which a comma also precedes.
 	listTailPattern     = regexp.MustCompile(`^(?:\S+ ){2,4}(?:et|ou) (?:l|un|des )`)
+	etymonPattern       = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
 	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
-	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
+	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|que les \pL+ appellent|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
 )
 
 // extractAsides returns the definitions and dates that a sentence gives in passing.
@@ -40,7 +42,7 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 		facts = append(facts, found)
 	}
 	for index := range facts {
-		facts[index].Source, facts[index].Priority = current.source, HighPriority
+		facts[index].Source, facts[index].Priority = current.source, cmp.Or(facts[index].Priority, HighPriority)
 	}
 	return facts
 }
@@ -79,6 +81,9 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	if !isFound {
 		return Fact{}, false
 	}
+	if etymonPattern.MatchString(phrase.Core) {
+		return Fact{}, false
+	}
 	term := formatWithArticle(phrase)
 	if date, isDate := grammar.ParseDate(strings.Split(content, ", ")[0]); isDate {
 		name, isNamed := nameDatedEvent(before, phrase, opening)
@@ -86,6 +91,9 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	}
 	if acronymPattern.MatchString(phrase.Core) {
 		return readAcronym(phrase.Core, content)
+	}
+	if strings.HasPrefix(content, "qui ") && strings.HasSuffix(before, "»") && !phrase.IsProper {
+		return reader.newDefinition(term, grammar.GetHeadNoun(phrase.Core)+" "+content), grammar.CountWords(phrase.Core) > 1
 	}
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
 	head := grammar.GetHeadNoun(meaning)
@@ -103,7 +111,9 @@ func readAsideDate(current statement, start, end int) (Fact, bool) {
 	if !isDate || date.Precision > grammar.DayPrecision || date.Preposition != "" || !current.isSelfContained || !current.hasClause {
 		return Fact{}, false
 	}
-	return newDateGap(current.text[:start]+Blank+current.text[end:], date), len(current.text) <= maxGapSentenceLength
+	found := newDateGap(current.text[:start]+Blank+current.text[end:], date)
+	found.Priority = LowPriority
+	return found, len(current.text) <= maxGapSentenceLength
 }
 
 // isExplicitGloss tells a meaning from a synonym, an example or a pair of examples.
@@ -162,7 +172,7 @@ func readAcronym(acronym, text string) (Fact, bool) {
 }
 
 func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
-	phrase, opening, isFound := findTrailingPhrase(text[:match[0]])
+	phrase, opening, isFound := findTrailingPhrase(grammar.RemoveAsides(text[:match[0]]))
 	const explicitGroup, appositionGroup = 2, 6
 	start, end := max(match[2], match[4], match[6]), max(match[3], match[5], match[7])
 	meaning := cutAtMainVerb(text[start:end])
@@ -174,7 +184,7 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	term := wrapperPattern.ReplaceAllString(formatWithArticle(phrase), "")
 	found := reader.newDefinition(term, meaning)
 	if match[appositionGroup] < 0 {
-		isClear := !isNounComplement(phrase, opening) || reader.vocabulary.computeSalience(phrase) >= MinKeyPhraseSalience
+		isClear := !isNounComplement(phrase, opening) || reader.vocabulary.getUsage(phrase).isNotion()
 		isDefining := match[explicitGroup] >= 0 || reader.isDefiningAttribute(found.Term, meaning)
 		return found, isNominal && isClear && isDefining && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(term))
 	}
@@ -200,6 +210,8 @@ func cutAtMainVerb(gloss string) string {
 	return strings.TrimSpace(gloss)
 }
 
+var nameEndPattern = regexp.MustCompile(` (?:pour|ou) .*`)
+
 // readIntroducedName reads "des soldats appelés « poilus »" as a name to find in its sentence.
 func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
 	match := introducedAsPattern.FindStringSubmatchIndex(current.text)
@@ -207,13 +219,19 @@ func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
-	name, _, _ = strings.Cut(cutAtRelativeClause(name), " pour ")
+	name = nameEndPattern.ReplaceAllString(cutAtRelativeClause(name), "")
 	before := current.text[:match[0]]
 	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") ||
 		strings.HasSuffix(before, " ce") {
 		return Fact{}, false
 	}
-	found := reader.newDefinition(name, current.text)
-	found.Kind, found.Question = Note, "Qu'appelle-t-on "+reader.formatTopic(name)+" ?"
-	return found, true
+	article, core := grammar.SplitArticle(name)
+	offset := strings.Index(current.text[match[2]:], core)
+	if offset < 0 {
+		return Fact{}, false // Quotation marks cut the name in two.
+	}
+	start := match[2] + offset
+	phrase := grammar.NounPhrase{Article: article, Core: core, Start: start, End: start + len(core)}
+	phrase.Agreement = getNounAgreement(core)
+	return withGap(Fact{}, current.text, phrase), true
 }

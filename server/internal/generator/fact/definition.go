@@ -16,7 +16,7 @@ const (
 )
 
 // wrapperPattern matches the words that only introduce a term: "le mot", "un processus de".
-var wrapperPattern = regexp.MustCompile(`^(?i:une?|l[ea]) (?:(?:processus|phénomène|notion|concept|terme) d(?:e |')|(?:mot|terme) )|^[Ll]'expression «`)
+var wrapperPattern = regexp.MustCompile(`^(?i:une? |l[ea] |l')(?:(?:processus|phénomène|notion|concept|terme|existence) d(?:e |')|(?:mot|terme) )|^[Ll]'expression «`)
 
 // newDefinition returns the definition of term, which may have its article.
 func (reader *extractor) newDefinition(term, meaning string) Fact {
@@ -33,7 +33,7 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 	case isPerson || isName:
 		found.Kind, found.Term, found.Question = Note, term, "Qui est "+grammar.Decapitalize(term)+" ?"
 		if !grammar.PersonNouns[grammar.GetHeadNoun(meaning)] {
-			found.Question, found.Priority = "Que faut-il retenir sur "+grammar.Decapitalize(term)+" ?", LowPriority
+			found.Question, found.Priority = "Que faut-il retenir sur "+grammar.Decapitalize(term)+" ?", ReservePriority
 		}
 	case strings.HasPrefix(found.Term, "la différence entre "):
 		found.Kind, found.Question = Note, "Quelle est "+found.Term+" ?"
@@ -70,7 +70,7 @@ func isTerm(text string) bool {
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
 	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" ||
 		first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount &&
-		len(core) > 1 && !strings.Contains(text, " vs ") &&
+		len(core) > 1 && !strings.Contains(text, " vs ") && !strings.Contains(text, " / ") &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }
 
@@ -79,6 +79,8 @@ var (
 		`(?:est|sont|peut être|peut se) (?:\pL+ment )?défini[er]?s? comme|renvoie à l'idée d[e']|(?:correspond|correspondent)(?: à|( aux?))) ?`)
 	// restatementPattern matches "X, c'est Y".
 	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
+	// explanationPattern captures what a subject is, after a comment on it: "… jouent un rôle : ce sont des…".
+	explanationPattern = regexp.MustCompile(`^[^:]+ : (?:c'est|ce sont) ((?:une?|des) .+)$`)
 	synonymPattern     = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
 )
 
@@ -104,7 +106,7 @@ func formatSynonyms(synonyms string) string { return "On dit aussi : " + synonym
 func cutAtClause(text string) string { return grammar.SplitOutsideNesting(text, clauseSeparators)[0] }
 
 // scopeLeadPattern matches an opening phrase that leaves a definition true: "En économie,".
-var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour les )`)
+var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour les |(?:Invent|Cré|Apparu|Né)\pL* )`)
 
 func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
@@ -119,6 +121,9 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 		!scopeLeadPattern.MatchString(clause.Lead) {
 		return "", "", false
 	}
+	if match := explanationPattern.FindStringSubmatch(clause.Complement); match != nil && commentPattern.MatchString(clause.GetPredicate()) {
+		return clause.Subject, match[1], reader.isDefiningAttribute(clause.Subject, match[1])
+	}
 	predicate := clause.GetPredicate()
 	if match := definingVerbPattern.FindStringSubmatch(predicate); match != nil {
 		meaning = domainPattern.ReplaceAllString(predicate[len(match[0]):], "")
@@ -126,6 +131,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 			meaning = article + meaning
 		}
 		return clause.Subject, meaning, !strings.HasPrefix(clause.Verb, "correspond") ||
+			grammar.CountWords(clause.Subject) <= 2 && strings.HasPrefix(meaning, "l") && !isVagueSubject(clause.Subject) ||
 			reader.isDefiningAttribute(clause.Subject, meaning)
 	}
 	isPresentCopula := clause.Clitics == "" && (clause.Verb == "est" || clause.Verb == "sont")
@@ -148,7 +154,11 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	subjectArticle, subjectCore := grammar.SplitArticle(subject)
 	head := grammar.GetHeadNoun(attribute)
 	opening := strings.Join(strings.Fields(attribute)[:min(minAttributeWordCount, grammar.CountWords(attribute))], " ")
-	if attributeArticle == "" || grammar.GetFirstToken(attribute).IsPreposition() || superlativePattern.MatchString(opening+" ") {
+	if strings.HasPrefix(attribute, "ce qu") {
+		return subjectArticle != "" && !isVagueSubject(subject) && grammar.CountWords(subject) <= 2
+	}
+	if attributeArticle == "" || grammar.GetFirstToken(attribute).IsPreposition() || superlativePattern.MatchString(opening+" ") ||
+		strings.Contains(opening+" ", " car ") || strings.Contains(opening, " parce") {
 		return false
 	}
 	if _, isPerson := matchSubjectPerson(subject); isPerson {

@@ -23,8 +23,8 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 		return Fact{}, 0
 	}
 	label, content, isFound := grammar.CutAtColon(sentences[0])
-	if match := entrySeparatorPattern.FindStringSubmatch(sentences[0]); !isFound && match != nil &&
-		!operatorPattern.MatchString(match[2]) {
+	if match := entrySeparatorPattern.FindStringSubmatch(sentences[0]); match != nil &&
+		(!isFound || grammar.CountWords(label) > maxTermWordCount) && !operatorPattern.MatchString(match[2]) {
 		label, content, isFound = match[1], match[2], !reader.isQuantitative
 	}
 	if !isFound || !reader.isLessonStatement(sentences[0]) && !strings.Contains(content, "«") {
@@ -96,13 +96,15 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	isGenericLabel := grammar.CountWords(term) <= 2 &&
 		(grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
-	isNominal := !first.IsPreposition() && !isClause && !isList &&
+	// A sentence that repeats its label comments on it.
+	isClause = isClause || first.IsDeterminer() && grammar.Mentions(meaning, term) && head != termHead && grammar.HasFiniteVerb(meaning)
+	isNominal := strings.HasPrefix(meaning, "ce qu") && !isClause || !first.IsPreposition() && !isClause && !isList &&
 		(grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
 		!isClause && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
-	case isClassroomLabel(term) && !isGlossary:
+	case isClassroomLabel(term) && !isGlossary, isNestedAdjective(term) && !isAnnounced:
 		return Fact{}, false
 	case isAnnounced && !isClause || !isGenericLabel && grammar.CountWords(meaning) > 1 &&
 		(isNominal || meaning != content || isAnnounced):
@@ -111,6 +113,13 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		return Fact{}, false
 	}
 	return reader.readNote(term, content)
+}
+
+var adjectivePattern = regexp.MustCompile(`^\p{Ll}+(?:ique|aire|ant|al|el|if|eux|é|ixe)$`)
+
+// isNestedAdjective reports a label such as "circulant", which completes the noun of a list whose nesting is lost.
+func isNestedAdjective(label string) bool {
+	return adjectivePattern.MatchString(label) && !grammar.CategoryNouns[label] && !strings.HasSuffix(label, "té")
 }
 
 // aspectNouns are vague, yet name what a lesson's heading makes precise: "Causes", "Bilan".
@@ -129,7 +138,9 @@ func isDictionaryStyle(term, meaning string) bool {
 	first := grammar.GetFirstToken(meaning)
 	isBareNoun := first.IsContentWord() && !first.IsNumber() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) &&
 		!grammar.IsInfinitive(first)
-	return isBareNoun && grammar.CountWords(term) <= maxDictionaryTermWordCount &&
+	article, core := grammar.SplitArticle(term)
+	isName := article != "" && grammar.GetFirstToken(core).IsCapitalized()
+	return isBareNoun && !isName && grammar.CountWords(term) <= maxDictionaryTermWordCount &&
 		grammar.CountWords(opening) >= minOpeningWordCount &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(opening))
 }

@@ -30,6 +30,7 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 		return "", 0, false
 	}
 	opening, phrase, count := introduction[:match[0]], introduction[match[2]:], introduction[match[4]:match[5]]
+	introduction = strings.Replace(introduction, " les "+phrase, " "+phrase, 1)
 	phrase = strings.TrimPrefix(phrase, "plusieurs ")
 	which := grammar.Agreement{Gender: grammar.GetAgreement("les " + phrase).Gender, IsPlural: true}
 	switch {
@@ -117,6 +118,7 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 			found.Question = reader.askForNote(label)
 			return found, !isClassroomLabel(label) && reader.isAskableLabel(label) && !strings.Contains(found.Answer, " = ")
 		}
+		found.Priority = LowPriority
 		const maxItemWordCount = 12
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
 		return found, !hasLongItem && grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2

@@ -71,7 +71,9 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
 		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) ||
-		date.Start == 0 && current.hasClause && !isSpecificAction(current.clause) {
+		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
+		date.Start == 0 && current.hasClause && (!isSpecificAction(current.clause) ||
+			date.Precision == grammar.CenturyPrecision && strings.HasPrefix(current.clause.Subject, "un")) {
 		return Fact{}, false
 	}
 	return newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date), true

@@ -55,8 +55,12 @@ type Fact struct {
 	Term   string
 	// Source is the sentence, line or table row of the lesson that states the fact.
 	Source string
+	// Statement, when set, is Source reworded to stand alone: no connector, and no pronoun for a subject.
+	Statement string
 	// Heading is the heading above Source.
 	Heading string
+	// Context, when set, is the topic or the author without which Question is ambiguous.
+	Context string
 	// Priority ranks facts when a lesson has more than a study set holds.
 	Priority Priority
 
@@ -75,6 +79,8 @@ type Priority int
 const (
 	// QuizOnlyPriority marks a second question about a sentence that already has a card.
 	QuizOnlyPriority Priority = iota
+	// ReservePriority marks a fact that is only used when the lesson has too few others.
+	ReservePriority
 	LowPriority
 	MediumPriority
 	HighPriority
@@ -92,7 +98,7 @@ type Analysis struct {
 	Title string
 	// Facts are in the order of the lesson.
 	Facts []Fact
-	// KeyPhrases are the lesson's salient noun phrases, most salient first.
+	// KeyPhrases are in order of first occurrence.
 	KeyPhrases []KeyPhrase
 	// People are those whom the lesson names, each once.
 	People []grammar.Person
@@ -114,10 +120,11 @@ func (analysis Analysis) FilterByKind(kinds ...Kind) []Fact {
 	return facts
 }
 
-// KeyPhrase is a noun phrase and how strongly the lesson marks it as one of its notions.
+// KeyPhrase is a noun phrase that the lesson repeats, or treats as a term to learn.
 type KeyPhrase struct {
 	grammar.NounPhrase
-	Salience int
+	IsNotion  bool
+	IsDefined bool
 	// Heading is that of the section where the phrase first occurs.
 	Heading string
 }
@@ -141,6 +148,14 @@ func (current Fact) FormatAnswer() string {
 		return grammar.Capitalize(current.Answer)
 	}
 	return grammar.FormatSentence(current.Answer)
+}
+
+// FormatFullAnswer returns the answer to an open question as a student should write it: in a full sentence.
+func (current Fact) FormatFullAnswer() string {
+	if current.Statement != "" && (current.Kind == Cause || current.Kind == Relation) {
+		return current.Statement
+	}
+	return current.FormatAnswer()
 }
 
 // FillGapSentence returns GapSentence with filler in place of its Blank.

@@ -11,8 +11,7 @@ const (
 	minGapSentenceWordCount = 6
 	maxGapSentenceLength    = 230
 	// minClueCount is how many content words must remain around a blank to identify it.
-	minClueCount   = 3
-	minGapSalience = MinKeyPhraseSalience - 1
+	minClueCount = 4
 )
 
 var examplesPattern = regexp.MustCompile(` \((?:ex|par exemple)[^()]*\)`)
@@ -42,145 +41,118 @@ func formatMainClause(clause grammar.Clause) string {
 	return grammar.Capitalize(strings.TrimPrefix(clause.Lead+", "+clause.FormatStatement(), ", "))
 }
 
-// rangeOpeningPattern matches the first bound of a range, whose second bound is no answer alone.
-var rangeOpeningPattern = regexp.MustCompile(`\d (?:à|et|ou|-) $|[IVX]e (?:et )?$`)
+// commentPattern matches a predicate that comments on its subject, or supposes, and states no fact about it.
+var commentPattern = regexp.MustCompile(`^(?:jouen?t? (?:\S+ )?un rôle|\pL+[ei]r(?:a|ont|ait|aient) |aurai|(?:est|sont) (?:\S+ )?(?:très|importante?s?|différente?s?|nombreu|essentiel))`)
 
-// figurePattern captures a quantity: a number, then the unit that makes it one.
-var figurePattern = regexp.MustCompile(
-	`(?:^|[ (])((?:\d{1,3}(?: \d{3})+|\d+(?:,\d+)?)(?: ?%| millions?| milliards?)|\d{1,3}(?: \d{3})+|(\d+(?:,\d+)?) (?:km|m |mètres|kilomètres|ans|jours|heures|°C|habitants|hab|États|pays|euros|€|membres|régions|départements|syllabes|vers |chromosomes))`)
-
-// extractFigure leaves a quantity out of its sentence.
-func (reader *extractor) extractFigure(current statement) (Fact, bool) {
-	text, isUsable := selectGapSentence(current)
-	match := figurePattern.FindStringSubmatchIndex(text)
-	if !isUsable || match == nil || reader.isQuantitative {
-		return Fact{}, false
-	}
-	start, end := match[2], match[3]
-	if match[4] >= 0 {
-		end = match[5]
-	}
-	if len(grammar.ListStems(text[:start]+text[end:])) < minClueCount || isInsideAside(text[:start]) ||
-		rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") {
-		return Fact{}, false
-	}
-	for _, date := range grammar.FindDates(text) {
-		if date.Start <= start && start < date.End {
-			return Fact{}, false
-		}
-	}
-	sentence := grammar.FormatSentence(text[:start] + Blank + text[end:])
-	question := CompletionVerb + " avec le bon chiffre : " + grammar.Quote(sentence)
-	return Fact{Kind: Figure, Question: question, GapSentence: sentence, Answer: text[start:end], Priority: HighPriority}, true
-}
-
-// markGapCandidate returns a Gap whose Question is the whole sentence, and whose Detail is the
-// sentence to show before it, if any. chooseGaps picks the blank once the lesson's defined terms are known.
+// markGapCandidate returns a Gap whose Question is the whole sentence. chooseGaps picks the blank
+// once the lesson's defined terms are known.
 func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
 	text, isUsable := selectGapSentence(current)
-	found := Fact{Kind: Gap, Question: text, Priority: LowPriority}
-	if !isUsable {
-		found.Question, found.Detail = current.text, grammar.FormatSentence(current.previous)
-		isUsable = isCompletedByPrevious(current)
-	}
-	// Outside the sciences, what is denied of one thing could be denied of many.
-	isDenial := current.clause.IsNegative() && !reader.isQuantitative
-	return found, isUsable && !isDenial && !reader.isWorkedExample(found.Question) && !strings.Contains(found.Question, "=")
-}
-
-var backReferringSubjectPattern = regexp.MustCompile(`^(?:ce|cet|cette|ces|ils?|elles?|son|sa|ses|leurs?)(?: |$)`)
-
-// isCompletedByPrevious reports a sentence whose subject alone refers back, to a sentence short enough to show with it.
-func isCompletedByPrevious(current statement) bool {
-	const maxPairLength = 260
 	clause := current.clause
-	return current.hasClause && current.isPreviousSelfContained && backReferringSubjectPattern.MatchString(clause.Subject) &&
-		len(current.previous)+len(current.text) <= maxPairLength && !strings.HasSuffix(current.source, ":") &&
-		grammar.IsSelfContained("Le sujet "+clause.GetPredicate())
+	// What is denied of one thing, or said of some things, could be said of many others.
+	isAssertion := current.hasClause && !clause.IsNegative() && !indefiniteSubjectPattern.MatchString(clause.Subject) &&
+		!commentPattern.MatchString(clause.GetPredicate()) && !isDebateMove(clause)
+	return Fact{Kind: Gap, Question: text, Priority: LowPriority},
+		isUsable && (isAssertion || reader.isQuantitative) && !reader.isWorkedExample(text) && !strings.Contains(text, "=")
 }
 
-// chooseGaps blanks the most salient phrase of each candidate, and drops those that have none.
+// chooseGaps blanks one phrase of each candidate, and drops those that have none. A phrase is the
+// answer of its first sentence, and of later ones only in reserve.
 func (reader *extractor) chooseGaps(facts []Fact) []Fact {
 	var completed []Fact
-	answerCounts := map[string]int{}
+	answeredKeys := map[string]bool{}
 	for _, current := range facts {
 		if current.Kind != Gap || current.GapSentence != "" {
 			completed = append(completed, current)
 			continue
 		}
-		sentence, introduction := current.Question, current.Detail
-		phrase, salience := reader.findBestGap(sentence, introduction, answerCounts)
-		// A page of mathematics or physics has few sentences, and each of them counts.
-		if reader.isQuantitative && salience > 0 {
-			salience++
-		}
-		if salience < minGapSalience {
+		phrase, priority, isFound := reader.findBestGap(current.Question, answeredKeys)
+		if !isFound {
 			continue
 		}
-		if current.Priority != QuizOnlyPriority {
-			answerCounts[getPhraseKey(phrase.Core)]++
+		current.Priority = min(current.Priority, priority)
+		if current.Priority > QuizOnlyPriority {
+			answeredKeys[getPhraseKey(phrase.Core)] = true
 		}
-		if current.Priority == LowPriority && salience > definedTermWeight {
-			current.Priority = MediumPriority
-		}
-		current.Phrase, current.Answer, current.Term = phrase, phrase.Core, formatWithArticle(phrase)
-		current.GapSentence = strings.TrimSpace(introduction + " " + grammar.FormatSentence(sentence[:phrase.Start]+Blank+sentence[phrase.End:]))
-		current.Detail = ""
-		current.Question = FormatCompletion(current.GapSentence)
-		completed = append(completed, current)
+		completed = append(completed, withGap(current, current.Question, phrase))
 	}
 	return completed
 }
 
-// Penalties on the salience of a phrase that would make a poor blank.
-const (
-	titlePenalty        = 4
-	repetitionPenalty   = 3
-	coordinationPenalty = 2
-)
+// withGap makes found ask for phrase, whose offsets are in sentence.
+func withGap(found Fact, sentence string, phrase grammar.NounPhrase) Fact {
+	found.Kind, found.Phrase, found.Answer, found.Term = Gap, phrase, phrase.Core, formatWithArticle(phrase)
+	found.GapSentence = grammar.FormatSentence(sentence[:phrase.Start] + Blank + sentence[phrase.End:])
+	found.Question = FormatCompletion(found.GapSentence)
+	return found
+}
 
-var (
-	// incompletePattern matches the rest of a name that the blank would cut in two.
-	incompletePattern  = regexp.MustCompile(`^ (?:des |du |de |d'|«|")`)
-	cardinalPoints     = grammar.NewWordSet("Nord Sud Est Ouest")
-	coordinatedPattern = regexp.MustCompile(` (?:et|ou) (?:à |de |par )?\S+ ?$`)
-)
-
-func (reader *extractor) findBestGap(sentence, introduction string, answerCounts map[string]int) (best grammar.NounPhrase, bestSalience int) {
+// findBestGap returns the first phrase of sentence among those of the highest priority.
+func (reader *extractor) findBestGap(sentence string, answeredKeys map[string]bool) (best grammar.NounPhrase, bestPriority Priority, isFound bool) {
+	clause, _ := grammar.ParseClause(sentence)
 	for _, phrase := range grammar.FindNounPhrases(sentence) {
-		before, after := sentence[:phrase.Start], sentence[phrase.End:]
-		if grammar.Mentions(introduction+" "+before+" "+after, grammar.GetHeadNoun(phrase.Core)) ||
-			cardinalPoints[phrase.Core] || len(grammar.ListStems(before+" "+after)) < minClueCount || isInsideAside(before) ||
-			isListItem(before, after) {
+		before, after, key := sentence[:phrase.Start], sentence[phrase.End:], getPhraseKey(phrase.Core)
+		clueCount := len(grammar.ListStems(before + " " + after))
+		if phrase.End <= len(clause.Lead) || !isWholePhrase(before, after) || clueCount < minClueCount && !reader.isQuantitative ||
+			grammar.Mentions(before+" "+after, grammar.GetHeadNoun(phrase.Core)) {
 			continue
 		}
-		salience := reader.vocabulary.computeSalience(phrase) - repetitionPenalty*answerCounts[getPhraseKey(phrase.Core)]
-		if incompletePattern.MatchString(after) && grammar.CountWords(phrase.Core) == 1 || strings.HasPrefix(after, "(") {
+		isSubject := getPhraseKey(clause.Subject) == key
+		if !isSubject && nextItemPattern.MatchString(before) {
 			continue
 		}
-		if strings.HasPrefix(after, " et l") || strings.HasPrefix(after, ", l") && grammar.HasFiniteVerb(before) ||
-			coordinatedPattern.MatchString(before) {
-			salience -= coordinationPenalty
+		priority, isAnswer := reader.rankGapAnswer(phrase, isSubject || strings.HasPrefix(after, " : "))
+		if answeredKeys[key] && !reader.isQuantitative {
+			priority = ReservePriority
 		}
-		if grammar.Mentions(reader.title, phrase.Core) {
-			salience = min(salience-titlePenalty, minGapSalience-1)
-		}
-		if salience >= bestSalience {
-			best, bestSalience = phrase, salience
+		if isAnswer && priority > bestPriority {
+			best, bestPriority, isFound = phrase, priority, true
 		}
 	}
-	return best, bestSalience
+	return best, bestPriority, isFound
+}
+
+// rankGapAnswer says how surely the rest of its sentence identifies phrase. isExplained says that
+// phrase is the subject, or that a colon follows it.
+func (reader *extractor) rankGapAnswer(phrase grammar.NounPhrase, isExplained bool) (priority Priority, isAnswer bool) {
+	const ubiquitousCount = 7
+	usage := reader.vocabulary.getUsage(phrase)
+	isCompound := grammar.CountWords(phrase.Core) > 1
+	isDefinite := !strings.HasPrefix(phrase.Article, "un") && (phrase.Article != "des" || isExplained)
+	switch {
+	case reader.isQuantitative:
+		return LowPriority, usage.isNotion() || usage.isPlainNoun() && strings.Contains(phrase.Core, "-")
+	case grammar.Mentions(reader.title, phrase.Core):
+		return ReservePriority, false
+	case usage.isDefined, usage.occurrenceCount >= ubiquitousCount:
+		// The phrase has a card of its own, or answers too many sentences.
+		return ReservePriority, usage.isNotion()
+	case usage.isNotion():
+		if isExplained || isDefinite && isCompound && (usage.isRecurrent() || usage.isInHeading || phrase.IsProper) {
+			return LowPriority, true
+		}
+		return ReservePriority, true
+	case isExplained && isDefinite && usage.isPlainNoun() && usage.isRecurrent() && !phrase.IsProper && !eventNouns.HasNoun(phrase.Core):
+		return LowPriority, true
+	}
+	return ReservePriority, usage.isRecurrent() && isCompound || isExplained && isDefinite && (phrase.IsProper || usage.isPlainNoun())
+}
+
+var (
+	// continuedPhrasePattern matches the rest of a phrase or of a list that a blank would cut in two.
+	continuedPhrasePattern = regexp.MustCompile(`^(?: (?:des |du |de |d'|«|"|et |ou |puis |tel)|\(|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des )[^,]*(?:,| et | ou ))`)
+	// nextItemPattern matches the comma and the article before an item of a list.
+	nextItemPattern = regexp.MustCompile(`, (?:l[ea]s? |l'|une? |des )$`)
+	// listOpeningPattern matches the words before one example, or one item, among others.
+	listOpeningPattern = regexp.MustCompile(`(?:comme|notamment|par exemple|tel(?:le)?s? que) [^.:;]*$| (?:et|ou) (?:à |de |par )?\S+ ?$`)
+)
+
+// isWholePhrase reports whether the phrase between before and after stands by itself in the main sentence.
+func isWholePhrase(before, after string) bool {
+	isQuoted := strings.Count(before, "«") > strings.Count(before, "»") || strings.Count(before, `"`)%2 == 1
+	return !isQuoted && !isInsideAside(before) && !continuedPhrasePattern.MatchString(after) && !listOpeningPattern.MatchString(before)
 }
 
 func isInsideAside(before string) bool {
 	return strings.Count(before, "(") > strings.Count(before, ")")
-}
-
-var exampleOpeningPattern = regexp.MustCompile(`(?:comme|notamment|par exemple|tel(?:le)?s? que) [^.:;]*$`)
-
-// isListItem reports whether the phrase between before and after is one example among others.
-func isListItem(before, after string) bool {
-	return exampleOpeningPattern.MatchString(before) &&
-		(strings.HasPrefix(after, ",") || strings.HasPrefix(after, " ou ") || strings.Contains(before, " ou ")) ||
-		strings.HasPrefix(after, "...") || strings.HasPrefix(after, ", etc")
 }

@@ -46,6 +46,10 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		}) {
 		return facts
 	}
+	if !reader.isQuantitative && entrySeparatorPattern.MatchString(sentences[0]) && !operatorPattern.MatchString(sentences[0]) &&
+		grammar.GetFirstToken(sentences[0]).IsWord() {
+		return facts // The line has a label of its own.
+	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
 	if !isFound {
 		return facts
@@ -54,7 +58,10 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 	if len(sentences) > 1 && reader.isLessonStatement(sentences[1]) && (found.Kind == Note || isContinuation(sentences[1])) {
 		found = withDetail(found, sentences[1])
 	}
-	return append([]Fact{found}, demoteFactsFrom(facts, found.Source)...)
+	if found.Priority > ReservePriority {
+		facts = demoteFactsFrom(facts, found.Source)
+	}
+	return append([]Fact{found}, facts...)
 }
 
 // listOpeningSentences returns the first paragraph of the section. A sentence that opens a list ends with the list.
@@ -101,7 +108,9 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
 	isSummary := reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))
 	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {
-		return Fact{}, false
+		found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: ReservePriority}
+		return found, opensWith(sentence, term) && grammar.IsSelfContained(sentence) &&
+			!judgementPattern.MatchString(term) && !isClassroomLabel(term)
 	}
 	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) ||
 		presentativePattern.MatchString(sentence) || section.Rubric == outline.DefinitionRubric &&
@@ -120,7 +129,7 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 }
 
 // judgementPattern matches a heading or a label such as "Un royaume en crise", which sums up a part rather than naming a notion.
-var judgementPattern = regexp.MustCompile(`^(?i:une?|des) `)
+var judgementPattern = regexp.MustCompile(`^(?i:une?|des?) `)
 
 // isShortSection reports whether two sentences are a fair answer to "what does the section say?".
 func (reader *extractor) isShortSection() bool {
@@ -142,25 +151,4 @@ func demoteFactsFrom(facts []Fact, source string) []Fact {
 		}
 	}
 	return facts
-}
-
-// getContextHeading returns the current heading when it is short and names a subject.
-func (reader *extractor) getContextHeading() (string, bool) {
-	const maxContextWordCount = 8
-	heading := grammar.RemoveAsides(reader.section.Heading)
-	first := grammar.GetFirstToken(heading)
-	return heading, first.IsWord() && !first.IsSubordinator() && !strings.ContainsAny(heading, ":?") &&
-		grammar.CountWords(heading) <= maxContextWordCount && !strings.Contains(heading, "xemple")
-}
-
-// addContext prefixes a question with the heading that it depends on, or else with the title.
-func (reader *extractor) addContext(question string) string {
-	heading, isUsable := reader.getContextHeading()
-	if !isUsable {
-		heading = reader.title
-	}
-	if heading == "" || grammar.Mentions(question, heading) {
-		return grammar.Capitalize(question)
-	}
-	return grammar.Capitalize(heading) + " : " + question
 }

@@ -10,19 +10,23 @@ import (
 // maxTerseMeaningLength, in bytes, is a meaning so short that the next sentence must explain it.
 const maxTerseMeaningLength = 40
 
-const namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
+const (
+	namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
+	// namingExpression gives a name to what was just described.
+	namingExpression = `on (?:les? |la |l')(?:appelle|nomme)(?: parfois| aussi| alors)?|(?:ce|cet|cette|ces) \pL+ (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?)`
+)
 
 var (
-	// meaningFirstPatterns capture a meaning, then the name that it is given. The first is explicit
-	// enough for any name.
+	// meaningFirstPatterns capture a meaning, then the name that it is given. All but the last are
+	// explicit enough for any name.
 	meaningFirstPatterns = []*regexp.Regexp{
+		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela|` + namingExpression + `) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
-		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?) : (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
 	backReferencePattern = regexp.MustCompile(
-		`^(?:C'est ce (?:que l'|qu')on (?:appelle|nomme) |On parle (?:alors |ici |donc )?d[e'] ?|On appelle cela |(?:C'est|Ce sont) (?:(l[ea]s? |l')))` + namedTermExpression)
+		`^(?:C'est ce (?:que l'|qu')on (?:appelle|nomme) |On parle (?:alors |ici |donc )?d[e'] ?|On appelle cela |(?i:` + namingExpression + `) |(?:C'est|Ce sont) (?:(l[ea]s? |l')))` + namedTermExpression)
 	// nameFirstPatterns capture a name, then its meaning.
 	nameFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? ((?:l[ea]s? |l'|une? |toute?s? |tous |ce qu).+)$`),
@@ -40,8 +44,8 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 		}
 	}
 	for index, pattern := range meaningFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil &&
-			(isGivenName(match[2]) || index == 0 && isTerm(match[2])) {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && !backReferencePattern.MatchString(current.text) &&
+			(isGivenName(match[2]) || index < len(meaningFirstPatterns)-1 && isTerm(match[2])) {
 			found, isFound := reader.newDescribedName(match[2], match[1])
 			// "Ce n'est pas X : c'est Y" corrects a judgement.
 			isFound = isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
@@ -59,7 +63,10 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 	return Fact{}, false
 }
 
-var possessivePattern = regexp.MustCompile(`^(?:son|sa|leur) `)
+var (
+	possessivePattern = regexp.MustCompile(`^(?:son|sa|leur) `)
+	rankPattern       = regexp.MustCompile(`^l[ea] (?:premi|deuxi|troisi|second|derni)`)
+)
 
 // isGivenName tells "c'est la périurbanisation" from "c'est le début de la crise".
 func isGivenName(text string) bool {
@@ -67,7 +74,7 @@ func isGivenName(text string) bool {
 	text = possessivePattern.ReplaceAllString(text, "")
 	head := grammar.GetHeadNoun(text)
 	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") &&
-		!superlativePattern.MatchString(text+" ") &&
+		!superlativePattern.MatchString(text+" ") && !rankPattern.MatchString(text) &&
 		!grammar.EvaluationNouns.HasNoun(head) && (!grammar.VagueNouns.HasNoun(head) || head == "effet")
 }
 
@@ -82,6 +89,7 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 	}
 	found := reader.newDefinition(name, grammar.Decapitalize(description))
 	_, isClause := grammar.ParseClause(description)
+	isClause = isClause || grammar.HasMainVerb(description)
 	article, core := grammar.SplitArticle(found.Term)
 	switch {
 	case found.Kind != Definition:
@@ -89,6 +97,8 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 		found.Question = "Quand parle-t-on " + grammar.PrependWord("de", core) + " ?"
 	case isClause && article != "":
 		found.Question = "Qu'appelle-t-on " + found.Term + " ?"
+	case isClause:
+		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
 	}
 	return found, grammar.CountWords(description) >= minMeaningWordCount && grammar.IsSelfContained(description)
 }

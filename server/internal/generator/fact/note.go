@@ -14,11 +14,13 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
 			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
-			found.Question = reader.addContext("quelle est la thèse " + grammar.PrependWord("de", label) + " ?")
+			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", getContextTopic(reader.title)
 		}
 		return found, true
 	}
-	if grammar.CountWords(content) < minMeaningWordCount {
+	// A terse content, or a label that the lesson never uses in a sentence, may only make sense on its page.
+	if _, hasArticle := reader.vocabulary.addArticle(label); grammar.CountWords(content) < minMeaningWordCount ||
+		!hasArticle && !reader.isName(label) && !grammar.HasMainVerb(content) {
 		found.Priority = LowPriority
 	}
 	isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
@@ -32,12 +34,16 @@ func (reader *extractor) isAskableLabel(label string) bool {
 	if isNested || judgementPattern.MatchString(label) {
 		return false
 	}
-	_, core := grammar.SplitArticle(label)
-	_, hasContext := reader.getContextHeading()
-	isName := lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
-	return hasContext || isName || reader.vocabulary.usages[getPhraseKey(label)] != nil ||
+	hasContext := getContextTopic(reader.section.Heading) != ""
+	return hasContext || reader.isName(label) || reader.vocabulary.usages[getPhraseKey(label)] != nil ||
 		abstractNounPattern.MatchString(grammar.GetHeadNoun(label)) ||
 		grammar.CountWords(label) == 1 && !attributeLabels.HasNoun(strings.ToLower(label))
+}
+
+// isName reports whether label has a capital letter that its position does not explain.
+func (reader *extractor) isName(label string) bool {
+	_, core := grammar.SplitArticle(label)
+	return lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
 }
 
 // askForNote asks what the lesson says under a label that needs its heading to be understood.

@@ -131,13 +131,12 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 		Kind: Actor, Person: authors[0], Answer: authors[0].Name, Priority: TopPriority,
 		Question: "De qui est la citation " + grammar.Quote(quotation) + " ?",
 	}
-	if !grammar.HasFiniteVerb(cutAtRelativeClause(quotation)) {
-		found.Question = "À qui doit-on la formule " + grammar.Quote(quotation) + " ?"
-	}
 	if grammar.CountWords(before) > minQuotationWordCount && current.isSelfContained {
 		found = withSentence(found, current)
 	}
-	return found, grammar.CountWords(quotation) >= minQuotationWordCount
+	isFragment := !grammar.GetFirstToken(quotation).IsCapitalized() && !grammar.HasFiniteVerb(cutAtRelativeClause(quotation)) &&
+		!grammar.GetFirstToken(quotation).IsSubordinator()
+	return found, grammar.CountWords(quotation) >= minQuotationWordCount && !isFragment
 }
 
 func isSpeaker(current statement, person grammar.Person) bool {

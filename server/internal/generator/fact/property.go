@@ -116,7 +116,8 @@ func readCondition(current statement) (Fact, bool) {
 	}
 	found := Fact{Kind: Property, Answer: condition, Priority: HighPriority}
 	found.Question = prependLead(clause.Lead, clause.FormatQuestion(interrogative))
-	return found, clause.CutComplement() == clause.Complement && !hasSubordinateClause(clause.Complement) &&
+	const maxComplementWordCount = 8
+	return found, clause.CutComplement() == clause.Complement && grammar.CountWords(clause.Complement) <= maxComplementWordCount && !hasSubordinateClause(clause.Complement) &&
 		isCompleteClause(clause) && !clause.IsNegative() && grammar.HasFiniteVerb(condition)
 }
 

@@ -21,6 +21,9 @@ var causeMarkers = []struct {
 // degreePattern matches a clause in which "pour" introduces a consequence rather than an aim.
 var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|essentiel\pL*|indispensables?|faut|connue?s?|utiles?|difficultés?|moyens?)(?: |$)`)
 
+// vagueComplementPattern matches an answer that only announces the real one: "grâce à différents moyens".
+var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieurs|diverse?s|nombreu(?:x|ses)|certaine?s|multiples|deux|trois|quatre|multitude de) \pL+$| (?:différente?s|variée?s|diverse?s)$`)
+
 // extractCause asks why, to what end or thanks to what something happens.
 func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount = 4
@@ -57,7 +60,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		if clause.Lead == "" {
 			found.IndirectQuestion = lowerFirstWord(marker.interrogative) + " " + clause.FormatStatement()
 		}
-		return found, grammar.CountWords(reason) >= minReasonWordCount && grammar.IsSelfContained(clause.Lead) &&
+		return found, grammar.CountWords(reason) >= minReasonWordCount && !vagueComplementPattern.MatchString(reason) && grammar.IsSelfContained(clause.Lead) &&
 			grammar.IsSelfContained(clause.FormatStatement()+" "+reason) && !reader.isWorkedExample(current.text)
 	}
 	return Fact{}, false
@@ -104,21 +107,21 @@ var relationVerbs = []struct {
 	verbPattern   *regexp.Regexp
 	interrogative string
 }{
-	{regexp.MustCompile(`^(permet(?:tent)?|entraîne(?:nt)?|provoque(?:nt)?|engendre(?:nt)?|favorise(?:nt)?|garanti(?:t|ssent)|interdi(?:t|sent)|` +
+	{regexp.MustCompile(`^(permet(?:tent)?|entraîne(?:nt)?|provoque(?:nt)?|engendre(?:nt)?|garanti(?:t|ssent)|interdi(?:t|sent)|` +
 		`dénonce(?:nt)?|critique(?:nt)?|défend(?:ent)?|revendique(?:nt)?|réclame(?:nt)?|prône(?:nt)?|rejette(?:nt)?|privilégie(?:nt)?|` +
 		`mesure(?:nt)?|regroupe(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
 		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
-		`transmet(?:tent)?|diffuse(?:nt)?|influence(?:nt)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|offre(?:nt)?|aboli(?:t|ssent)|` +
-		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|renforce(?:nt)?|accélère(?:nt)?|menace(?:nt)?|décri(?:t|vent)|` +
-		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?|révèle(?:nt)?|illustre(?:nt)?) ` +
+		`transmet(?:tent)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|aboli(?:t|ssent)|` +
+		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|décri(?:t|vent)|` +
+		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
 	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) [^,]+ d(?:e |')(?:se |s')?\pL+(?:er|ir|re) .+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
 	{regexp.MustCompile(`^(se caractérise(?:nt)?|se tradui(?:t|sent)|se manifeste(?:nt)?|s'explique(?:nt)?|se mesure(?:nt)?|` +
 		`(?:est|sont) (?:caractérisé|marqué|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},
 	{regexp.MustCompile(`^(dépend(?:ent)?|résulte(?:nt)?|se compose(?:nt)?|provien(?:t|nent)|découle(?:nt)?|s'accompagne(?:nt)?|souffre(?:nt)?|` +
-		`bénéficie(?:nt)?|s'inspire(?:nt)?|(?:est|sont) (?:composé|constitué|formé)e?s?) ((?:de |d'|du |des ).+)$`), "De quoi"},
-	{regexp.MustCompile(`^(sert|servent|vise(?:nt)?|s'oppose(?:nt)?|condui(?:t|sent)|abouti(?:t|ssent)|contribue(?:nt)?|correspond(?:ent)?|met(?:tent)? fin|` +
+		`s'inspire(?:nt)?|(?:est|sont) (?:composé|constitué|formé)e?s?) ((?:de |d'|du |des ).+)$`), "De quoi"},
+	{regexp.MustCompile(`^(sert|servent|vise(?:nt)?|s'oppose(?:nt)?|condui(?:t|sent)|abouti(?:t|ssent)|correspond(?:ent)?|` +
 		`(?:est|sont) (?:lié|liée|liés|liées|dû|due|dus|dues)) ((?:à |aux? ).+)$`), "À quoi"},
 	{regexp.MustCompile(`^(consiste(?:nt)?) ((?:à|en) .+)$`), "En quoi"},
 	{regexp.MustCompile(`^(lutte(?:nt)?|protège(?:nt)?) (contre .+)$`), "Contre quoi"},
@@ -142,7 +145,9 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Relation, Priority: MediumPriority}
-	clause.Complement = cutSecondClause(clause)
+	if _, list, hasColon := grammar.CutAtColon(clause.Complement); !hasColon || grammar.HasFiniteVerb(list) {
+		clause.Complement = clause.CutComplement()
+	}
 	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
 		agreement := grammar.Agreement{Gender: grammar.GuessGender(match[1])}
 		found.Term, found.Answer = match[1], match[2]
@@ -163,7 +168,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found = withSentence(found, current)
 	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
-	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite &&
+	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
 }
 

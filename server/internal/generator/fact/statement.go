@@ -16,8 +16,6 @@ type statement struct {
 	text string
 	// previous is the text of the sentence before, in the same paragraph.
 	previous string
-	// isPreviousSelfContained reports that previous can introduce a text that refers back to it.
-	isPreviousSelfContained bool
 	// previousTopic is the subject of that sentence when it says what its subject is.
 	previousTopic string
 	// next is the sentence after, in the same paragraph.
@@ -57,6 +55,7 @@ const maxSentenceLength = 700
 func (reader *extractor) extractSentences(sentences []string) []Fact {
 	var facts []Fact
 	var previous statement
+	var views viewTracker
 	for index, sentence := range sentences {
 		if hypothesisPattern.MatchString(sentence) && !digitPattern.MatchString(sentence) {
 			reader.hypothesis = sentence
@@ -77,6 +76,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			current.next = sentences[index+1]
 		}
 		sentenceFacts := reader.applyRules(current)
+		views.attribute(current, sentenceFacts)
 		if len(sentenceFacts) > 0 && sentenceFacts[0].Kind == Definition {
 			current.definedTerm = sentenceFacts[0].Term
 		}
@@ -126,10 +126,20 @@ func (reader *extractor) applyRules(current statement) []Fact {
 		}
 	}
 	asides := reader.extractAsides(current, len(facts) > 0 && facts[0].Kind == Definition)
+	if slices.ContainsFunc(asides, func(aside Fact) bool { return aside.Kind == Gap }) {
+		// The name that the sentence introduces is its best blank.
+		facts = slices.DeleteFunc(facts, func(found Fact) bool { return found.Kind == Gap || found.Kind == Property && found.GapSentence != "" })
+	}
 	if len(asides) > 0 && len(facts) > 0 && facts[0].Kind == Gap {
 		facts[0].Priority = QuizOnlyPriority
 	}
-	return append(facts, asides...)
+	facts = append(facts, asides...)
+	if current.isSelfContained && strings.HasSuffix(current.source, ".") {
+		for index := range facts {
+			facts[index].Statement = grammar.FormatSentence(current.text)
+		}
+	}
+	return facts
 }
 
 // isAnsweredInFull reports whether the card of a sentence already asks for its last part.
@@ -190,7 +200,7 @@ func (reader *extractor) isLessonStatement(sentence string) bool {
 func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
 	text = resolveAttribution(text, previous)
-	current := statement{source: sentence, text: text, previous: previous.text, isPreviousSelfContained: previous.isSelfContained}
+	current := statement{source: sentence, text: text, previous: previous.text}
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
 		grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
 		current.previousTopic = topic

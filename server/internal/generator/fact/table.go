@@ -75,11 +75,12 @@ func (reader *extractor) extractRows(header []string, rows [][]string) []Fact {
 func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 	_, isDated := grammar.ParseDate(row[0])
 	if len(row) > 2 && !isDated && !isHeaderIn(meaningHeaders, header[1]) {
-		found := Fact{Kind: Note, Term: row[0], Question: reader.askForNote(row[0]), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
+		term := grammar.RemoveAsides(row[0])
+		found := Fact{Kind: Note, Term: term, Question: reader.askForNote(term), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
 		if header[0] == "" {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		return found, isTerm(row[0]) && reader.isAskableLabel(row[0]) && !strings.Contains(found.Answer, " ?")
+		return found, isTerm(term) && reader.isAskableLabel(term) && !strings.Contains(found.Answer, " ?")
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
 	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {

@@ -10,8 +10,9 @@ import (
 // Theme is a part of the lesson with enough facts to write a paragraph about.
 type Theme struct {
 	Title string
-	// Sentences are the lesson's own statements of the facts.
+	// Sentences and Sources hold the Statement and the Source of each fact.
 	Sentences []string
+	Sources   []string
 	Keywords  []string
 }
 
@@ -29,8 +30,7 @@ func (analysis Analysis) ListThemes() []Theme {
 		if title == "" {
 			title = analysis.Title
 		}
-		if title == "" || current.Kind == Translation || !strings.HasSuffix(current.Source, ".") ||
-			len(current.Source) > maxAnswerLength {
+		if title == "" || current.Kind == Translation || current.Statement == "" || len(current.Statement) > maxAnswerLength {
 			continue
 		}
 		if len(themes) == 0 || themes[len(themes)-1].Title != title {
@@ -42,15 +42,15 @@ func (analysis Analysis) ListThemes() []Theme {
 }
 
 func (theme *Theme) addFact(current Fact) {
-	if !slices.Contains(theme.Sentences, current.Source) {
+	if !slices.Contains(theme.Sources, current.Source) {
 		if len(theme.Sentences) == maxThemeSentenceCount {
 			return
 		}
-		theme.Sentences = append(theme.Sentences, current.Source)
+		theme.Sentences, theme.Sources = append(theme.Sentences, current.Statement), append(theme.Sources, current.Source)
 	}
 	_, term := grammar.SplitArticle(current.Term)
 	keyword := map[Kind]string{Definition: term, Actor: current.Person.Name, Thesis: current.Person.Name}[current.Kind]
-	if current.Kind == Gap && current.Priority > QuizOnlyPriority {
+	if current.Kind == Gap && current.Priority > ReservePriority {
 		keyword = term
 	}
 	if keyword != "" && len(theme.Keywords) < maxThemeKeywordCount &&

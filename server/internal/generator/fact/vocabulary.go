@@ -93,9 +93,10 @@ func (index *vocabulary) addPhrase(phrase grammar.NounPhrase) *phraseUsage {
 	return index.usages[key]
 }
 
+// markDefinedTerms runs before chooseGaps, when the only gaps with a Term are names that the lesson introduces.
 func (index *vocabulary) markDefinedTerms(facts []Fact) {
 	for _, current := range facts {
-		if usage := index.usages[getPhraseKey(current.Term)]; usage != nil && current.Kind == Definition {
+		if usage := index.usages[getPhraseKey(current.Term)]; usage != nil && (current.Kind == Definition || current.Kind == Gap) {
 			usage.isDefined = true
 		}
 	}
@@ -138,75 +139,4 @@ func lowerFirstWord(text string) string {
 func formatWithArticle(phrase grammar.NounPhrase) string {
 	uncontracted := map[string]string{"du": "le", "au": "le", "des": "les", "aux": "les"}
 	return grammar.JoinArticle(cmp.Or(uncontracted[phrase.Article], phrase.Article), phrase.Core)
-}
-
-// Weights of the signs that a noun phrase is one of the lesson's notions.
-const (
-	definedTermWeight  = 4
-	properNounWeight   = 3
-	headingWeight      = 2
-	compoundWeight     = 2
-	abstractNounWeight = 1
-	maxRepetitionBonus = 2
-	maxPhraseWordCount = 5
-	// MinKeyPhraseSalience is the salience from which a phrase is one of the lesson's notions.
-	MinKeyPhraseSalience = 3
-)
-
-// computeSalience returns 0 for a phrase that is too vague or too long to be an answer.
-func (index *vocabulary) computeSalience(phrase grammar.NounPhrase) int {
-	usage := index.usages[getPhraseKey(phrase.Core)]
-	head, wordCount := grammar.GetHeadNoun(phrase.Core), grammar.CountWords(phrase.Core)
-	const minCoreLength = 3
-	if usage == nil || wordCount > maxPhraseWordCount || len(phrase.Core) < minCoreLength ||
-		strings.Contains(phrase.Core, "siècle") || symbolPattern.MatchString(phrase.Core) ||
-		grammar.VagueNouns.HasNoun(head) && !usage.isDefined && !phrase.IsProper {
-		return 0
-	}
-	salience := min(max(usage.occurrenceCount-1, 0), maxRepetitionBonus)
-	startsWithHead := grammar.GetFirstToken(phrase.Core).Lower == head
-	for _, sign := range []struct {
-		isPresent bool
-		weight    int
-	}{
-		{usage.isDefined, definedTermWeight},
-		{phrase.IsProper, properNounWeight},
-		{usage.isInHeading, headingWeight},
-		{wordCount > 1 && startsWithHead, compoundWeight},
-		{wordCount > 1 && usage.occurrenceCount == 1 && !isTechnicalCompound(phrase.Core), -compoundWeight},
-		{abstractNounPattern.MatchString(strings.TrimSuffix(head, "s")), abstractNounWeight},
-	} {
-		if sign.isPresent {
-			salience += sign.weight
-		}
-	}
-	// An everyday word is a poor answer, and so is a name that is on every line.
-	const ubiquitousCount = 8
-	isEveryday := !phrase.IsProper && !usage.isDefined && grammar.CategoryNouns.HasNoun(head)
-	if wordCount == 1 && (isEveryday || phrase.IsProper && usage.occurrenceCount >= ubiquitousCount) {
-		return min(salience, minGapSalience-1)
-	}
-	return salience
-}
-
-// maxKeyPhraseCount bounds the search for wrong options.
-const maxKeyPhraseCount = 200
-
-func (index *vocabulary) listKeyPhrases() []KeyPhrase {
-	var phrases []KeyPhrase
-	for _, usage := range index.usageOrder {
-		if salience := index.computeSalience(usage.phrase); salience > 0 && usage.occurrenceCount > 0 {
-			phrases = append(phrases, KeyPhrase{NounPhrase: usage.phrase, Salience: salience, Heading: usage.heading})
-		}
-	}
-	slices.SortStableFunc(phrases, func(left, right KeyPhrase) int { return right.Salience - left.Salience })
-	return phrases[:min(len(phrases), maxKeyPhraseCount)]
-}
-
-var relationalAdjectivePattern = regexp.MustCompile(
-	`(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?)s?$`)
-
-// isTechnicalCompound tells a term such as "exode rural" from a description such as "séparation nette".
-func isTechnicalCompound(phrase string) bool {
-	return relationalAdjectivePattern.MatchString(phrase) || strings.Contains(phrase, " d") || phrase != strings.ToLower(phrase)
 }

@@ -224,7 +224,7 @@ func endsMainClause(tokens []Token, index int) bool {
 	case ",":
 		return opensVerb || commentOpeners[next.Lower] || next.IsSubordinator() || IsParticiple(next) || startsClause(tokens, index+1)
 	case "et", "puis":
-		return opensVerb || startsClause(tokens, index+1)
+		return opensVerb || next.Text == "," || startsClause(tokens, index+1)
 	}
 	return false
 }

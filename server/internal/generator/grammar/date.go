@@ -37,7 +37,7 @@ var monthNames = strings.Fields("janvier février mars avril mai juin juillet ao
 const (
 	monthExpression = `(?i:janvier|février|mars|avril|mai|juin|juillet|août|septembre|octobre|novembre|décembre)`
 	eraExpression   = ` (?:av(?:ant|\.)?|apr?(?:ès|\.)?) (?:J\.?-?C\b\.?|Jésus-Christ|notre ère)`
-	yearExpression  = `(?:-\d{1,3}(?: \d{3})+|\d{1,3}(?: \d{3})+` + eraExpression + `|-\d{2,5}|\d{1,4}` + eraExpression + `|\d{3,4})`
+	yearExpression  = `(?:-\d{1,3}(?: \d{3})+(?: ans)?|\d{1,3}(?: \d{3})+` + eraExpression + `|-\d{2,5}|\d{1,4}` + eraExpression + `|\d{3,4})`
 	dayExpression   = `(?:1er|\d{1,2})`
 	pointExpression = `(?:(?:` + dayExpression + `(?:(?:-| et )\d{1,2})? )?` + monthExpression + ` ` + yearExpression + `|` + yearExpression + `)`
 	rangeStart      = `(?:` + pointExpression + `|(?:` + dayExpression + ` )?` + monthExpression + `)`

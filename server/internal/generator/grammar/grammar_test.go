@@ -134,6 +134,16 @@ func TestPrependedWordElidesAndContracts(t *testing.T) {
 	assert.Equal(t, "la hausse", grammar.PrependWord("la", "hausse"))
 }
 
+func TestConnectorThatGovernsANounIsKept(t *testing.T) {
+	const sentence = "À l'inverse des villes, les campagnes se vident"
+
+	assert.Equal(t, sentence, grammar.RemoveConnectors(sentence))
+}
+
+func TestAbbreviationThatIsAlsoAWordEndsASentence(t *testing.T) {
+	assert.Len(t, grammar.SplitSentences("On parle d'art. À Paris, l'art. 3 s'applique."), 2)
+}
+
 func TestConnectorsAreRemoved(t *testing.T) {
 	assert.Equal(t, "La ville est dense.", grammar.RemoveConnectors("Cependant, la ville est donc dense."))
 }

@@ -163,7 +163,7 @@ func findNounPhraseEnd(tokens []Token, index int) int {
 func isModifier(tokens []Token, index int) bool {
 	token, next := GetToken(tokens, index), GetToken(tokens, index+1)
 	if !token.IsContentWord() || token.IsNumber() || IsFiniteVerb(tokens, index) || IsInfinitive(token) ||
-		invertedVerbPattern.MatchString(token.Text) {
+		invertedVerbPattern.MatchString(token.Text) || nonModifierPattern.MatchString(token.Text) {
 		return false
 	}
 	if prenominalAdjectives[GetToken(tokens, index-1).Lower] && GetToken(tokens, index-2).IsDeterminer() {
@@ -173,7 +173,11 @@ func isModifier(tokens []Token, index int) bool {
 	return token.IsCapitalized() || !governsComplement || !IsParticiple(token) && !complementAdjectives.HasNoun(token.Lower)
 }
 
-var invertedVerbPattern = regexp.MustCompile(`-(?:ils?|elles?|on|ce|nous|je)$`)
+var (
+	invertedVerbPattern = regexp.MustCompile(`-(?:ils?|elles?|on|ce|nous|je|tu|vous)$`)
+	// nonModifierPattern matches a word that follows a noun and opens another phrase.
+	nonModifierPattern = regexp.MustCompile(`^(?:tel|telle|(?:appel|nomm|surnomm)ée?)s?$`)
+)
 
 var complementAdjectives = NewWordSet(`capable susceptible propre proche nécessaire commun commune supérieur supérieure
 	inférieur inférieure égal égale favorable hostile responsable disponible présent présente riche contraire`)

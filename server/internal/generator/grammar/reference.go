@@ -14,6 +14,7 @@ var (
 	// anaphoricWords need a noun earlier in the sentence.
 	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' ce celui celle ceux celles
 		autre autres tel telle tels telles chacun chacune`)
+	firstPersonWords = NewWordSet("je mon ma mes")
 	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
@@ -37,8 +38,10 @@ func IsSelfContained(text string) bool {
 		next := GetToken(tokens, index+1)
 		isImpersonal := token.Lower == "il" && impersonalPattern.MatchString(text[token.Start:]) ||
 			token.Lower == "y" && (next.Lower == "a" || next.Lower == "avoir")
+		// The "je" of "ce que je dois faire" is anyone.
+		isGeneric := firstPersonWords[token.Lower] && strings.Contains(text[:token.End], "ce que je")
 		switch {
-		case token.isNominalized, isImpersonal, strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
+		case token.isNominalized, isImpersonal, isGeneric, token.Lower == "suivant" && next.IsDeterminer(), strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
 		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
 			if !seenNouns[next.Lower] && !strings.HasPrefix(text[token.Start:], "ce jour ") {
 				return false

@@ -7,8 +7,10 @@ import (
 )
 
 var (
-	abbreviations = NewWordSet("m mm mme st ste av apr ap ex cf p pp doc art env fig hab vol chap n° vs")
-	sentenceEnds  = NewWordSet(". ! ? …")
+	abbreviations = NewWordSet("m mm mme st ste av apr ap ex cf p pp doc env fig hab chap n° vs")
+	// numberedAbbreviations are also words, which may end a sentence.
+	numberedAbbreviations = NewWordSet("art vol")
+	sentenceEnds          = NewWordSet(". ! ? …")
 )
 
 // nestingTracker follows parentheses and quotation marks along a run of tokens.
@@ -59,7 +61,8 @@ func endsSentence(tokens []Token, index int) bool {
 		return sentenceEnds[previous.Text]
 	}
 	isInitial := previous.IsCapitalized() && utf8.RuneCountInString(previous.Text) == 1 && next.IsContentWord()
-	return sentenceEnds[token.Text] && (token.Text != "." || !abbreviations[previous.Lower] && !isInitial)
+	isAbbreviation := abbreviations[previous.Lower] || numberedAbbreviations[previous.Lower] && next.IsNumber()
+	return sentenceEnds[token.Text] && (token.Text != "." || !isAbbreviation && !isInitial)
 }
 
 // SplitOutsideNesting splits text at each separator token that no parenthesis or quotation holds.
@@ -100,10 +103,12 @@ var (
 		`(?:tout )?d'abord|finalement|par conséquent|c'est pourquoi|dès lors|de même|en fait|en réalité|en résumé|en conclusion|` +
 		`autrement dit|d'une part|d'autre part|premièrement|deuxièmement|surtout|bref|certes|désormais|rapidement|` +
 		`parallèlement|dans le même temps|en même temps|en retour|de fait|inversement|peu à peu|progressivement|au total|` +
-		`au final|par définition|attention|de son côté|de leur côté|pour autant|par la suite|très vite|parcontre|auparavant|à l'opposé|en somme|en particulier|dans ce (?:contexte|cadre)|on sait (?:aujourd'hui )?que)(?:,? |,))+`)
-	leadingAdverbPattern  = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
-	etymologyPattern      = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
-	innerConnectorPattern = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
+		`au final|par définition|attention|de son côté|de leur côté|pour autant|par la suite|très vite|parcontre|auparavant|à l'opposé|en somme|en particulier|en échange|dans ce (?:contexte|cadre)|on sait (?:aujourd'hui )?que)(?:,? |,))+`)
+	// prepositionalConnectorPattern matches a connector that governs a noun, and so belongs to its sentence.
+	prepositionalConnectorPattern = regexp.MustCompile(`^(?i:à l'inverse|au contraire|à l'opposé) d(?:e|u|es|')\b`)
+	leadingAdverbPattern          = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
+	etymologyPattern              = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
+	innerConnectorPattern         = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
 		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|finalement|par ailleurs|de (?:son|leur) côté|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
 		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre),`)
@@ -112,9 +117,17 @@ var (
 
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
 func RemoveConnectors(sentence string) string {
-	sentence = leadingConnectorPattern.ReplaceAllString(sentence, "")
+	if !prepositionalConnectorPattern.MatchString(sentence) {
+		sentence = leadingConnectorPattern.ReplaceAllString(sentence, "")
+	}
 	sentence = etymologyPattern.ReplaceAllString(leadingAdverbPattern.ReplaceAllString(sentence, ""), "")
-	sentence = parentheticalConnectorPattern.ReplaceAllString(sentence, "")
+	// After an opening phrase, one of the two commas closes that phrase.
+	separator := ""
+	if match := parentheticalConnectorPattern.FindStringIndex(sentence); match != nil &&
+		GetFirstToken(sentence).IsPreposition() && !strings.Contains(sentence[:match[0]], ",") {
+		separator = ","
+	}
+	sentence = parentheticalConnectorPattern.ReplaceAllString(sentence, separator)
 	tokens := Tokenize(sentence)
 	for index, token := range tokens[:max(0, len(tokens)-1)] {
 		if IsFiniteVerb(tokens, index) {

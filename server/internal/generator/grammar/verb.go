@@ -124,7 +124,8 @@ func isUnlistedVerb(token, previous, next Token) bool {
 		return true
 	}
 	if previous.Lower == "et" && directObjectArticles[next.Lower] {
-		return strings.HasSuffix(token.Text, "e") || strings.HasSuffix(token.Text, "ent")
+		isInfinitive := strings.HasSuffix(token.Text, "uire") || strings.HasSuffix(token.Text, "dre")
+		return strings.HasSuffix(token.Text, "e") && !isInfinitive || strings.HasSuffix(token.Text, "ent")
 	}
 	isPluralEnding := strings.HasSuffix(token.Text, "ent") && !strings.HasSuffix(token.Text, "ment")
 	return isPluralEnding && previous.IsContentWord() && strings.HasSuffix(previous.Text, "s") && next.IsDeterminer()
@@ -137,6 +138,20 @@ func IsVerbForm(token Token) bool { return finiteVerbs[token.Lower] }
 func HasFiniteVerb(text string) bool {
 	tokens := Tokenize(text)
 	for index := range tokens {
+		if IsFiniteVerb(tokens, index) {
+			return true
+		}
+	}
+	return false
+}
+
+// HasMainVerb reports whether a conjugated verb comes before every subordinate clause and aside of text.
+func HasMainVerb(text string) bool {
+	tokens := Tokenize(RemoveAsides(text))
+	for index, token := range tokens {
+		if token.IsSubordinator() || token.Text == ":" {
+			break
+		}
 		if IsFiniteVerb(tokens, index) {
 			return true
 		}

@@ -68,6 +68,8 @@ func (builder *sectionBuilder) addLine(index int) {
 	rubric := parseRubric(current.text)
 	switch {
 	case current.text == "":
+	case rubric.rubric == PlainRubric && rubric.rest != "" && current.marker == headingMarker:
+		builder.addHeading(index)
 	case rubric.isFound && !current.isTableRow() && (current.marker != bulletMarker || rubric.rubric == exampleRubric):
 		builder.addRubric(rubric)
 	case builder.isHeading(index):
@@ -152,8 +154,10 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 	case numberMarker:
 		isInList := previous.marker == numberMarker || next.marker == numberMarker && !next.isAfterBlank
 		isSentence := strings.HasSuffix(current.text, ".") && grammar.HasFiniteVerb(current.text)
-		return !isInList && !isSentence && wordCount <= maxHeadingWordCount &&
-			!grammar.IsInfinitive(grammar.GetFirstToken(current.text))
+		isSetApart := current.isAfterBlank && next.isAfterBlank && next.marker == noMarker && endsSentence(previous.text) &&
+			!endsSentence(current.text)
+		isStep := isInList || grammar.IsInfinitive(grammar.GetFirstToken(current.text))
+		return (isSetApart || !isStep) && !isSentence && wordCount <= maxHeadingWordCount
 	}
 	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) ||
 		!looksLikeHeading(current.text) || startsInLowerCase(current.text) {

@@ -26,6 +26,16 @@ func TestHeadingLosesItsNumbering(t *testing.T) {
 	}
 }
 
+func TestNumberedLineSetApartAfterAListIsAHeading(t *testing.T) {
+	sections := outline.Parse("1. Le vassal s'agenouille.\n2. Le vassal jure.\n\n3. Devenir chevalier\n\nLe page apprend les armes.")
+
+	assert.Equal(t, "Devenir chevalier", sections[len(sections)-1].Heading)
+}
+
+func TestBoxLabelBeforeADashIsRemoved(t *testing.T) {
+	assert.Equal(t, []string{"La population augmente."}, listParagraphs("À retenir — La population augmente."))
+}
+
 func TestWrappedLinesAreRejoined(t *testing.T) {
 	text := "Le romantisme est un mouvement qui se dévelop-\npe en Europe au début du siècle, autour de\nVictor Hugo et des poètes de sa génération\nqui refusent les règles.\nIl touche tous les arts."
 

@@ -31,7 +31,7 @@ var rubricPatterns = []struct {
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
 	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
-		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire)$`)},
+		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
 		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
 		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
@@ -49,11 +49,15 @@ type rubricLine struct {
 
 const maxRubricLabelLength = 45
 
-var rubricNumberPattern = regexp.MustCompile(`(?: n°)? ?\d+$`)
+var (
+	rubricNumberPattern = regexp.MustCompile(`(?: n°)? ?\d+$`)
+	// boxLabelPattern captures a label that a dash or a question mark ends, in place of a colon.
+	boxLabelPattern = regexp.MustCompile(`^([\pL' -]{3,25}?) [-?!] `)
+)
 
 // parseRubric reads a line that is a label alone, or a label, a colon and some text.
 func parseRubric(text string) rubricLine {
-	label, rest, _ := grammar.CutAtColon(text)
+	label, rest, _ := grammar.CutAtColon(boxLabelPattern.ReplaceAllString(text, "$1 : "))
 	if len(label) > maxRubricLabelLength {
 		return rubricLine{}
 	}

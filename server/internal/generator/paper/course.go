@@ -73,10 +73,11 @@ func (source *itemSource) wordCourseQuestion(current fact.Fact, plannedVerb stri
 
 // formatWorkedAnswer gives the answer, then the lesson's sentence when that says more.
 func formatWorkedAnswer(current fact.Fact) string {
-	if grammar.Mentions(current.Answer+" "+current.Term, current.Source) {
-		return current.FormatAnswer()
+	answer := current.FormatFullAnswer()
+	if answer == current.Statement || grammar.Mentions(current.Answer+" "+current.Term, current.Source) {
+		return answer
 	}
-	return current.FormatAnswer() + "\n" + formatCitation(current)
+	return answer + "\n" + formatCitation(current)
 }
 
 func formatCitation(current fact.Fact) string {

@@ -48,7 +48,7 @@ func (source *itemSource) takeTheme() (fact.Theme, bool) {
 	}
 	// The subject whose sentences the other questions have given away least.
 	slices.SortStableFunc(source.themes, func(left, right fact.Theme) int {
-		return source.countUsed(left.Sentences) - source.countUsed(right.Sentences)
+		return source.countUsed(left.Sources) - source.countUsed(right.Sources)
 	})
 	theme := source.themes[0]
 	source.themes = source.themes[1:]

@@ -36,7 +36,7 @@ func (writer *Writer) listWrongDates(current fact.Fact) []string {
 }
 
 var (
-	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|(?:^| )-\d{2}\b|\d+ a(?:v[^r]|p)`)
+	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|(?:^| )-\d{2}(?: \d{3})*\b|\d+ a(?:v[^r]|p)`)
 	integerPattern = regexp.MustCompile(`\d+(?: \d{3})*`)
 	centuryPattern = regexp.MustCompile(`^[IVX]+e`)
 )

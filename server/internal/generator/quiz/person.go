@@ -22,6 +22,10 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 	}
 	const outsiderPenalty, ranksPerDistanceUnit = 1.5, 20
 	lessonPeople := writer.analysis.People[:min(len(writer.analysis.People), maxPeerCount)]
+	actorSurnames := map[string]bool{}
+	for _, other := range slices.Concat(writer.factsByKind[fact.Actor], writer.factsByKind[fact.Thesis]) {
+		actorSurnames[other.Person.Surname] = true
+	}
 	var candidates []candidate
 	for index, person := range slices.Concat(lessonPeople, grammar.ListPeopleInField(field)) {
 		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) ||
@@ -32,6 +36,7 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 			continue
 		}
 		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field) +
+			penalize(!actorSurnames[person.Surname]) +
 			math.Abs(float64(person.Rank-answer.Rank))/ranksPerDistanceUnit
 		candidates = append(candidates, candidate{text: grammar.Capitalize(person.Surname), distance: distance})
 	}

@@ -56,11 +56,12 @@ func draftFormulaQuestion(current fact.Fact) draft {
 	return draft{current.Question, formatWith(operator), []string{formatWith("+"), formatWith("-"), formatWith("×"), formatWith("÷")}}
 }
 
-// draftStepQuestions asks for the first step of a procedure, then for the last, among its steps.
+// draftStepQuestions asks for the first, the last and the second step of a procedure, among its steps.
 func draftStepQuestions(current fact.Fact) []draft {
 	steps := current.Items
 	return []draft{
 		{current.Term + " : quelle est la première étape ?", steps[0], steps},
 		{current.Term + " : quelle est la dernière étape ?", steps[len(steps)-1], steps},
+		{current.Term + " : quelle est la deuxième étape ?", steps[1], steps},
 	}
 }

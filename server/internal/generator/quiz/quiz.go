@@ -50,6 +50,7 @@ func (writer *Writer) WriteQuestions(current fact.Fact) []generator.QuizQuestion
 	var questions []generator.QuizQuestion
 	for _, candidate := range writer.listDrafts(current) {
 		if question, isComplete := NewQuestion(candidate.prompt, candidate.answer, candidate.distractors, writer.random); isComplete {
+			question.Prompt = current.PrependContext(question.Prompt)
 			question.Explanation = grammar.Quote(current.Source)
 			questions = append(questions, question)
 		}
@@ -86,7 +87,7 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 	case fact.ForeignGap:
 		return []draft{{current.Question, current.Answer, writer.listWrongForeignWords(current)}}
 	case fact.Gap:
-		return []draft{{current.Question, current.Answer, writer.listWrongPhrases(current)}}
+		return []draft{writer.draftGapQuestion(current)}
 	}
 	return nil
 }

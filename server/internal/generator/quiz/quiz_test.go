@@ -45,6 +45,19 @@ func TestTwoDayDateKeepsItsDays(t *testing.T) {
 	assertOptionsMatch(t, question, `^9-10 novembre 19\d\d$`)
 }
 
+func TestWrongPrehistoricDatesAreRound(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "-10 000 ans : Invention de l'agriculture")
+
+	assertOptionsMatch(t, question, `^-\d{1,2} 000 ans$`)
+}
+
+func TestGapOptionsCarryTheirArticle(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "L'exode rural vide les campagnes de leurs jeunes habitants. "+
+		"On cite la révolution agricole. On cite le travail industriel. On cite la lutte syndicale.")
+
+	assert.ElementsMatch(t, []string{"L'exode rural", "La révolution agricole", "Le travail industriel", "La lutte syndicale"}, question.Options)
+}
+
 func TestWrongDatesAreNotInTheFuture(t *testing.T) {
 	question := writeFirstQuestion(t, "Histoire", "En 2023, l'Inde dépasse la Chine.")
 

@@ -49,7 +49,7 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	}
 	const undefinedPenalty = 3
 	for _, phrase := range writer.analysis.KeyPhrases {
-		if phrase.Salience >= fact.MinKeyPhraseSalience && !phrase.IsProper {
+		if phrase.IsNotion && !phrase.IsProper {
 			candidates = append(candidates, candidate{
 				text:     grammar.Capitalize(phrase.Core),
 				distance: undefinedPenalty + computeLengthRatio(answer, phrase.Core) + penalize(isAbstract(phrase.Core) != isAnswerAbstract),
@@ -94,7 +94,7 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 
 func isClause(text string) bool {
 	_, isParsed := grammar.ParseClause(text)
-	return isParsed || grammar.GetFirstToken(text).IsSubordinator()
+	return isParsed || grammar.HasMainVerb(text) || grammar.GetFirstToken(text).IsSubordinator()
 }
 
 func formatMeaning(meaning string) string {
@@ -112,13 +112,14 @@ func formatMeaning(meaning string) string {
 // draftLabelQuestion gives a note and asks for its label among those of the same table or list.
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" ||
-		strings.Contains(current.Question, "exemple") ||
+		strings.Contains(current.Question, "exemple") || current.Priority <= fact.LowPriority ||
 		!grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
 		return draft{}
 	}
 	var candidates []candidate
 	for _, other := range slices.Concat(writer.factsByKind[fact.Note], writer.factsByKind[fact.Definition]) {
-		if other.Heading == current.Heading && !couldBeSynonyms(current, other) && !grammar.SharesStem(other.Term, current.Answer) &&
+		if other.Heading == current.Heading && other.Priority > fact.LowPriority && !strings.Contains(other.Answer, "\n") &&
+			!couldBeSynonyms(current, other) && !grammar.SharesStem(other.Term, current.Answer) &&
 			!grammar.Mentions(current.Heading, other.Term) {
 			candidates = append(candidates, candidate{text: formatTerm(other.Term)})
 		}

@@ -23,13 +23,7 @@ const (
 )
 
 // writeFactExercises asks fewer questions per exercise in a short lesson, so that it still has several.
-func writeFactExercises(analysis fact.Analysis, random *rand.Rand) []generator.Exercise {
-	var cardFacts []fact.Fact
-	for _, current := range analysis.Facts {
-		if current.Priority > fact.QuizOnlyPriority {
-			cardFacts = append(cardFacts, current)
-		}
-	}
+func writeFactExercises(analysis fact.Analysis, cardFacts []fact.Fact, random *rand.Rand) []generator.Exercise {
 	analysis.Facts = cardFacts
 	exercises := writeAlternatingExercises(analysis, shortSeriesLength, random)
 	if len(exercises) < minExerciseTarget {
@@ -47,7 +41,7 @@ func writeAlternatingExercises(analysis fact.Analysis, seriesLength int, random 
 		writeTranslationExercises(analysis, random),
 		writeOrderingExercises(analysis.FilterByKind(fact.Procedure), random),
 		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Figure, fact.Note), seriesLength, maxSeriesCount, writeQuestionExercise),
-		writeSeries(analysis.FilterByKind(fact.Gap, fact.ForeignGap), longSeriesLength, maxSeriesCount, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
+		writeSeries(analysis.FilterByKind(fact.Gap, fact.ForeignGap), seriesLength+1, maxSeriesCount, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
 		writeParagraphExercises(analysis),
 	}
 	var exercises []generator.Exercise
@@ -83,7 +77,7 @@ func formatLettered[Item any](items []Item, format func(Item) string) string {
 	return strings.Join(lines, "\n")
 }
 
-func getQuestion(current fact.Fact) string { return current.Question }
+func getQuestion(current fact.Fact) string { return current.PrependContext(current.Question) }
 
 func writeDefinitionExercise(definitions []fact.Fact) generator.Exercise {
 	return generator.Exercise{
@@ -97,7 +91,7 @@ func writeDefinitionExercise(definitions []fact.Fact) generator.Exercise {
 func writeQuestionExercise(facts []fact.Fact) generator.Exercise {
 	return generator.Exercise{
 		Statement: "Réponds en t'appuyant sur le cours.\n" + formatLettered(facts, getQuestion),
-		Answer:    formatLettered(facts, fact.Fact.FormatAnswer),
+		Answer:    formatLettered(facts, fact.Fact.FormatFullAnswer),
 	}
 }
 

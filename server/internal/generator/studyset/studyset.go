@@ -25,16 +25,18 @@ func Build(analysis fact.Analysis, topics []computed.Topic, grade string, random
 	return generator.StudySet{
 		Flashcards:    flashcards,
 		QuizQuestions: append(questions, drawer.writeQuestions(len(questions))...),
-		Exercises:     fillTo(drawer.writeExercises(), writeFactExercises(analysis, random), maxExerciseCount),
+		Exercises:     fillTo(drawer.writeExercises(), writeFactExercises(analysis, cardFacts, random), maxExerciseCount),
 	}
 }
 
 const (
 	// maxCardCount is what a student can learn for one test. Vocabulary lists may exceed it.
 	maxCardCount = 60
-	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to minCardTarget.
-	wordsPerCard  = 25
-	minCardTarget = 14
+	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to lowCardTarget.
+	wordsPerCard  = 40
+	lowCardTarget = 14
+	// Reserve facts only fill it up to minCardTarget.
+	minCardTarget = 10
 )
 
 // sortByPriority returns the indexes of facts, most important first and otherwise in lesson order.
@@ -49,11 +51,13 @@ func sortByPriority(facts []fact.Fact) []int {
 
 // selectCardFacts returns the most important facts in lesson order, then the remaining vocabulary.
 func selectCardFacts(analysis fact.Analysis) []fact.Fact {
-	fillTarget := max(minCardTarget, analysis.WordCount/wordsPerCard)
+	fillTargets := map[fact.Priority]int{
+		fact.LowPriority: max(lowCardTarget, analysis.WordCount/wordsPerCard), fact.ReservePriority: minCardTarget,
+	}
 	var mainIndexes, vocabularyIndexes []int
 	for _, index := range sortByPriority(analysis.Facts) {
 		current := analysis.Facts[index]
-		isEligible := current.Priority > fact.LowPriority || current.Priority == fact.LowPriority && len(mainIndexes) < fillTarget
+		isEligible := current.Priority > fact.LowPriority || len(mainIndexes) < fillTargets[current.Priority]
 		switch {
 		case isEligible && len(mainIndexes) < maxCardCount:
 			mainIndexes = append(mainIndexes, index)
@@ -70,8 +74,9 @@ func selectCardFacts(analysis fact.Analysis) []fact.Fact {
 
 // formatFront gives the initials of a missing phrase, since other phrases might fit its sentence.
 func formatFront(current fact.Fact) string {
+	question := current.PrependContext(current.Question)
 	if current.Kind != fact.Gap && current.Kind != fact.ForeignGap {
-		return current.Question
+		return question
 	}
 	var initials []string
 	for _, token := range grammar.Tokenize(current.Answer) {
@@ -81,7 +86,7 @@ func formatFront(current fact.Fact) string {
 		}
 		initials = append(initials, initial)
 	}
-	return current.Question + "\nIndice : " + strings.ReplaceAll(strings.TrimSpace(strings.Join(initials, "")), "' ", "'")
+	return question + "\nIndice : " + strings.ReplaceAll(strings.TrimSpace(strings.Join(initials, "")), "' ", "'")
 }
 
 func formatBack(current fact.Fact) string {
@@ -96,9 +101,7 @@ func formatBack(current fact.Fact) string {
 
 const (
 	maxQuestionCount = 30
-	// Gap questions are the weakest, so they only fill a quiz up to gapQuestionTarget.
-	gapQuestionTarget = 12
-	// A fact gives a second question only when the quiz has fewer than minQuestionTarget.
+	// Low-priority facts, then reserve ones and second questions on one sentence, only fill a quiz up to minQuestionTarget.
 	minQuestionTarget = 10
 	// maxAttemptCount bounds the facts tried, which keeps a long lesson linear.
 	maxAttemptCount = 150
@@ -106,17 +109,17 @@ const (
 
 func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.QuizQuestion {
 	writer := quiz.NewWriter(analysis, random)
-	var preferred, gaps, spare []generator.QuizQuestion
+	var preferred, weak, spare []generator.QuizQuestion
 	askedSources := map[string]bool{}
 	indexes := sortByPriority(analysis.Facts)
 	for _, index := range indexes[:min(len(indexes), maxAttemptCount)] {
 		current := analysis.Facts[index]
 		for _, question := range writer.WriteQuestions(current) {
 			switch {
-			case askedSources[current.Source]:
+			case askedSources[current.Source], current.Priority < fact.LowPriority && current.Kind == fact.Gap:
 				spare = append(spare, question)
-			case current.Kind == fact.Gap:
-				gaps = append(gaps, question)
+			case current.Priority == fact.LowPriority:
+				weak = append(weak, question)
 			default:
 				preferred = append(preferred, question)
 			}
@@ -125,7 +128,7 @@ func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.
 	}
 	random.Shuffle(len(preferred), func(left, right int) { preferred[left], preferred[right] = preferred[right], preferred[left] })
 	questions := fillTo(nil, preferred, maxQuestionCount)
-	return fillTo(fillTo(questions, gaps, gapQuestionTarget), spare, minQuestionTarget)
+	return fillTo(questions, slices.Concat(weak, spare), minQuestionTarget)
 }
 
 // fillTo appends extras to items until items has targetCount.

@@ -1,0 +1,46 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// rangeOpeningPattern matches the first bound of a range, whose second bound is no answer alone.
+var rangeOpeningPattern = regexp.MustCompile(`\d (?:(?:à|et|ou|-) )?$|[IVX]e (?:et )?$`)
+
+// figurePattern captures a quantity: a number, then the unit that makes it one.
+var figurePattern = regexp.MustCompile(
+	`(?:^|[ (])((?:\d{1,3}(?: \d{3})+|\d+(?:,\d+)?)(?: ?%| millions?| milliards?)|\d{1,3}(?: \d{3})+|(\d+(?:,\d+)?) (?:km|m |mètres|kilomètres|ans|jours|heures|°C|habitants|hab|États|pays|euros|€|membres|régions|départements|syllabes|vers |chromosomes))`)
+
+// unanchoredPattern matches a sentence that does not say what, or when, its figure counts.
+var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
+
+// extractFigure leaves a quantity out of its sentence.
+func (reader *extractor) extractFigure(current statement) (Fact, bool) {
+	text, isUsable := selectGapSentence(current)
+	match := figurePattern.FindStringSubmatchIndex(text)
+	if !isUsable || match == nil || reader.isQuantitative || unanchoredPattern.MatchString(text) ||
+		commentPattern.MatchString(current.clause.GetPredicate()) {
+		return Fact{}, false
+	}
+	start, end := match[2], match[3]
+	if match[4] >= 0 {
+		end = match[5]
+	}
+	const minFigureClueCount = 3
+	if len(grammar.ListStems(text[:start]+text[end:])) < minFigureClueCount || isInsideAside(text[:start]) ||
+		rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") ||
+		strings.HasSuffix(text[:start], "à l'âge de ") {
+		return Fact{}, false
+	}
+	for _, date := range grammar.FindDates(text) {
+		if date.Start <= start && start < date.End {
+			return Fact{}, false
+		}
+	}
+	sentence := grammar.FormatSentence(text[:start] + Blank + text[end:])
+	question := CompletionVerb + " avec le bon chiffre : " + grammar.Quote(sentence)
+	return Fact{Kind: Figure, Question: question, GapSentence: sentence, Answer: text[start:end], Priority: HighPriority}, true
+}
