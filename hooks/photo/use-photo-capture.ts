@@ -1,4 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import {
+  getCameraPermissionsAsync,
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -30,6 +32,9 @@ export type PhotoCapture = {
   cancelCrop: () => void;
 };
 
+/** The duration of the animation that closes iOS's camera and photo library, with a margin. */
+const IOS_PICKER_DISMISSAL_MS = 650;
+
 function listAssetUris(result: ImagePickerResult): string[] {
   return result.assets?.map(({ uri }) => uri) ?? [];
 }
@@ -54,11 +59,26 @@ export function usePhotoCapture({ remainingCount, onPhoto }: PhotoCaptureOptions
     );
   }, []);
 
+  // The student may allow the camera in the phone's settings, then come back.
+  useEffect(() => {
+    if (failure !== 'cameraDenied') return undefined;
+    return focusManager.subscribe(async () => {
+      if ((await getCameraPermissionsAsync()).granted) setFailure(null);
+    });
+  }, [failure]);
+
+  /** iOS returns the photos while its picker is closing, and presents no modal until it has closed. */
+  function openCropEditor(result: ImagePickerResult): void {
+    if (result.canceled) return;
+    const uris = listAssetUris(result);
+    if (Platform.OS === 'ios') setTimeout(() => setPickedUris(uris), IOS_PICKER_DISMISSAL_MS);
+    else setPickedUris(uris);
+  }
+
   async function takePhoto(): Promise<void> {
     const { granted } = await requestCameraPermissionsAsync();
     setFailure(granted ? null : 'cameraDenied');
-    if (granted)
-      setPickedUris(listAssetUris(await launchCameraAsync({ mediaTypes: 'images', quality: 1 })));
+    if (granted) openCropEditor(await launchCameraAsync({ mediaTypes: 'images', quality: 1 }));
   }
 
   async function pickPhotos(): Promise<void> {
@@ -70,7 +90,7 @@ export function usePhotoCapture({ remainingCount, onPhoto }: PhotoCaptureOptions
       orderedSelection: true,
       selectionLimit: remainingCount,
     });
-    setPickedUris(listAssetUris(result));
+    openCropEditor(result);
   }
 
   async function confirmCrop(edit: PhotoEdit): Promise<void> {
