@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/app-text';
 import { DialogOverlay, useDiscardDialogText } from '@/components/ui/confirm-dialog';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
+import { KeyboardPaddingView } from '@/components/ui/keyboard-padding-view';
 import { OverlayModal } from '@/components/ui/overlay-modal';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
@@ -110,11 +111,7 @@ export function BottomSheet({
   return (
     <OverlayModal visible={visible} onRequestClose={requestClose}>
       <GestureHandlerRootView aria-hidden={isConfirmingDiscard} style={styles.backdrop}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.column}
-        >
+        <KeyboardPaddingView keyboardVerticalOffset={-insets.bottom} style={styles.column}>
           <Pressable
             aria-hidden
             accessible={false}
@@ -124,7 +121,7 @@ export function BottomSheet({
           />
           <SheetPanel {...panelProps} onClose={requestClose} />
           <View style={[styles.homeBarArea, { height: insets.bottom }]} />
-        </KeyboardAvoidingView>
+        </KeyboardPaddingView>
       </GestureHandlerRootView>
       {/* Drawn inside this modal, since iOS cannot dismiss two nested modals at once. */}
       {isConfirmingDiscard && (

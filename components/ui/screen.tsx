@@ -6,17 +6,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
+import { KeyboardPaddingView } from '@/components/ui/keyboard-padding-view';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
@@ -68,7 +63,7 @@ export function Screen({
         { paddingBottom: bottomInset, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.column, { paddingTop: insets.top }]}>
+      <KeyboardPaddingView style={[styles.column, { paddingTop: insets.top }]}>
         {banner}
         {header}
         <View style={styles.body}>
@@ -90,7 +85,7 @@ export function Screen({
           {floatingButton}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardPaddingView>
     </View>
   );
 }
