@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useAccount } from '@/contexts/account-context';
 import { useToday } from '@/hooks/dates/use-now';
@@ -70,13 +70,10 @@ export function useScanReading({ draft, updateDraft }: ScanDraftControls): ScanR
     setPhase(null);
   }
 
-  return {
-    phase,
-    error,
-    startReading: () => void startReading(),
-    cancelReading() {
-      abortControllerRef.current?.abort();
-      setPhase(null);
-    },
-  };
+  const cancelReading = useCallback(() => {
+    abortControllerRef.current?.abort();
+    setPhase(null);
+  }, []);
+
+  return { phase, error, startReading: () => void startReading(), cancelReading };
 }
