@@ -52,6 +52,7 @@ export function SyncBanner({ tone }: { tone: Tone }): ReactElement | null {
       {isSheetOpen && (
         <UnsentEditsSheet
           {...unsentEdits}
+          isOnline={isOnline}
           onCorrect={openRowScreen}
           onClose={() => setIsSheetOpen(false)}
         />

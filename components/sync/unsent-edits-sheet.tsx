@@ -10,16 +10,18 @@ import { CardRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
 import type { UnsentEdits } from '@/hooks/sync/use-unsent-edits';
 import { getErrorCodeText } from '@/lib/i18n/error-text';
+import { isRefused } from '@/lib/sync/queued-edit';
 
 const MAX_LISTED_EDIT_COUNT = 20;
 
 type UnsentEditsSheetProps = UnsentEdits & {
+  isOnline: boolean;
   onCorrect: (route: string) => void;
   onClose: () => void;
 };
 
 export function UnsentEditsSheet(props: UnsentEditsSheetProps): ReactElement {
-  const { edits, describeEdit, discardEdit, flushEdits, onCorrect, onClose } = props;
+  const { edits, describeEdit, discardEdit, retryEdits, isOnline, onCorrect, onClose } = props;
   const { t } = useTranslation('sync');
   const hiddenEditCount = edits.length - MAX_LISTED_EDIT_COUNT;
 
@@ -27,9 +29,11 @@ export function UnsentEditsSheet(props: UnsentEditsSheetProps): ReactElement {
     <BottomSheet
       visible
       title={t('sheet.title')}
-      subtitle={t('sheet.explanation')}
+      subtitle={t(edits.some(isRefused) ? 'sheet.refusalExplanation' : 'sheet.explanation')}
       onClose={onClose}
-      footer={<Button label={t('sheet.sendNow')} variant="tinted" onPress={flushEdits} />}
+      footer={
+        isOnline && <Button label={t('sheet.sendNow')} variant="tinted" onPress={retryEdits} />
+      }
     >
       <View style={styles.stack}>
         {edits.slice(0, MAX_LISTED_EDIT_COUNT).map((edit) => {

@@ -16,7 +16,7 @@ export type UnsentEdits = {
   edits: QueuedEdit[];
   describeEdit: (edit: QueuedEdit) => EditDescription;
   discardEdit: (editId: string) => void;
-  flushEdits: () => void;
+  retryEdits: () => void;
 };
 
 export function useUnsentEdits(): UnsentEdits {
@@ -44,6 +44,6 @@ export function useUnsentEdits(): UnsentEdits {
     edits: visibleEdits,
     describeEdit: (edit) => editQueue.describeEdit(edit),
     discardEdit: (editId) => void editQueue.discardEdit(editId).catch(reportStorageFailure),
-    flushEdits: () => void editQueue.flushEditQueue(),
+    retryEdits: () => void editQueue.retryEdits().catch(reportStorageFailure),
   };
 }

@@ -21,9 +21,16 @@ export class CollectionCache {
     private readonly storage: AccountStorage,
   ) {}
 
-  /** Loads every stored collection, marked stale so that its first use fetches it again. */
+  /**
+   * Loads every stored collection, marked stale so that its first use fetches it again. A cache
+   * that cannot be read is deleted, since the server has the same data.
+   */
   async restore(): Promise<void> {
-    for (const [key, data] of await this.storage.readAll()) {
+    const collections = await this.storage.readAll().catch(async () => {
+      await this.storage.deleteAll();
+      return new Map<string, unknown>();
+    });
+    for (const [key, data] of collections) {
       this.queryClient.setQueryData(getQueryKey(key), data, { updatedAt: 0 });
     }
   }

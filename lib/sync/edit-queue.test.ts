@@ -271,3 +271,27 @@ describe('after sign-out', () => {
     expect(phone.storage.values.size).toBe(0);
   });
 });
+
+test('a refused edit is sent again when the student retries', async () => {
+  const phone = await openPhone();
+  phone.server.getStatus = () => 409;
+  await phone.edit(createNote, { id: 'a', text: 'new' });
+  phone.server.getStatus = () => 200;
+
+  await phone.editQueue.retryEdits();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.editQueue.getEdits()).toEqual([]);
+  expect(phone.cache.getData(notes)).toEqual({ a: 'new' });
+});
+
+test('an unreadable cache does not keep the account and its unsent edits from opening', async () => {
+  const phone = await openPhone();
+  phone.server.getStatus = () => 503;
+  await phone.edit(updateNote, { id: 'a', text: 'new' });
+  await phone.storage.setItem('first/cache/notes', '{"truncated');
+
+  const restartedPhone = await openPhone({ storage: phone.storage });
+
+  expect(restartedPhone.editQueue.getEdits()).toHaveLength(1);
+});

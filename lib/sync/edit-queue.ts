@@ -95,6 +95,12 @@ export class EditQueue {
     void this.flushEditQueue();
   }
 
+  /** Sends every edit again, the refused ones too: the cause of a refusal, such as a limit, may be gone. */
+  async retryEdits(): Promise<void> {
+    await this.updateEdits((edits) => edits.map((edit) => ({ ...edit, refusalCode: undefined })));
+    void this.flushEditQueue();
+  }
+
   /** Returns `data` as the student sees it: with the collection's unsent edits applied. */
   applyQueuedEdits<Data>(collectionKey: string, data: Data, edits = this.edits): Data {
     return edits
