@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SubjectPicker } from '@/components/ui/subject-picker';
 import { MAX_TITLE_LENGTH } from '@/lib/chapter/limits';
@@ -25,21 +24,18 @@ export function ChapterFormSheet({
   onSave,
   onClose,
 }: ChapterFormSheetProps): ReactElement {
-  const { t } = useTranslation(['chapter', 'common']);
-  const { control, handleSubmit, formState } = useForm<ChapterValues>({
+  const { t } = useTranslation('chapter');
+  const form = useForm<ChapterValues>({
     defaultValues: { title: chapter.title, subject: chapter.subject },
   });
-  const submitForm = handleSubmit(async ({ title, subject }) => {
-    if (await onSave({ title: title.trim(), subject: subject.trim() })) onClose();
-  });
+  const { control } = form;
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
+      form={form}
       title={t('menu.rename')}
-      hasUnsavedChanges={formState.isDirty}
+      onSubmit={({ title, subject }) => onSave({ title: title.trim(), subject: subject.trim() })}
       onClose={onClose}
-      footer={<Button label={t('common:actions.save')} onPress={() => void submitForm()} />}
     >
       <FormTextField
         autoFocus
@@ -62,6 +58,6 @@ export function ChapterFormSheet({
           />
         )}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

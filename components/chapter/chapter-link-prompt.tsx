@@ -1,38 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
 import { SubjectTile } from '@/components/ui/icon-tile';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { getSubjectAppearance } from '@/constants/subjects';
 import type { TestChapter } from '@/hooks/chapter/use-test-chapter';
 
-type ChapterPickerProps = TestChapter & { visible: boolean; onClose: () => void };
-
-export function ChapterPicker({
-  visible,
-  candidates,
-  linkedChapter,
-  linkChapter,
-  openNewChapter,
-  onClose,
-}: ChapterPickerProps): ReactElement {
-  const { t } = useTranslation('chapter');
-  const actions: MenuAction[] = candidates.map(({ id, title, subject }) => {
-    const { label, icon } = getSubjectAppearance(subject);
-    const selected = id === linkedChapter?.id;
-    return { label: title, description: label, icon, selected, onPress: () => linkChapter(id) };
-  });
-  actions.push({ label: t('link.create'), icon: 'add', onPress: openNewChapter });
-  if (linkedChapter) {
-    const onPress = (): void => linkChapter(null);
-    actions.push({ label: t('link.remove'), icon: 'unlink', destructive: true, onPress });
-  }
-  return (
-    <ActionMenu visible={visible} title={t('link.choose')} actions={actions} onClose={onClose} />
-  );
-}
+import { ChapterPicker } from './chapter-picker';
 
 /** The ways to give a chapter to a test that has none: the suggested one, another or a new one. */
 export function ChapterLinkPrompt(testChapter: TestChapter): ReactElement {

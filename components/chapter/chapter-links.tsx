@@ -21,7 +21,7 @@ export function NextTestRow({ test, today }: NextTestRowProps): ReactElement {
       tone="danger"
       title={formatTestCountdown(test.due_date, today)}
       subtitle={total > 0 ? t('detail.sessionsDone', { count, total }) : test.title}
-      onPress={() => router.push(`/items/${test.id}`)}
+      onPress={() => router.navigate(`/items/${test.id}`)}
     />
   );
 }
@@ -36,20 +36,20 @@ export function ChapterLinks({ chapterId, studySet }: ChapterLinksProps): ReactE
         icon="document-text"
         title={t('lesson.title')}
         subtitle={t('count.pages', { count: pages.length })}
-        onPress={() => router.push(`/chapters/${chapterId}/lesson`)}
+        onPress={() => router.navigate(`/chapters/${chapterId}/lesson`)}
       />
       <ListRow
         icon="layers"
         title={t('detail.cards')}
         subtitle={t('detail.cardsHint', { count: flashcards.length })}
-        onPress={() => router.push(`/chapters/${chapterId}/cards`)}
+        onPress={() => router.navigate(`/chapters/${chapterId}/cards`)}
       />
       {quiz_questions.length > 0 && (
         <ListRow
           icon="stats-chart"
           title={t('detail.questions')}
           subtitle={t('count.questions', { count: quiz_questions.length })}
-          onPress={() => router.push(`/chapters/${chapterId}/questions`)}
+          onPress={() => router.navigate(`/chapters/${chapterId}/questions`)}
         />
       )}
     </ListGroup>

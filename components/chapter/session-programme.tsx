@@ -50,7 +50,7 @@ function ChapterSteps({ chapter }: { chapter: Chapter }): ReactElement {
 
   function openStep({ kind }: SessionStep): void {
     if (kind === 'lesson') setIsLessonRead(true);
-    router.push(`/chapters/${chapter.id}/${STEP_APPEARANCES[kind].path}`);
+    router.navigate(`/chapters/${chapter.id}/${STEP_APPEARANCES[kind].path}`);
   }
 
   return (
@@ -83,7 +83,7 @@ function ChapterSteps({ chapter }: { chapter: Chapter }): ReactElement {
           icon="albums"
           title={chapter.title}
           subtitle={t('programme.noCards')}
-          onPress={() => router.push(`/chapters/${chapter.id}`)}
+          onPress={() => router.navigate(`/chapters/${chapter.id}`)}
         />
       )}
     </>

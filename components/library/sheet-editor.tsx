@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ActionMenu } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
@@ -45,6 +46,8 @@ export function SheetEditor({ sheet }: { sheet?: Sheet }): ReactElement {
   function checkDraft(options: SaveOptions): boolean {
     const [firstError] = Object.values(validateDraft(draft, options));
     setValidation(options);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     if (firstError) showToast({ tone: 'warning', message: t(`editor.errors.${firstError}`) });
     return firstError === undefined;
   }

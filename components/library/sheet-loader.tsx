@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadFallback } from '@/components/sync/load-fallback';
-import { EmptyState } from '@/components/ui/empty-state';
-import { navigateBack, StackHeader } from '@/components/ui/header';
+import { StackHeader } from '@/components/ui/header';
+import { MissingState } from '@/components/ui/missing-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { RADII } from '@/constants/theme';
@@ -20,7 +20,7 @@ type SheetLoaderProps = {
 
 /** Renders `children` with the sheet, or a screen that says why there is none. */
 export function SheetLoader({ query, tone, children }: SheetLoaderProps): ReactElement {
-  const { t } = useTranslation(['library', 'common']);
+  const { t } = useTranslation('library');
   const isGone = query.error !== null && toApiError(query.error).status === 404;
   if (query.data && !isGone) return children(query.data);
 
@@ -33,12 +33,7 @@ export function SheetLoader({ query, tone, children }: SheetLoaderProps): ReactE
   return (
     <Screen header={<StackHeader />}>
       {isGone ? (
-        <EmptyState
-          illustration="noResults"
-          title={t('sheet.goneTitle')}
-          message={t('sheet.goneMessage')}
-          action={{ label: t('common:actions.back'), onPress: navigateBack }}
-        />
+        <MissingState title={t('sheet.goneTitle')} message={t('sheet.goneMessage')} />
       ) : (
         <LoadFallback source={query} skeleton={skeleton} tone={tone} />
       )}

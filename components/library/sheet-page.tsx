@@ -64,7 +64,7 @@ function SheetButtons({ sheet, isOwn }: { sheet: Sheet; isOwn: boolean }): React
         style={styles.mainButton}
         onPress={() =>
           createChapter.mutate(undefined, {
-            onSuccess: ({ id }) => router.push(`/chapters/${id}`),
+            onSuccess: ({ id }) => router.navigate(`/chapters/${id}`),
             onError: showError,
           })
         }
@@ -91,7 +91,7 @@ export function SheetPage({
   const deleteSheet = useDeleteSheet();
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const blocks = useMemo(() => parseSheetHtml(sheet.body_html), [sheet.body_html]);
-  const openEditor = (): void => router.push(`/sheets/edit?id=${summary.id}`);
+  const openEditor = (): void => router.navigate(`/sheets/edit?id=${summary.id}`);
 
   function openSheetMenu(): void {
     setMenuTarget({

@@ -37,7 +37,7 @@ function QueuedSheetCards({ sheets }: { sheets: Schema<'QueuedSheet'>[] }): Reac
       key={sheet.id}
       sheet={sheet}
       caption={`${sheet.author.display_name} · ${formatAge(sheet.saved_at, now)}`}
-      onPress={() => router.push(`/moderation/sheets/${sheet.id}`)}
+      onPress={() => router.navigate(`/moderation/sheets/${sheet.id}`)}
     >
       <ReportBadges reasons={sheet.report_reasons} />
     </SheetCard>

@@ -3,6 +3,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/chip-group';
+import { FormSheet, type FormSheetProps } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import {
@@ -14,7 +15,6 @@ import {
 import { findNextClass, sortSubjectsForDate, type Timetable } from '@/lib/planner/timetable';
 
 import { DueDateField } from './due-date-field';
-import { FormSheet, type FormSheetProps } from './form-sheet';
 import { SubjectField } from './subject-field';
 
 type ItemSheetProps = FormSheetProps<ItemValues> & {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LoadFallback } from '@/components/sync/load-fallback';
-import { EmptyState } from '@/components/ui/empty-state';
-import { navigateBack, StackHeader } from '@/components/ui/header';
+import { StackHeader } from '@/components/ui/header';
+import { MissingState } from '@/components/ui/missing-state';
 import { Screen } from '@/components/ui/screen';
 
 type MissingRowScreenProps = {
@@ -19,17 +18,9 @@ export function MissingRowScreen({
   deletedTitle,
   deletedMessage,
 }: MissingRowScreenProps): ReactElement {
-  const { t } = useTranslation('common');
   return (
     <Screen header={<StackHeader />}>
-      {result.data === null && (
-        <EmptyState
-          illustration="noResults"
-          title={deletedTitle}
-          message={deletedMessage}
-          action={{ label: t('actions.close'), onPress: navigateBack }}
-        />
-      )}
+      {result.data === null && <MissingState title={deletedTitle} message={deletedMessage} />}
       {result.data === undefined && <LoadFallback source={result} />}
     </Screen>
   );

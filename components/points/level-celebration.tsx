@@ -6,9 +6,11 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { DialogFrame } from '@/components/ui/dialog-frame';
 import { ProgressRing } from '@/components/ui/progress';
-import { RADII, SPACING, SUBJECT_TONE_NAMES } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/contexts/theme-context';
+import { SUBJECT_TONE_NAMES } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme-context';
+import { useHardwareBack } from '@/hooks/navigation/use-hardware-back';
 import type { Schema } from '@/lib/api/api-request';
 
 const CONFETTI_SIZE = 200;
@@ -41,11 +43,11 @@ type LevelCelebrationProps = { award: Schema<'PointAward'>; onClose: () => void 
 /** A plain overlay, since an award can arrive while iOS is presenting or dismissing a modal. */
 export function LevelCelebration({ award, onClose }: LevelCelebrationProps): ReactElement {
   const { t } = useTranslation('sync');
-  const styles = useStyles();
+  useHardwareBack(onClose);
   const title = t('award.levelTitle', { level: award.level });
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <DialogFrame label={title}>
         <Animated.View entering={ZoomIn.springify()} style={styles.picture}>
           <Confetti />
           <ProgressRing value={1} size={RING_SIZE} label={title}>
@@ -61,34 +63,17 @@ export function LevelCelebration({ award, onClose }: LevelCelebrationProps): Rea
           {t('award.levelMessage', { points: award.total_points })}
         </AppText>
         <Button label={t('award.levelAction')} onPress={onClose} />
-      </View>
+      </DialogFrame>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) =>
-  StyleSheet.create({
-    backdrop: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      padding: SPACING.xxl,
-      backgroundColor: colors.backdrop,
-    },
-    dialog: {
-      width: '100%',
-      maxWidth: 360,
-      gap: SPACING.md,
-      padding: SPACING.xxl,
-      borderRadius: RADII.sheet,
-      backgroundColor: colors.card,
-      boxShadow: shadows.floating,
-    },
-    picture: {
-      width: CONFETTI_SIZE,
-      height: CONFETTI_SIZE,
-      alignSelf: 'center',
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  picture: {
+    width: CONFETTI_SIZE,
+    height: CONFETTI_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -39,7 +39,7 @@ export function GenerationState({
     },
     lesson_too_short: {
       label: t('failed.addPages'),
-      onPress: () => router.push(`${chapterRoute}/add-pages`),
+      onPress: () => router.navigate(`${chapterRoute}/add-pages`),
     },
   };
   const remedy = remedies[test.failure_code];

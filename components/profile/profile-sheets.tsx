@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField, RecoveryEmailField } from '@/components/account/account-fields';
 import { GradePicker } from '@/components/account/grade-picker';
 import { SubjectListField } from '@/components/account/subject-list-field';
-import { FormSheet } from '@/components/planner/form-sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import type { Profile, ProfilePatch } from '@/lib/account/profile-collection';
 
 type ProfileSheetProps = {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, type Validate } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, type FormSheetProps } from '@/components/planner/form-sheet';
 import { DateField, TimeField } from '@/components/ui/date-time-field';
+import { FormSheet, type FormSheetProps } from '@/components/ui/form-sheet';
 import type { WallClockDateTime } from '@/lib/dates/time-zone';
 import { findMoveProblem, type MoveProblem } from '@/lib/planner/review-schedule';
 import type { ScheduledSession } from '@/lib/planner/scheduled-sessions';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, type FormSheetProps } from '@/components/planner/form-sheet';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-time-field';
+import { FormSheet, type FormSheetProps } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { MAX_HOLIDAY_NAME_LENGTH } from '@/lib/planner/form-values';

@@ -3,12 +3,12 @@ import { Controller, useController, useForm, type UseFormReturn } from 'react-ho
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormSheet, type FormSheetProps } from '@/components/planner/form-sheet';
 import { SubjectField } from '@/components/planner/subject-field';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { TimeField } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
+import { FormSheet, type FormSheetProps } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SPACING } from '@/constants/theme';
 import {

@@ -28,9 +28,9 @@ export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose}>
       <ListGroup>
-        {actions.map(({ label, description, icon, destructive, selected, onPress }) => (
+        {actions.map(({ label, description, icon, destructive, selected, onPress }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             subtitle={description}
             icon={icon}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { DialogFrame } from '@/components/ui/dialog-frame';
 import { IconTile } from '@/components/ui/icon-tile';
 import { OverlayModal } from '@/components/ui/overlay-modal';
 import type { IconName } from '@/constants/icons';
-import { RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme-context';
+import { SPACING } from '@/constants/theme';
 
 type DialogText = {
   title: string;
@@ -49,33 +49,32 @@ export function DialogOverlay({
   onCancel,
 }: DialogProps): ReactElement {
   const { t } = useTranslation('common');
-  const styles = useStyles();
   return (
-    <ScrollView
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
-      contentContainerStyle={styles.centered}
-    >
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <View style={styles.texts}>
-          {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={52} />}
-          <AppText role="heading" variant="hero" align="center">
-            {title}
+    <DialogFrame label={title}>
+      <View style={styles.texts}>
+        {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={52} />}
+        <AppText role="heading" variant="hero" align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="muted" align="center">
+            {message}
           </AppText>
-          {message ? (
-            <AppText color="muted" align="center">
-              {message}
-            </AppText>
-          ) : null}
-        </View>
-        <Button
-          label={confirmLabel}
-          variant={destructive ? 'danger' : 'primary'}
-          loading={loading}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel ?? t('actions.cancel')} variant="plain" onPress={onCancel} />
+        ) : null}
       </View>
-    </ScrollView>
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'danger' : 'primary'}
+        loading={loading}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t('actions.cancel')}
+        variant="plain"
+        onPress={onCancel}
+        style={styles.cancelButton}
+      />
+    </DialogFrame>
   );
 }
 
@@ -90,20 +89,7 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) =>
-  StyleSheet.create({
-    backdrop: { backgroundColor: colors.backdrop },
-    centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
-    dialog: {
-      width: '100%',
-      maxWidth: 360,
-      gap: SPACING.xs,
-      padding: SPACING.xxl,
-      paddingBottom: SPACING.md,
-      borderRadius: RADII.sheet,
-      backgroundColor: colors.card,
-      boxShadow: shadows.floating,
-    },
-    texts: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.lg },
-  }),
-);
+const styles = StyleSheet.create({
+  texts: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+  cancelButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});

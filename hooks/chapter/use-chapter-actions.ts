@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
-import { pickChangedFields } from '@/lib/chapter/changed-fields';
 import { deleteChapterEdit, updateChapterEdit } from '@/lib/chapter/chapter-edits';
 import type { Chapter } from '@/lib/chapter/types';
+import { pickChangedFields } from '@/lib/sync/changed-fields';
 
 /** Each action resolves to true once its edit is on disk. */
 export type ChapterActions = {
@@ -18,8 +18,10 @@ export function useChapterActions(chapter: Chapter): ChapterActions {
   const { id } = chapter;
 
   return {
-    renameChapter: (values) =>
-      enqueueEdit(updateChapterEdit, { id, patch: pickChangedFields(chapter, values) }),
+    async renameChapter(values) {
+      const patch = pickChangedFields(chapter, values);
+      return patch === null || enqueueEdit(updateChapterEdit, { id, patch });
+    },
     toggleArchived: () =>
       enqueueEdit(
         updateChapterEdit,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useToday } from '@/hooks/dates/use-now';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import {
   addDrillStep,
   createDrill,
@@ -18,7 +19,6 @@ import {
 } from '@/lib/chapter/flashcard-schedule';
 import type { Flashcard } from '@/lib/chapter/types';
 
-import { useExclusiveAction } from './use-exclusive-action';
 import { useFlashcardActions } from './use-flashcard-actions';
 
 export type DrillState = {

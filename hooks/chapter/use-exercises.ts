@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useAccount } from '@/contexts/account-context';
 import { useErrorToast } from '@/hooks/api/use-error-toast';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import { getStudySetCollection } from '@/lib/chapter/collections';
 import { markExerciseEdit } from '@/lib/chapter/exercise-edits';
 import { findNextExercise } from '@/lib/chapter/exercise-order';
 import type { Exercise } from '@/lib/chapter/types';
 import { findRow, upsertRow } from '@/lib/sync/rows';
-
-import { useExclusiveAction } from './use-exclusive-action';
 
 type ExercisesState = {
   /** Undefined once no other exercise is left to solve. */

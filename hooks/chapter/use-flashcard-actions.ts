@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/hooks/dates/use-now';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
-import { pickChangedFields } from '@/lib/chapter/changed-fields';
 import {
   createFlashcardsEdit,
   deleteFlashcardEdit,
@@ -11,6 +10,7 @@ import {
 } from '@/lib/chapter/flashcard-edits';
 import type { FlashcardSchedule } from '@/lib/chapter/flashcard-schedule';
 import type { Flashcard, FlashcardText } from '@/lib/chapter/types';
+import { pickChangedFields } from '@/lib/sync/changed-fields';
 
 /** Each action resolves to true once its edit is on disk. */
 type FlashcardActions = {
@@ -36,13 +36,12 @@ export function useFlashcardActions(): FlashcardActions {
         next_due: today,
         flashcards: cards.map((card) => ({ ...card, id: randomUUID() })),
       }),
-    editCard: (card, text) =>
-      enqueueEdit(updateFlashcardEdit, {
-        ...getReference(card),
-        patch: pickChangedFields(card, text),
-      }),
+    async editCard(card, text) {
+      const patch = pickChangedFields(card, text);
+      return patch === null || enqueueEdit(updateFlashcardEdit, { ...getReference(card), patch });
+    },
     async scheduleCard(card, schedule) {
-      if (Object.keys(pickChangedFields(card, schedule)).length === 0) return true;
+      if (pickChangedFields(card, schedule) === null) return true;
       // The whole schedule is sent, so that two phones never mix one's box with the other's date.
       return enqueueEdit(updateFlashcardEdit, { ...getReference(card), patch: schedule });
     },

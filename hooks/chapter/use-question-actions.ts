@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
-import { buildQuestionPatch, type QuestionValues } from '@/lib/chapter/changed-fields';
+import { buildQuestionPatch, type QuestionValues } from '@/lib/chapter/question-patch';
 import { deleteQuizQuestionEdit, updateQuizQuestionEdit } from '@/lib/chapter/quiz-edits';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
@@ -15,12 +15,11 @@ export function useQuestionActions(): QuestionActions {
   const { t } = useTranslation('study');
   const enqueueEdit = useEnqueueEdit();
   return {
-    editQuestion: (question, values) =>
-      enqueueEdit(updateQuizQuestionEdit, {
-        id: question.id,
-        chapterId: question.chapter_id,
-        patch: buildQuestionPatch(question, values),
-      }),
+    async editQuestion(question, values) {
+      const patch = buildQuestionPatch(question, values);
+      const reference = { id: question.id, chapterId: question.chapter_id };
+      return patch === null || enqueueEdit(updateQuizQuestionEdit, { ...reference, patch });
+    },
     deleteQuestion: (question) =>
       enqueueEdit(
         deleteQuizQuestionEdit,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { playHaptic } from '@/components/ui/haptics';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import {
   countCorrectAnswers,
   gradeAnswer,
@@ -11,8 +12,6 @@ import {
 } from '@/lib/chapter/quiz';
 import { createQuizAttemptEdit } from '@/lib/chapter/quiz-edits';
 import type { QuizAnswer, QuizAttempt, QuizQuestion, StudySet } from '@/lib/chapter/types';
-
-import { useExclusiveAction } from './use-exclusive-action';
 
 type QuizRun = {
   /** A copy made at the start, which a regeneration meanwhile does not change. */

@@ -29,7 +29,7 @@ export function useTestChapter(test: PlannerItem): TestChapter {
     linkChapter: (chapterId) =>
       void enqueueEdit(updateItemEdit, { id: test.id, patch: { chapter_id: chapterId } }),
     openNewChapter: () =>
-      router.push({
+      router.navigate({
         pathname: '/chapters/new',
         params: { testId: test.id, subject: test.subject },
       }),

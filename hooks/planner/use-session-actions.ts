@@ -26,7 +26,7 @@ export function useSessionActions(): SessionActions {
   const timer = useSessionTimer();
 
   function openSession({ id, test_id }: Pick<ReviewSession, 'id' | 'test_id'>): void {
-    router.push({ pathname: '/sessions/[id]', params: { id, testId: test_id } });
+    router.navigate({ pathname: '/sessions/[id]', params: { id, testId: test_id } });
   }
 
   function startSession(session: Pick<ReviewSession, 'id' | 'test_id'>): void {

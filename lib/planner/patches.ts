@@ -1,3 +1,5 @@
+import { pickChangedFields } from '@/lib/sync/changed-fields';
+
 import type { ItemValues, SlotValues } from './form-values';
 import type { PlannerItem, PlannerItemPatch, TimetableSlotPatch } from './planner-types';
 import { computeReviewSessions, type ScheduleContext } from './review-schedule';
@@ -33,15 +35,4 @@ export function buildSlotPatch(slot: SlotValues, values: SlotValues): TimetableS
   const patch = pickChangedFields(slot, values);
   if (!patch?.start_time && !patch?.end_time) return patch;
   return { ...patch, start_time: values.start_time, end_time: values.end_time };
-}
-
-/** Returns the entries of `changes` that differ from `current`, or null when there is none. */
-function pickChangedFields<Fields extends object>(
-  current: Fields,
-  changes: Partial<Fields>,
-): Partial<Fields> | null {
-  const entries = Object.entries(changes).filter(
-    ([field, value]) => value !== undefined && value !== current[field as keyof Fields],
-  );
-  return entries.length === 0 ? null : (Object.fromEntries(entries) as Partial<Fields>);
 }

@@ -28,8 +28,8 @@ import { toWallClock } from '@/lib/dates/time-zone';
 import { createItemForm, type ItemFormValues } from '@/lib/planner/form-values';
 import type { PlannerItem, PlannerItemType } from '@/lib/planner/planner-types';
 
-const openScan = (): void => router.push('/scan');
-const openItem = ({ id }: PlannerItem): void => router.push(`/items/${id}`);
+const openScan = (): void => router.navigate('/scan');
+const openItem = ({ id }: PlannerItem): void => router.navigate(`/items/${id}`);
 
 export default function PlannerScreen(): ReactElement {
   const { t } = useTranslation('planner');
@@ -130,7 +130,7 @@ export default function PlannerScreen(): ReactElement {
           isSessionStarted={({ id }) => getTimer(id) !== undefined}
           onStartSession={sessionActions.startSession}
           onAddHomework={(subject) => addItem('homework', subject)}
-          onEditTimetable={() => router.push(`/timetable?weekday=${getWeekday(date)}`)}
+          onEditTimetable={() => router.navigate(`/timetable?weekday=${getWeekday(date)}`)}
           onChooseRotation={(rotation) => void timetableActions.setWeekRotation(today, rotation)}
           onScan={openScan}
         />

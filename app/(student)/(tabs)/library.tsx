@@ -31,7 +31,7 @@ export default function LibraryRoute(): ReactElement {
   const publishAction = {
     icon: 'create',
     label: t('publish'),
-    onPress: () => router.push('/sheets/edit'),
+    onPress: () => router.navigate('/sheets/edit'),
   } as const;
   const clearFiltersAction = {
     label: t('filters.clear'),
@@ -76,7 +76,7 @@ export default function LibraryRoute(): ReactElement {
             <IconButton
               icon="bookmarks-outline"
               label={t('mine.title')}
-              onPress={() => router.push('/sheets/mine')}
+              onPress={() => router.navigate('/sheets/mine')}
             />
           }
         />
@@ -90,7 +90,7 @@ export default function LibraryRoute(): ReactElement {
             sheet={item}
             caption={item.author.display_name}
             counters={<SheetCounters sheet={item} />}
-            onPress={() => router.push(`/sheets/${item.id}`)}
+            onPress={() => router.navigate(`/sheets/${item.id}`)}
           />
         )}
         keyboardShouldPersistTaps="handled"

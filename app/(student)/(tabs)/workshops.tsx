@@ -23,7 +23,7 @@ import { matchesQuery } from '@/lib/chapter/chapter-overview';
 const MAX_UNSEARCHABLE_COUNT = 8;
 
 function openNewChapter(): void {
-  router.push('/chapters/new');
+  router.navigate('/chapters/new');
 }
 
 export default function WorkshopsScreen(): ReactElement {
@@ -78,13 +78,16 @@ export default function WorkshopsScreen(): ReactElement {
           matchesQuery([chapter.title, chapter.subject], query),
         )}
         today={today}
-        onOpenChapter={(id) => router.push(`/chapters/${id}`)}
+        onOpenChapter={(id) => router.navigate(`/chapters/${id}`)}
         refreshControl={<PullToRefresh onRefresh={source.refetch} />}
         ListHeaderComponent={
           hasCards || hasSearch ? (
             <View style={styles.listHeader}>
               {hasCards && (
-                <DueCardsBanner dueCount={dueCount} onReview={() => router.push('/chapters/due')} />
+                <DueCardsBanner
+                  dueCount={dueCount}
+                  onReview={() => router.navigate('/chapters/due')}
+                />
               )}
               {hasSearch && (
                 <SearchField
@@ -104,7 +107,7 @@ export default function WorkshopsScreen(): ReactElement {
               variant="plain"
               icon="archive-outline"
               label={t('archive.count', { count: source.archivedCount })}
-              onPress={() => router.push('/chapters/archived')}
+              onPress={() => router.navigate('/chapters/archived')}
             />
           ) : null
         }

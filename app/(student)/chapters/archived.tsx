@@ -27,7 +27,7 @@ export default function ArchivedChaptersScreen(): ReactElement {
             leading={<SubjectTile subject={subject} />}
             title={title}
             subtitle={getSubjectAppearance(subject).label}
-            onPress={() => router.push(`/chapters/${id}`)}
+            onPress={() => router.navigate(`/chapters/${id}`)}
           />
         )}
         contentContainerStyle={SCREEN_CONTENT_STYLE}

@@ -1,11 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { LessonMaterialField } from '@/components/chapter/lesson-material-field';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog, useDiscardDialogText } from '@/components/ui/confirm-dialog';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -22,6 +23,7 @@ import { getErrorText } from '@/lib/i18n/error-text';
 export default function NewChapterScreen(): ReactElement {
   const { t } = useTranslation('chapter');
   const { subject = '', testId } = useLocalSearchParams<{ subject?: string; testId?: string }>();
+  const navigation = useNavigation();
   const { subjects } = useProfile();
   const discardDialogText = useDiscardDialogText();
   const form = useNewChapter(subject, testId);
@@ -39,7 +41,8 @@ export default function NewChapterScreen(): ReactElement {
     setIsSubmitted(true);
     if (fieldError) return scrollView.current?.scrollTo({ y: 0 });
     const chapter = await form.createChapter();
-    if (chapter) router.replace(`/chapters/${chapter.id}`);
+    // A student who left during the upload must not have another screen replaced.
+    if (chapter && navigation.isFocused()) router.replace(`/chapters/${chapter.id}`);
   }
 
   function discardDraft(): void {
@@ -79,9 +82,8 @@ export default function NewChapterScreen(): ReactElement {
         </>
       }
     >
-      <ScrollView
+      <FormScrollView
         ref={scrollView}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           SCREEN_CONTENT_STYLE,
           styles.content,
@@ -111,7 +113,7 @@ export default function NewChapterScreen(): ReactElement {
           deletePdf={form.deletePdf}
           onChange={(material) => updateDraft({ material })}
         />
-      </ScrollView>
+      </FormScrollView>
       <ConfirmDialog
         {...discardDialogText}
         destructive

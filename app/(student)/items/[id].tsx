@@ -18,6 +18,7 @@ import { useItem } from '@/hooks/planner/use-item';
 import { useItemActions } from '@/hooks/planner/use-item-actions';
 import { useSessionActions } from '@/hooks/planner/use-session-actions';
 import { useTimetable } from '@/hooks/planner/use-timetable';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import { toItemForm } from '@/lib/planner/form-values';
 import { buildItemChanges } from '@/lib/planner/patches';
 import type { PlannerItem } from '@/lib/planner/planner-types';
@@ -31,6 +32,7 @@ function ItemDetail({ item, onRefresh }: ItemDetailProps): ReactElement {
   const { timetable, subjects } = useTimetable();
   const { updateItem, deleteItem } = useItemActions();
   const { openSession, reviewNow } = useSessionActions();
+  const runExclusively = useExclusiveAction();
   // The item as the sheet opened: a field that another phone changes meanwhile is not sent back.
   const [editedItem, setEditedItem] = useState<PlannerItem | null>(null);
 
@@ -55,7 +57,7 @@ function ItemDetail({ item, onRefresh }: ItemDetailProps): ReactElement {
                 icon="trash-outline"
                 color="danger"
                 label={t('common:actions.delete')}
-                onPress={() => void deleteAndLeave()}
+                onPress={() => runExclusively(deleteAndLeave)}
               />
             </>
           }
@@ -86,7 +88,7 @@ function ItemDetail({ item, onRefresh }: ItemDetailProps): ReactElement {
           test={item}
           timeZone={timeZone}
           onOpen={openSession}
-          onReviewNow={() => void reviewNow(item)}
+          onReviewNow={() => runExclusively(() => reviewNow(item))}
         />
       )}
       {item.type === 'test' && <TestChapterSection test={item} />}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PhotoStepScreen } from '@/components/scan/photo-step-screen';
@@ -11,6 +11,7 @@ import { isDraftEmpty } from '@/lib/scan/scan-draft';
 
 export default function ScanScreen(): ReactElement {
   const scan = useScanDraft(useLocalSearchParams().step === 'timetable');
+  const navigation = useNavigation();
   const { step } = scan.draft;
   const isEmpty = isDraftEmpty(scan.draft);
 
@@ -21,7 +22,8 @@ export default function ScanScreen(): ReactElement {
 
   function finishScan(): void {
     scan.discardDraft();
-    router.dismissTo('/');
+    // The student may have left while the rows were being saved.
+    if (navigation.isFocused()) router.dismissTo('/');
   }
 
   /** Leaving keeps the photos and the rows for the next visit. */

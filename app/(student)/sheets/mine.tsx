@@ -18,7 +18,7 @@ import { formatAge } from '@/lib/library/format-age';
 import { NEW_SHEET_DRAFT, type SheetDraft } from '@/lib/library/sheet-draft';
 
 function openNewSheet(): void {
-  router.push('/sheets/edit');
+  router.navigate('/sheets/edit');
 }
 
 export default function OwnSheetsRoute(): ReactElement {
@@ -70,7 +70,7 @@ export default function OwnSheetsRoute(): ReactElement {
             badge={<SheetStatusBadge status={item.status} />}
             caption={t('mine.savedAt', { age: formatAge(item.saved_at, now) })}
             counters={item.status === 'published' && <SheetCounters sheet={item} />}
-            onPress={() => router.push(`/sheets/${item.id}`)}
+            onPress={() => router.navigate(`/sheets/${item.id}`)}
           >
             {item.status === 'rejected' && <SheetStatusNotice sheet={item} />}
           </SheetCard>

@@ -42,7 +42,7 @@ export default function TimetableScreen(): ReactElement {
             <IconButton
               icon="camera-outline"
               label={t('scan')}
-              onPress={() => router.push('/scan?step=timetable')}
+              onPress={() => router.navigate('/scan?step=timetable')}
             />
           }
         />
@@ -69,7 +69,7 @@ export default function TimetableScreen(): ReactElement {
           tone="ochre"
           trailingIcon="chevron-forward"
           label={joinDetails(t('holidays.title'), holidays.length > 0 && String(holidays.length))}
-          onPress={() => router.push('/timetable/holidays')}
+          onPress={() => router.navigate('/timetable/holidays')}
         />
       </ChipRow>
       <WeekdayPicker value={weekday} onChange={setWeekday} />

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { useDrill } from '@/hooks/chapter/use-drill';
 import { useFlashcardActions } from '@/hooks/chapter/use-flashcard-actions';
 import { useToday } from '@/hooks/dates/use-now';
+import { useSwipeBackLock } from '@/hooks/navigation/use-swipe-back-lock';
 import { selectDrillCards, type DrillScope } from '@/lib/chapter/flashcard-schedule';
 import type { Chapter, Flashcard } from '@/lib/chapter/types';
 import { findRow } from '@/lib/sync/rows';
@@ -31,6 +31,8 @@ export function DrillSession({ chapters, cards, scope }: DrillSessionProps): Rea
   const [editedCard, setEditedCard] = useState<Flashcard>();
   const drill = useDrill(cards, selectDrillCards(cards, scope, today));
   const { currentCard, cardCount, pendingCount } = drill;
+  // A swipe to the right answers the card, so it must not go back as well.
+  useSwipeBackLock(currentCard !== undefined);
   const dueCards = selectDrillCards(cards, 'due', today);
 
   const reviewAllAction = {
@@ -71,8 +73,6 @@ export function DrillSession({ chapters, cards, scope }: DrillSessionProps): Rea
         <StudyHeader position={knownCount + 1} completedCount={knownCount} total={cardCount} />
       }
     >
-      {/* A swipe to the right answers the card, so it must not go back as well. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <DrillCard
         key={`${currentCard.id}.${drill.stepCount}`}
         drill={drill}

@@ -20,7 +20,7 @@ export function EmptyWorkshop({ workshop, chapterId }: EmptyWorkshopProps): Reac
         action={{
           label: t('chapter:generation.actions.addPages'),
           icon: 'camera-outline',
-          onPress: () => router.push(`/chapters/${chapterId}/add-pages`),
+          onPress: () => router.navigate(`/chapters/${chapterId}/add-pages`),
         }}
       />
     </Screen>

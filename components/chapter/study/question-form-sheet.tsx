@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import type { QuestionActions } from '@/hooks/chapter/use-question-actions';
-import type { QuestionValues } from '@/lib/chapter/changed-fields';
 import { MAX_EXPLANATION_LENGTH, MAX_STUDY_TEXT_LENGTH } from '@/lib/chapter/limits';
+import type { QuestionValues } from '@/lib/chapter/question-patch';
 import { OPTION_LETTERS } from '@/lib/chapter/quiz';
 import { requireText } from '@/lib/chapter/text-rules';
 import type { QuizQuestion } from '@/lib/chapter/types';
@@ -25,22 +25,19 @@ export function QuestionFormSheet({
   deleteQuestion,
   onClose,
 }: QuestionFormSheetProps): ReactElement {
-  const { t } = useTranslation(['study', 'common']);
+  const { t } = useTranslation('study');
   const { prompt, options, correct_index, explanation } = question;
-  const { control, handleSubmit, formState } = useForm<QuestionValues>({
+  const form = useForm<QuestionValues>({
     defaultValues: { prompt, options, correct_index, explanation },
   });
-  const submitForm = handleSubmit(async (values) => {
-    if (await editQuestion(question, values)) onClose();
-  });
+  const { control } = form;
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
+      form={form}
       title={t('questions.edit')}
-      hasUnsavedChanges={formState.isDirty}
+      onSubmit={(values) => editQuestion(question, values)}
       onClose={onClose}
-      footer={<Button label={t('common:actions.save')} onPress={() => void submitForm()} />}
     >
       <FormTextField
         multiline
@@ -90,6 +87,6 @@ export function QuestionFormSheet({
         label={t('questions.delete')}
         onPress={() => void deleteQuestion(question).then(onClose)}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CardGridSkeleton } from '@/components/chapter/chapter-card';
 import { LoadFallback } from '@/components/sync/load-fallback';
-import { EmptyState } from '@/components/ui/empty-state';
-import { navigateBack, StackHeader } from '@/components/ui/header';
+import { StackHeader } from '@/components/ui/header';
+import { MissingState } from '@/components/ui/missing-state';
 import { Screen } from '@/components/ui/screen';
 import { ChapterContext } from '@/contexts/chapter-context';
 import { useChapter } from '@/hooks/chapter/use-chapter';
 
 /** Loads the chapter once for all of its screens. */
 export default function ChapterLayout(): ReactElement {
-  const { t } = useTranslation(['chapter', 'common']);
+  const { t } = useTranslation('chapter');
   const { id } = useLocalSearchParams<{ id: string }>();
   const source = useChapter(id);
 
@@ -26,12 +26,7 @@ export default function ChapterLayout(): ReactElement {
   return (
     <Screen header={<StackHeader />}>
       {source.isMissing ? (
-        <EmptyState
-          illustration="noResults"
-          title={t('detail.missingTitle')}
-          message={t('detail.missingMessage')}
-          action={{ label: t('common:actions.back'), onPress: navigateBack }}
-        />
+        <MissingState title={t('detail.missingTitle')} message={t('detail.missingMessage')} />
       ) : (
         <LoadFallback source={source} skeleton={<CardGridSkeleton />} />
       )}

@@ -37,7 +37,7 @@ export default function CardListScreen(): ReactElement {
   const pasteAction = {
     label: t('paste.title'),
     icon: 'clipboard-outline',
-    onPress: () => router.push(`/chapters/${chapter.id}/paste`),
+    onPress: () => router.navigate(`/chapters/${chapter.id}/paste`),
   } as const;
 
   return (
@@ -62,7 +62,7 @@ export default function CardListScreen(): ReactElement {
           <Button
             icon="play"
             label={t('drill.reviewAll')}
-            onPress={() => router.push(`/chapters/${chapter.id}/flashcards?scope=all`)}
+            onPress={() => router.navigate(`/chapters/${chapter.id}/flashcards?scope=all`)}
           />
         )
       }

@@ -8,6 +8,7 @@ import { PhotoRegion } from '@/components/photo/photo-region';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { StackHeader } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
@@ -78,7 +79,7 @@ export default function CorrectionsScreen(): ReactElement {
           />
         )}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={(scrollViewProps) => <FormScrollView {...scrollViewProps} />}
         removeClippedSubviews={false}
         ListHeaderComponent={
           lines.length > 0 ? <Notice message={t('corrections.explanation')} /> : null

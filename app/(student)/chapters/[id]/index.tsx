@@ -55,13 +55,13 @@ export default function ChapterScreen(): ReactElement {
 
   function runAction(action: GenerationAction): void {
     if (action === 'retry') regenerateChapter();
-    else router.push(`/chapters/${id}/${ACTION_PATHS[action]}`);
+    else router.navigate(`/chapters/${id}/${ACTION_PATHS[action]}`);
   }
 
   function openWorkshop(workshop: Workshop): void {
     const hasNoCards = workshop === 'flashcards' && studySet.flashcards.length === 0;
-    if (workshop === 'predictiveTest') router.push(`/chapters/${id}/predictive-tests`);
-    else router.push(`/chapters/${id}/${hasNoCards ? 'cards' : workshop}`);
+    if (workshop === 'predictiveTest') router.navigate(`/chapters/${id}/predictive-tests`);
+    else router.navigate(`/chapters/${id}/${hasNoCards ? 'cards' : workshop}`);
   }
 
   return (

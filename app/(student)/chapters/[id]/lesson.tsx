@@ -41,7 +41,7 @@ export default function LessonScreen(): ReactElement {
   const addAction = {
     label: t('generation.actions.addPages'),
     icon: 'add',
-    onPress: () => router.push(`/chapters/${chapter.id}/add-pages`),
+    onPress: () => router.navigate(`/chapters/${chapter.id}/add-pages`),
   } as const;
 
   function closeEditor(): void {
@@ -89,7 +89,7 @@ export default function LessonScreen(): ReactElement {
               tone="warning"
               title={t('corrections.count', { count: pendingLineCount })}
               subtitle={t('lesson.pendingHint', { count: pendingLineCount })}
-              onPress={() => router.push(`/chapters/${chapter.id}/corrections`)}
+              onPress={() => router.navigate(`/chapters/${chapter.id}/corrections`)}
             />
           ) : null
         }

@@ -9,9 +9,9 @@ import { navigateBack, StackHeader } from '@/components/ui/header';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { useToast } from '@/components/ui/toast';
 import { useOpenChapter } from '@/contexts/chapter-context';
-import { useExclusiveAction } from '@/hooks/chapter/use-exclusive-action';
 import { useFlashcardActions } from '@/hooks/chapter/use-flashcard-actions';
 import { useDraft } from '@/hooks/sync/use-draft';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import { parsePastedList, planCardImport, type ListSeparator } from '@/lib/chapter/pasted-list';
 
 export default function PasteListScreen(): ReactElement {

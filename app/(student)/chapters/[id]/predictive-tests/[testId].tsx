@@ -8,9 +8,9 @@ import { GenerationState } from '@/components/predictive-test/generation-state';
 import { StyleNotes } from '@/components/predictive-test/style-notes';
 import { LoadFallback } from '@/components/sync/load-fallback';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { navigateBack, StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { MissingState } from '@/components/ui/missing-state';
 import { Screen } from '@/components/ui/screen';
 import { useOpenChapter } from '@/contexts/chapter-context';
 import { useServices } from '@/contexts/services-context';
@@ -20,6 +20,7 @@ import {
   useRetryPredictiveTest,
 } from '@/hooks/predictive-test/use-predictive-tests';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
+import { useExclusiveAction } from '@/hooks/sync/use-exclusive-action';
 import { deletePredictiveTestEdit, markAnswerEdit } from '@/lib/predictive-test/edit-definitions';
 import {
   computeScore,
@@ -29,13 +30,14 @@ import {
 import { findRow } from '@/lib/sync/rows';
 
 export default function PredictiveTestRoute(): ReactElement {
-  const { t } = useTranslation(['predictive', 'common']);
+  const { t } = useTranslation('predictive');
   const { testId } = useLocalSearchParams<{ testId: string }>();
   const { chapter } = useOpenChapter();
   const { ResultNotice } = useServices();
   const tests = usePredictiveTests(chapter.id);
   const retry = useRetryPredictiveTest();
   const enqueueEdit = useEnqueueEdit();
+  const runExclusively = useExclusiveAction();
   const showError = useErrorToast();
   const test = findRow(tests.data, testId);
   const reference = { id: testId, chapter_id: chapter.id };
@@ -48,15 +50,7 @@ export default function PredictiveTestRoute(): ReactElement {
   function renderContent(): ReactElement {
     if (tests.data === undefined) return <LoadFallback source={tests} />;
     if (test === undefined) {
-      const action = { label: t('common:actions.back'), onPress: navigateBack };
-      return (
-        <EmptyState
-          illustration="noResults"
-          title={t('missing.title')}
-          message={t('missing.message')}
-          action={action}
-        />
-      );
+      return <MissingState title={t('missing.title')} message={t('missing.message')} />;
     }
     if (test.status !== 'ready')
       return (
@@ -107,7 +101,7 @@ export default function PredictiveTestRoute(): ReactElement {
               <IconButton
                 icon="trash-outline"
                 label={t('delete')}
-                onPress={() => void deleteTest()}
+                onPress={() => runExclusively(deleteTest)}
               />
             )
           }

@@ -21,7 +21,7 @@ export default function PredictiveTestsRoute(): ReactElement {
   const createAction = {
     icon: 'sparkles',
     label: t('list.create'),
-    onPress: () => router.push(`${route}/new`),
+    onPress: () => router.navigate(`${route}/new`),
   } as const;
 
   return (
@@ -45,7 +45,7 @@ export default function PredictiveTestsRoute(): ReactElement {
           test={test}
           number={allTests.length - index}
           timeZone={time_zone}
-          onPress={() => router.push(`${route}/${test.id}`)}
+          onPress={() => router.navigate(`${route}/${test.id}`)}
         />
       ))}
     </Screen>

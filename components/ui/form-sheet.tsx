@@ -24,7 +24,7 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: FormSheetProps<Values> & { form: UseFormReturn<Values> }): ReactElement {
-  const { t } = useTranslation(['planner', 'common']);
+  const { t } = useTranslation(['common', 'sync']);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
 
@@ -41,9 +41,9 @@ export function FormSheet<Values extends FieldValues>({
       onClose={onClose}
       footer={
         <>
-          {hasSaveFailed && <Notice tone="danger" message={t('form.saveFailed')} />}
+          {hasSaveFailed && <Notice tone="danger" message={t('sync:storageFailed')} />}
           <Button
-            label={submitLabel ?? t('common:actions.save')}
+            label={submitLabel ?? t('actions.save')}
             loading={isSubmitting}
             onPress={() => void submitForm()}
           />

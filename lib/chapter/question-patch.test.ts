@@ -1,6 +1,6 @@
 import { buildQuizQuestion } from '@/tests/support/chapter-builders';
 
-import { buildQuestionPatch } from './changed-fields';
+import { buildQuestionPatch } from './question-patch';
 
 const question = buildQuizQuestion();
 
@@ -8,6 +8,10 @@ describe('buildQuestionPatch', () => {
   it('holds only the changed fields', () => {
     const values = { ...question, options: [...question.options], prompt: 'Autre' };
     expect(buildQuestionPatch(question, values)).toEqual({ prompt: 'Autre' });
+  });
+
+  it('is null when nothing changed', () => {
+    expect(buildQuestionPatch(question, { ...question })).toBeNull();
   });
 
   it('sends the options with a new correct index', () => {
