@@ -56,11 +56,11 @@ func spreadMaximum(values []uint8, windowLength, step int) {
 }
 
 // keepMaximum sets target[i] to max(target[i], other[i]). It is the inner loop of every filter, so
-// it compares eight bytes at a time in one 64-bit word.
+// it uses vector instructions where it can, and else compares eight bytes in one 64-bit word.
 func keepMaximum(target, other []uint8) {
 	const highBits = 0x8080808080808080
 	target = target[:len(other)]
-	index := 0
+	index := keepVectorMaximum(target, other)
 	for ; index <= len(other)-8; index += 8 {
 		targetWord := target[index : index+8 : index+8]
 		left, right := binary.LittleEndian.Uint64(targetWord), binary.LittleEndian.Uint64(other[index:index+8:index+8])

@@ -97,10 +97,11 @@ func isDecoration(candidate *entry) bool {
 		return false
 	}
 	isDated := candidate.heading != writtenHeading{}
+	looksLikeTask := hasTaskWord(candidate.title) || candidate.lines[0].hasBullet
 	if candidate.subject.Name != "" {
 		return !isDated && !hasTaskWord(candidate.title)
 	}
-	return !isHandwritten && !(isDated && (hasTaskWord(candidate.title) || candidate.lines[0].hasBullet))
+	return !isHandwritten && (!isDated || !looksLikeTask)
 }
 
 // isHomeworkPage reports whether one entry at least has two signs of homework among a subject, a

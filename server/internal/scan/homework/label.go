@@ -136,7 +136,13 @@ type textLine struct {
 func newTextLine(parts []ocr.Fragment) textLine {
 	joined := ocr.JoinFragments(parts)
 	text := bulletPattern.ReplaceAllString(joined.Text, "")
-	return textLine{Fragment: joined, parts: parts, text: text, hasBullet: text != joined.Text && !strings.ContainsAny(joined.Text, "«»“”\"")}
+	bullet := strings.TrimSuffix(joined.Text, text)
+	hasBullet := bullet != "" && !strings.ContainsAny(joined.Text, "«»“”\"")
+	if joined.IsHandwritten {
+		// A stroke from the line above reads as any punctuation, and people draw few kinds of bullet.
+		hasBullet = strings.ContainsAny(bullet, "-–•*>→)") && strings.IndexFunc(text, unicode.IsDigit) != 0
+	}
+	return textLine{Fragment: joined, parts: parts, text: text, hasBullet: hasBullet}
 }
 
 // cutHead splits the line at its first colon, dash, arrow or wide gap. isMarked is false when the

@@ -195,7 +195,7 @@ func isNoiseless(gray *image.Gray) bool {
 	for index := 0; index+distance*gray.Stride < len(gray.Pix); index += sampleStep {
 		sampleCount++
 		value, right, below := gray.Pix[index], gray.Pix[index+distance], gray.Pix[index+distance*gray.Stride]
-		if max(value, right, below) == min(value, right, below) {
+		if [2]uint8{right, below} == [2]uint8{value, value} {
 			equalCount++
 		}
 	}
