@@ -16,23 +16,29 @@ var (
 	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
 	// listTailPattern matches the last two items of a list, which a comma also precedes.
 	listTailPattern     = regexp.MustCompile(`^(?:\S+ ){2,4}(?:et|ou) (?:l|un|des )`)
+	uniquenessPattern   = regexp.MustCompile(`^l[ea] seule? `)
 	etymonPattern       = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
 	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
 	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|que les \pL+ appellent|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
 )
 
-// extractAsides returns the definitions and dates that a sentence gives in passing.
+// extractAsides returns the definitions, dates and works that a sentence gives in passing.
 // isDefined says that the sentence as a whole is already a definition.
 func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact {
 	var facts []Fact
 	text := current.text
+	work, isWorkCited := readWork(current)
+	if isWorkCited {
+		facts = append(facts, work)
+	}
 	for _, match := range parenthesisPattern.FindAllStringSubmatchIndex(text, -1) {
 		if found, isFound := reader.readParenthesis(text[:match[0]], text[match[2]:match[3]]); isFound {
 			facts = append(facts, found)
-		} else if found, isFound := readAsideDate(current, match[2], match[3]); isFound {
+		} else if found, isFound := readAsideDate(current, match[2], match[3]); isFound && !isWorkCited {
 			facts = append(facts, found)
 		}
 	}
+	text = grammar.RemoveAsides(text)
 	for _, match := range glossPattern.FindAllStringSubmatchIndex(text, -1) {
 		if found, isFound := reader.readGloss(text, match); isFound {
 			facts = append(facts, found)
@@ -172,7 +178,7 @@ func readAcronym(acronym, text string) (Fact, bool) {
 }
 
 func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
-	phrase, opening, isFound := findTrailingPhrase(grammar.RemoveAsides(text[:match[0]]))
+	phrase, opening, isFound := findTrailingPhrase(text[:match[0]])
 	const explicitGroup, appositionGroup = 2, 6
 	start, end := max(match[2], match[4], match[6]), max(match[3], match[5], match[7])
 	meaning := cutAtMainVerb(text[start:end])
@@ -190,7 +196,7 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	}
 	// A bare apposition could be the next item of a list, or the subject after an opening phrase.
 	const minAppositionWordCount = 6
-	isApposition := grammar.CountWords(meaning) >= minAppositionWordCount &&
+	isApposition := grammar.CountWords(meaning) >= minAppositionWordCount && !uniquenessPattern.MatchString(meaning) &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(meaning) &&
 		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
 	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))

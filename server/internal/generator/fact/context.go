@@ -74,11 +74,14 @@ func (reader *extractor) chooseContext(current Fact) string {
 // anchorPattern matches a name, a year or a naming inside a question, or the context that addContext gave it.
 var anchorPattern = regexp.MustCompile(`[\pL,][ ']\p{Lu}|\d{4}|^[^«]+ : \p{Ll}|^(?:De|À) qui | appel`)
 
+// commonNamePattern matches the names that are in every lesson.
+var commonNamePattern = regexp.MustCompile(`France|Français|Europe|États?[ ?]`)
+
 // isAnchored reports whether a question names something that sets it apart from those of other lessons.
 func (reader *extractor) isAnchored(current Fact) bool {
 	const minSelfExplanatoryStemCount = 9
 	isNamedEvent := current.Kind == Event && current.GapSentence == "" && !grammar.HasFiniteVerb(current.Term)
-	if isNamedEvent || anchorPattern.MatchString(current.Question) || len(grammar.ListStems(current.Question)) >= minSelfExplanatoryStemCount {
+	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) || len(grammar.ListStems(current.Question)) >= minSelfExplanatoryStemCount {
 		return true
 	}
 	return slices.ContainsFunc(grammar.FindNounPhrases(current.Question), func(phrase grammar.NounPhrase) bool {

@@ -51,3 +51,9 @@ func TestViewThatFollowsAPhilosopherIsAttributed(t *testing.T) {
 
 	assert.Equal(t, "La pensée d'Alain : qu'est-ce que l'art ?", question)
 }
+
+func TestCommonWordDefinedInAListGetsItsHeading(t *testing.T) {
+	question := formatLastQuestion("", "I. La cité grecque\n- La campagne : le territoire agricole autour de la ville.")
+
+	assert.Equal(t, "La cité grecque : qu'est-ce que la campagne ?", question)
+}

@@ -18,12 +18,18 @@ const (
 // wrapperPattern matches the words that only introduce a term: "le mot", "un processus de".
 var wrapperPattern = regexp.MustCompile(`^(?i:une? |l[ea] |l')(?:(?:processus|phénomène|notion|concept|terme|existence) d(?:e |')|(?:mot|terme) )|^[Ll]'expression «`)
 
+var (
+	deityPattern          = regexp.MustCompile(`^(?i)(?:l[ea] )?(?:dieu|déesse|\pL+ des dieux)[ ,]`)
+	wholeQuotationPattern = regexp.MustCompile(`^« ([^«»]+) »$`)
+)
+
 // newDefinition returns the definition of term, which may have its article.
 func (reader *extractor) newDefinition(term, meaning string) Fact {
 	term = strings.Trim(wrapperPattern.ReplaceAllString(term, ""), `«»" `)
 	if !grammar.IsBalanced(term) {
 		term = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(term)
 	}
+	meaning = wholeQuotationPattern.ReplaceAllString(meaning, "$1")
 	found := Fact{Kind: Definition, Answer: grammar.TrimPunctuation(meaning), Priority: TopPriority}
 	var hasArticle bool
 	found.Term, hasArticle = reader.vocabulary.addArticle(term)
@@ -37,6 +43,8 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 		}
 	case strings.HasPrefix(found.Term, "la différence entre "):
 		found.Kind, found.Question = Note, "Quelle est "+found.Term+" ?"
+	case !hasArticle && deityPattern.MatchString(meaning) && grammar.GetFirstToken(term).IsCapitalized():
+		found.Question = "Qui est " + term + " ?"
 	case !hasArticle:
 		found.Question = "Que désigne le terme " + grammar.Quote(term) + " ?"
 		if grammar.CountWords(term) > 1 {
@@ -91,6 +99,9 @@ func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool)
 		!grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
 		return Fact{}, false
 	}
+	if parts := grammar.SplitOutsideNesting(meaning, semicolon); len(parts) > 1 && grammar.HasMainVerb(parts[1]) {
+		meaning = parts[0]
+	}
 	detail := ""
 	if isContinuation(current.next) {
 		detail = current.next
@@ -139,7 +150,10 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 		return clause.Complement, clause.Subject, true
 	}
 	meaning = domainPattern.ReplaceAllString(cutSecondClause(clause), "")
-	return clause.Subject, meaning, isPresentCopula && reader.isDefiningAttribute(clause.Subject, meaning)
+	// "Foi / savoir : la foi est…" announces a definition of each term.
+	isAnnounced := strings.Contains(current.label, " / ") && grammar.Mentions(current.label, clause.Subject) &&
+		grammar.GetFirstToken(meaning).IsDeterminer()
+	return clause.Subject, meaning, isPresentCopula && (isAnnounced || reader.isDefiningAttribute(clause.Subject, meaning))
 }
 
 var (

@@ -34,6 +34,13 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 		return Fact{}, 0
 	}
 	found.Source = sentences[0]
+	// In "La campagne : le territoire autour de la cité", the meaning only holds under its heading.
+	if article, core := grammar.SplitArticle(label); article != "" && grammar.CountWords(core) == 1 && found.Kind == Definition &&
+		reader.section.Rubric == outline.PlainRubric {
+		if topic := getContextTopic(reader.section.Heading); topicHeadingPattern.MatchString(topic) && !grammar.SharesStem(found.Term, topic) {
+			found.Context = topic
+		}
+	}
 	if len(sentences) > 1 && found.Detail == "" && isContinuation(sentences[1]) {
 		found = withDetail(found, sentences[1])
 	}
@@ -82,6 +89,9 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 
 var dayPattern = regexp.MustCompile(`^\d{1,2} \pL+$`)
 
+// listPattern matches a content that opens with one word and a comma, or that is three short items.
+var listPattern = regexp.MustCompile(`^\S+, |^(?:(?:[^ ,]+ ){0,3}[^ ,]+, ){2,}(?:[^ ,]+ ?){1,4}$`)
+
 // readDescription returns a definition when content defines term, and a note otherwise.
 func (reader *extractor) readDescription(term, content string, isGlossary bool) (Fact, bool) {
 	meaning := presentativePattern.ReplaceAllString(content, "")
@@ -95,12 +105,13 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	}
 	isGenericLabel := grammar.CountWords(term) <= 2 &&
 		(grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
-	isList := strings.Contains(meaning, ", ") && grammar.CountWords(strings.Split(meaning, ", ")[0]) == 1
+	isList := listPattern.MatchString(grammar.RemoveAsides(meaning))
 	// A sentence that repeats its label comments on it.
-	isClause = isClause || first.IsDeterminer() && grammar.Mentions(meaning, term) && head != termHead && grammar.HasFiniteVerb(meaning)
+	isComment := grammar.Mentions(meaning, term) && head != termHead && grammar.HasFiniteVerb(meaning)
+	isClause = isClause || first.IsDeterminer() && (isComment || grammar.HasMainVerb(meaning))
 	isNominal := strings.HasPrefix(meaning, "ce qu") && !isClause || !first.IsPreposition() && !isClause && !isList &&
 		(grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
-		!isClause && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
+		!isClause && !isList && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	switch {
 	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false

@@ -118,7 +118,7 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 			found.Question = reader.askForNote(label)
 			return found, !isClassroomLabel(label) && reader.isAskableLabel(label) && !strings.Contains(found.Answer, " = ")
 		}
-		found.Priority = LowPriority
+		found.Priority = ReservePriority
 		const maxItemWordCount = 12
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
 		return found, !hasLongItem && grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2

@@ -11,7 +11,7 @@ var eventNouns = grammar.NewWordSet(`bataille traité guerre révolution révolt
 	armistice attentat assassinat chute prise mort sacre couronnement création fondation naissance invention découverte
 	abolition proclamation signature déclaration débarquement libération indépendance appel construction élection massacre
 	génocide blocus krach coup serment nuit ouverture exécution entrée fin début capitulation rafle siège règne concile
-	arrivée victoire défaite adoption réforme unification réunification invasion interdiction persécution publication`)
+	arrivée victoire défaite adoption réforme unification réunification invasion interdiction persécution publication croisade califat`)
 
 var actionNounPattern = regexp.MustCompile(`(?:[tsx]ion|ement)$`)
 
@@ -26,9 +26,9 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 		found.Detail, label = grammar.FormatSentence(label), aside
 	}
 	name, hasArticle := reader.vocabulary.addArticle(label)
-	head := grammar.GetFirstToken(label).Lower
+	head := grammar.GetHeadNoun(label)
 	if article := (grammar.Agreement{Gender: grammar.GuessGender(head)}).Inflect("le", "la"); !hasArticle &&
-		(eventNouns[head] || actionNounPattern.MatchString(head)) && article != "" {
+		grammar.GetFirstToken(label).IsContentWord() && (eventNouns[head] || actionNounPattern.MatchString(head)) && article != "" {
 		name, hasArticle = grammar.PrependWord(article, lowerFirstWord(label)), true
 	}
 	switch {

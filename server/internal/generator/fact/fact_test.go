@@ -72,10 +72,12 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 			"Les syndicats jouent un rôle central : ce sont des associations qui défendent les salariés.",
 			"Que sont les syndicats ?", "des associations qui défendent les salariés",
 		},
-		"relative":    {"Le revenu est ce que je reçois pour mon travail.", "Qu'est-ce que le revenu ?", "ce que je reçois pour mon travail"},
-		"quoted term": {"On cite des facteurs « push » (qui poussent à partir).", "Que sont les facteurs push ?", "facteurs qui poussent à partir"},
-		"acronym":     {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
-		"heading":     {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
+		"relative":           {"Le revenu est ce que je reçois pour mon travail.", "Qu'est-ce que le revenu ?", "ce que je reçois pour mon travail"},
+		"quoted term":        {"On cite des facteurs « push » (qui poussent à partir).", "Que sont les facteurs push ?", "facteurs qui poussent à partir"},
+		"in quotation marks": {"Un ménage désigne « les occupants d'un même logement ».", "Qu'est-ce qu'un ménage ?", "les occupants d'un même logement"},
+		"deity":              {"Athéna : déesse de la sagesse et de la guerre.", "Qui est Athéna ?", "déesse de la sagesse et de la guerre"},
+		"acronym":            {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
+		"heading":            {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
 	})
 }
 
@@ -86,12 +88,15 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		"date of a participle": {
 			"Staline dirige un pays créé en 1922.", "Complète avec la date : « Staline dirige un pays créé en _____. »", "1922",
 		},
-		"timeline":         {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
-		"parenthesis date": {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
-		"actor":            {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
-		"cause":            {"Le peuple se révolte car le pain est trop cher.", "Pourquoi le peuple se révolte-t-il ?", "parce que le pain est trop cher"},
-		"aim":              {"Le roi lève un impôt pour financer la guerre.", "Dans quel but le roi lève-t-il un impôt ?", "pour financer la guerre"},
-		"relation":         {"La féodalité repose sur des liens de fidélité.", "Sur quoi repose la féodalité ?", "sur des liens de fidélité"},
+		"abbreviated century":    {"XIe s. : Première croisade", "De quand date la première croisade ?", "XIe siècle"},
+		"gender of a participle": {"Les Omeyyades sont renversés en 750.", "En quelle année les Omeyyades sont-ils renversés ?", "en 750"},
+		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
+		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
+		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
+		"cause":                  {"Le peuple se révolte car le pain est trop cher.", "Pourquoi le peuple se révolte-t-il ?", "parce que le pain est trop cher"},
+		"aim":                    {"Le roi lève un impôt pour financer la guerre.", "Dans quel but le roi lève-t-il un impôt ?", "pour financer la guerre"},
+		"aim after a participle": {"Ruiné par les guerres, le roi lève un impôt pour payer ses dettes.", "Dans quel but le roi lève-t-il un impôt ?", "pour payer ses dettes"},
+		"relation":               {"La féodalité repose sur des liens de fidélité.", "Sur quoi repose la féodalité ?", "sur des liens de fidélité"},
 		"figure": {
 			"Les paysans forment 80 % de la population du royaume.",
 			"Complète avec le bon chiffre : « Les paysans forment _____ de la population du royaume. »", "80 %",
@@ -108,8 +113,14 @@ func TestPhilosophyGivesThesesAndQuotations(t *testing.T) {
 	assertCards(t, "Philo", map[string]cardCase{
 		"attribution":       {"Selon Hobbes, la peur fonde l'État.", "Que dit Hobbes à propos de la peur ?", "la peur fonde l'État"},
 		"after a connector": {"Pour Hobbes, au contraire, la peur fonde l'État.", "Que dit Hobbes à propos de la peur ?", "la peur fonde l'État"},
-		"reporting":         {"Hume montre que l'habitude guide nos croyances.", "Que dit Hume à propos de l'habitude ?", "l'habitude guide nos croyances"},
-		"quotation":         {"« L'homme est un roseau pensant » (Pascal)", "De qui est la citation « L'homme est un roseau pensant » ?", "Pascal"},
+		"work":              {"Hobbes, dans le Léviathan (1651), décrit la guerre.", "Qui a écrit « Le Léviathan » (1651) ?", "Hobbes"},
+		"work in an aside":  {"Pour Spinoza (Éthique, livre I, 1677), tout a une cause.", "Qui a écrit « Éthique » (1677) ?", "Spinoza"},
+		"paired terms": {
+			"Foi / savoir : la foi est une adhésion sans preuve ; le savoir est une certitude démontrée.",
+			"Qu'est-ce que la foi ?", "une adhésion sans preuve",
+		},
+		"reporting": {"Hume montre que l'habitude guide nos croyances.", "Que dit Hume à propos de l'habitude ?", "l'habitude guide nos croyances"},
+		"quotation": {"« L'homme est un roseau pensant » (Pascal)", "De qui est la citation « L'homme est un roseau pensant » ?", "Pascal"},
 	})
 }
 
@@ -163,6 +174,7 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"figure of some":         "Certaines régions agricoles dépassent largement 1 000 habitants.",
 		"nested adjective":       "circulant : ensemble des biens détruits par la production.",
 		"etymon":                 "Le nom vient du latin villanus (habitant d'un domaine rural).",
+		"dangling object":        "Staline parvient à le chasser du parti communiste.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)
@@ -183,6 +195,12 @@ func TestJudgementIsNoDefinition(t *testing.T) {
 
 func TestLabelThatItsSentenceRepeatsIsNoDefinition(t *testing.T) {
 	analysis := fact.Analyze(generator.Lesson{Text: "L'agriculture : les régions où l'agriculture est possible ont attiré les hommes."})
+
+	assert.Empty(t, analysis.FilterByKind(fact.Definition))
+}
+
+func TestListIsNoDefinition(t *testing.T) {
+	analysis := fact.Analyze(generator.Lesson{Text: "Canada : gaz de schiste, charbon, pétrole."})
 
 	assert.Empty(t, analysis.FilterByKind(fact.Definition))
 }

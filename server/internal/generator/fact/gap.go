@@ -98,7 +98,7 @@ func (reader *extractor) findBestGap(sentence string, answeredKeys map[string]bo
 			continue
 		}
 		isSubject := getPhraseKey(clause.Subject) == key
-		if !isSubject && nextItemPattern.MatchString(before) {
+		if !isSubject && nextItemPattern.MatchString(before) || isSubject && !reader.isQuantitative && isPredicateTerse(clause) {
 			continue
 		}
 		priority, isAnswer := reader.rankGapAnswer(phrase, isSubject || strings.HasPrefix(after, " : "))
@@ -110,6 +110,12 @@ func (reader *extractor) findBestGap(sentence string, answeredKeys map[string]bo
 		}
 	}
 	return best, bestPriority, isFound
+}
+
+// isPredicateTerse reports a predicate, such as "diminue", that many subjects could have.
+func isPredicateTerse(clause grammar.Clause) bool {
+	const minComplementStemCount = 2
+	return len(grammar.ListStems(clause.CutComplement())) < minComplementStemCount && !strings.ContainsAny(clause.Complement, ":(")
 }
 
 // rankGapAnswer says how surely the rest of its sentence identifies phrase. isExplained says that
@@ -128,11 +134,13 @@ func (reader *extractor) rankGapAnswer(phrase grammar.NounPhrase, isExplained bo
 		// The phrase has a card of its own, or answers too many sentences.
 		return ReservePriority, usage.isNotion()
 	case usage.isNotion():
-		if isExplained || isDefinite && isCompound && (usage.isRecurrent() || usage.isInHeading || phrase.IsProper) {
+		isTechnical := usage.isRecurrent() && technicalCompoundPattern.MatchString(phrase.Core)
+		if isExplained || isDefinite && isCompound && (isTechnical || usage.isInHeading || phrase.IsProper) {
 			return LowPriority, true
 		}
 		return ReservePriority, true
-	case isExplained && isDefinite && usage.isPlainNoun() && usage.isRecurrent() && !phrase.IsProper && !eventNouns.HasNoun(phrase.Core):
+	case isExplained && isPreciseHead(phrase.Core) && nounOfNounPattern.MatchString(phrase.Core),
+		isExplained && isDefinite && usage.isPlainNoun() && usage.isRecurrent() && !phrase.IsProper && !eventNouns.HasNoun(phrase.Core):
 		return LowPriority, true
 	}
 	return ReservePriority, usage.isRecurrent() && isCompound || isExplained && isDefinite && (phrase.IsProper || usage.isPlainNoun())
@@ -140,7 +148,8 @@ func (reader *extractor) rankGapAnswer(phrase grammar.NounPhrase, isExplained bo
 
 var (
 	// continuedPhrasePattern matches the rest of a phrase or of a list that a blank would cut in two.
-	continuedPhrasePattern = regexp.MustCompile(`^(?: (?:des |du |de |d'|«|"|et |ou |puis |tel)|\(|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des )[^,]*(?:,| et | ou ))`)
+	continuedPhrasePattern = regexp.MustCompile(`^(?: (?:des |du |de |d'|«|"|et |ou |puis |tel)|\(|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des? |d')[^,]*(?:,| et | ou ))`)
+	nounOfNounPattern      = regexp.MustCompile(`^\p{Ll}+ d(?:e |')\p{Ll}+[^s]$`)
 	// nextItemPattern matches the comma and the article before an item of a list.
 	nextItemPattern = regexp.MustCompile(`, (?:l[ea]s? |l'|une? |des )$`)
 	// listOpeningPattern matches the words before one example, or one item, among others.

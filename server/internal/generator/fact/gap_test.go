@@ -31,12 +31,13 @@ func TestGapAsksForANotion(t *testing.T) {
 
 func TestSentenceThatManyPhrasesCouldCompleteGivesNoGap(t *testing.T) {
 	for name, text := range map[string]string{
-		"comment":       "Le milieu naturel joue un rôle important dans la répartition des hommes.",
-		"some":          "Certains souverains prudents refusent toujours la tolérance religieuse.",
-		"denial":        "Le pouvoir royal ne contrôle pas les provinces éloignées du centre.",
-		"everyday word": "Les gens se réunissent chaque soir pour lire les journaux.",
-		"half a phrase": "Les gens subissent chaque jour la domination économique et symbolique.",
-		"list item":     "Les gens quittent en masse la Chine, l'Arabie saoudite, la Russie et l'Inde.",
+		"comment":         "Le milieu naturel joue un rôle important dans la répartition des hommes.",
+		"some":            "Certains souverains prudents refusent toujours la tolérance religieuse.",
+		"denial":          "Le pouvoir royal ne contrôle pas les provinces éloignées du centre.",
+		"everyday word":   "Les gens se réunissent chaque soir pour lire les journaux.",
+		"terse predicate": "La production industrielle diminue, les exportations chutent et les faillites se multiplient.",
+		"half a phrase":   "Les gens subissent chaque jour la domination économique et symbolique.",
+		"list item":       "Les gens quittent en masse la Chine, l'Arabie saoudite, la Russie et l'Inde.",
 	} {
 		assert.Empty(t, listGaps(text), name)
 	}

@@ -50,6 +50,9 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		grammar.GetFirstToken(sentences[0]).IsWord() {
 		return facts // The line has a label of its own.
 	}
+	if dates := grammar.FindDates(sentences[0]); len(dates) > 0 && dates[0].Start == 0 && strings.Contains(sentences[0], " : ") {
+		return facts // The line is an entry of a timeline.
+	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
 	if !isFound {
 		return facts

@@ -20,7 +20,7 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	}
 	// A terse content, or a label that the lesson never uses in a sentence, may only make sense on its page.
 	if _, hasArticle := reader.vocabulary.addArticle(label); grammar.CountWords(content) < minMeaningWordCount ||
-		!hasArticle && !reader.isName(label) && !grammar.HasMainVerb(content) {
+		!grammar.HasMainVerb(content) && (!hasArticle && !reader.isName(label) || grammar.GetFirstToken(content).IsPreposition() && !grammar.HasFiniteVerb(content)) {
 		found.Priority = LowPriority
 	}
 	isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()

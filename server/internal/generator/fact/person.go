@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -59,7 +60,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 var (
 	attributionPattern = regexp.MustCompile(`^(?:Selon|Pour|D'après|Chez) ([^,]+)(?:, (?:dans|en) [^,]+)?(?:, (.+))?$`)
 	reportingPattern   = regexp.MustCompile(`^(?:affirme|pense|soutient|considère|estime|montre|explique|souligne|écrit|observe|remarque|` +
-		`constate|démontre|rappelle|suppose|défend l'idée|a montré|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
+		`constate|démontre|rappelle|suppose|défend l'idée|a montré|défend|dit|déclare|juge|objecte|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
 )
 
 const maxClaimLength = 220
@@ -101,7 +102,7 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	found.Kind, found.Answer = Actor, person.Name
 	found.Question = AskForAuthor(claim)
-	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim, person.Surname)
+	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim, person.Surname) && !grammar.IsParticiple(grammar.GetFirstToken(claim))
 }
 
 var (
@@ -143,4 +144,25 @@ func isSpeaker(current statement, person grammar.Person) bool {
 	opening := strings.TrimSpace(current.text[:person.Start])
 	return opening == "" || strings.HasSuffix(current.clause.Subject, person.Name) || attributionPattern.MatchString(opening+" x") ||
 		strings.HasPrefix(opening, "Comme l")
+}
+
+// workPattern captures a title and its year in "dans le Léviathan (1651)" and in "Hobbes (Léviathan, 1651)".
+var workPattern = regexp.MustCompile(
+	`[Dd]ans (?:son \pL+ )?((?:l[ea]s? |l')?\p{Lu}[^(),:;«"]{3,60}) \((\d{4})\)|\pL \((\p{Lu}[^(),:;«"]{3,60}), (?:[^();]*, )?(\d{4})[);]`)
+
+// readWork asks who wrote the work that a sentence cites for the view of its author.
+func readWork(current statement) (Fact, bool) {
+	match := workPattern.FindStringSubmatch(current.text)
+	if match == nil {
+		return Fact{}, false
+	}
+	title, year := grammar.Capitalize(match[1]+match[3]), match[2]+match[4]
+	people := grammar.FindPeople(current.text)
+	index := slices.IndexFunc(people, func(person grammar.Person) bool { return person.IsAuthor() && isSpeaker(current, person) })
+	// A name in the title may be that of the real author: "(Platon, Gorgias, 1950)".
+	if index < 0 || len(grammar.FindPeople(title)) > 0 || match[3] != "" && !strings.Contains(current.text, people[index].Name+" ("+match[3]) {
+		return Fact{}, false
+	}
+	question := "Qui a écrit " + grammar.Quote(title) + " (" + year + ") ?"
+	return Fact{Kind: Actor, Person: people[index], Question: question, Answer: people[index].Name, Priority: MediumPriority}, true
 }

@@ -96,7 +96,8 @@ func isCompleteClause(clause grammar.Clause) bool {
 
 // prependLead puts the opening phrase of a sentence back before the question made from it.
 func prependLead(lead, question string) string {
-	if lead == "" {
+	// A participle would be left without its subject.
+	if lead == "" || grammar.IsParticiple(grammar.GetFirstToken(lead)) {
 		return question
 	}
 	return grammar.Capitalize(grammar.RemoveAsides(lead)) + ", " + lowerFirstWord(question)
@@ -113,12 +114,12 @@ var relationVerbs = []struct {
 		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
 		`transmet(?:tent)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|aboli(?:t|ssent)|` +
 		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|décri(?:t|vent)|` +
-		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|propose(?:nt)?|exige(?:nt)?|nécessite(?:nt)?) ` +
+		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|exige(?:nt)?|nécessite(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
 	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) [^,]+ d(?:e |')(?:se |s')?\pL+(?:er|ir|re) .+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
 	{regexp.MustCompile(`^(se caractérise(?:nt)?|se tradui(?:t|sent)|se manifeste(?:nt)?|s'explique(?:nt)?|se mesure(?:nt)?|` +
-		`(?:est|sont) (?:caractérisé|marqué|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},
+		`(?:est|sont) (?:caractérisé|mesuré|provoqué|causé|déterminé)e?s?) (par .+)$`), "Par quoi"},
 	{regexp.MustCompile(`^(dépend(?:ent)?|résulte(?:nt)?|se compose(?:nt)?|provien(?:t|nent)|découle(?:nt)?|s'accompagne(?:nt)?|souffre(?:nt)?|` +
 		`s'inspire(?:nt)?|(?:est|sont) (?:composé|constitué|formé)e?s?) ((?:de |d'|du |des ).+)$`), "De quoi"},
 	{regexp.MustCompile(`^(sert|servent|vise(?:nt)?|s'oppose(?:nt)?|condui(?:t|sent)|abouti(?:t|ssent)|correspond(?:ent)?|` +

@@ -18,6 +18,8 @@ type statement struct {
 	previous string
 	// previousTopic is the subject of that sentence when it says what its subject is.
 	previousTopic string
+	// label is what precedes the colon when text is only a part of source.
+	label string
 	// next is the sentence after, in the same paragraph.
 	next string
 	// definedTerm is the term that the sentence defines, once the rules have run.
@@ -119,7 +121,7 @@ func (reader *extractor) applyRules(current statement) []Fact {
 		isAttributed := len(grammar.FindPeople(parts[0])) > 0
 		for _, part := range parts[1:] {
 			previous = prepareStatement(part, previous)
-			previous.source = current.source
+			previous.source, previous.label = current.source, parts[0]
 			facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(previous), func(found Fact) bool {
 				return found.Kind == Gap || isAttributed && (found.Kind == Definition || found.Kind == Property)
 			})...)

@@ -143,7 +143,9 @@ func (clause Clause) GetSubjectAgreement() Agreement {
 	}
 	agreement.IsPlural = isPlural
 	participle := GetFirstToken(clause.Complement)
-	if agreement.Gender == UnknownGender && clause.HasCopula() && IsParticiple(participle) {
+	// "Les" leaves the gender to a guess, which a participle corrects.
+	isGuessed := strings.HasPrefix(clause.Subject, "les ") && strings.HasSuffix(participle.Lower, "és")
+	if (agreement.Gender == UnknownGender || isGuessed) && clause.HasCopula() && IsParticiple(participle) {
 		agreement.Gender = Masculine
 		if feminineParticiplePattern.MatchString(participle.Lower) {
 			agreement.Gender = Feminine

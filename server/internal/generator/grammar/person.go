@@ -25,6 +25,11 @@ type Person struct {
 // PhilosopherField is the Person.Field of philosophers.
 const PhilosopherField = "philosophers"
 
+var authorFields = NewWordSet(PhilosopherField + " writers economists sociologists scientists")
+
+// IsAuthor reports a listed person who is known for writing.
+func (person Person) IsAuthor() bool { return authorFields[person.Field] }
+
 var (
 	listedPeople = readListedPeople()
 

@@ -34,6 +34,8 @@ func IsSelfContained(text string) bool {
 	tokens := Tokenize(text)
 	seenNouns := WordSet{}
 	hasSeenVerb := false
+	// An object pronoun cannot stand for the subject: "Staline parvient à le chasser".
+	isSubjectOnlyNoun := false
 	for index, token := range tokens {
 		next := GetToken(tokens, index+1)
 		isImpersonal := token.Lower == "il" && impersonalPattern.MatchString(text[token.Start:]) ||
@@ -48,16 +50,19 @@ func IsSelfContained(text string) bool {
 			}
 		case deicticWords[token.Lower], isNounOmitted(tokens, index):
 			return false
+		case isObjectPronoun(tokens, index) && isSubjectOnlyNoun:
+			return false
 		case anaphoricWords[token.Lower], isObjectPronoun(tokens, index):
 			if len(seenNouns) == 0 || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
 				return false
 			}
 		case IsFiniteVerb(tokens, index):
+			isSubjectOnlyNoun = !hasSeenVerb && !strings.Contains(text[:token.Start], ",")
 			hasSeenVerb = true
 		case token.Text == ":":
 			hasSeenVerb = len(seenNouns) > 0
 		case token.IsContentWord() && !IsInfinitive(token) && !slices.Contains(monthNames, token.Lower):
-			seenNouns[token.Lower] = true
+			seenNouns[token.Lower], isSubjectOnlyNoun = true, false
 		}
 	}
 	return true

@@ -20,6 +20,7 @@ var monthSpeller = strings.NewReplacer(" aout ", " août ", " fevrier ", " févr
 var (
 	spaceRunPattern      = regexp.MustCompile(` {2,}`)
 	tabPattern           = regexp.MustCompile(` *\t *`)
+	centuryPattern       = regexp.MustCompile(`\b([IVX]+e) s\.([\t),]| [^\p{Lu}])`)
 	gluedMarkPattern     = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
 	gluedAsidePattern    = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
 	gluedSentencePattern = regexp.MustCompile(`(\p{Ll}{3}\.)(\p{Lu}\p{Ll})`)
@@ -69,6 +70,7 @@ func normalizeLine(line string) string {
 		line = strings.ReplaceAll(strings.Trim(line, "| "), "|", "\t")
 	}
 	line = monthSpeller.Replace(line)
+	line = centuryPattern.ReplaceAllString(line, "$1 siècle$2")
 	line = tabPattern.ReplaceAllString(line, "\t")
 	line = gluedMarkPattern.ReplaceAllString(line, "$1 $2$3")
 	line = gluedAsidePattern.ReplaceAllString(line, "$1 ($2")

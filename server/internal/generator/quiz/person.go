@@ -31,7 +31,9 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 		isSamePerson := grammar.SharesStem(person.Name, answer.Name) && !hasRegnalNumber(person) ||
 			isNapoleon(person) && (isNapoleon(answer) || index >= len(lessonPeople))
 		isGenderRevealed := strings.HasPrefix(prompt, "Quelle femme") || answer.Gender == grammar.Masculine
-		if isSamePerson || strings.Contains(current.Source+prompt, person.Surname) ||
+		// An unlisted name that does nothing in the lesson may be another name of the answer.
+		isObscure := person.Field == "" && !hasRegnalNumber(person) && !actorSurnames[person.Surname] && field != ""
+		if isSamePerson || isObscure || strings.Contains(current.Source+prompt, person.Surname) ||
 			isGenderRevealed && person.Gender != answer.Gender {
 			continue
 		}

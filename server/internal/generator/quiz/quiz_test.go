@@ -76,6 +76,12 @@ func TestPersonNamedInTheSentenceIsNoWrongOption(t *testing.T) {
 	assert.NotContains(t, question.Options, "Trotski")
 }
 
+func TestUnlistedNameThatDoesNothingIsNoWrongOption(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "Lénine proclame le pouvoir des soviets. Son vrai nom est Vladimir Oulianov.")
+
+	assert.NotContains(t, question.Options, "Oulianov")
+}
+
 func TestCorrectIndexPointsAtTheAnswer(t *testing.T) {
 	question := writeFirstQuestion(t, "Philo", "Selon Hobbes, la peur fonde l'État.")
 
