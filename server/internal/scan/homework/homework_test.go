@@ -112,3 +112,7 @@ func FuzzParseRows(f *testing.F) {
 		}
 	})
 }
+
+func TestExerciseNumberIsNotASubject(t *testing.T) {
+	requireRows(t, "Jeudi 14\nHISTOIRE\nN°51 page 147", "2027-01-14|Histoire-Géographie|homework|N°51 page 147")
+}

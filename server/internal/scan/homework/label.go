@@ -69,7 +69,7 @@ func readLabel(finder subjectFinder, line textLine) (label, bool) {
 		return label{Match: match, isMarked: true, isKnown: true, rest: dropTeacher(rest)}, true
 	}
 	match, prefixRest, isKnown := finder.MatchPrefix(line.text)
-	if isKnown && match.IsLesson && match.Score >= minUnmarkedScore && !startsWithTaskWord(line.text) && !prosePattern.MatchString(line.text) {
+	if isKnown && match.IsLesson && match.Score >= minUnmarkedScore && !startsWithTaskWord(line.text) && !falseSubjectPattern.MatchString(line.text) {
 		return label{Match: match, isKnown: true, rest: dropTeacher(prefixRest), isMarked: dropTeacher(prefixRest) == ""}, true
 	}
 	if isMarked && isPlausibleSubject(head) && (rest != "" || line.text != head || isUpperCase(head)) {
@@ -79,8 +79,9 @@ func readLabel(finder subjectFinder, line textLine) (label, bool) {
 	return label{}, false
 }
 
-// prosePattern matches a sentence that opens with an article, as in "L'histoire de ce marché".
-var prosePattern = regexp.MustCompile(`(?i)^(l['’]|(le|la|les|un|une|en) )`)
+// falseSubjectPattern matches openings that only resemble a subject: an article, as in "L'histoire
+// de ce marché", and a number, as in "N°51", whose digits look like the letters of NSI.
+var falseSubjectPattern = regexp.MustCompile(`(?i)^(l['’]|(le|la|les|un|une|en) |n ?[°º])`)
 
 // teacherPattern matches the teacher's name or the status that software prints after a subject.
 var teacherPattern = regexp.MustCompile(`^\(?(?:M\.|Mme|Mlle|Mr)\.? [\p{L}' .-]{2,25}(?:\) ?:?|:|$)`)

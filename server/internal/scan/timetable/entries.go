@@ -40,8 +40,8 @@ func readEntries(lines []line, matcher *subject.Matcher) []entry {
 	for _, written := range lines {
 		phrases = append(phrases, splitAlternatives(parsePhrase(written), matcher)...)
 	}
-	if len(phrases) == 1 && len(phrases[0].Text) == 1 && !phrases[0].IsCornerMark {
-		// Alone in its cell, an "A" is what is left of a subject and not a week.
+	if len(phrases) == 1 && phrases[0].isDoubtfulWeek() {
+		// Alone in its cell, it is what is left of a subject and not a week.
 		phrases[0].week, phrases[0].rest = "", phrases[0].Text
 	}
 	spans := findSubjectSpans(phrases, matcher)

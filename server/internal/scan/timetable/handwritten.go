@@ -2,24 +2,17 @@ package timetable
 
 import (
 	"fmt"
-	"math"
 	"regexp"
 	"slices"
 	"strings"
 	"time"
 
 	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/ocr"
 	"buvard/server/internal/subject"
 )
 
-// The recogniser scores a candidate as a log-likelihood relative to its own free reading.
 const (
-	// A line is taken for something outside the list once every candidate scores below
-	// -(unlistedPenalty + unlistedPenaltyPerLetter × letters).
-	unlistedPenalty          = 5.0
-	unlistedPenaltyPerLetter = 1.0
-	// scoreTemperature softens the recogniser's scores, which are overconfident on unseen hands.
-	scoreTemperature = 1.5
 	// unexpectedPenalty decides between SVT and SNT by the subjects that the student takes.
 	unexpectedPenalty = 3.0
 	// minChoiceProbability is the probability under which the best candidate is not even proposed.
@@ -30,39 +23,19 @@ const (
 
 var leadingRoomPattern = regexp.MustCompile(`^\d{2,3}`)
 
-// choice is one value of a closed list, and a way to write it.
-type choice[Value comparable] struct {
-	value Value
-	text  string
-	// penalty lowers the score of a value that is unlikely whatever the writing.
-	penalty float64
-}
-
-// chooseValue returns the value that a handwritten line most probably shows, with that probability.
-// The probability is 0 for a line that was read as print.
-func chooseValue[Value comparable](written line, choices []choice[Value]) (best Value, probability float64) {
+// chooseValue is ocr.ChooseValue for a whole line, whichever recogniser's reading was kept.
+func chooseValue[Value comparable](written line, choices []ocr.Choice[Value]) (best Value, probability float64) {
 	if written.Handwriting == nil || written.Handwriting.Text == "" {
 		return best, 0
 	}
-	weights := map[Value]float64{}
-	letterCount := len(strings.Join(frenchtext.FoldWords(written.Handwriting.Text), ""))
-	total := math.Exp(-(unlistedPenalty + unlistedPenaltyPerLetter*float64(letterCount)) / scoreTemperature)
-	bestWeight := 0.0
-	for _, candidate := range choices {
-		weight := math.Exp((written.Handwriting.ScoreText(candidate.text) - candidate.penalty) / scoreTemperature)
-		total += max(weight-weights[candidate.value], 0)
-		weights[candidate.value] = max(weight, weights[candidate.value])
-		if weight > bestWeight {
-			best, bestWeight = candidate.value, weight
-		}
-	}
-	return best, bestWeight / total
+	wholeLine := []ocr.Word{{Text: strings.Join(frenchtext.FoldWords(written.Handwriting.Text), "")}}
+	return ocr.ChooseValue(ocr.Reading{Words: wholeLine, Handwriting: written.Handwriting}, wholeLine, choices)
 }
 
 func readHandwrittenWeekday(header line) (time.Weekday, bool) {
-	var choices []choice[time.Weekday]
+	var choices []ocr.Choice[time.Weekday]
 	for weekday := time.Monday; weekday <= time.Saturday; weekday++ {
-		choices = append(choices, choice[time.Weekday]{value: weekday, text: frenchtext.FormatWeekday(weekday)})
+		choices = append(choices, ocr.Choice[time.Weekday]{Value: weekday, Text: frenchtext.FormatWeekday(weekday)})
 	}
 	weekday, probability := chooseValue(header, choices)
 	return weekday, probability >= minSureProbability
@@ -78,15 +51,15 @@ func reviseSubject(fromText subject.Match, written phrase, matcher *subject.Matc
 	if written.Handwriting == nil || written.IsCornerMark || isReliableText && !written.IsHandwritten || isOtherField {
 		return fromText
 	}
-	var choices []choice[subject.Match]
+	var choices []ocr.Choice[subject.Match]
 	for _, spelling := range matcher.ListSpellings() {
-		listed := choice[subject.Match]{value: spelling.Match, text: spelling.Text}
+		listed := ocr.Choice[subject.Match]{Value: spelling.Match, Text: spelling.Text}
 		if !spelling.IsExpected {
-			listed.penalty = unexpectedPenalty
+			listed.Penalty = unexpectedPenalty
 		}
 		choices = append(choices, listed)
 		if written.week != "" {
-			listed.text += written.week
+			listed.Text += written.week
 			choices = append(choices, listed)
 		}
 	}
@@ -118,14 +91,14 @@ func readHandwrittenWeek(written line) (week, room string, isMark bool) {
 		return "", "", false
 	}
 	room = leadingRoomPattern.FindString(written.Handwriting.Text)
-	var choices []choice[string]
+	var choices []ocr.Choice[string]
 	prefixes := []string{"sem", "semaine"}
 	hasBracket := strings.ContainsAny(written.Text+written.Handwriting.Text, "()")
 	if hasBracket {
 		prefixes = append(prefixes, room)
 	}
 	for _, prefix := range prefixes {
-		choices = append(choices, choice[string]{value: weekA, text: prefix + weekA}, choice[string]{value: weekB, text: prefix + weekB})
+		choices = append(choices, ocr.Choice[string]{Value: weekA, Text: prefix + weekA}, ocr.Choice[string]{Value: weekB, Text: prefix + weekB})
 	}
 	week, probability := chooseValue(written, choices)
 	isWordMark := countLetters(written.Handwriting.Text) >= minWordMarkLength && probability >= minSureMarkProbability
@@ -162,7 +135,7 @@ func (p period) listTimes() []clockTime {
 }
 
 // listTimeChoices returns every round time, and the periods that start or end at a time read.
-func listTimeChoices(readings ...[]clockTime) []choice[period] {
+func listTimeChoices(readings ...[]clockTime) []ocr.Choice[period] {
 	const firstTime, lastTime = 7*minutesPerHour + 30, 19 * minutesPerHour
 	durations := []clockTime{50, 55, 60, 90, 120}
 	var periods []period
@@ -182,10 +155,10 @@ func listTimeChoices(readings ...[]clockTime) []choice[period] {
 			}
 		}
 	}
-	var choices []choice[period]
+	var choices []ocr.Choice[period]
 	for _, listed := range periods {
 		for _, text := range spellTimes(listed.listTimes()) {
-			choices = append(choices, choice[period]{value: listed, text: text})
+			choices = append(choices, ocr.Choice[period]{Value: listed, Text: text})
 		}
 	}
 	return choices

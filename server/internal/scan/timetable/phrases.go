@@ -54,6 +54,12 @@ func parseMarks(written line) phrase {
 	return parsed
 }
 
+// isDoubtfulWeek is true for a lone letter, and for illegible handwriting that only resembles a mark.
+func (p phrase) isDoubtfulWeek() bool {
+	isIllegibleMark := p.week != "" && p.rest == "" && p.IsHandwritten && p.Confidence < minLegibleConfidence
+	return !p.IsCornerMark && (len(p.Text) == 1 || isIllegibleMark)
+}
+
 // splitAlternatives cuts "Anglais / Espagnol" or "SVT (A) / Techno (B)" into one phrase a subject.
 func splitAlternatives(whole phrase, matcher *subject.Matcher) []phrase {
 	var parts []phrase

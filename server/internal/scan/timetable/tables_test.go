@@ -177,3 +177,12 @@ func TestLessonThatRunsThroughLunchIsFlagged(t *testing.T) {
 	page.addBox(locateCell(0, 0, 1, 2), "Latin")
 	assert.Equal(t, []string{"Monday 11:00-13:30 Latin ?"}, page.readLessons())
 }
+
+func TestIllegibleLineAloneInACellIsFlaggedAndNotAWeekMark(t *testing.T) {
+	page := newWeekPage()
+	page.addBox(locateCell(0, 0, 1, 1), "Latin")
+	page.addBox(locateCell(1, 0, 1, 1), "sem A")
+	illegible := &page.lines[len(page.lines)-1]
+	illegible.IsHandwritten, illegible.Confidence = true, 0.2
+	assert.Equal(t, []string{"Monday 08:00-08:55 Latin", "Tuesday 08:00-08:55 ?"}, page.readLessons())
+}
