@@ -139,7 +139,8 @@ func (parser *entryParser) opensEntry(line textLine, found label) bool {
 		return false
 	}
 	if found.isKnown {
-		return !isWrapped && (startsWithCapital(line.text) || !parser.continuesCurrent(line))
+		looksLikeLabel := startsWithCapital(line.text) || strings.HasSuffix(line.text, ":") || (!found.isGuessed && startsWithTaskWord(found.rest))
+		return !isWrapped && (looksLikeLabel || !parser.continuesCurrent(line))
 	}
 	return !isWrapped && parser.current.title != "" && (!parser.current.hasSubjectLine || found.rest == "")
 }

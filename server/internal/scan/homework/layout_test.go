@@ -251,3 +251,16 @@ Bon courage !`,
 		"2027-01-14|Espagnol|homework|apprendre les verbes irréguliers du passé simple",
 		"2027-01-14|Espagnol|test|DST")
 }
+
+func TestLowerCaseSubjectOpensAnEntry(t *testing.T) {
+	requireRows(t, `
+Jeudi 14
+~Allemand :
+~relire le cours
+~techno :
+~ex 50
+~fr faire signer le mot`,
+		"2027-01-14|Allemand|homework|relire le cours",
+		"2027-01-14|Technologie|homework|ex 50",
+		"2027-01-14|Français|homework|faire signer le mot")
+}
