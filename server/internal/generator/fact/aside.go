@@ -15,11 +15,10 @@ var (
 	// glossPattern captures the explanation that follows a term after a comma.
 	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
 	// listTailPattern matches the last two items of a list, which a comma also precedes.
-	listTailPattern     = regexp.MustCompile(`^(?:\S+ ){2,4}(?:et|ou) (?:l|un|des )`)
-	uniquenessPattern   = regexp.MustCompile(`^l[ea] seule? `)
-	etymonPattern       = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
-	glossPrefixPattern  = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
-	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|que les \pL+ appellent|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
+	listTailPattern    = regexp.MustCompile(`^(?:\S+ ){2,6}(?:et|ou) (?:l|un|des )`)
+	uniquenessPattern  = regexp.MustCompile(`^l[ea] seule? `)
+	etymonPattern      = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
+	glossPrefixPattern = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
 )
 
 // extractAsides returns the definitions, dates and works that a sentence gives in passing.
@@ -44,7 +43,10 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 			facts = append(facts, found)
 		}
 	}
-	if found, isFound := reader.readIntroducedName(current); isFound && !isDefined {
+	if found, isFound := readIntroducedName(current); isFound && !isDefined {
+		facts = append(facts, found)
+	}
+	if found, isFound := reader.readTrailingDefinition(current); isFound && !isDefined {
 		facts = append(facts, found)
 	}
 	for index := range facts {
@@ -55,7 +57,7 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 
 // findTrailingPhrase returns the noun phrase that ends text, and what precedes its article.
 func findTrailingPhrase(text string) (phrase grammar.NounPhrase, before string, isFound bool) {
-	text = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(text)
+	text = quotationMarkRemover.Replace(text)
 	phrases := grammar.FindNounPhrases(text)
 	if len(phrases) == 0 || phrases[len(phrases)-1].End != len(text) {
 		return grammar.NounPhrase{}, "", false
@@ -106,9 +108,21 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") &&
 		!grammar.GetFirstToken(meaning).IsCapitalized() &&
 		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
-	return reader.newDefinition(term, meaning), isCategory && isGlossable(phrase, opening) ||
+	isExplained := (isCategory || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning))
+	return reader.newDefinition(term, meaning), isExplained && isGlossable(phrase, opening) ||
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) &&
 			!strings.ContainsAny(meaning, "0123456789")
+}
+
+// paraphrasePattern matches words in lower case that are neither a list nor a figure.
+var paraphrasePattern = regexp.MustCompile(`^[\p{Ll}' -]+$`)
+
+// isNotionGloss reports whether meaning, which follows a technical term in parentheses, paraphrases it.
+func (reader *extractor) isNotionGloss(phrase grammar.NounPhrase, meaning string) bool {
+	first := grammar.GetFirstToken(meaning)
+	isTechnical := doctrinePattern.MatchString(phrase.Core) || technicalCompoundPattern.MatchString(phrase.Core)
+	return isTechnical && strings.HasPrefix(phrase.Article, "l") && reader.vocabulary.getUsage(phrase).isNotion() && paraphrasePattern.MatchString(meaning) &&
+		first.IsContentWord() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) && isExplicitGloss(meaning, phrase)
 }
 
 // readAsideDate blanks the date, between the byte offsets start and end, of an event that has no name.
@@ -186,7 +200,7 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 		return Fact{}, false
 	}
 	first := grammar.GetFirstToken(meaning)
-	isNominal := first.IsDeterminer() && !first.IsPreposition()
+	isNominal := first.IsDeterminer() && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
 	term := wrapperPattern.ReplaceAllString(formatWithArticle(phrase), "")
 	found := reader.newDefinition(term, meaning)
 	if match[appositionGroup] < 0 {
@@ -197,7 +211,7 @@ func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
 	// A bare apposition could be the next item of a list, or the subject after an opening phrase.
 	const minAppositionWordCount = 6
 	isApposition := grammar.CountWords(meaning) >= minAppositionWordCount && !uniquenessPattern.MatchString(meaning) &&
-		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(meaning) &&
+		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(cutAtRelativeClause(meaning)) &&
 		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
 	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
 	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) &&
@@ -214,30 +228,4 @@ func cutAtMainVerb(gloss string) string {
 		}
 	}
 	return strings.TrimSpace(gloss)
-}
-
-var nameEndPattern = regexp.MustCompile(` (?:pour|ou) .*`)
-
-// readIntroducedName reads "des soldats appelés « poilus »" as a name to find in its sentence.
-func (reader *extractor) readIntroducedName(current statement) (Fact, bool) {
-	match := introducedAsPattern.FindStringSubmatchIndex(current.text)
-	if match == nil || !current.isSelfContained {
-		return Fact{}, false
-	}
-	name := strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(strings.TrimSpace(current.text[match[2]:match[3]]))
-	name = nameEndPattern.ReplaceAllString(cutAtRelativeClause(name), "")
-	before := current.text[:match[0]]
-	if !isGivenName(name) || strings.HasSuffix(before, " est") || strings.HasSuffix(before, " sont") ||
-		strings.HasSuffix(before, " ce") {
-		return Fact{}, false
-	}
-	article, core := grammar.SplitArticle(name)
-	offset := strings.Index(current.text[match[2]:], core)
-	if offset < 0 {
-		return Fact{}, false // Quotation marks cut the name in two.
-	}
-	start := match[2] + offset
-	phrase := grammar.NounPhrase{Article: article, Core: core, Start: start, End: start + len(core)}
-	phrase.Agreement = getNounAgreement(core)
-	return withGap(Fact{}, current.text, phrase), true
 }

@@ -11,7 +11,7 @@ import (
 
 var (
 	// numberingPattern matches the opening of a title such as "Chapitre 4 : le chômage".
-	numberingPattern = regexp.MustCompile(`^\pL+ \d+(?: [-:] |$)`)
+	numberingPattern = regexp.MustCompile(`^(?i:chapitre|leçon|séquence|séance|thème|partie) [\dIVX]+(?: [-:] |$)`)
 	// subtitlePattern matches what a title or a heading adds after its subject.
 	subtitlePattern = regexp.MustCompile(` (?:[-:] |\().*`)
 )

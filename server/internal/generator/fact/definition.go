@@ -27,7 +27,7 @@ var (
 func (reader *extractor) newDefinition(term, meaning string) Fact {
 	term = strings.Trim(wrapperPattern.ReplaceAllString(term, ""), `«»" `)
 	if !grammar.IsBalanced(term) {
-		term = strings.NewReplacer("« ", "", " »", "", `"`, "").Replace(term)
+		term = quotationMarkRemover.Replace(term)
 	}
 	meaning = wholeQuotationPattern.ReplaceAllString(meaning, "$1")
 	found := Fact{Kind: Definition, Answer: grammar.TrimPunctuation(meaning), Priority: TopPriority}

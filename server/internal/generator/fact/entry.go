@@ -3,6 +3,7 @@ package fact
 import (
 	"regexp"
 	"strings"
+	"unicode"
 
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
@@ -56,7 +57,7 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 		if comment != "" {
 			found = withDetail(found, grammar.FormatSentence(comment))
 		}
-		return found, grammar.IsSelfContained(event) && !strings.Contains(grammar.RemoveAsides(event), "=")
+		return found, strings.ContainsFunc(event, unicode.IsLetter) && grammar.IsSelfContained(event) && !strings.Contains(grammar.RemoveAsides(event), "=")
 	}
 	const minContentLength, maxMetadataWordCount = 3, 5
 	term := strings.TrimSpace(grammar.RemoveAsides(label))

@@ -76,7 +76,10 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 			date.Precision == grammar.CenturyPrecision && strings.HasPrefix(current.clause.Subject, "un")) {
 		return Fact{}, false
 	}
-	return newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date), true
+	found := newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date)
+	// A state that holds at one date holds at its neighbours too.
+	isState := date.End <= len(current.clause.Lead) && statePattern.MatchString(current.clause.GetPredicate())
+	return found, !isState || date.Preposition == "depuis" || strings.HasPrefix(date.Preposition, "à partir")
 }
 
 func newDateGap(blankedText string, date grammar.Date) Fact {
@@ -126,7 +129,7 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		!strings.HasPrefix(date.Preposition, "depuis") {
 		return clause, false
 	}
-	clause.Complement = clause.CutComplement()
+	clause.Complement, _, _ = strings.Cut(clause.CutComplement(), " lorsqu")
 	complementDates := grammar.FindDates(clause.Complement)
 	if leadDate, isDate := grammar.ParseDate(strings.Split(clause.Lead, ", ")[0]); isDate && leadDate.Text == date.Text {
 		return clause, len(complementDates) == 0 && isSpecificAction(clause)

@@ -76,6 +76,16 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 		"quoted term":        {"On cite des facteurs « push » (qui poussent à partir).", "Que sont les facteurs push ?", "facteurs qui poussent à partir"},
 		"in quotation marks": {"Un ménage désigne « les occupants d'un même logement ».", "Qu'est-ce qu'un ménage ?", "les occupants d'un même logement"},
 		"deity":              {"Athéna : déesse de la sagesse et de la guerre.", "Qui est Athéna ?", "déesse de la sagesse et de la guerre"},
+		"paraphrase":         {"Les côtes profitent beaucoup à l'héliotropisme (attrait pour le soleil et la mer).", "Qu'est-ce que l'héliotropisme ?", "attrait pour le soleil et la mer"},
+		"after a colon": {
+			"Certains espaces deviennent des enclaves touristiques : des complexes fermés où les touristes restent entre eux.",
+			"Que sont les enclaves touristiques ?", "des complexes fermés où les touristes restent entre eux",
+		},
+		"in the next sentence": {
+			"Chaque village rédige un cahier de doléances. C'est un document où les habitants écrivent leurs plaintes.",
+			"Qu'est-ce qu'un cahier de doléances ?", "un document où les habitants écrivent leurs plaintes",
+		},
+		"unhyphenated gloss": {"L'État verse des subventions, c'est à dire des aides sans contrepartie.", "Que sont les subventions ?", "des aides sans contrepartie"},
 		"acronym":            {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
 		"heading":            {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
 	})
@@ -90,6 +100,7 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		},
 		"abbreviated century":    {"XIe s. : Première croisade", "De quand date la première croisade ?", "XIe siècle"},
 		"gender of a participle": {"Les Omeyyades sont renversés en 750.", "En quelle année les Omeyyades sont-ils renversés ?", "en 750"},
+		"lead that refers back":  {"Face à cette crise, Louis XVI convoque Necker en 1788.", "En quelle année Louis XVI convoque-t-il Necker ?", "en 1788"},
 		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
 		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
 		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
@@ -175,6 +186,8 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"nested adjective":       "circulant : ensemble des biens détruits par la production.",
 		"etymon":                 "Le nom vient du latin villanus (habitant d'un domaine rural).",
 		"dangling object":        "Staline parvient à le chasser du parti communiste.",
+		"numbers":                "100 → 120",
+		"lasting state":          "En 1788, le budget est en déficit.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)

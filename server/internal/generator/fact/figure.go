@@ -30,9 +30,10 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 		end = match[5]
 	}
 	const minFigureClueCount = 3
-	if len(grammar.ListStems(text[:start]+text[end:])) < minFigureClueCount || isInsideAside(text[:start]) ||
+	if len(grammar.ListStems(text[:start]+text[end:])) < minFigureClueCount ||
+		isInsideAside(text[:start]) && !strings.HasPrefix(text[end-1:], "% d") ||
 		rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") ||
-		strings.HasSuffix(text[:start], "à l'âge de ") {
+		strings.HasSuffix(text[:start], " de ") && strings.HasPrefix(text[end:], " ans") && len(grammar.FindPeople(text)) > 0 {
 		return Fact{}, false
 	}
 	for _, date := range grammar.FindDates(text) {

@@ -87,7 +87,7 @@ func withGap(found Fact, sentence string, phrase grammar.NounPhrase) Fact {
 	return found
 }
 
-// findBestGap returns the first phrase of sentence among those of the highest priority.
+// findBestGap returns, among the phrases of the highest priority, the one that a colon explains, else the first.
 func (reader *extractor) findBestGap(sentence string, answeredKeys map[string]bool) (best grammar.NounPhrase, bestPriority Priority, isFound bool) {
 	clause, _ := grammar.ParseClause(sentence)
 	for _, phrase := range grammar.FindNounPhrases(sentence) {
@@ -101,15 +101,26 @@ func (reader *extractor) findBestGap(sentence string, answeredKeys map[string]bo
 		if !isSubject && nextItemPattern.MatchString(before) || isSubject && !reader.isQuantitative && isPredicateTerse(clause) {
 			continue
 		}
-		priority, isAnswer := reader.rankGapAnswer(phrase, isSubject || strings.HasPrefix(after, " : "))
+		isBeforeColon := strings.HasPrefix(after, " : ") && !attributePattern.MatchString(before)
+		priority, isAnswer := reader.rankGapAnswer(phrase, isSubject || isBeforeColon)
+		if holdsRecord(clause, phrase) {
+			priority, isAnswer = LowPriority, !grammar.Mentions(reader.title, phrase.Core)
+		}
 		if answeredKeys[key] && !reader.isQuantitative {
 			priority = ReservePriority
 		}
-		if isAnswer && priority > bestPriority {
+		if isAnswer && (priority > bestPriority || priority == bestPriority && isBeforeColon) {
 			best, bestPriority, isFound = phrase, priority, true
 		}
 	}
 	return best, bestPriority, isFound
+}
+
+// holdsRecord reports whether clause says that phrase is the first, or the most, of something.
+func holdsRecord(clause grammar.Clause, phrase grammar.NounPhrase) bool {
+	key := getPhraseKey(phrase.Core)
+	return clause.HasCopula() && (phrase.IsProper && key == getPhraseKey(clause.Subject) && recordPattern.MatchString(clause.Complement) ||
+		key == getPhraseKey(clause.CutComplement()) && recordPattern.MatchString(clause.Subject))
 }
 
 // isPredicateTerse reports a predicate, such as "diminue", that many subjects could have.
@@ -140,7 +151,8 @@ func (reader *extractor) rankGapAnswer(phrase grammar.NounPhrase, isExplained bo
 		}
 		return ReservePriority, true
 	case isExplained && isPreciseHead(phrase.Core) && nounOfNounPattern.MatchString(phrase.Core),
-		isExplained && isDefinite && usage.isPlainNoun() && usage.isRecurrent() && !phrase.IsProper && !eventNouns.HasNoun(phrase.Core):
+		isExplained && isDefinite && usage.isPlainNoun() && usage.isRecurrent() && !phrase.IsProper && !eventNouns.HasNoun(phrase.Core) &&
+			!grammar.PersonNouns.HasNoun(phrase.Core):
 		return LowPriority, true
 	}
 	return ReservePriority, usage.isRecurrent() && isCompound || isExplained && isDefinite && (phrase.IsProper || usage.isPlainNoun())
@@ -150,6 +162,10 @@ var (
 	// continuedPhrasePattern matches the rest of a phrase or of a list that a blank would cut in two.
 	continuedPhrasePattern = regexp.MustCompile(`^(?: (?:des |du |de |d'|«|"|et |ou |puis |tel)|\(|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des? |d')[^,]*(?:,| et | ou ))`)
 	nounOfNounPattern      = regexp.MustCompile(`^\p{Ll}+ d(?:e |')\p{Ll}+[^s]$`)
+	// attributePattern matches the words before a judgement: "le tourisme reste une…".
+	attributePattern = regexp.MustCompile(` (?:est|reste|devient) une? $`)
+	// recordPattern matches a phrase that only one thing can be.
+	recordPattern = regexp.MustCompile(`^(?:\S+ )?l(?:e|a|es) (?:premi|deuxi|(?:\S+ l(?:e|a|es) )?plus )`)
 	// nextItemPattern matches the comma and the article before an item of a list.
 	nextItemPattern = regexp.MustCompile(`, (?:l[ea]s? |l'|une? |des )$`)
 	// listOpeningPattern matches the words before one example, or one item, among others.

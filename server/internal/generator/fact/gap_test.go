@@ -16,10 +16,13 @@ func listGaps(text string) []fact.Fact {
 
 func TestGapAsksForANotion(t *testing.T) {
 	for name, testCase := range map[string]struct{ text, expected string }{
-		"subject":         {"L'exode rural vide les campagnes de leurs jeunes habitants.", "exode rural"},
-		"name":            {"Les députés élus siègent chaque jour dans le palais Bourbon.", "palais Bourbon"},
-		"introduced name": {"Les paysans cultivent une région appelée le Croissant fertile.", "Croissant fertile"},
-		"before a colon":  {"Le roi tire profit du mercantilisme : il exporte des produits de luxe.", "mercantilisme"},
+		"subject":            {"L'exode rural vide les campagnes de leurs jeunes habitants.", "exode rural"},
+		"name":               {"Les députés élus siègent chaque jour dans le palais Bourbon.", "palais Bourbon"},
+		"introduced name":    {"Les paysans cultivent une région appelée le Croissant fertile.", "Croissant fertile"},
+		"quoted term":        {"Ce tourisme entraîne une « muséification » des centres : les vieux quartiers deviennent des décors.", "muséification"},
+		"record":             {"La France est la première destination touristique mondiale des étrangers.", "France"},
+		"holder of a record": {"Le premier animal domestiqué par les chasseurs est le chien.", "chien"},
+		"before a colon":     {"Le roi tire profit du mercantilisme : il exporte des produits de luxe.", "mercantilisme"},
 	} {
 		gaps := listGaps(testCase.text)
 

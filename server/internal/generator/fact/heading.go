@@ -46,12 +46,8 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		}) {
 		return facts
 	}
-	if !reader.isQuantitative && entrySeparatorPattern.MatchString(sentences[0]) && !operatorPattern.MatchString(sentences[0]) &&
-		grammar.GetFirstToken(sentences[0]).IsWord() {
-		return facts // The line has a label of its own.
-	}
-	if dates := grammar.FindDates(sentences[0]); len(dates) > 0 && dates[0].Start == 0 && strings.Contains(sentences[0], " : ") {
-		return facts // The line is an entry of a timeline.
+	if reader.isUnrelatedToHeading(sentences[0]) {
+		return facts
 	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
 	if !isFound {
@@ -65,6 +61,15 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		facts = demoteFactsFrom(facts, found.Source)
 	}
 	return append([]Fact{found}, facts...)
+}
+
+// isUnrelatedToHeading reports a line that has a label or a date of its own, or that is a calculation.
+func (reader *extractor) isUnrelatedToHeading(line string) bool {
+	isLabelled := !reader.isQuantitative && entrySeparatorPattern.MatchString(line) && !operatorPattern.MatchString(line) &&
+		grammar.GetFirstToken(line).IsWord()
+	dates := grammar.FindDates(line)
+	isDated := len(dates) > 0 && dates[0].Start == 0 && strings.Contains(line, " : ")
+	return isLabelled || isDated || !reader.isQuantitative && strings.Count(line, "=") > 1
 }
 
 // listOpeningSentences returns the first paragraph of the section. A sentence that opens a list ends with the list.

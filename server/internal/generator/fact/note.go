@@ -11,16 +11,21 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
 	if person, isPerson := matchSubjectPerson(label); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
-		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
+		if clause, isClause := grammar.ParseClause(content); isClause && !clause.HasPronounSubject() && person.Field == grammar.PhilosopherField &&
 			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
 			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", getContextTopic(reader.title)
 		}
-		return found, true
+		// A longer line after a name is that person's turn in a dialogue.
+		const maxSummaryWordCount = 14
+		return found, found.Kind == Thesis || !grammar.HasFiniteVerb(content) || person.Field != grammar.PhilosopherField ||
+			grammar.CountWords(content) <= maxSummaryWordCount
 	}
+	const maxFragmentWordCount = 5
+	isFragment := grammar.GetFirstToken(content).IsPreposition() && grammar.CountWords(content) <= maxFragmentWordCount
 	// A terse content, or a label that the lesson never uses in a sentence, may only make sense on its page.
 	if _, hasArticle := reader.vocabulary.addArticle(label); grammar.CountWords(content) < minMeaningWordCount ||
-		!grammar.HasMainVerb(content) && (!hasArticle && !reader.isName(label) || grammar.GetFirstToken(content).IsPreposition() && !grammar.HasFiniteVerb(content)) {
+		!grammar.HasMainVerb(content) && (!hasArticle && !reader.isName(label) || isFragment) {
 		found.Priority = LowPriority
 	}
 	isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()

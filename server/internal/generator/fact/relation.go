@@ -21,6 +21,9 @@ var causeMarkers = []struct {
 // degreePattern matches a clause in which "pour" introduces a consequence rather than an aim.
 var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|essentiel\pL*|indispensables?|faut|connue?s?|utiles?|difficultés?|moyens?)(?: |$)`)
 
+// processNounPattern matches a subject that has no aim.
+var processNounPattern = regexp.MustCompile(`isation$`)
+
 // vagueComplementPattern matches an answer that only announces the real one: "grâce à différents moyens".
 var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieurs|diverse?s|nombreu(?:x|ses)|certaine?s|multiples|deux|trois|quatre|multitude de) \pL+$| (?:différente?s|variée?s|diverse?s)$`)
 
@@ -45,7 +48,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
-			isAim && (degreePattern.MatchString(clause.GetPredicate()) ||
+			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
 				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false

@@ -201,7 +201,7 @@ func (reader *extractor) isLessonStatement(sentence string) bool {
 
 func prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
-	text = resolveAttribution(text, previous)
+	text = removeBackReferringLead(resolveAttribution(text, previous))
 	current := statement{source: sentence, text: text, previous: previous.text}
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
 		grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
@@ -215,6 +215,14 @@ func prepareStatement(sentence string, previous statement) statement {
 	current.isSelfContained = grammar.IsSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
 		(!current.hasClause || current.clause.HasPronounSubject() || !isVagueSubject(current.clause.Subject))
 	return current
+}
+
+// circumstancePattern matches an opening phrase without which its sentence stays true.
+var circumstancePattern = regexp.MustCompile(`^(?:Face (?:à|aux?)|Après|Malgré|Suite à|Grâce à|Devant) (?:ce|cet|cette|ces|son|sa|ses|leurs?) [^,\d]+, `)
+
+// removeBackReferringLead removes an opening such as "Face à cette crise,".
+func removeBackReferringLead(text string) string {
+	return grammar.Capitalize(circumstancePattern.ReplaceAllString(text, ""))
 }
 
 // ellipsisPattern matches a subject whose noun is in an earlier sentence: "l'une des plus connues".

@@ -50,7 +50,7 @@ var (
 	datePattern      = regexp.MustCompile(`(?:^|[ (])(?:` + dateExpression + `)`)
 	yearPattern      = regexp.MustCompile(`(?:^-| -)?\d{1,3}(?: \d{3})+\b|(?:^-| -)\d{2,5}|\d{3,4}|\d+ a(?:v[^r]|p)`)
 	dayMonthPattern  = regexp.MustCompile(`(?:(\d{1,2})(?:er)? )?(` + monthExpression + `)`)
-	quantityFollower = regexp.MustCompile(`^(?:[\d\pL%€°]|[,.]\d| \d{3}| ?[%€°$]| (?:km|m|kg|g|ans|euros|habitants|morts|millions?|milliards?|hommes|soldats|personnes|jours|membres|députés)\b)`)
+	quantityFollower = regexp.MustCompile(`^(?:[\d\pL%€°]|[-,.]\d| \d{3}| ?[%€°$]| (?:km|m|kg|g|ans|euros|habitants|morts|millions?|milliards?|hommes|soldats|personnes|jours|membres|députés)\b)`)
 )
 
 const (

@@ -111,6 +111,7 @@ var verbComplementOpeners = NewWordSet("que qu' partie face appel référence al
 func isHomographUsedAsVerb(token, next Token) bool {
 	isObjectNext := next.IsDeterminer() && (!next.IsPreposition() || token.Text == "fait")
 	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && IsInfinitive(next) ||
+		(token.Text == "part" || token.Text == "sort") && (next.Lower == "en" || next.Lower == "pour" || next.Lower == "vers") ||
 		token.Text == "conduit" && next.IsPreposition() && next.Lower != "par"
 }
 

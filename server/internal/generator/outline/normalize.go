@@ -14,8 +14,10 @@ var characterReplacer = strings.NewReplacer(
 	"ᵉ", "e", "ʳ", "r", "ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl", "**", "", "__", "", "`", "",
 )
 
-// monthSpeller restores the accents that hurried typing leaves out of dates.
-var monthSpeller = strings.NewReplacer(" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ")
+// speller restores the accents and the hyphens that hurried typing leaves out of the words that the rules rely on.
+var speller = strings.NewReplacer(
+	" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ", "'est à dire", "'est-à-dire", "'est a dire", "'est-à-dire",
+)
 
 var (
 	spaceRunPattern      = regexp.MustCompile(` {2,}`)
@@ -69,7 +71,7 @@ func normalizeLine(line string) string {
 	if strings.HasPrefix(line, "|") && strings.HasSuffix(line, "|") {
 		line = strings.ReplaceAll(strings.Trim(line, "| "), "|", "\t")
 	}
-	line = monthSpeller.Replace(line)
+	line = speller.Replace(line)
 	line = centuryPattern.ReplaceAllString(line, "$1 siècle$2")
 	line = tabPattern.ReplaceAllString(line, "\t")
 	line = gluedMarkPattern.ReplaceAllString(line, "$1 $2$3")

@@ -31,7 +31,7 @@ var rubricPatterns = []struct {
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
 	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
-		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote|idees? recues?(?: .*)?)$`)},
+		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote|title|examples?|idees? recues?(?: .*)?)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
 		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
 		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
