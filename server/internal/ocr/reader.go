@@ -66,7 +66,9 @@ func (reader *Reader) ReadLines(ctx context.Context, crops []*image.Gray) ([]Rea
 // recognizeHandwriting reads again the lines that Tesseract is unsure of, and sums the evidence that
 // they are handwritten. Tesseract is overconfident on a neat hand, so with any evidence it reads
 // the other lines too. The result of a line that it skips is nil.
-func (reader *Reader) recognizeHandwriting(ctx context.Context, crops []*image.Gray, printed []Reading) (results []*handwriting.Result, evidence int, err error) {
+func (reader *Reader) recognizeHandwriting(
+	ctx context.Context, crops []*image.Gray, printed []Reading,
+) (results []*handwriting.Result, evidence int, err error) {
 	results = make([]*handwriting.Result, len(crops))
 	for _, certainty := range []bool{false, true} {
 		for index, crop := range crops {

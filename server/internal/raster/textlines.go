@@ -137,7 +137,8 @@ func isFlatStroke(component Component) bool {
 	const minLength, minElongation, minRunsPerThickness = 36, 5, 2
 	width := component.Bounds.Dx()
 	thickness, runLength := float64(component.Area)/float64(width), float64(component.Area)/float64(len(component.Runs))
-	return width >= minLength && width >= minElongation*component.Bounds.Dy() && thickness <= 2*maxRuleRadius && runLength >= minRunsPerThickness*thickness
+	return width >= minLength && width >= minElongation*component.Bounds.Dy() &&
+		thickness <= 2*maxRuleRadius && runLength >= minRunsPerThickness*thickness
 }
 
 func isMark(component Component, scale float64) bool {

@@ -127,7 +127,8 @@ func countDaysBetween(first, second time.Time) int {
 // janvier", and reports whether text is one.
 func (c *calendar) readPageTitle(text string) bool {
 	tokens := tokenize(text)
-	if start := slices.IndexFunc(tokens, func(word token) bool { return word.folded == "du" }); start >= 0 && c.readWeekTitle(tokens[:start], tokens[start+1:]) {
+	start := slices.IndexFunc(tokens, func(word token) bool { return word.folded == "du" })
+	if start >= 0 && c.readWeekTitle(tokens[:start], tokens[start+1:]) {
 		return true
 	}
 	written, tokenCount := parseDate(tokens)

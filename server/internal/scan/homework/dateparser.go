@@ -18,7 +18,13 @@ const (
 )
 
 var (
-	tokenPattern       = regexp.MustCompile(`\d{1,2} ?/ ?\d{1,2}(/\d{2,4})?|\d{1,2}[.-]\d{2}([.-]\d{2,4})?\b|\b[TIl]\d\b|\b[1-3]O\b|\d+(er|ᵉʳ)?|[\p{L}\p{Mn}]+`)
+	tokenPattern = regexp.MustCompile(strings.Join([]string{
+		`\d{1,2} ?/ ?\d{1,2}(/\d{2,4})?`,   // 15/01/27
+		`\d{1,2}[.-]\d{2}([.-]\d{2,4})?\b`, // 15.01.27
+		`\b[TIl]\d\b|\b[1-3]O\b`,           // A day number with a misread digit.
+		`\d+(er|ᵉʳ)?`,
+		`[\p{L}\p{Mn}]+`,
+	}, "|"))
 	numericDatePattern = regexp.MustCompile(`^(\d{1,2}) ?[/.-] ?(\d{1,2})(?:[/.-](\d{2}|20\d{2}))?$`)
 	dayPattern         = regexp.MustCompile(`^(0?[1-9]|[12]\d|3[01])(?:er)?$`)
 	yearPattern        = regexp.MustCompile(`^20\d{2}$`)

@@ -205,7 +205,8 @@ func (parser *entryParser) continuesCurrent(line textLine) bool {
 
 func (parser *entryParser) isNewParagraph(line textLine) bool {
 	last := parser.current.getLastLine()
-	return !line.IsHandwritten && !last.IsHandwritten && float64(line.Centre-last.Centre) > maxPrintedPitch*float64(max(line.TextHeight, last.TextHeight))
+	pitch := float64(line.Centre-last.Centre) / float64(max(line.TextHeight, last.TextHeight))
+	return !line.IsHandwritten && !last.IsHandwritten && pitch > maxPrintedPitch
 }
 
 // sharesSubject reports whether line is a further task of the current subject.

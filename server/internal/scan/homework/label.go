@@ -49,7 +49,8 @@ func findLabel(finder subjectFinder, line textLine) (label, bool) {
 		}
 	}
 	if found.Score < 1 && (line.parts[0].IsHandwritten || (found.isMarked && found.rest != "")) {
-		if chosen, isChosen := finder.chooseHandwrittenLabel(line); isChosen && (!found.isKnown || chosen.Name == found.Name || chosen.Score > found.Score) {
+		chosen, isChosen := finder.chooseHandwrittenLabel(line)
+		if isChosen && (!found.isKnown || chosen.Name == found.Name || chosen.Score > found.Score) {
 			if chosen.isGuessed = chosen.Name != found.Name; !chosen.isGuessed && found.Score >= minUnmarkedScore {
 				chosen.Score = max(chosen.Score, found.Score)
 			}
@@ -98,7 +99,8 @@ func isPlausibleSubject(text string) bool {
 
 // isRemark reports whether text introduces a remark inside an entry, as in "Attention : …".
 func isRemark(text string) bool {
-	return containsSimilarWord(strings.Fields("attention rappel important remarque consigne consignes sujet materiel nb ps bonus facultatif"), frenchtext.Fold(text))
+	remarkWords := strings.Fields("attention rappel important remarque consigne sujet materiel nb ps bonus facultatif")
+	return containsSimilarWord(remarkWords, frenchtext.Fold(text))
 }
 
 func isUpperCase(text string) bool {

@@ -57,7 +57,8 @@ func (finder subjectFinder) correctWords(fragment ocr.Fragment) ocr.Fragment {
 				best, bestScore = candidate, score
 			}
 		}
-		if best != "" && isBetterReading(fragment, index, best, bestScore) && (index > 0 || bestScore > finder.scoreSubjects(fragment, words[:1], "")+subjectAdvantage) {
+		mayBeSubject := index == 0 && finder.scoreSubjects(fragment, words[:1], "")+subjectAdvantage >= bestScore
+		if best != "" && !mayBeSubject && isBetterReading(fragment, index, best, bestScore) {
 			words[index].Text, words[index].Confidence = best+word.Text[len(letters):], max(word.Confidence, correctedConfidence)
 		}
 	}

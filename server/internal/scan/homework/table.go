@@ -138,7 +138,8 @@ func joinWrappedCells(lines []ocr.Fragment, isOneValue func(text string) bool) [
 	const maxWrapPitch = 3.5 // In text heights.
 	var cells []ocr.Fragment
 	for _, line := range lines {
-		if last := len(cells) - 1; last >= 0 && float64(line.Centre-cells[last].Centre) <= maxWrapPitch*float64(min(line.TextHeight, cells[last].TextHeight)) {
+		last := len(cells) - 1
+		if last >= 0 && float64(line.Centre-cells[last].Centre) <= maxWrapPitch*float64(min(line.TextHeight, cells[last].TextHeight)) {
 			if joined := ocr.JoinFragments([]ocr.Fragment{cells[last], line}); isOneValue(joined.Text) {
 				joined.Centre = (cells[last].Centre + line.Centre) / 2
 				cells[last] = joined
