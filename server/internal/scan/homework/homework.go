@@ -118,7 +118,8 @@ func isHomeworkPage(entries []*entry) bool {
 		_, _, hasOwnDate := cutDueDate(candidate.title)
 		isDated := hasOwnDate || candidate.heading != writtenHeading{}
 		if candidate.subject.IsLesson {
-			return candidate.title != "" && (isDated || startsWithTaskWord(candidate.title))
+			isInstruction := startsWithTaskWord(candidate.title) || pageNumberPattern.MatchString(candidate.title)
+			return candidate.title != "" && (isDated || isInstruction)
 		}
 		return isDated && (startsWithTaskWord(candidate.title) || candidate.lines[0].IsHandwritten)
 	})

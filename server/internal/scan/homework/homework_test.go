@@ -116,3 +116,7 @@ func FuzzParseRows(f *testing.F) {
 func TestExerciseNumberIsNotASubject(t *testing.T) {
 	requireRows(t, "Jeudi 14\nHISTOIRE\nN°51 page 147", "2027-01-14|Histoire-Géographie|homework|N°51 page 147")
 }
+
+func TestPageNumberIsEnoughOfAnInstruction(t *testing.T) {
+	requireRows(t, "~Maths : 12 et 13 p. 45", "-|Mathématiques|homework|12 et 13 p. 45 ?")
+}

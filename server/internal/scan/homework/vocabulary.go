@@ -30,6 +30,9 @@ var taskWords = strings.Fields("ex exo exos exercice exercices page pages lecon 
 // negationPattern matches folded text which says that a test will not take place.
 var negationPattern = regexp.MustCompile(`\b(pas|plus) d(e |')|\bannulee?\b`)
 
+// pageNumberPattern matches a title that is mostly a reference to a textbook: "12 et 13 p. 45".
+var pageNumberPattern = regexp.MustCompile(`(?i)^.{0,20}\b(p|pp|page)\.? ?\d`)
+
 func splitPhrases(list string) [][]string {
 	var phrases [][]string
 	for phrase := range strings.SplitSeq(list, ",") {
@@ -75,7 +78,8 @@ func isTaskWord(word string) bool {
 
 // hasTaskWord reports whether text uses the vocabulary of homework.
 func hasTaskWord(text string) bool {
-	return slices.ContainsFunc(tokenize(text), func(word token) bool { return isTaskWord(word.folded) })
+	return pageNumberPattern.MatchString(text) ||
+		slices.ContainsFunc(tokenize(text), func(word token) bool { return isTaskWord(word.folded) })
 }
 
 // startsWithTaskWord reports whether text opens like an instruction.
