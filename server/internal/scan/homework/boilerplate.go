@@ -18,8 +18,13 @@ var boilerplateLabels = strings.Fields("fait nonfait afaire effectue noneffectue
 	"vuechronologique vuehebdomadaire travailafaire cahierdetextes devoirs mesdevoirs agenda accueil toutvoir touteslesmatieres " +
 	"emploidutemps viescolaire messagerie notes pronote ecoledirecte semaine")
 
+// noHomeworkExpression matches folded text which says that there is nothing to do.
+const noHomeworkExpression = `(rien|(pas de|aucun) (devoirs?|travail))( a faire| en \w+)?\W*$`
+
+var noHomeworkPattern = regexp.MustCompile(`^` + noHomeworkExpression)
+
 // boilerplatePattern matches folded lines that vary: dates of assignment, week numbers, teachers'
-// names, attachments, the phone's clock, page titles and page numbers.
+// names, attachments, hours, page titles and page numbers.
 var boilerplatePattern = regexp.MustCompile(`^\W*(\w )?(` + strings.Join([]string{
 	`d\w{2,5} ?le ?\S*\d`,
 	`(donne|publie|ajoute|modifie|edite|imprime)e? (le|par)\b`,
@@ -27,12 +32,12 @@ var boilerplatePattern = regexp.MustCompile(`^\W*(\w )?(` + strings.Join([]strin
 	`sem(aine|\.)? ?(n\W*)?(\d{1,2}|[ab])\W*$`,
 	`(m\.|mme|mlle|mr)\.? [a-z' .-]{2,25}$`,
 	`\S+\.(pdf|docx?|odt|pptx?|jpe?g|png|mp[34])\W*$`,
-	`\d{1,2}[:h]\d{2}\W*$`,
+	`\d{1,2} ?(h ?(\d{2})?|:\d{2})(\W+\d{1,2} ?[h:] ?(\d{2})?)?\W*$`,
 	`(travail a faire|cahier de textes?|devoirs( de la semaine)?) ?([-–—(]|de la|classe|\d)`,
 	`page \d ?(/|sur) ?\d$`,
 	`(mon|tues|wednes|thurs|fri|satur|sun)day\W*(lunes|martes|mi|jueves|viernes|sabado|domingo|montag|di|donnerstag|freitag|s[ao]|$)`,
 	`(college|lycee) [a-z' -]+$`,
-	`(pas de|aucun) (devoirs?|travail)( a faire)?\W*$`,
+	noHomeworkExpression,
 }, "|") + `)`)
 
 // isBoilerplate reports whether a fragment belongs to the page's template and not to an entry.

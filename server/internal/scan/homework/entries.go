@@ -182,6 +182,11 @@ func (parser *entryParser) continuesCurrent(line textLine) bool {
 	if current.title == "" && len(current.lines) == 1 && current.hasSubjectLine {
 		return true
 	}
+	// School software prints a test's badge beside the subject, and its description below.
+	if words := tokenize(current.title); len(words) == 1 && isTestWord(words[0].folded) && !line.IsHandwritten && !line.hasBullet &&
+		!current.hasSubjectLine {
+		return true
+	}
 	isSum := strings.HasPrefix(line.Text, "+")
 	if line.hasBullet && !isSum {
 		return false

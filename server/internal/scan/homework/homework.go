@@ -10,6 +10,7 @@ import (
 	"time"
 	"unicode/utf8"
 
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/ocr"
 	"buvard/server/internal/scan"
 )
@@ -81,7 +82,8 @@ func parseEntries(finder subjectFinder, fragments []ocr.Fragment, pageWidth int)
 // pre-printed list with nothing beside it.
 func isDecoration(candidate *entry) bool {
 	isHandwritten := slices.ContainsFunc(candidate.lines, func(line textLine) bool { return line.IsHandwritten })
-	if strings.HasPrefix(candidate.lines[0].Text, "«") && candidate.subject.Name == "" {
+	isQuotation := strings.HasPrefix(candidate.lines[0].Text, "«") && candidate.subject.Name == ""
+	if isQuotation || noHomeworkPattern.MatchString(frenchtext.Fold(candidate.title)) {
 		return true
 	}
 	// A stain reads as two or three doubtful letters, which is not a line of writing.

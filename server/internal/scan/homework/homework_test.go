@@ -76,7 +76,7 @@ func TestTitlesThatAnnounceATest(t *testing.T) {
 	for _, title := range []string{
 		"Contrôle fractions", "CONTROLE", "éval chap 3", "Evaluation", "interro", "Interrogation écrite", "DS n°3", "dst", "D.S.T. chap 2",
 		"IE verbes", "bilan", "devoir surveillé", "brevet blanc", "Bac blanc", "réviser la leçon pour le contrôle",
-		"finir la fiche pour l'éval", "ex 3 p 12 + interro", "contrôle, apporter le compas", "cantrôle",
+		"finir la fiche pour l'éval", "ex 3 p 12 + interro", "contrôle, apporter le compas", "cantrôle", "réviser le test",
 	} {
 		assert.Equal(t, scan.RowTest, classifyTitle(title), title)
 	}

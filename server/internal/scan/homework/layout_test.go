@@ -264,3 +264,24 @@ Jeudi 14
 		"2027-01-14|Technologie|homework|ex 50",
 		"2027-01-14|Français|homework|faire signer le mot")
 }
+
+func TestBadgeBesideTheSubjectOpensItsDescription(t *testing.T) {
+	requireRows(t, `
+Jeudi 14
+FRANÇAIS        Interrogation
+Les accords du participe`,
+		"2027-01-14|Français|test|Interrogation Les accords du participe")
+}
+
+func TestHoursInTheMarginAreIgnored(t *testing.T) {
+	requireRows(t, `
+Jeudi 14
+8h-9h   ~Maths   ~ex 3 p 12
+10h     ~SVT     ~contrôle`,
+		"2027-01-14|Mathématiques|homework|ex 3 p 12",
+		"2027-01-14|SVT|test|contrôle")
+}
+
+func TestNothingToDoIsNoRow(t *testing.T) {
+	requireRows(t, "Jeudi 14\n~Maths : ex 3\n~SVT : rien", "2027-01-14|Mathématiques|homework|ex 3")
+}

@@ -128,7 +128,7 @@ func announcesTest(clause string) bool {
 // sur le contrôle des naissances".
 func isTopic(before []token, word token) bool {
 	isInstruction := len(before) > 0 && isTaskWord(before[0].folded)
-	isAmbiguous := word.folded == "bilan" || word.folded == "test"
+	isAmbiguous := word.folded == "bilan" || (word.folded == "test" && !hasWord(before, "reviser"))
 	return isInstruction && (isAmbiguous || hasWord(before[max(0, len(before)-2):], "sur"))
 }
 
