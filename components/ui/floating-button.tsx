@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { PressableScale } from '@/components/ui/pressable-scale';
+import { useToast } from '@/components/ui/toast';
 import type { IconName } from '@/constants/icons';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
@@ -29,6 +31,10 @@ export function FloatingButton({
   onPress,
 }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
+  const { raiseToasts } = useToast();
+  // A toast would hide the button, and put its Undo where the thumb expects the button.
+  useFocusEffect(useCallback(() => raiseToasts(BUTTON_SIZE + SPACING.sm), [raiseToasts]));
+
   return (
     <PressableScale
       aria-label={label}

@@ -33,8 +33,9 @@ export function ToastView({
   message,
   tone = 'success',
   icon = DEFAULT_ICONS[tone],
+  extraOffset,
   onUndo,
-}: ToastContent & { onUndo?: () => void }): ReactElement {
+}: ToastContent & { extraOffset: number; onUndo?: () => void }): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,7 +43,7 @@ export function ToastView({
     <View
       style={[
         styles.layer,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { bottom: insets.bottom + BOTTOM_OFFSET + extraOffset },
         !onUndo && styles.nonInteractive,
       ]}
     >

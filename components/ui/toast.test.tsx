@@ -8,39 +8,39 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 async function showUndoToast() {
-  const callbacks = { onUndo: jest.fn(), onExpire: jest.fn() };
+  const onUndo = jest.fn();
   function DeleteButton() {
     const { showToast } = useToast();
-    return (
-      <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', ...callbacks })} />
-    );
+    return <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', onUndo })} />;
   }
   renderComponent(<DeleteButton />);
   fireEvent.press(await screen.findByRole('button', { name: 'Supprimer' }));
-  return callbacks;
+  return onUndo;
 }
 
-test('a toast expires once when it times out', async () => {
-  const { onExpire } = await showUndoToast();
+test('a toast disappears when it times out', async () => {
+  await showUndoToast();
 
-  act(() => jest.advanceTimersByTime(2 * UNDO_DURATION_MS));
-
-  expect(onExpire).toHaveBeenCalledTimes(1);
-});
-
-test('a toast never expires after Undo', async () => {
-  const { onUndo, onExpire } = await showUndoToast();
-
-  fireEvent.press(screen.getByRole('button', { name: 'Annuler' }));
   act(() => jest.advanceTimersByTime(UNDO_DURATION_MS));
 
-  expect([onUndo.mock.calls.length, onExpire.mock.calls.length]).toEqual([1, 0]);
+  expect(screen.queryByText('Supprimé')).toBeNull();
 });
 
-test('a toast expires when another replaces it', async () => {
-  const { onExpire } = await showUndoToast();
+test('Undo runs its callback and hides the toast', async () => {
+  const onUndo = await showUndoToast();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Annuler' }));
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Supprimé')).toBeNull();
+});
+
+test('a toast that replaces another gets its whole duration', async () => {
+  await showUndoToast();
+  act(() => jest.advanceTimersByTime(UNDO_DURATION_MS - 1));
 
   fireEvent.press(screen.getByRole('button', { name: 'Supprimer' }));
+  act(() => jest.advanceTimersByTime(UNDO_DURATION_MS - 1));
 
-  expect(onExpire).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Supprimé')).toBeOnTheScreen();
 });

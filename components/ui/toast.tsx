@@ -1,10 +1,8 @@
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useMemo,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -16,12 +14,12 @@ import { ToastView, type ToastContent } from '@/components/ui/toast-view';
 type ToastOptions = {
   /** Adds an "Annuler" button. */
   onUndo?: () => void;
-  /** Called once when the toast times out or is replaced, and never after Undo. */
-  onExpire?: () => void;
 } & ToastContent;
 
 type ToastApi = {
   showToast: (options: ToastOptions) => void;
+  /** Shows toasts `height` points higher, until the returned function is called. */
+  raiseToasts: (height: number) => () => void;
 };
 
 const MESSAGE_DURATION_MS = 3500;
@@ -32,33 +30,33 @@ const ToastContext = createContext<ToastApi | null>(null);
 /** Shows one toast at a time above the screens. An open modal covers it: inside a sheet, use `Notice`. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  // The ref settles each toast exactly once, even when two are shown before a render.
-  const activeToastRef = useRef<ToastOptions | null>(null);
-
-  const replaceToast = useCallback(
-    (nextToast: ToastOptions | null, callbackName: 'onUndo' | 'onExpire'): void => {
-      const previousToast = activeToastRef.current;
-      activeToastRef.current = nextToast;
-      setToast(nextToast);
-      previousToast?.[callbackName]?.();
-    },
-    [],
-  );
+  const [extraOffset, setExtraOffset] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
-      () => replaceToast(null, 'onExpire'),
+      () => setToast(null),
       toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast, replaceToast]);
+  }, [toast]);
 
   const api = useMemo<ToastApi>(
-    () => ({ showToast: (options) => replaceToast({ ...options }, 'onExpire') }),
-    [replaceToast],
+    () => ({
+      showToast: (options) => setToast({ ...options }),
+      raiseToasts(height) {
+        setExtraOffset((offset) => offset + height);
+        return () => setExtraOffset((offset) => offset - height);
+      },
+    }),
+    [],
   );
+
+  function undoAction(): void {
+    setToast(null);
+    toast?.onUndo?.();
+  }
 
   return (
     <ToastContext value={api}>
@@ -67,7 +65,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         <ToastView
           key={toast.message}
           {...toast}
-          onUndo={toast.onUndo && (() => replaceToast(null, 'onUndo'))}
+          extraOffset={extraOffset}
+          onUndo={toast.onUndo && undoAction}
         />
       )}
     </ToastContext>
