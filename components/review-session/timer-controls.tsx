@@ -13,6 +13,11 @@ type TimerControlsProps = {
   onFinish: () => void;
 };
 
+const TOGGLE_ACTIONS = { ready: 'start', running: 'pause', paused: 'resume' } as const;
+/** Below twice this width, the buttons stack. */
+const MIN_BUTTON_WIDTH = 150;
+
+/** The buttons keep their position when the timer starts, so that a double tap cannot finish the session. */
 export function TimerControls({
   state,
   onResume,
@@ -20,26 +25,25 @@ export function TimerControls({
   onFinish,
 }: TimerControlsProps): ReactElement {
   const { t } = useTranslation('session');
-  if (state === 'ready')
-    return <Button icon="play" label={t('actions.start')} onPress={onResume} />;
-
+  const isReady = state === 'ready';
   const isRunning = state === 'running';
   return (
     <View style={styles.row}>
       {state !== 'expired' && (
         <Button
-          variant="tinted"
+          variant={isReady ? 'primary' : 'tinted'}
           icon={isRunning ? 'pause' : 'play'}
-          label={t(isRunning ? 'actions.pause' : 'actions.resume')}
+          label={t(`actions.${TOGGLE_ACTIONS[state]}`)}
           onPress={isRunning ? onPause : onResume}
-          style={styles.toggleButton}
+          style={styles.button}
         />
       )}
       <Button
+        variant={isReady ? 'tinted' : 'primary'}
         label={t('actions.finish')}
         haptic="success"
         onPress={onFinish}
-        style={styles.finishButton}
+        style={styles.button}
       />
     </View>
   );
@@ -47,6 +51,5 @@ export function TimerControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  toggleButton: { flexGrow: 1 },
-  finishButton: { flexGrow: 3 },
+  button: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
 });
