@@ -56,7 +56,7 @@ export default function SignInScreen(): ReactElement {
         compact
         variant="plain"
         label={t('signIn.forgotPassword')}
-        onPress={() => router.push({ pathname: '/reset-password', params: { role } })}
+        onPress={() => router.navigate({ pathname: '/reset-password', params: { role } })}
         style={styles.forgotPassword}
       />
     </Screen>

@@ -36,12 +36,12 @@ export default function WelcomeScreen(): ReactElement {
       <View style={styles.buttons}>
         <Button
           label={t('welcome.signUp')}
-          onPress={() => router.push({ pathname: '/sign-up', params: { role } })}
+          onPress={() => router.navigate({ pathname: '/sign-up', params: { role } })}
         />
         <Button
           variant="plain"
           label={t('welcome.signIn')}
-          onPress={() => router.push({ pathname: '/sign-in', params: { role } })}
+          onPress={() => router.navigate({ pathname: '/sign-in', params: { role } })}
         />
       </View>
     </Screen>

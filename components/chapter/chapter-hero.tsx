@@ -57,6 +57,9 @@ function BoxChart({ cards, tone }: { cards: readonly Flashcard[]; tone: ToneName
   );
 }
 
+/** A longer title is set smaller, so that the workshops stay in view. */
+const MAX_LARGE_TITLE_LENGTH = 45;
+
 /** The chapter's title in its subject's colour, over the number of cards in each box. */
 export function ChapterHero({ chapter, cards }: ChapterHeroProps): ReactElement {
   const { label, tone, icon } = getSubjectAppearance(chapter.subject);
@@ -68,7 +71,10 @@ export function ChapterHero({ chapter, cards }: ChapterHeroProps): ReactElement 
           {label}
         </AppText>
       </View>
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant={chapter.title.length > MAX_LARGE_TITLE_LENGTH ? 'hero' : 'title'}
+      >
         {chapter.title}
       </AppText>
       {cards.length > 0 && <BoxChart cards={cards} tone={tone} />}

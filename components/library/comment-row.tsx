@@ -3,27 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { RADII, SPACING, SUBJECT_TONE_NAMES } from '@/constants/theme';
-import { useTheme } from '@/contexts/theme-context';
+import { SPACING, SUBJECT_TONE_NAMES, type ToneName } from '@/constants/theme';
 import type { Comment } from '@/hooks/library/use-comments';
-import type { Schema } from '@/lib/api/api-request';
 import { formatAge } from '@/lib/library/format-age';
 
-const AVATAR_SIZE = 36;
-
-function Avatar({ author }: { author: Schema<'Author'> }): ReactElement {
-  const { tones } = useTheme();
-  const tone =
-    SUBJECT_TONE_NAMES[parseInt(author.id.slice(0, 2), 16) % SUBJECT_TONE_NAMES.length] ?? 'slate';
-  return (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: tones[tone].surface }]}>
-      <AppText variant="bodyStrong" color={tone} allowFontScaling={false}>
-        {[...author.display_name][0]?.toUpperCase()}
-      </AppText>
-    </View>
-  );
+/** An author keeps the same colour in every discussion. */
+function getAuthorTone(authorId: string): ToneName {
+  const index = parseInt(authorId.slice(0, 2), 16) % SUBJECT_TONE_NAMES.length;
+  return SUBJECT_TONE_NAMES[index] ?? 'slate';
 }
 
 type CommentRowProps = { comment: Comment; now: Date; onOpenMenu: () => void };
@@ -34,7 +24,7 @@ export function CommentRow({ comment, now, onOpenMenu }: CommentRowProps): React
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Avatar author={author} />
+        <Avatar name={author.display_name} tone={getAuthorTone(author.id)} />
         <View style={styles.names}>
           <AppText variant="supportingStrong" numberOfLines={1}>
             {author.display_name}
@@ -62,11 +52,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: 14, paddingTop: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -SPACING.sm },
   names: { flex: 1 },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
 });

@@ -15,7 +15,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/hooks/account/use-profile';
-import { useErrorToast } from '@/hooks/api/use-error-toast';
 import { useNow } from '@/hooks/dates/use-now';
 import {
   useCommentComposer,
@@ -23,11 +22,7 @@ import {
   useDeleteComment,
   type Comment,
 } from '@/hooks/library/use-comments';
-import {
-  useCreateChapterFromSheet,
-  useDeleteSheet,
-  useSheetLike,
-} from '@/hooks/library/use-sheet-actions';
+import { useDeleteSheet } from '@/hooks/library/use-sheet-actions';
 import { formatAge } from '@/lib/library/format-age';
 import type { Sheet } from '@/lib/library/sheet-draft';
 import { parseSheetHtml } from '@/lib/library/sheet-html';
@@ -37,41 +32,8 @@ import { CommentRow } from './comment-row';
 import { ContentMenu, type MenuTarget } from './content-menu';
 import { createPageLoader, NextPageFooter } from './next-page-footer';
 import { SheetArticle } from './sheet-article';
+import { SheetButtons } from './sheet-buttons';
 import { SheetStatusNotice } from './sheet-status';
-
-function SheetButtons({ sheet, isOwn }: { sheet: Sheet; isOwn: boolean }): ReactElement {
-  const { t } = useTranslation('library');
-  const { liked, likes, toggleLike } = useSheetLike(sheet);
-  const showError = useErrorToast();
-  const createChapter = useCreateChapterFromSheet(sheet);
-  return (
-    <View style={styles.buttons}>
-      {sheet.summary.status === 'published' && (
-        <Button
-          variant={liked ? 'danger' : 'tinted'}
-          icon={liked ? 'heart' : 'heart-outline'}
-          label={String(likes)}
-          aria-label={`${t(liked ? 'sheet.unlike' : 'sheet.like')}, ${t('likeCount', { count: likes })}`}
-          haptic="selection"
-          disabled={isOwn}
-          onPress={toggleLike}
-        />
-      )}
-      <Button
-        icon="albums"
-        label={t('sheet.study')}
-        loading={createChapter.isPending}
-        style={styles.mainButton}
-        onPress={() =>
-          createChapter.mutate(undefined, {
-            onSuccess: ({ id }) => router.navigate(`/chapters/${id}`),
-            onError: showError,
-          })
-        }
-      />
-    </View>
-  );
-}
 
 export function SheetPage({
   sheet,
@@ -184,6 +146,4 @@ export function SheetPage({
 
 const styles = StyleSheet.create({
   article: { gap: SPACING.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  mainButton: { flexGrow: 1 },
 });

@@ -7,8 +7,9 @@ import { usePhotoCapture } from '@/hooks/photo/use-photo-capture';
 import { usePhotoFiles } from '@/hooks/photo/use-photo-files';
 import type { LocalPhoto } from '@/lib/photo/render-photo';
 
-import { PhotoCaptureView, PhotoSourceButtons } from './photo-capture-view';
+import { PhotoCaptureView } from './photo-capture-view';
 import { PhotoGrid } from './photo-grid';
+import { PhotoSourceButtons } from './photo-source-buttons';
 
 type PhotoListFieldProps = FieldProps & {
   photos: readonly LocalPhoto[];

@@ -3,49 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { PrivacySheet } from '@/components/account/privacy-sheet';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { useAuthSession } from '@/contexts/auth-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useProfile } from '@/hooks/account/use-profile';
 import { useAccountActions } from '@/hooks/profile/use-account-actions';
 import { useUpdateProfile } from '@/hooks/profile/use-update-profile';
-import { useQueuedEdits } from '@/hooks/sync/use-queued-edits';
 
 import { DeletionSheet, PasswordChangeSheet } from './password-sheets';
 import { RecoveryEmailSheet } from './profile-sheets';
+import { SignOutDialog } from './sign-out-dialog';
 
 type Overlay = 'recoveryEmail' | 'password' | 'privacy' | 'deletion' | 'signOut';
-
-function SignOutDialog({
-  tone,
-  onCancel,
-}: {
-  tone?: 'formal';
-  onCancel: () => void;
-}): ReactElement {
-  const { t } = useTranslation('account');
-  const session = useAuthSession();
-  const { login } = useProfile();
-  const unsentEditCount = useQueuedEdits().length;
-  const hasUnsentEdits = unsentEditCount > 0;
-  return (
-    <ConfirmDialog
-      visible
-      icon={hasUnsentEdits ? 'cloud-offline' : 'log-out'}
-      destructive={hasUnsentEdits}
-      title={t('signOut.title')}
-      message={
-        hasUnsentEdits
-          ? t('signOut.unsent', { count: unsentEditCount })
-          : t('signOut.message', { context: tone, login })
-      }
-      confirmLabel={t('signOut.confirm')}
-      onConfirm={() => void session.signOut()}
-      onCancel={onCancel}
-    />
-  );
-}
 
 /** The settings that students and parents share, with their sheets. */
 export function AccountSettings({ tone }: { tone?: 'formal' }): ReactElement {

@@ -2,26 +2,18 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/contexts/theme-context';
-
-const AVATAR_SIZE = 56;
+import { SPACING } from '@/constants/theme';
 
 type IdentityCardProps = PropsWithChildren<{ name: string; detail: string; action?: ReactNode }>;
 
 /** A hero card with a person's initial and nickname, above `children`. */
 export function IdentityCard({ name, detail, action, children }: IdentityCardProps): ReactElement {
-  const styles = useStyles();
-  const [initial] = name.toUpperCase();
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.identity}>
-        <View aria-hidden style={styles.avatar}>
-          <AppText variant="title" color="primary" maxFontSizeMultiplier={1}>
-            {initial}
-          </AppText>
-        </View>
+        <Avatar large name={name} tone="inverse" />
         <View style={styles.texts}>
           <AppText variant="hero" color="onPrimary" numberOfLines={2}>
             {name}
@@ -37,18 +29,8 @@ export function IdentityCard({ name, detail, action, children }: IdentityCardPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    card: { gap: SPACING.lg },
-    identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    avatar: {
-      width: AVATAR_SIZE,
-      height: AVATAR_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADII.pill,
-      backgroundColor: colors.onPrimary,
-    },
-    texts: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

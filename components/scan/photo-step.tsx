@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PhotoCaptureView, PhotoSourceButtons } from '@/components/photo/photo-capture-view';
+import { PhotoCaptureView } from '@/components/photo/photo-capture-view';
 import { PhotoGrid } from '@/components/photo/photo-grid';
+import { PhotoSourceButtons } from '@/components/photo/photo-source-buttons';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';

@@ -43,7 +43,7 @@ export default function ParentHomeScreen(): ReactElement {
         <IconButton
           icon="settings-outline"
           label={t('settings')}
-          onPress={() => router.push('/parent/settings')}
+          onPress={() => router.navigate('/parent/settings')}
         />
       }
     />

@@ -74,14 +74,14 @@ export default function ProfileScreen(): ReactElement {
           icon="grid"
           tone="violet"
           title={t('timetable')}
-          onPress={() => router.push('/timetable')}
+          onPress={() => router.navigate('/timetable')}
         />
         <ListRow
           icon="notifications"
           tone="ochre"
           title={t('reminders.title')}
           subtitle={remindersSummary}
-          onPress={() => router.push('/settings/reminders')}
+          onPress={() => router.navigate('/settings/reminders')}
         />
       </ListGroup>
       <ListGroup title={t('groups.sharing')}>
@@ -90,7 +90,7 @@ export default function ProfileScreen(): ReactElement {
           tone="clay"
           title={t('parents.title')}
           subtitle={t('parents.rowHint')}
-          onPress={() => router.push('/settings/parents')}
+          onPress={() => router.navigate('/settings/parents')}
         />
         <SwitchRow
           icon="podium"
@@ -104,7 +104,7 @@ export default function ProfileScreen(): ReactElement {
           icon="ban"
           tone="slate"
           title={t('blockedAuthors.title')}
-          onPress={() => router.push('/settings/blocked-authors')}
+          onPress={() => router.navigate('/settings/blocked-authors')}
         />
       </ListGroup>
       <AppearancePicker />

@@ -31,7 +31,7 @@ const SKELETON = (
 );
 
 function openRanking(): void {
-  router.push('/ranking');
+  router.navigate('/ranking');
 }
 
 export default function ProgressScreen(): ReactElement {
