@@ -15,10 +15,12 @@ var (
 	// glossPattern captures the explanation that follows a term after a comma.
 	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
 	// listTailPattern matches the last two items of a list, which a comma also precedes.
-	listTailPattern    = regexp.MustCompile(`^(?:\S+ ){2,6}(?:et|ou) (?:l|un|des )`)
-	uniquenessPattern  = regexp.MustCompile(`^l[ea] seule? `)
-	etymonPattern      = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
-	glossPrefixPattern = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
+	listTailPattern = regexp.MustCompile(`^(?:\S+ ){2,6}(?:et|ou) (?:l|un|des )`)
+	// describedNounPattern matches a noun and the clause that describes it: "images sacrées représentant le Christ".
+	describedNounPattern = regexp.MustCompile(`^\p{Ll}{4,} (?:\p{Ll}+ )?(?:qui|où|\p{Ll}{3,}ant) \S+ \S`)
+	uniquenessPattern    = regexp.MustCompile(`^l[ea] seule? `)
+	etymonPattern        = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
+	glossPrefixPattern   = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
 )
 
 // extractAsides returns the definitions, dates and works that a sentence gives in passing.
@@ -108,7 +110,8 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") &&
 		!grammar.GetFirstToken(meaning).IsCapitalized() &&
 		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
-	isExplained := (isCategory || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning))
+	isSubjectGloss := opening == "" && strings.HasPrefix(phrase.Article, "l") && !phrase.IsProper && describedNounPattern.MatchString(meaning)
+	isExplained := (isCategory || isSubjectGloss || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning))
 	return reader.newDefinition(term, meaning), isExplained && isGlossable(phrase, opening) ||
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) &&
 			!strings.ContainsAny(meaning, "0123456789")

@@ -124,6 +124,10 @@ func (tracker *viewTracker) attribute(current statement, facts []Fact) {
 	}
 	tracker.remainingCount--
 	for index := range facts {
-		facts[index].Context = "La pensée " + grammar.PrependWord("de", tracker.author)
+		facts[index].Context = formatViewContext(tracker.author)
 	}
+}
+
+func formatViewContext(author string) string {
+	return "La pensée " + grammar.PrependWord("de", author)
 }

@@ -57,3 +57,9 @@ func TestCommonWordDefinedInAListGetsItsHeading(t *testing.T) {
 
 	assert.Equal(t, "La cité grecque : qu'est-ce que la campagne ?", question)
 }
+
+func TestMeaningThatAnAuthorGivesIsAttributed(t *testing.T) {
+	question := formatLastQuestion("", "La vertu : chez Aristote, excellence morale et intellectuelle.")
+
+	assert.Equal(t, "La pensée d'Aristote : qu'est-ce que la vertu ?", question)
+}

@@ -171,6 +171,10 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	if strings.HasPrefix(attribute, "ce qu") {
 		return subjectArticle != "" && !isVagueSubject(subject) && grammar.CountWords(subject) <= 2
 	}
+	// "Très" marks a judgement of one thing, and not the description of a kind.
+	if strings.HasPrefix(subjectArticle, "un") {
+		opening = strings.Replace(opening, " très", "", 1)
+	}
 	if attributeArticle == "" || grammar.GetFirstToken(attribute).IsPreposition() || superlativePattern.MatchString(opening+" ") ||
 		strings.Contains(opening+" ", " car ") || strings.Contains(opening, " parce") {
 		return false

@@ -93,8 +93,18 @@ var dayPattern = regexp.MustCompile(`^\d{1,2} \pL+$`)
 // listPattern matches a content that opens with one word and a comma, or that is three short items.
 var listPattern = regexp.MustCompile(`^\S+, |^(?:(?:[^ ,]+ ){0,3}[^ ,]+, ){2,}(?:[^ ,]+ ?){1,4}$`)
 
+// authorSensePattern captures an author, then the meaning that the author gives a term.
+var authorSensePattern = regexp.MustCompile(`^(?i:chez|selon|pour) ([^,]+), (.+)$`)
+
 // readDescription returns a definition when content defines term, and a note otherwise.
 func (reader *extractor) readDescription(term, content string, isGlossary bool) (Fact, bool) {
+	if match := authorSensePattern.FindStringSubmatch(content); match != nil && !grammar.HasMainVerb(match[2]) {
+		if _, isPerson := matchSubjectPerson(match[1]); isPerson {
+			found := reader.newDefinition(term, match[2])
+			found.Context = formatViewContext(match[1])
+			return found, true
+		}
+	}
 	meaning := presentativePattern.ReplaceAllString(content, "")
 	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
 	clause, isClause := grammar.ParseClause(meaning)
@@ -104,7 +114,7 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		(clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
 		term, meaning, isClause = clause.Subject, clause.Complement, false
 	}
-	isGenericLabel := grammar.CountWords(term) <= 2 &&
+	isGenericLabel := grammar.CountWords(term) <= 2 && !technicalCompoundPattern.MatchString(term) &&
 		(grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := listPattern.MatchString(grammar.RemoveAsides(meaning))
 	// A sentence that repeats its label comments on it.

@@ -118,7 +118,7 @@ var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (
 var durativeVerbPattern = regexp.MustCompile(`^(?:dure|règne|se déroule|a lieu|ont lieu|dirige|gouverne|occupe|oppose|mène|préside|ravage|est (?:président|roi|au pouvoir))`)
 
 // nounOfTimePattern matches words that make one phrase with the date after them: "à la fin du".
-var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|nuit|jusqu'|avant|après|et|du|de|dès|s'étend|va) ?$`)
+var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|nuit|jusqu'|avant|après|et|du|de|dès|s'étend|va|[IVX]+e) ?$`)
 
 // removeDate returns the main clause without date, provided that date belongs to the main verb.
 func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {

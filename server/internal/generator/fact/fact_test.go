@@ -86,6 +86,9 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 			"Qu'est-ce qu'un cahier de doléances ?", "un document où les habitants écrivent leurs plaintes",
 		},
 		"unhyphenated gloss": {"L'État verse des subventions, c'est à dire des aides sans contrepartie.", "Que sont les subventions ?", "des aides sans contrepartie"},
+		"very":               {"Une métropole est une très grande ville qui concentre les fonctions.", "Qu'est-ce qu'une métropole ?", "une très grande ville qui concentre les fonctions"},
+		"name after a comma": {"Les riches habitent loin des pauvres, c'est la ségrégation.", "Qu'appelle-t-on la ségrégation ?", "les riches habitent loin des pauvres"},
+		"described noun":     {"Les icônes (images sacrées représentant le Christ) ornent les églises.", "Que sont les icônes ?", "images sacrées représentant le Christ"},
 		"acronym":            {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
 		"heading":            {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
 	})
@@ -188,6 +191,7 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"dangling object":        "Staline parvient à le chasser du parti communiste.",
 		"numbers":                "100 → 120",
 		"lasting state":          "En 1788, le budget est en déficit.",
+		"end of a range":         "Constantinople est, du VIe au XIIIe siècle, très riche.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)

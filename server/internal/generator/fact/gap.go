@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	minGapSentenceWordCount = 6
+	minGapSentenceWordCount = 5
 	maxGapSentenceLength    = 230
 	// minClueCount is how many content words must remain around a blank to identify it.
 	minClueCount = 4

@@ -10,10 +10,11 @@ import (
 var (
 	introducedAsPattern = regexp.MustCompile(`,? (?:qu'on appelle|que l'on appelle|que les \pL+ appellent|(?:aussi )?appelée?s?(?: aussi)?|surnommée?s?) ((?:l[ea]s? |l'|des |une? )?(?:« [^»]+ »|"[^"]+"|[^,:;.()]+))`)
 	// quotedTermPattern captures a common noun that quotation marks present as a term: une « muséification ».
-	quotedTermPattern    = regexp.MustCompile(` (?:une?|des|l[ea]s?) « (\p{Ll}[\p{Ll}' -]{4,30}) »`)
-	nameEndPattern       = regexp.MustCompile(` (?:pour|ou) .*`)
-	quotationMarkRemover = strings.NewReplacer("« ", "", " »", "", `"`, "")
-	demonstrativePattern = regexp.MustCompile(`^(?:Ce|Cet|Cette|Ces) (\pL)`)
+	quotedTermPattern     = regexp.MustCompile(` (?:une?|des|l[ea]s?) « (\p{Ll}[\p{Ll}' -]{4,30}) »`)
+	singularNamingPattern = regexp.MustCompile(`ée? (?:« )?$`)
+	nameEndPattern        = regexp.MustCompile(` (?:pour|ou) .*`)
+	quotationMarkRemover  = strings.NewReplacer("« ", "", " »", "", `"`, "")
+	demonstrativePattern  = regexp.MustCompile(`^(?:Ce|Cet|Cette|Ces) (\pL)`)
 )
 
 // readIntroducedName reads "des soldats appelés « poilus »" as a name to find in its sentence.
@@ -40,6 +41,10 @@ func readIntroducedName(current statement) (Fact, bool) {
 	}
 	start := match[2] + offset
 	phrase := grammar.NounPhrase{Article: article, Core: core, Start: start, End: start + len(core), Agreement: getNounAgreement(core)}
+	// The ending of a foreign name, such as "basileus", does not tell its number.
+	if article == "" && singularNamingPattern.MatchString(text[:start]) {
+		phrase.Agreement.IsPlural = false
+	}
 	return withGap(Fact{}, text, phrase), true
 }
 

@@ -22,7 +22,7 @@ var (
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela|` + namingExpression + `) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
-		regexp.MustCompile(`^(.+?) : (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
+		regexp.MustCompile(`^(.+?)(?: :|,) (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
 	backReferencePattern = regexp.MustCompile(
@@ -45,6 +45,7 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 	}
 	for index, pattern := range meaningFirstPatterns {
 		if match := pattern.FindStringSubmatch(current.text); match != nil && !backReferencePattern.MatchString(current.text) &&
+			!isRestatement(current.text, match[1]) &&
 			(isGivenName(match[2]) || index < len(meaningFirstPatterns)-1 && isTerm(match[2])) {
 			found, isFound := reader.newDescribedName(match[2], match[1])
 			// "Ce n'est pas X : c'est Y" corrects a judgement.
@@ -67,6 +68,15 @@ var (
 	possessivePattern = regexp.MustCompile(`^(?:son|sa|leur) `)
 	rankPattern       = regexp.MustCompile(`^l[ea] (?:premi|deuxi|troisi|second|derni)`)
 )
+
+// isRestatement tells "Habiter, c'est vivre…", whose opening is the term, from "Les riches s'isolent, c'est la ségrégation".
+func isRestatement(text, opening string) bool {
+	if !strings.HasPrefix(text[len(opening):], ", c") || strings.Contains(text, "on appelle") {
+		return false
+	}
+	clause, isClause := grammar.ParseClause(opening)
+	return !isClause || clause.Lead != "" || hasSubordinateClause(clause.Complement)
+}
 
 // isGivenName tells "c'est la périurbanisation" from "c'est le début de la crise".
 func isGivenName(text string) bool {

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"strings"
 
 	"buvard/server/internal/generator/grammar"
 )
@@ -23,13 +24,16 @@ func (usage phraseUsage) isPlainNoun() bool {
 func isPreciseHead(core string) bool {
 	const minCoreLength = 4
 	head := grammar.GetHeadNoun(core)
-	return len(core) >= minCoreLength && !etymonPattern.MatchString(core) && grammar.GetFirstToken(core).Lower == head && !symbolPattern.MatchString(core) &&
+	return len(core) >= minCoreLength && !etymonPattern.MatchString(core) && !strings.Contains(core, "siècle") &&
+		!partialPhrasePattern.MatchString(core) && grammar.GetFirstToken(core).Lower == head && !symbolPattern.MatchString(core) &&
 		!grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head)
 }
 
 var (
 	// technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".
 	technicalCompoundPattern = regexp.MustCompile(`^\S+ \S+(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?|ieuse|icole)s?$`)
+	// partialPhrasePattern matches the start of "les plans politique et religieux".
+	partialPhrasePattern = regexp.MustCompile(`^\p{Ll}+[^riu]s \p{Ll}+(?:ique|al|el|aire)$`)
 	// nameHeads open the name of a place or of a text: "canal de Suez".
 	nameHeads = grammar.NewWordSet("canal détroit golfe palais salle château convention ordonnance pacte plan doctrine affaire")
 )

@@ -25,7 +25,7 @@ var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|
 var processNounPattern = regexp.MustCompile(`isation$`)
 
 // vagueComplementPattern matches an answer that only announces the real one: "grâce à différents moyens".
-var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieurs|diverse?s|nombreu(?:x|ses)|certaine?s|multiples|deux|trois|quatre|multitude de) \pL+$| (?:différente?s|variée?s|diverse?s)$`)
+var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieurs|diverse?s|nombreu(?:x|ses)|certaine?s|multiples|deux|trois|quatre|multitude de) \pL+$| (?:différente?s|variée?s|diverse?s)$|^\S+ (?:plusieurs|différente?s) [^:]*$`)
 
 // extractCause asks why, to what end or thanks to what something happens.
 func (reader *extractor) extractCause(current statement) (Fact, bool) {

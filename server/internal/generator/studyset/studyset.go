@@ -33,7 +33,7 @@ const (
 	// maxCardCount is what a student can learn for one test. Vocabulary lists may exceed it.
 	maxCardCount = 60
 	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to lowCardTarget.
-	wordsPerCard  = 40
+	wordsPerCard  = 35
 	lowCardTarget = 14
 	// Reserve facts only fill it up to minCardTarget.
 	minCardTarget = 10
