@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
 const PLATFORMS = ['ios', 'android'];
 
 const ES_MODULE_PACKAGES = [
@@ -27,6 +30,8 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default, one worker fewer than the cores, runs the flows one at a time on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: PLATFORMS.flatMap((platform) => [
     {
       ...createProject(platform),
