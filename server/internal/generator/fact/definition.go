@@ -77,7 +77,8 @@ func isTerm(text string) bool {
 	article, core := grammar.SplitArticle(text)
 	isOpenedByArticle := !first.IsDeterminer() || article != "" && !first.IsPreposition()
 	return isOpenedByArticle && (first.IsContentWord() || first.IsDeterminer() || first.Lower == "se" || first.Lower == "s'" ||
-		first.Text == "«" || first.Text == `"`) && !first.IsNumber() && grammar.CountWords(text) <= maxTermWordCount &&
+		first.Text == "«" || first.Text == `"`) && !first.IsNumber() &&
+		grammar.CountWords(quotationPattern.ReplaceAllString(text, "x")) <= maxTermWordCount &&
 		len(core) > 1 && !strings.Contains(text, " vs ") && !strings.Contains(text, " / ") &&
 		(grammar.IsNounPhrase(text) || grammar.IsInfinitive(first) && !grammar.HasFiniteVerb(text)) && grammar.IsSelfContained(text)
 }

@@ -26,7 +26,7 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 	label, content, isFound := grammar.CutAtColon(sentences[0])
 	if match := entrySeparatorPattern.FindStringSubmatch(sentences[0]); match != nil &&
 		(!isFound || grammar.CountWords(label) > maxTermWordCount) && !operatorPattern.MatchString(match[2]) {
-		label, content, isFound = match[1], match[2], !reader.isQuantitative
+		label, content, isFound = match[1], match[2], !reader.isQuantitative && !isDialogueTurn(match[1], match[2])
 	}
 	if !isFound || !reader.isLessonStatement(sentences[0]) && !strings.Contains(content, "«") {
 		return Fact{}, 0
@@ -46,6 +46,12 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 		found = withDetail(found, sentences[1])
 	}
 	return found, 1
+}
+
+// isDialogueTurn reports whether content, after a dash, is what the person named by label says.
+func isDialogueTurn(label, content string) bool {
+	_, isPerson := matchSubjectPerson(label)
+	return isPerson && grammar.HasMainVerb(content)
 }
 
 // readEntry interprets a label and its content. isGlossary says that the content is a meaning.
@@ -93,6 +99,12 @@ var dayPattern = regexp.MustCompile(`^\d{1,2} \pL+$`)
 // listPattern matches a content that opens with one word and a comma, or that is three short items.
 var listPattern = regexp.MustCompile(`^\S+, |^(?:(?:[^ ,]+ ){0,3}[^ ,]+, ){2,}(?:[^ ,]+ ?){1,4}$`)
 
+// labelReferencePattern matches a demonstrative that stands for the label: "La SA : créée en 1921, cette milice…".
+var labelReferencePattern = regexp.MustCompile(`^([^,]+, )(?:ce|cet|cette|ces) `)
+
+// pluralPattern matches a noun that is plural or collective.
+var pluralPattern = regexp.MustCompile(`[sx]$|^(?:ensemble|groupe)$`)
+
 // authorSensePattern captures an author, then the meaning that the author gives a term.
 var authorSensePattern = regexp.MustCompile(`^(?i:chez|selon|pour) ([^,]+), (.+)$`)
 
@@ -114,7 +126,9 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		(clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
 		term, meaning, isClause = clause.Subject, clause.Complement, false
 	}
-	isGenericLabel := grammar.CountWords(term) <= 2 && !technicalCompoundPattern.MatchString(term) &&
+	// "Les régions viticoles : agriculture spécialisée" describes its label, and does not say what it is.
+	isDescription := strings.HasPrefix(term, "Les ") && !pluralPattern.MatchString(head) || superlativePattern.MatchString(term)
+	isGenericLabel := isDescription || grammar.CountWords(term) <= 2 && !technicalCompoundPattern.MatchString(term) &&
 		(grammar.VagueNouns.HasNoun(termHead) || grammar.EvaluationNouns.HasNoun(termHead) || attributeLabels.HasNoun(termHead))
 	isList := listPattern.MatchString(grammar.RemoveAsides(meaning))
 	// A sentence that repeats its label comments on it.
@@ -124,7 +138,7 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		(grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)) ||
 		!isClause && !isList && isDictionaryStyle(term, meaning) || grammar.IsInfinitive(first) && abstractNounPattern.MatchString(termHead)
 	switch {
-	case !grammar.IsSelfContained("La chose est "+cutAtClause(meaning)) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
+	case !grammar.IsSelfContained("La chose est "+cutAtClause(labelReferencePattern.ReplaceAllString(meaning, "${1}la "))) && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
 	case isClassroomLabel(term) && !isGlossary, isNestedAdjective(term) && !isAnnounced:
 		return Fact{}, false

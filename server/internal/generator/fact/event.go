@@ -100,8 +100,12 @@ func (reader *extractor) findFirstDate(current statement) (text string, date gra
 	if len(dates) == 0 {
 		return "", grammar.Date{}, false
 	}
-	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && isSelfContainedPart(current, text)
+	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && isSelfContainedPart(current, text) &&
+		!unnamedSubjectPattern.MatchString(current.clause.Subject)
 }
+
+// unnamedSubjectPattern matches a subject that an earlier sentence named.
+var unnamedSubjectPattern = regexp.MustCompile(`^l(?:[ea] |')(?:entreprise|firme|usine|ville|région|groupe|parti|organisation)$`)
 
 var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
 

@@ -89,6 +89,7 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 		"very":               {"Une métropole est une très grande ville qui concentre les fonctions.", "Qu'est-ce qu'une métropole ?", "une très grande ville qui concentre les fonctions"},
 		"name after a comma": {"Les riches habitent loin des pauvres, c'est la ségrégation.", "Qu'appelle-t-on la ségrégation ?", "les riches habitent loin des pauvres"},
 		"described noun":     {"Les icônes (images sacrées représentant le Christ) ornent les églises.", "Que sont les icônes ?", "images sacrées représentant le Christ"},
+		"footnote":           {"[2] Vitalisme : doctrine qui suppose un principe vital.", "Qu'est-ce que le vitalisme ?", "doctrine qui suppose un principe vital"},
 		"acronym":            {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
 		"heading":            {"La laïcité\n\nDéfinition\nPrincipe qui sépare l'État des religions.", "Qu'est-ce que la laïcité ?", "Principe qui sépare l'État des religions"},
 	})
@@ -104,6 +105,10 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		"abbreviated century":    {"XIe s. : Première croisade", "De quand date la première croisade ?", "XIe siècle"},
 		"gender of a participle": {"Les Omeyyades sont renversés en 750.", "En quelle année les Omeyyades sont-ils renversés ?", "en 750"},
 		"lead that refers back":  {"Face à cette crise, Louis XVI convoque Necker en 1788.", "En quelle année Louis XVI convoque-t-il Necker ?", "en 1788"},
+		"appointment":            {"Le 30 janvier 1933, Hitler est nommé chancelier.", "À quelle date Hitler est-il nommé chancelier ?", "le 30 janvier 1933"},
+		"identity": {
+			"Adolf Hitler est un ancien soldat autrichien décoré.", "Que faut-il retenir sur Adolf Hitler ?", "Adolf Hitler est un ancien soldat autrichien décoré",
+		},
 		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
 		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
 		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
@@ -192,6 +197,8 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"numbers":                "100 → 120",
 		"lasting state":          "En 1788, le budget est en déficit.",
 		"end of a range":         "Constantinople est, du VIe au XIIIe siècle, très riche.",
+		"unnamed subject":        "En 2018, l'entreprise inaugure une usine à Toulouse.",
+		"dialogue":               "Claude Lévi-Strauss - On a longtemps pensé que l'outil faisait l'homme.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)

@@ -155,7 +155,8 @@ func (reader *extractor) rankGapAnswer(phrase grammar.NounPhrase, isExplained bo
 			!grammar.PersonNouns.HasNoun(phrase.Core):
 		return LowPriority, true
 	}
-	return ReservePriority, usage.isRecurrent() && isCompound || isExplained && isDefinite && (phrase.IsProper || usage.isPlainNoun())
+	return ReservePriority, usage.isRecurrent() && (isCompound || isDefinite && usage.isPlainNoun() && abstractNounPattern.MatchString(phrase.Core)) ||
+		isExplained && isDefinite && (phrase.IsProper || usage.isPlainNoun())
 }
 
 var (

@@ -112,7 +112,7 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	isFragment := !isClause || !grammar.GetFirstToken(sentence).IsDeterminer() &&
 		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(sentence))
 	isBox := section.ParentHeading != "" || section.Rubric == outline.DefinitionRubric
-	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord()
+	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord() || strings.HasPrefix(sentence, "Un")
 	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
 	isSummary := reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))
 	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {

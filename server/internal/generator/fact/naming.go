@@ -21,7 +21,7 @@ var (
 	// explicit enough for any name.
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela|` + namingExpression + `) ?` + namedTermExpression),
-		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelée?s?|nommée?s?)) ` + namedTermExpression),
+		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?) ` + namedTermExpression),
 		regexp.MustCompile(`^(.+?)(?: :|,) (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.

@@ -11,15 +11,12 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
 	if person, isPerson := matchSubjectPerson(label); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
-		if clause, isClause := grammar.ParseClause(content); isClause && !clause.HasPronounSubject() && person.Field == grammar.PhilosopherField &&
+		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
 			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
 			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", getContextTopic(reader.title)
 		}
-		// A longer line after a name is that person's turn in a dialogue.
-		const maxSummaryWordCount = 14
-		return found, found.Kind == Thesis || !grammar.HasFiniteVerb(content) || person.Field != grammar.PhilosopherField ||
-			grammar.CountWords(content) <= maxSummaryWordCount
+		return found, true
 	}
 	const maxFragmentWordCount = 5
 	isFragment := grammar.GetFirstToken(content).IsPreposition() && grammar.CountWords(content) <= maxFragmentWordCount
@@ -68,4 +65,19 @@ func (reader *extractor) formatTopic(label string) string {
 		return grammar.PrependWord(definite, core)
 	}
 	return topic
+}
+
+// extractIdentity reads a sentence that says what a name is: "Airbus est un constructeur européen".
+func (*extractor) extractIdentity(current statement) (Fact, bool) {
+	const minAttributeStemCount = 4
+	clause := current.clause
+	attribute := cutAtClause(cutSecondClause(clause))
+	isIdentifying := recordPattern.MatchString(attribute) || indefiniteOpeningPattern.MatchString(attribute) &&
+		!superlativePattern.MatchString(attribute) && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(attribute))
+	found := Fact{
+		Kind: Note, Term: clause.Subject, Question: "Que faut-il retenir sur " + clause.Subject + " ?", Priority: MediumPriority,
+		Answer: clause.Subject + " " + clause.Verb + " " + attribute,
+	}
+	return found, current.hasClause && current.isSelfContained && clause.HasCopula() && clause.Clitics == "" && clause.Lead == "" &&
+		grammar.GetFirstToken(clause.Subject).IsCapitalized() && isIdentifying && len(grammar.ListStems(attribute)) >= minAttributeStemCount
 }

@@ -33,7 +33,7 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
 	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
-		isDebateMove(clause) {
+		isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()

@@ -45,6 +45,7 @@ var sentenceRules = []sentenceRule{
 	(*extractor).extractEvent,
 	(*extractor).extractCause,
 	(*extractor).extractDateGap,
+	(*extractor).extractIdentity,
 	(*extractor).extractActor,
 	(*extractor).extractRelation,
 	(*extractor).extractRule,

@@ -80,7 +80,7 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 		if header[0] == "" {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		return found, isTerm(term) && reader.isAskableLabel(term) && !strings.Contains(found.Answer, " ?")
+		return found, isTerm(term) && !digitPattern.MatchString(term) && reader.isAskableLabel(term) && !strings.Contains(found.Answer, " ?")
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
 	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {

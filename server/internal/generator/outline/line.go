@@ -36,7 +36,7 @@ var markerPatterns = []struct {
 	{headingMarker, regexp.MustCompile(`^(?:#+|[IVX]+ ?[-./)]|[A-H] ?[./)]|[A-H] -|\d+(?:\.\d+)+\.?)\s+`)},
 	{headingMarker, regexp.MustCompile(`^(?i:chapitre|module|thème|partie|leçon|séance|séquence|document|doc\.?|activité) ?(?:n° ?)?[\dIVX][\d.]* ?[-:.]\s*`)},
 	{numberMarker, regexp.MustCompile(`^(?:\d{1,2}(?:\.|°?\)|°|/)|\d{1,2} -|[a-h][.)])\s+(?:\pL|[«"])`)},
-	{bulletMarker, regexp.MustCompile(`^(?:[-*>]\s+|[•●○◦▪■□►▶➢➤➔➡→⇒✓✔·]\s*|[-=]>\s*)`)},
+	{bulletMarker, regexp.MustCompile(`^(?:[-*>]\s+|\[\d+\]\s+|[•●○◦▪■□►▶➢➤➔➡→⇒✓✔·]\s*|[-=]>\s*)`)},
 }
 
 func parseLine(text string) line {

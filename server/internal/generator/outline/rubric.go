@@ -36,7 +36,7 @@ var rubricPatterns = []struct {
 		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
 		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
-		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|contenu disciplinaire|cours|le cours|transition|notations?|astuce|portrait|biographie|focus|zoom|point \w+|` +
+		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|contenu disciplinaire|cours|le cours|transition|notations?|notes|astuce|portrait|biographie|focus|zoom|point \w+|` +
 		`(?:dates?|reperes?|personnages?|chiffres?)(?:[- ](?:cles?|chronologiques?|importante?s?|a retenir))?|chronologie)$`)},
 }
 

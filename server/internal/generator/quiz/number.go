@@ -21,7 +21,8 @@ func (writer *Writer) listWrongDates(current fact.Fact) []string {
 	var candidates []candidate
 	for _, other := range writer.factsByKind[fact.Event] {
 		yearGap := math.Abs(float64(other.Date.Year - answer.Year))
-		isAlike := other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap
+		isAlike := other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap &&
+			twoDayPattern.MatchString(other.Date.Text) == twoDayPattern.MatchString(answer.Text)
 		if isAlike && other.Date.Compare(answer) != 0 && !strings.Contains(current.Source+current.Question, other.Date.Text) &&
 			!grammar.SharesStem(other.Term, current.Term) {
 			candidates = append(candidates, candidate{text: other.Date.Text, distance: yearGap / maxYearGap})
@@ -38,6 +39,7 @@ func (writer *Writer) listWrongDates(current fact.Fact) []string {
 var (
 	yearPattern    = regexp.MustCompile(`\d{1,3}(?: \d{3})+\b|\d{3,5}|(?:^| )-\d{2}(?: \d{3})*\b|\d+ a(?:v[^r]|p)`)
 	integerPattern = regexp.MustCompile(`\d+(?: \d{3})*`)
+	twoDayPattern  = regexp.MustCompile(`^\d{1,2}(?:-| et )`)
 	centuryPattern = regexp.MustCompile(`^[IVX]+e`)
 )
 

@@ -40,7 +40,7 @@ func TestWrongDatesHaveTheFormOfTheRightOne(t *testing.T) {
 }
 
 func TestTwoDayDateKeepsItsDays(t *testing.T) {
-	question := writeFirstQuestion(t, "Histoire", "9-10 novembre 1938 : Nuit de cristal")
+	question := writeFirstQuestion(t, "Histoire", "9-10 novembre 1938 : Nuit de cristal\n23 mars 1933 : Loi des pleins pouvoirs")
 
 	assertOptionsMatch(t, question, `^9-10 novembre 19\d\d$`)
 }

@@ -112,7 +112,7 @@ func formatMeaning(meaning string) string {
 // draftLabelQuestion gives a note and asks for its label among those of the same table or list.
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" ||
-		strings.Contains(current.Question, "exemple") || current.Priority <= fact.LowPriority ||
+		strings.Contains(current.Question, "exemple") || current.Term == strings.ToUpper(current.Term) || current.Priority <= fact.LowPriority ||
 		!grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
 		return draft{}
 	}
