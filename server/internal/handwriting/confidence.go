@@ -9,10 +9,10 @@ import (
 
 // Coefficients of a logistic regression of "the word is right", fitted on the validation lines.
 const (
-	confidenceIntercept = -0.1
+	confidenceIntercept = -0.15
 	posteriorWeight     = 0.6
-	unknownWordWeight   = -1.6
-	digitWeight         = -1.15
+	unknownWordWeight   = -1.7
+	digitWeight         = -1.5
 )
 
 // minRivalShare keeps the log-odds of the posterior finite.
