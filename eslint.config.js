@@ -33,6 +33,14 @@ module.exports = defineConfig([
     files: ['{app,components,constants,contexts,hooks,lib}/**', 'index.tsx', 'start-app.tsx'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: a double tap pushes twice.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -17,13 +17,14 @@ import { useServices } from './services-context';
 const AuthContext = createContext<AuthSession | null>(null);
 
 export function AuthProvider({ children }: { children: ReactNode }): ReactElement {
-  const { httpClient, tokenStore } = useServices();
+  const { httpClient, tokenStore, fileStore } = useServices();
   const [session] = useState(
     () =>
       new AuthSession({
         httpClient,
         tokenStore,
         storage: AsyncStorage,
+        relocateUri: fileStore.relocateUri,
         createId: randomUUID,
         getCurrentTime: () => new Date(),
       }),

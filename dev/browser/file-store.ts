@@ -16,6 +16,7 @@ function toDataUri(blob: Blob): Promise<string> {
 /** A persisted file is a data URI, which lives and dies with the draft that holds it. */
 export const browserFileStore: FileStore = {
   persistFile: async (_accountId, temporaryUri) => toDataUri(await readBlob(temporaryUri)),
+  relocateUri: (text) => text,
   deleteFile: () => Promise.resolve(),
   deleteAccountFiles: () => Promise.resolve(),
   getByteCount: async (uri) => (await readBlob(uri)).size,

@@ -17,7 +17,7 @@ export type AuthState =
 
 export type AuthSessionDependencies = Pick<
   AccountStoreOptions,
-  'httpClient' | 'storage' | 'createId' | 'getCurrentTime'
+  'httpClient' | 'storage' | 'createId' | 'getCurrentTime' | 'relocateUri'
 > & { tokenStore: TokenStore };
 
 /** Which account is open on this phone. */

@@ -8,6 +8,8 @@ export type LocalFile = { uri: string; name: string; mimeType: string };
 export type FileStore = {
   /** Copies a temporary file to the account's directory, where it survives restarts. */
   persistFile(accountId: string, temporaryUri: string): Promise<string>;
+  /** Returns where a persisted file is now, since an iOS update moves it. Other text is unchanged. */
+  relocateUri(text: string): string;
   deleteFile(uri: string): Promise<void>;
   deleteAccountFiles(accountId: string): Promise<void>;
   getByteCount(uri: string): Promise<number>;
@@ -16,6 +18,8 @@ export type FileStore = {
   /** Opens the share sheet on a new JSON file. */
   shareJsonFile(name: string, json: string): Promise<void>;
 };
+
+const PERSISTED_URI_PATTERN = /^file:\/\/.*\/accounts\/([\w-]+)\/([\w.-]+)$/;
 
 function getAccountDirectory(accountId: string): Directory {
   return new Directory(Paths.document, 'accounts', accountId);
@@ -29,6 +33,11 @@ export const deviceFileStore: FileStore = {
     const destination = new File(directory, `${randomUUID()}${source.extension}`);
     source.copy(destination);
     return destination.uri;
+  },
+
+  relocateUri(text) {
+    const [, accountId, fileName] = PERSISTED_URI_PATTERN.exec(text) ?? [];
+    return accountId && fileName ? new File(getAccountDirectory(accountId), fileName).uri : text;
   },
 
   async deleteFile(uri) {

@@ -17,10 +17,14 @@ export class AccountStorage {
     this.keyPrefix = `${accountId}/${area}/`;
   }
 
-  async readAll(): Promise<Map<string, unknown>> {
+  /** `reviver` is that of `JSON.parse`. */
+  async readAll(reviver?: (key: string, value: unknown) => unknown): Promise<Map<string, unknown>> {
     const entries = await this.storage.multiGet(await this.listKeys());
     return new Map(
-      entries.map(([key, json]) => [key.slice(this.keyPrefix.length), JSON.parse(json ?? 'null')]),
+      entries.map(([key, json]) => [
+        key.slice(this.keyPrefix.length),
+        JSON.parse(json ?? 'null', reviver),
+      ]),
     );
   }
 

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { ApiClient } from '@/lib/api/api-client';
+import type { FileStore } from '@/lib/device/file-store';
 import type { Credentials } from '@/lib/device/token-store';
 
 import { AccountStorage, type KeyValueStorage } from './account-storage';
@@ -18,6 +19,7 @@ export type AccountStoreOptions = {
   createId: () => string;
   getCurrentTime: () => Date;
   onUnauthorized: () => void;
+  relocateUri?: FileStore['relocateUri'];
 };
 
 /** Everything that the phone holds for one signed-in account. */
@@ -60,7 +62,7 @@ export async function openAccountStore(options: AccountStoreOptions): Promise<Ac
   const cache = new CollectionCache(api, queryClient, cacheStorage);
   const editQueue = new EditQueue({ ...options, api, cache, storage: queueStorage });
   const drafts = new DraftStore(draftStorage);
-  await Promise.all([cache.restore(), editQueue.restore(), drafts.restore()]);
+  await Promise.all([cache.restore(), editQueue.restore(), drafts.restore(options.relocateUri)]);
 
   return {
     accountId,

@@ -7,8 +7,11 @@ export class DraftStore {
 
   constructor(private readonly storage: AccountStorage) {}
 
-  async restore(): Promise<void> {
-    this.drafts = await this.storage.readAll();
+  /** `relocateUri` updates the URIs of the drafts' photos. */
+  async restore(relocateUri = (text: string): string => text): Promise<void> {
+    this.drafts = await this.storage.readAll((_key, value) =>
+      typeof value === 'string' ? relocateUri(value) : value,
+    );
   }
 
   getDraft<Draft>(name: string): Draft | undefined {

@@ -27,6 +27,7 @@ export function createMemoryTokenStore(credentials: Credentials | null = null): 
 export function createReadOnlyFileStore(): FileStore {
   return {
     persistFile: async (_accountId, uri) => uri,
+    relocateUri: (text) => text,
     deleteFile: jest.fn(async () => undefined),
     deleteAccountFiles: jest.fn(async () => undefined),
     shareJsonFile: jest.fn(async () => undefined),
