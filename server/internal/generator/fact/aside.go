@@ -111,7 +111,7 @@ func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
 		!grammar.GetFirstToken(meaning).IsCapitalized() &&
 		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
 	isSubjectGloss := opening == "" && strings.HasPrefix(phrase.Article, "l") && !phrase.IsProper && describedNounPattern.MatchString(meaning)
-	isExplained := (isCategory || isSubjectGloss || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning))
+	isExplained := (isCategory || isSubjectGloss || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning) && !grammar.GetFirstToken(meaning).IsDeterminer())
 	return reader.newDefinition(term, meaning), isExplained && isGlossable(phrase, opening) ||
 		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) &&
 			!strings.ContainsAny(meaning, "0123456789")

@@ -57,7 +57,7 @@ var topicHeadingPattern = regexp.MustCompile(`^L(?:[ea]s? |')|^\S+ .*\p{Lu}`)
 // chooseContext returns "" when the question already says what the heading or the title would.
 func (reader *extractor) chooseContext(current Fact) string {
 	topics := []string{getContextTopic(reader.title)}
-	if heading := getContextTopic(current.Heading); topicHeadingPattern.MatchString(heading) {
+	if heading := getContextTopic(current.Heading); topicHeadingPattern.MatchString(heading) || grammar.SharesStem(heading, reader.title) {
 		topics = slices.Insert(topics, 0, heading)
 	}
 	for _, topic := range topics {
@@ -79,9 +79,9 @@ var commonNamePattern = regexp.MustCompile(`France|Français|Europe|États?[ ?]`
 
 // isAnchored reports whether a question names something that sets it apart from those of other lessons.
 func (reader *extractor) isAnchored(current Fact) bool {
-	const minSelfExplanatoryStemCount = 9
+	const minSelfExplanatoryStemCount = 8
 	isNamedEvent := current.Kind == Event && current.GapSentence == "" && !grammar.HasFiniteVerb(current.Term)
-	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) || len(grammar.ListStems(current.Question)) >= minSelfExplanatoryStemCount {
+	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) || len(grammar.ListStems(cmp.Or(current.GapSentence, current.Question))) >= minSelfExplanatoryStemCount {
 		return true
 	}
 	return slices.ContainsFunc(grammar.FindNounPhrases(current.Question), func(phrase grammar.NounPhrase) bool {

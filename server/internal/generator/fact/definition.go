@@ -13,6 +13,8 @@ const (
 	minMeaningWordCount = 3
 	// maxCardLength, in bytes, is the answer and detail past which the detail is left out.
 	maxCardLength = 300
+	// maxFollowedCardLength, in bytes, bounds both sides of a card that also shows the next sentence.
+	maxFollowedCardLength = 360
 )
 
 // wrapperPattern matches the words that only introduce a term: "le mot", "un processus de".
@@ -66,6 +68,18 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 // withDetail adds detail to found when both fit a card.
 func withDetail(found Fact, detail string) Fact {
 	if len(found.Answer)+len(detail) <= maxCardLength {
+		found.Detail = detail
+	}
+	return found
+}
+
+// withFollowUp shows under the answer of found the next sentence, which has no card of its own.
+func withFollowUp(found Fact, sentence string) Fact {
+	if strings.Contains(found.Detail, sentence) {
+		return found
+	}
+	detail := strings.TrimSpace(found.Detail + " " + sentence)
+	if len(found.Question)+len(found.Answer)+len(detail) <= maxFollowedCardLength {
 		found.Detail = detail
 	}
 	return found
@@ -183,7 +197,7 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	if _, isPerson := matchSubjectPerson(subject); isPerson {
 		return grammar.PersonNouns[head]
 	}
-	isAnnounced := reader.section.Rubric == outline.DefinitionRubric || getPhraseKey(subject) == getPhraseKey(reader.section.Heading)
+	isAnnounced := reader.section.Rubric == outline.DefinitionRubric || getPhraseKey(subject) == getPhraseKey(definitionQuestionPattern.ReplaceAllString(reader.section.Heading, "$1"))
 	isJudgement := grammar.EvaluationNouns.HasNoun(head) || grammar.EvaluationNouns[grammar.GetFirstToken(attributeCore).Lower]
 	isGeneric := subjectArticle == "un" || subjectArticle == "une"
 	subjectHead := grammar.GetHeadNoun(subject)

@@ -109,6 +109,8 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		"identity": {
 			"Adolf Hitler est un ancien soldat autrichien décoré.", "Que faut-il retenir sur Adolf Hitler ?", "Adolf Hitler est un ancien soldat autrichien décoré",
 		},
+		"qualification":          {"Les Égyptiens sont polythéistes : ils croient en plusieurs dieux.", "Que veut dire « les Égyptiens sont polythéistes » ?", "ils croient en plusieurs dieux"},
+		"approximate year":       {"~2500 av. J.-C. : Construction des pyramides", "De quand date la construction des pyramides ?", "vers 2500 av. J.-C."},
 		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
 		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
 		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
@@ -242,6 +244,12 @@ func TestThemeSentencesNameTheirSubject(t *testing.T) {
 
 	require.Len(t, themes, 1)
 	assert.Equal(t, []string{"Colbert crée des manufactures royales.", "Vauban fortifie les frontières du Nord."}, themes[0].Sentences[1:])
+}
+
+func TestSentenceThatRefersBackIsShownUnderThePreviousAnswer(t *testing.T) {
+	facts := fact.Analyze(generator.Lesson{Text: "En 1598, Henri IV signe l'édit de Nantes. Ce texte apaise les esprits."}).Facts
+
+	assert.Equal(t, "Ce texte apaise les esprits.", facts[0].Detail)
 }
 
 func TestFullAnswerToACauseIsASentence(t *testing.T) {

@@ -28,7 +28,7 @@ func (reader *extractor) askForHeading() string {
 }
 
 var (
-	definitionQuestionPattern = regexp.MustCompile(`^Qu'est-ce qu(?:e |')(.+?) ?\?$`)
+	definitionQuestionPattern = regexp.MustCompile(`^Qu'est[- ]ce qu(?:e |')(.+?) ?\?$`)
 	theoremPattern            = regexp.MustCompile(`^(?i)(?:l[ea] )?((?:théorème|loi|principe|réciproque|propriété|règle|relation) d.+)$`)
 )
 

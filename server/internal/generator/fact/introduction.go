@@ -27,7 +27,7 @@ func readIntroducedName(current statement) (Fact, bool) {
 	}
 	// A long sentence identifies the name even when its subject refers back.
 	isIdentified := current.isSelfContained || len(grammar.ListStems(text)) > minClueStemCount &&
-		demonstrativePattern.MatchString(text) && grammar.IsSelfContained(demonstrativePattern.ReplaceAllString(text, "Le $1"))
+		grammar.IsSelfContained(demonstrativePattern.ReplaceAllString(text, "Le $1"))
 	if match == nil || !isIdentified {
 		return Fact{}, false
 	}
@@ -69,4 +69,17 @@ func (reader *extractor) readTrailingDefinition(current statement) (Fact, bool) 
 		(reader.vocabulary.getUsage(phrase).isNotion() || strings.Contains(phrase.Core, " de "))
 	return reader.newDefinition(formatWithArticle(phrase), meaning), isDescribed && isTechnical &&
 		!grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning)) && grammar.IsSelfContained("La chose est "+meaning)
+}
+
+// qualificationPattern captures a clause that ends with a technical adjective, then what the adjective means.
+var qualificationPattern = regexp.MustCompile(`^([^,:]+ (?:est|sont|devient|deviennent) \p{Ll}+(?:iste|aire|ade)s?) : ((?:ils?|elles?) .+)$`)
+
+// extractQualification reads "Les Égyptiens sont polythéistes : ils croient en plusieurs dieux".
+func (*extractor) extractQualification(current statement) (Fact, bool) {
+	match := qualificationPattern.FindStringSubmatch(current.text)
+	if match == nil {
+		return Fact{}, false
+	}
+	question := "Que veut dire " + grammar.Quote(grammar.Decapitalize(match[1])) + " ?"
+	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, current.isSelfContained
 }

@@ -38,6 +38,7 @@ var sentenceRules = []sentenceRule{
 	(*extractor).extractQuotation,
 	(*extractor).extractThesis,
 	(*extractor).extractDirectDefinition,
+	(*extractor).extractQualification,
 	(*extractor).extractInlineEnumeration,
 	(*extractor).extractProperty,
 	(*extractor).extractFormula,
@@ -59,6 +60,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 	var facts []Fact
 	var previous statement
 	var views viewTracker
+	previousFactIndex := -1
 	for index, sentence := range sentences {
 		if hypothesisPattern.MatchString(sentence) && !digitPattern.MatchString(sentence) {
 			reader.hypothesis = sentence
@@ -68,7 +70,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			continue
 		}
 		if len(sentence) > maxSentenceLength || !reader.isLessonStatement(sentence) {
-			previous = statement{}
+			previous, previousFactIndex = statement{}, -1
 			continue
 		}
 		current := prepareStatement(sentence, previous)
@@ -83,13 +85,22 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 		if len(sentenceFacts) > 0 && sentenceFacts[0].Kind == Definition {
 			current.definedTerm = sentenceFacts[0].Term
 		}
+		if len(sentenceFacts) == 0 && previousFactIndex >= 0 && followUpPattern.MatchString(sentence) {
+			facts[previousFactIndex] = withFollowUp(facts[previousFactIndex], sentence)
+		}
+		previousFactIndex = -1
+		if len(sentenceFacts) > 0 {
+			previousFactIndex = len(facts)
+		}
 		facts, previous = append(facts, sentenceFacts...), current
 	}
 	return facts
 }
 
 var (
-	hypothesisPattern   = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
+	hypothesisPattern = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
+	// followUpPattern matches a sentence about the one before. A personal pronoun may refer further back.
+	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est|Celui-ci|Celle-ci|Ceux-ci) .*\.$`)
 	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
 )
 

@@ -17,6 +17,8 @@ var (
 	aspectHeaders    = grammar.NewWordSet("type etape condition caracteristique critere domaine symbole valeur")
 	attributeHeaders = grammar.NewWordSet(`role fonction domaine caracteristique effet exemple date epoque periode evenement
 		debut fin auteur oeuvre unite symbole formule capitale lieu consequence these idee mode`)
+	// criterionHeaders title the first column of a table that compares its other columns.
+	criterionHeaders = grammar.NewWordSet("critere aspect")
 	// identifierPattern matches a column name of a database, whose rows are example data.
 	identifierPattern = regexp.MustCompile(`_|\p{Ll}\p{Lu}`)
 )
@@ -77,7 +79,7 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 	if len(row) > 2 && !isDated && !isHeaderIn(meaningHeaders, header[1]) {
 		term := grammar.RemoveAsides(row[0])
 		found := Fact{Kind: Note, Term: term, Question: reader.askForNote(term), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
-		if header[0] == "" {
+		if header[0] == "" || isHeaderIn(criterionHeaders, header[0]) {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
 		return found, isTerm(term) && !digitPattern.MatchString(term) && reader.isAskableLabel(term) && !strings.Contains(found.Answer, " ?")

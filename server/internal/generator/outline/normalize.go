@@ -20,16 +20,17 @@ var speller = strings.NewReplacer(
 )
 
 var (
-	spaceRunPattern      = regexp.MustCompile(` {2,}`)
-	tabPattern           = regexp.MustCompile(` *\t *`)
-	centuryPattern       = regexp.MustCompile(`\b([IVX]+e) s\.([\t),]| [^\p{Lu}])`)
-	gluedMarkPattern     = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
-	gluedAsidePattern    = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
-	gluedSentencePattern = regexp.MustCompile(`(\p{Ll}{3}\.)(\p{Lu}\p{Ll})`)
-	spacedMarkPattern    = regexp.MustCompile(`([\pL)]) ([,.])( |$)`)
-	openingQuotePattern  = regexp.MustCompile(`« ?`)
-	closingQuotePattern  = regexp.MustCompile(` ?»`)
-	markdownRulePattern  = regexp.MustCompile(`^[-|:= _*]{3,}$`)
+	spaceRunPattern        = regexp.MustCompile(` {2,}`)
+	tabPattern             = regexp.MustCompile(` *\t *`)
+	centuryPattern         = regexp.MustCompile(`\b([IVX]+e) s\.([\t),]| [^\p{Lu}])`)
+	approximateYearPattern = regexp.MustCompile(`~ ?(\d{3,4} av)`)
+	gluedMarkPattern       = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
+	gluedAsidePattern      = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
+	gluedSentencePattern   = regexp.MustCompile(`(\p{Ll}{3}\.)(\p{Lu}\p{Ll})`)
+	spacedMarkPattern      = regexp.MustCompile(`([\pL)]) ([,.])( |$)`)
+	openingQuotePattern    = regexp.MustCompile(`« ?`)
+	closingQuotePattern    = regexp.MustCompile(` ?»`)
+	markdownRulePattern    = regexp.MustCompile(`^[-|:= _*]{3,}$`)
 )
 
 // NormalizeText returns text on one line, spelt as Parse spells a lesson.
@@ -73,6 +74,7 @@ func normalizeLine(line string) string {
 	}
 	line = speller.Replace(line)
 	line = centuryPattern.ReplaceAllString(line, "$1 siècle$2")
+	line = approximateYearPattern.ReplaceAllString(line, "vers $1")
 	line = tabPattern.ReplaceAllString(line, "\t")
 	line = gluedMarkPattern.ReplaceAllString(line, "$1 $2$3")
 	line = gluedAsidePattern.ReplaceAllString(line, "$1 ($2")
