@@ -30,6 +30,11 @@ type extractor struct {
 	section      outline.Section
 	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
 	hypothesis string
+	// isPhilosophy reports a subject whose sentences often state an author's view.
+	isPhilosophy bool
+	// passages are the sentences read so far, and introducedKeys the keys of their topics.
+	passages       []passage
+	introducedKeys map[string]bool
 }
 
 // Analyze extracts the facts of lesson. Its time is linear in the length of the text.
@@ -40,6 +45,8 @@ func Analyze(lesson generator.Lesson) Analysis {
 		vocabulary:     indexVocabulary(sections),
 		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
+		introducedKeys: map[string]bool{},
+		isPhilosophy:   match.Name == "Philosophie" || match.Name == "",
 		isHumanities:   slices.Contains(humanitiesSubjects, match.Name),
 	}
 	if slices.Contains(languageSubjects, match.Name) {
@@ -57,9 +64,10 @@ func Analyze(lesson generator.Lesson) Analysis {
 		}
 	}
 	reader.vocabulary.markDefinedTerms(facts)
+	facts = reader.addTopicFacts(reader.chooseGaps(removeFalseTranslations(facts)))
 	return Analysis{
 		Title:      reader.title,
-		Facts:      reader.assignContexts(removeFlawedFacts(reader.chooseGaps(removeFalseTranslations(facts)))),
+		Facts:      reader.assignContexts(removeFlawedFacts(facts)),
 		KeyPhrases: reader.vocabulary.listKeyPhrases(),
 		People:     reader.vocabulary.people,
 		Language:   reader.language,

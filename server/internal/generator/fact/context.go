@@ -104,6 +104,9 @@ func (current Fact) PrependContext(question string) string {
 // maxViewSentenceCount is how many sentences after a philosopher's name still report that philosopher's view.
 const maxViewSentenceCount = 2
 
+// otherViewPattern matches a sentence that turns to a school of thought.
+var otherViewPattern = regexp.MustCompile(`^(?:Pour|Selon|Chez) les |^L(?:e |')\pL+isme `)
+
 // viewTracker follows, along a paragraph, whose view its sentences report.
 type viewTracker struct {
 	author         string
@@ -118,6 +121,9 @@ func (tracker *viewTracker) attribute(current statement, facts []Fact) {
 			*tracker = viewTracker{author: person.Name, remainingCount: maxViewSentenceCount}
 		}
 		return
+	}
+	if otherViewPattern.MatchString(current.text) {
+		*tracker = viewTracker{}
 	}
 	if tracker.remainingCount == 0 {
 		return

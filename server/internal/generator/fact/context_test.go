@@ -63,3 +63,9 @@ func TestMeaningThatAnAuthorGivesIsAttributed(t *testing.T) {
 
 	assert.Equal(t, "La pensée d'Aristote : qu'est-ce que la vertu ?", question)
 }
+
+func TestSchoolOfThoughtIsNotAttributedToThePhilosopherBeforeIt(t *testing.T) {
+	question := formatLastQuestion("", "Platon compare le désir à un tonneau. Pour les stoïciens, la liberté consiste à accepter le destin.")
+
+	assert.NotContains(t, question, "Platon")
+}

@@ -132,7 +132,7 @@ func formatSynonyms(synonyms string) string { return "On dit aussi : " + synonym
 func cutAtClause(text string) string { return grammar.SplitOutsideNesting(text, clauseSeparators)[0] }
 
 // scopeLeadPattern matches an opening phrase that leaves a definition true: "En économie,".
-var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour les |(?:Invent|Cré|Apparu|Né)\pL* )`)
+var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour l(?:es |'\pL+$|e \p{Ll}+$)|(?:Invent|Cré|Apparu|Né)\pL* )`)
 
 func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {

@@ -17,6 +17,8 @@ const (
 	Definition Kind = iota
 	// Note: Answer is what the lesson says under the label Term, without defining it.
 	Note
+	// Topic: Answer is the sentence that introduces Term.
+	Topic
 	// Event: Answer is the Date of the event Term.
 	Event
 	// Actor: Answer is the name of the Person who acts.

@@ -113,7 +113,8 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(sentence))
 	isBox := section.ParentHeading != "" || section.Rubric == outline.DefinitionRubric
 	startsWithNoun := grammar.GetFirstToken(sentence).IsContentWord() || strings.HasPrefix(sentence, "Un")
-	isGloss := isFragment && startsWithNoun && !grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
+	isGloss := isFragment && startsWithNoun && (isBox || reader.isShortSection() || !strings.Contains(sentence, " qui ")) &&
+		!grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
 	isSummary := reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))
 	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {
 		found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: ReservePriority}

@@ -19,7 +19,7 @@ var causeMarkers = []struct {
 }
 
 // degreePattern matches a clause in which "pour" introduces a consequence rather than an aim.
-var degreePattern = regexp.MustCompile(`\b(?:trop|assez|suffi\pL+|nécessaires?|essentiel\pL*|indispensables?|faut|connue?s?|utiles?|difficultés?|moyens?|exemples?)(?: |$)`)
+var degreePattern = regexp.MustCompile(`\b(?:trop|assez|consisten?t?|suffi\pL+|nécessaires?|essentiel\pL*|indispensables?|faut|connue?s?|utiles?|difficultés?|moyens?|exemples?)(?: |$)`)
 
 // processNounPattern matches a subject that has no aim.
 var processNounPattern = regexp.MustCompile(`isation$`)

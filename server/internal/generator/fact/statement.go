@@ -81,7 +81,10 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			current.next = sentences[index+1]
 		}
 		sentenceFacts := reader.applyRules(current)
-		views.attribute(current, sentenceFacts)
+		reader.recordPassage(current, previous)
+		if reader.isPhilosophy {
+			views.attribute(current, sentenceFacts)
+		}
 		if len(sentenceFacts) > 0 && sentenceFacts[0].Kind == Definition {
 			current.definedTerm = sentenceFacts[0].Term
 		}

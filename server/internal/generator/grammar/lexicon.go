@@ -93,3 +93,8 @@ var (
 	// PersonNouns are titles and occupations.
 	PersonNouns = NewWordSet(nounSections["people"])
 )
+
+// IsCommonNoun reports whether the lexicon lists noun, which holds the everyday nouns of lessons.
+func IsCommonNoun(noun string) bool {
+	return masculineNouns.HasNoun(noun) || feminineNouns.HasNoun(noun) || CategoryNouns.HasNoun(noun) || PersonNouns.HasNoun(noun)
+}

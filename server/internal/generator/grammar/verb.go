@@ -110,10 +110,14 @@ var verbComplementOpeners = NewWordSet("que qu' partie face appel référence al
 
 func isHomographUsedAsVerb(token, next Token) bool {
 	isObjectNext := next.IsDeterminer() && (!next.IsPreposition() || token.Text == "fait")
-	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && IsInfinitive(next) ||
+	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && (IsInfinitive(next) || next.IsNumber() || next.Lower == "environ") ||
+		token.Text == "interdit" && (next.Lower == "de" || next.Lower == "d'") ||
 		(token.Text == "part" || token.Text == "sort") && (next.Lower == "en" || next.Lower == "pour" || next.Lower == "vers") ||
 		token.Text == "conduit" && next.IsPreposition() && next.Lower != "par"
 }
+
+// derivedVerbPattern matches the endings that no noun or adjective has: "purifie", "diabolisent".
+var derivedVerbPattern = regexp.MustCompile(`\pL{2}(?:ifie|ifient|alise|isent)$`)
 
 // isUnlistedVerb recognises a verb that the lexicon lacks by the pronoun before it or by its ending.
 func isUnlistedVerb(token, previous, next Token) bool {
@@ -127,6 +131,9 @@ func isUnlistedVerb(token, previous, next Token) bool {
 	if previous.Lower == "et" && directObjectArticles[next.Lower] {
 		isInfinitive := strings.HasSuffix(token.Text, "uire") || strings.HasSuffix(token.Text, "dre")
 		return strings.HasSuffix(token.Text, "e") && !isInfinitive || strings.HasSuffix(token.Text, "ent")
+	}
+	if previous.IsContentWord() && derivedVerbPattern.MatchString(token.Text) {
+		return true
 	}
 	isPluralEnding := strings.HasSuffix(token.Text, "ent") && !strings.HasSuffix(token.Text, "ment")
 	return isPluralEnding && previous.IsContentWord() && strings.HasSuffix(previous.Text, "s") && next.IsDeterminer()

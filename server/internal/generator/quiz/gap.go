@@ -57,6 +57,9 @@ func addDefiniteArticle(phrase grammar.NounPhrase) (string, bool) {
 	return grammar.PrependWord(article, phrase.Core), article != ""
 }
 
+// isBroaderTerm reports whether phrase starts answer, as "socialisation" does "socialisation primaire", and so fits its gap too.
+func isBroaderTerm(phrase, answer string) bool { return strings.HasPrefix(answer, phrase+" ") }
+
 // listWrongPhrases returns the key phrases that fit the gap, as format writes them. Only a defined term may be in its sentence.
 func (writer *Writer) listWrongPhrases(current fact.Fact, format func(grammar.NounPhrase) (string, bool)) []string {
 	answer := current.Phrase
@@ -66,7 +69,7 @@ func (writer *Writer) listWrongPhrases(current fact.Fact, format func(grammar.No
 		text, isFitting := format(phrase.NounPhrase)
 		ratio := computeLengthRatio(answer.Core, phrase.Core)
 		if !isFitting || phrase.Agreement.IsPlural != answer.Agreement.IsPlural || isName(phrase.Core) != isName(answer.Core) ||
-			ratio > maxLengthRatio {
+			ratio > maxLengthRatio || isBroaderTerm(phrase.Core, answer.Core) {
 			continue
 		}
 		// Only a definition shows that two phrases with one head exclude each other.

@@ -37,7 +37,7 @@ func writeAlternatingExercises(analysis fact.Analysis, seriesLength int, random 
 	exercisesByType := [][]generator.Exercise{
 		writeSeries(analysis.FilterByKind(fact.Definition), seriesLength, maxSeriesCount, writeDefinitionExercise),
 		writeChronologyExercises(analysis.FilterByKind(fact.Event), random),
-		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation, fact.Topic), seriesLength, maxSeriesCount, writeQuestionExercise),
 		writeTranslationExercises(analysis, random),
 		writeOrderingExercises(analysis.FilterByKind(fact.Procedure), random),
 		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Figure, fact.Note), seriesLength, maxSeriesCount, writeQuestionExercise),

@@ -33,8 +33,8 @@ const (
 	// maxCardCount is what a student can learn for one test. Vocabulary lists may exceed it.
 	maxCardCount = 60
 	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to lowCardTarget.
-	wordsPerCard  = 35
-	lowCardTarget = 14
+	wordsPerCard  = 28
+	lowCardTarget = 18
 	// Reserve facts only fill it up to minCardTarget.
 	minCardTarget = 10
 )

@@ -1,0 +1,67 @@
+package fact_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+)
+
+func listTopics(text string) []fact.Fact {
+	return fact.Analyze(generator.Lesson{Subject: "Histoire", Title: "L'âge industriel", Text: text}).FilterByKind(fact.Topic)
+}
+
+func TestSentenceThatIntroducesANotionAnswersForIt(t *testing.T) {
+	const sentence = "Un oligopole réunit un petit nombre de vendeurs face à de nombreux acheteurs."
+
+	topic := listTopics(sentence)[0]
+
+	assert.Equal(t, "L'âge industriel : que faut-il retenir sur l'oligopole ?", topic.PrependContext(topic.Question))
+	assert.Equal(t, sentence, topic.FormatAnswer())
+}
+
+func TestDoctrineIsATopicWhereverItStands(t *testing.T) {
+	topics := listTopics("Certains patrons pratiquent le paternalisme en offrant des logements à leurs ouvriers.")
+
+	assert.Equal(t, "le paternalisme", topics[0].Term)
+}
+
+func TestOnlyTheFirstSentenceAboutATopicGetsACard(t *testing.T) {
+	topics := listTopics("Un oligopole réunit quelques vendeurs face à de nombreux acheteurs. Un oligopole surveille sans cesse les tarifs de la concurrence.")
+
+	assert.Len(t, topics, 1)
+}
+
+func TestDefinedTermIsNotAlsoATopic(t *testing.T) {
+	assert.Empty(t, listTopics("Un oligopole est un marché dominé par quelques vendeurs. Un oligopole réunit souvent les opérateurs de téléphonie mobile."))
+}
+
+func TestEverydayNounIsNotATopic(t *testing.T) {
+	assert.Empty(t, listTopics("La ville abrite les sièges de grandes entreprises électroniques."))
+}
+
+func TestSentenceThatOnlyRatesItsSubjectIsNotATopic(t *testing.T) {
+	assert.Empty(t, listTopics("La sédentarisation s'accompagne d'innovations techniques majeures."))
+}
+
+func TestHistoryIsNotAttributedToAPhilosopherNamedBefore(t *testing.T) {
+	text := "Karl Marx publie un manifeste en 1848. En France, les ouvriers obtiennent le droit de grève en 1864."
+
+	for _, found := range fact.Analyze(generator.Lesson{Subject: "Histoire", Text: text}).Facts {
+		assert.NotContains(t, found.Context, "Marx")
+	}
+}
+
+func TestSubjectWithAComplementIsATopic(t *testing.T) {
+	topics := listTopics("La diagonale des faibles densités traverse le pays des Ardennes aux Landes.")
+
+	assert.Equal(t, "la diagonale des faibles densités", topics[0].Term)
+}
+
+func TestSentenceThatLeansOnThePreviousOneIsShownAfterIt(t *testing.T) {
+	const text = "Des citadins partent vivre dans les campagnes. Le télétravail favorise leur arrivée dans les villages isolés."
+
+	assert.Equal(t, text, listTopics(text)[0].FormatAnswer())
+}
