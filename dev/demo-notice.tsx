@@ -2,7 +2,6 @@ import { Notice } from '@/components/ui/notice';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType, ReactElement } from 'react';
 
-
 /** Returns a label that shows once the dev server has said that its results are fixed ones. */
 export function createDemoNotice(httpClient: AxiosInstance): ComponentType {
   let isDemoMode = false;

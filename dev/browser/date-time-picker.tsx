@@ -1,4 +1,3 @@
-
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { FONT_FAMILIES, RADII, SPACING } from '@/constants/theme';

@@ -1,7 +1,6 @@
 import type { Schema } from '@/lib/api/api-request';
 import { randomUUID } from 'node:crypto';
 
-
 import type { SeedAccount } from './create-account';
 import { PENDING_SHEET, PUBLISHED_SHEETS, REJECTED_SHEET, type DemoSheet } from './demo-sheets';
 

@@ -14,7 +14,7 @@ export function formatTestCountdown(dueDate: CalendarDate, today: CalendarDate):
   return i18n.t('chapter:testCountdown', { day: formatCountdown(dueDate, today) });
 }
 
-/** Returns the one thing that the student most needs to know about a chapter. */
+/** Returns the one status that the student most needs to know about a chapter. */
 export function formatChapterCaption(overview: ChapterOverview, today: CalendarDate): string {
   const { chapter, flashcards, dueCount, nextTest } = overview;
   if (chapter.status !== 'ready' && chapter.failure_code !== 'material_too_thin') {

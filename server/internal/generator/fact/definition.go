@@ -186,7 +186,7 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	if strings.HasPrefix(attribute, "ce qu") {
 		return subjectArticle != "" && !isVagueSubject(subject) && grammar.CountWords(subject) <= 2
 	}
-	// "Très" marks a judgement of one thing, and not the description of a kind.
+	// "Très" marks a judgement of one instance, and not the description of a kind.
 	if strings.HasPrefix(subjectArticle, "un") {
 		opening = strings.Replace(opening, " très", "", 1)
 	}

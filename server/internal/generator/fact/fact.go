@@ -45,7 +45,7 @@ const (
 	ForeignGap
 )
 
-// Fact is one thing to remember, with a French question that asks for it and stands alone.
+// Fact is one statement to remember, with a French question that asks for it and stands alone.
 type Fact struct {
 	Kind     Kind
 	Question string

@@ -49,7 +49,7 @@ var commentPattern = regexp.MustCompile(`^(?:jouen?t? (?:\S+ )?un rôle|\pL+[ei]
 func (reader *extractor) markGapCandidate(current statement) (Fact, bool) {
 	text, isUsable := selectGapSentence(current)
 	clause := current.clause
-	// What is denied of one thing, or said of some things, could be said of many others.
+	// What is denied of one subject, or said of an indefinite one, could be said of many others.
 	isAssertion := current.hasClause && !clause.IsNegative() && !indefiniteSubjectPattern.MatchString(clause.Subject) &&
 		!commentPattern.MatchString(clause.GetPredicate()) && !isDebateMove(clause)
 	return Fact{Kind: Gap, Question: text, Priority: LowPriority},
@@ -165,7 +165,7 @@ var (
 	nounOfNounPattern      = regexp.MustCompile(`^\p{Ll}+ d(?:e |')\p{Ll}+[^s]$`)
 	// attributePattern matches the words before a judgement: "le tourisme reste une…".
 	attributePattern = regexp.MustCompile(` (?:est|reste|devient) une? $`)
-	// recordPattern matches a phrase that only one thing can be.
+	// recordPattern matches a phrase that has a single referent.
 	recordPattern = regexp.MustCompile(`^(?:\S+ )?l(?:e|a|es) (?:premi|deuxi|(?:\S+ l(?:e|a|es) )?plus )`)
 	// nextItemPattern matches the comma and the article before an item of a list.
 	nextItemPattern = regexp.MustCompile(`, (?:l[ea]s? |l'|une? |des )$`)

@@ -40,7 +40,7 @@ var (
 	nameParticles       = NewWordSet("de d' du von van")
 	regnalNumberPattern = regexp.MustCompile(`^(?:[IVX]+|Ier|1er)$`)
 	romanOrdinalPattern = regexp.MustCompile(`^[IVX]+(?:e|er|re|ère|ème|è)$`)
-	// eponymOpeners come before a name that designates a thing: "le plan Marshall", "l'affaire Dreyfus".
+	// eponymOpeners come before a name that designates no person: "le plan Marshall", "l'affaire Dreyfus".
 	eponymOpeners = NewWordSet("plan loi lois affaire doctrine rue place musée lycée collège prix ligne code rapport à en")
 )
 
