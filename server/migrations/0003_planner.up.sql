@@ -26,7 +26,8 @@ CREATE TABLE planner_items (
     scanned_due_date date,
     created_at       timestamptz NOT NULL
 );
-CREATE INDEX planner_items_owner_due_idx ON planner_items (owner_id, due_date);
+-- The included columns let the sums by subject skip the table, over which a year of rows is spread.
+CREATE INDEX planner_items_owner_due_idx ON planner_items (owner_id, due_date) INCLUDE (id, subject, type, done);
 CREATE INDEX planner_items_chapter_idx ON planner_items (chapter_id) WHERE chapter_id IS NOT NULL;
 
 CREATE TABLE review_sessions (
@@ -38,6 +39,6 @@ CREATE TABLE review_sessions (
     -- A replaced session is hidden, and kept in case an offline phone has completed it.
     status       text NOT NULL CHECK (status IN ('planned', 'done', 'missed', 'replaced'))
 );
-CREATE INDEX review_sessions_owner_idx ON review_sessions (owner_id, status);
+CREATE INDEX review_sessions_owner_idx ON review_sessions (owner_id, status) INCLUDE (test_id);
 CREATE INDEX review_sessions_test_idx ON review_sessions (test_id);
 CREATE INDEX review_sessions_planned_idx ON review_sessions (scheduled_at) WHERE status = 'planned';

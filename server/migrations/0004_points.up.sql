@@ -10,7 +10,7 @@ CREATE TABLE point_events (
     created_at timestamptz NOT NULL,
     UNIQUE (owner_id, kind, item)
 );
-CREATE INDEX point_events_owner_day_idx ON point_events (owner_id, earned_on);
+CREATE INDEX point_events_owner_day_idx ON point_events (owner_id, earned_on) INCLUDE (subject, points);
 
 -- The sum of a student's events for each week, which the ranking reads.
 CREATE TABLE weekly_totals (

@@ -15,6 +15,8 @@ const (
 	queueLength = 50
 	// activeAuthor leaves out the content of accounts that await their purge.
 	activeAuthor = "author_id NOT IN (SELECT id FROM profiles WHERE deletion_requested_at IS NOT NULL)"
+	// reportedSheet uses an array, because PostgreSQL would turn IN into a scan of every sheet.
+	reportedSheet = "status = 'published' AND id = ANY (ARRAY(SELECT sheet_id FROM reports WHERE sheet_id IS NOT NULL))"
 )
 
 type queuedSheetRow struct {
@@ -36,7 +38,7 @@ func (h handlers) getQueue(c echo.Context) error {
 	err := errors.Join(
 		findSheets(db.Where("status = 'pending'"), &queue.PendingSheets),
 		db.Model(&model.Sheet{}).Select("count(*)").Where("status = 'pending' AND "+activeAuthor).Scan(&queue.PendingSheetCount).Error,
-		findSheets(db.Where("status = 'published' AND id IN (SELECT sheet_id FROM reports WHERE sheet_id IS NOT NULL)"), &queue.ReportedSheets),
+		findSheets(db.Where(reportedSheet), &queue.ReportedSheets),
 		findComments(db.Where("(reports > 0 OR hidden) AND hidden_at IS NULL").Order("created_at"), &queue.ReportedComments),
 		findComments(db.Where("hidden_at IS NOT NULL").Order("hidden_at DESC"), &queue.HiddenComments),
 		db.Model(&model.Profile{}).Where("suspended AND deletion_requested_at IS NULL").Order("display_name").Find(&queue.SuspendedAccounts).Error,
