@@ -52,9 +52,12 @@ export class AuthSession {
     );
   }
 
-  /** Stops sending edits when the app unmounts, as Android may do while its process lives on. */
+  /** Stops every timer when the app unmounts, as Android may do while its process lives on. */
   async suspend(): Promise<void> {
-    if (this.state.status === 'signedIn') await this.state.account.editQueue.close();
+    if (this.state.status !== 'signedIn') return;
+    const { editQueue, queryClient } = this.state.account;
+    await editQueue.close();
+    queryClient.clear();
   }
 
   async signIn(body: Schema<'LogInRequest'>): Promise<void> {
