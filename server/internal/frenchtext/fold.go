@@ -26,6 +26,10 @@ func Fold(text string) string {
 
 // FoldWords folds text and splits it into runs of letters and digits.
 func FoldWords(text string) []string {
+	// A lower-case ASCII word is already folded and needs no Unicode normalisation.
+	if text != "" && !strings.ContainsFunc(text, func(character rune) bool { return character < 'a' || character > 'z' }) {
+		return []string{text}
+	}
 	return strings.FieldsFunc(Fold(text), func(character rune) bool {
 		return !IsWordCharacter(character)
 	})

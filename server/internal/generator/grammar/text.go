@@ -115,7 +115,7 @@ func ListStems(text string) []string {
 		if !token.IsNumber() && (!token.IsContentWord() || auxiliaries[token.Lower]) {
 			continue
 		}
-		for _, word := range foldWords(token.Lower) {
+		for _, word := range frenchtext.FoldWords(token.Lower) {
 			if len(word) > len("les") {
 				word = strings.TrimSuffix(toSingular(word), "e")
 			}
@@ -123,14 +123,6 @@ func ListStems(text string) []string {
 		}
 	}
 	return stems
-}
-
-// foldWords spares the many unaccented words the cost of Unicode normalisation.
-func foldWords(lowerWord string) []string {
-	if !strings.ContainsFunc(lowerWord, func(character rune) bool { return character < 'a' || character > 'z' }) {
-		return []string{lowerWord}
-	}
-	return frenchtext.FoldWords(lowerWord)
 }
 
 // CountSharedStems returns how many stems of phrase occur in text, and how many phrase has.
