@@ -108,8 +108,10 @@ func computeRoundingUnit(digits string) float64 {
 	return max(1, math.Pow10(len(digits)-len(strings.TrimRight(digits, "0")))/2)
 }
 
+var decimalReplacer = strings.NewReplacer(" ", "", ",", ".")
+
 func parseNumber(digits string) float64 {
-	value, _ := strconv.ParseFloat(strings.NewReplacer(" ", "", ",", ".").Replace(digits), 64)
+	value, _ := strconv.ParseFloat(decimalReplacer.Replace(digits), 64)
 	return value
 }
 
