@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
@@ -16,6 +16,31 @@ export type DateSelection = {
   onSelectDate: (date: CalendarDate) => void;
 };
 
+/** The narrowest screen, in points at normal text size, on which both labels fit in the row. */
+const MIN_TWO_LABEL_WIDTH = 320;
+
+function TodayButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('planner');
+  const { width, fontScale } = useWindowDimensions();
+  const label = t('actions.today');
+  if (width / fontScale < MIN_TWO_LABEL_WIDTH) {
+    return (
+      <IconButton
+        variant="plain"
+        color="primary"
+        icon="today-outline"
+        label={label}
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <PressableScale aria-label={label} onPress={onPress} style={styles.todayButton}>
+      <Badge label={label} tone="primary" />
+    </PressableScale>
+  );
+}
+
 /** The tap equivalent of swiping between weeks, and the way back to today. */
 export function WeekNavigator({ date, today, onSelectDate }: DateSelection): ReactElement {
   const { t } = useTranslation('planner');
@@ -24,15 +49,7 @@ export function WeekNavigator({ date, today, onSelectDate }: DateSelection): Rea
       <AppText variant="supportingStrong" color="muted" numberOfLines={2} style={styles.label}>
         {formatRelativeWeek(date, today)}
       </AppText>
-      {date !== today && (
-        <PressableScale
-          aria-label={t('actions.today')}
-          onPress={() => onSelectDate(today)}
-          style={styles.todayButton}
-        >
-          <Badge label={t('actions.today')} tone="primary" />
-        </PressableScale>
-      )}
+      {date !== today && <TodayButton onPress={() => onSelectDate(today)} />}
       <IconButton
         variant="plain"
         color="muted"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
@@ -14,7 +14,7 @@ type TimerControlsProps = {
 };
 
 const TOGGLE_ACTIONS = { ready: 'start', running: 'pause', paused: 'resume' } as const;
-/** Below twice this width, the buttons stack. */
+/** Below twice this width, at normal text size, the buttons stack. */
 const MIN_BUTTON_WIDTH = 150;
 
 /** The buttons keep their position when the timer starts, so that a double tap cannot finish the session. */
@@ -25,6 +25,8 @@ export function TimerControls({
   onFinish,
 }: TimerControlsProps): ReactElement {
   const { t } = useTranslation('session');
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   const isReady = state === 'ready';
   const isRunning = state === 'running';
   return (
@@ -35,7 +37,7 @@ export function TimerControls({
           icon={isRunning ? 'pause' : 'play'}
           label={t(`actions.${TOGGLE_ACTIONS[state]}`)}
           onPress={isRunning ? onPause : onResume}
-          style={styles.button}
+          style={buttonStyle}
         />
       )}
       <Button
@@ -43,7 +45,7 @@ export function TimerControls({
         label={t('actions.finish')}
         haptic="success"
         onPress={onFinish}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
@@ -51,5 +53,4 @@ export function TimerControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
 });
