@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useDrill } from '@/hooks/chapter/use-drill';
-import { useFlashcardActions } from '@/hooks/chapter/use-flashcard-actions';
 import { useToday } from '@/hooks/dates/use-now';
 import { useSwipeBackLock } from '@/hooks/navigation/use-swipe-back-lock';
 import { selectDrillCards, type DrillScope } from '@/lib/chapter/flashcard-schedule';
@@ -14,7 +13,7 @@ import { findRow } from '@/lib/sync/rows';
 
 import { DrillCard } from './drill-card';
 import { DrillSummary } from './drill-summary';
-import { FlashcardFormSheet } from './flashcard-form-sheet';
+import { FlashcardEditSheet } from './flashcard-edit-sheet';
 import { StudyHeader } from './study-header';
 
 type DrillSessionProps = {
@@ -27,7 +26,6 @@ type DrillSessionProps = {
 export function DrillSession({ chapters, cards, scope }: DrillSessionProps): ReactElement {
   const { t } = useTranslation('study');
   const today = useToday();
-  const { editCard, deleteCard } = useFlashcardActions();
   const [editedCard, setEditedCard] = useState<Flashcard>();
   const drill = useDrill(cards, selectDrillCards(cards, scope, today));
   const { currentCard, cardCount, pendingCount } = drill;
@@ -81,12 +79,7 @@ export function DrillSession({ chapters, cards, scope }: DrillSessionProps): Rea
         onEdit={() => setEditedCard(currentCard)}
       />
       {editedCard && (
-        <FlashcardFormSheet
-          card={editedCard}
-          onSave={(text) => editCard(editedCard, text)}
-          onDelete={() => deleteCard(editedCard)}
-          onClose={() => setEditedCard(undefined)}
-        />
+        <FlashcardEditSheet card={editedCard} onClose={() => setEditedCard(undefined)} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { FlashcardEditSheet } from '@/components/chapter/study/flashcard-edit-sheet';
 import { FlashcardFormSheet } from '@/components/chapter/study/flashcard-form-sheet';
 import { FlashcardRow } from '@/components/chapter/study/flashcard-row';
 import { Button } from '@/components/ui/button';
@@ -23,7 +24,7 @@ export default function CardListScreen(): ReactElement {
   const { t } = useTranslation(['study', 'chapter']);
   const today = useToday();
   const { chapter, studySet, refetch } = useOpenChapter();
-  const { addCards, editCard, deleteCard } = useFlashcardActions();
+  const { addCards } = useFlashcardActions();
   const [isAdding, setIsAdding] = useState(false);
   const [editedCard, setEditedCard] = useState<Flashcard>();
   const cards = studySet.flashcards;
@@ -99,12 +100,7 @@ export default function CardListScreen(): ReactElement {
         />
       )}
       {editedCard && (
-        <FlashcardFormSheet
-          card={editedCard}
-          onSave={(text) => editCard(editedCard, text)}
-          onDelete={() => deleteCard(editedCard)}
-          onClose={() => setEditedCard(undefined)}
-        />
+        <FlashcardEditSheet card={editedCard} onClose={() => setEditedCard(undefined)} />
       )}
     </Screen>
   );
