@@ -8,7 +8,7 @@ import { itemsCollection } from '@/lib/planner/collections';
 import { computeReviewSessions } from '@/lib/planner/review-schedule';
 import { findDuplicateRowIds, listSelectedRows } from '@/lib/scan/duplicates';
 import type { ReviewRow } from '@/lib/scan/review-row';
-import { removeRow, saveRow } from '@/lib/scan/scan-draft';
+import { discardRow, saveRow } from '@/lib/scan/scan-draft';
 
 import type { ScanDraftControls } from './use-scan-draft';
 
@@ -46,7 +46,7 @@ export function useReviewRows({ draft: { rows }, updateDraft }: ScanDraftControl
     changeRow: (row) => updateDraft((draft) => saveRow(draft, row)),
     deleteRow(row) {
       const index = rows.findIndex(({ id }) => id === row.id);
-      updateDraft((draft) => removeRow(draft, row.id));
+      updateDraft((draft) => discardRow(draft, row.id));
       showToast({
         message: t('review.deleted'),
         tone: 'neutral',

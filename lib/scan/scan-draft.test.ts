@@ -6,10 +6,10 @@ import { createEmptyRow } from './review-row';
 import {
   addPhoto,
   addReadings,
+  discardRow,
   listUnreadablePhotos,
   listUnreadPhotos,
   removePhotos,
-  removeRow,
   saveRow,
 } from './scan-draft';
 
@@ -54,5 +54,5 @@ test('a removed row can be restored at its index', () => {
   const draft = buildReviewDraft([buildItemRow(), buildItemRow(), buildItemRow()]);
   const row = draft.rows[1];
 
-  expect(saveRow(removeRow(draft, row.id), row, 1)).toEqual(draft);
+  expect(saveRow(discardRow(draft, row.id), row, 1)).toEqual(draft);
 });

@@ -1,4 +1,5 @@
 import type { LocalPhoto } from '@/lib/photo/render-photo';
+import { findRow, removeRow, upsertRow } from '@/lib/sync/rows';
 
 import { toReviewRow, type ReviewRow, type ScanRow } from './review-row';
 
@@ -85,12 +86,10 @@ export function addReadings(
 /** Replaces the row that has the same id, or else inserts it at `index`. */
 export function saveRow(draft: ScanDraft, row: ReviewRow, index = draft.rows.length): ScanDraft {
   const { rows } = draft;
-  if (rows.some(({ id }) => id === row.id)) {
-    return { ...draft, rows: rows.map((other) => (other.id === row.id ? row : other)) };
-  }
+  if (findRow(rows, row.id)) return { ...draft, rows: upsertRow(rows, row) };
   return { ...draft, rows: [...rows.slice(0, index), row, ...rows.slice(index)] };
 }
 
-export function removeRow(draft: ScanDraft, rowId: string): ScanDraft {
-  return { ...draft, rows: draft.rows.filter(({ id }) => id !== rowId) };
+export function discardRow(draft: ScanDraft, rowId: string): ScanDraft {
+  return { ...draft, rows: removeRow(draft.rows, rowId) };
 }
