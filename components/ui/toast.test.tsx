@@ -9,11 +9,19 @@ afterEach(() => jest.useRealTimers());
 
 async function showUndoToast() {
   const onUndo = jest.fn();
-  function DeleteButton() {
+  function ToastButtons() {
     const { showToast } = useToast();
-    return <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', onUndo })} />;
+    return (
+      <>
+        <Button label="Supprimer" onPress={() => showToast({ message: 'Supprimé', onUndo })} />
+        <Button
+          label="Terminer"
+          onPress={() => showToast({ message: '+5 points', waitsForUndo: true })}
+        />
+      </>
+    );
   }
-  renderComponent(<DeleteButton />);
+  renderComponent(<ToastButtons />);
   fireEvent.press(await screen.findByRole('button', { name: 'Supprimer' }));
   return onUndo;
 }
@@ -43,4 +51,14 @@ test('a toast that replaces another gets its whole duration', async () => {
   act(() => jest.advanceTimersByTime(UNDO_DURATION_MS - 1));
 
   expect(screen.getByText('Supprimé')).toBeOnTheScreen();
+});
+
+test('a toast with waitsForUndo shows once the offer to undo has expired', async () => {
+  await showUndoToast();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Terminer' }));
+  expect(screen.getByText('Supprimé')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(UNDO_DURATION_MS));
+
+  expect(screen.getByText('+5 points')).toBeOnTheScreen();
 });

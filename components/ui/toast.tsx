@@ -14,6 +14,8 @@ import { ToastView, type ToastContent } from '@/components/ui/toast-view';
 type ToastOptions = {
   /** Adds an "Annuler" button. */
   onUndo?: () => void;
+  /** Follows a toast that offers Undo instead of replacing it. */
+  waitsForUndo?: boolean;
 } & ToastContent;
 
 type ToastApi = {
@@ -29,14 +31,15 @@ const ToastContext = createContext<ToastApi | null>(null);
 
 /** Shows one toast at a time above the screens. An open modal covers it: inside a sheet, use `Notice`. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [toasts, setToasts] = useState<ToastOptions[]>([]);
+  const toast = toasts.at(0);
   const [extraOffset, setExtraOffset] = useState(0);
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
-      () => setToast(null),
+      () => setToasts((queue) => queue.slice(1)),
       toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
@@ -44,7 +47,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   const api = useMemo<ToastApi>(
     () => ({
-      showToast: (options) => setToast({ ...options }),
+      showToast: (options) =>
+        setToasts(([current]) =>
+          options.waitsForUndo && current?.onUndo ? [current, { ...options }] : [{ ...options }],
+        ),
       raiseToasts(height) {
         setExtraOffset((offset) => offset + height);
         return () => setExtraOffset((offset) => offset - height);
@@ -54,7 +60,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   function undoAction(): void {
-    setToast(null);
+    setToasts((queue) => queue.slice(1));
     toast?.onUndo?.();
   }
 

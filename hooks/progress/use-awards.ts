@@ -28,6 +28,7 @@ export function useAwards(): Awards {
         if (!award) return;
         showToast({
           tone: 'ochre',
+          waitsForUndo: true,
           message: t(award.capped ? 'award.capped' : 'award.earned', { count: award.points }),
         });
         if (award.level_increased) setLevelAward(award);
