@@ -65,6 +65,17 @@ describe('drill', () => {
     await expectCard({ box: 2, next_due: TODAY, last_answered_on: null });
   });
 
+  test('a drill that ends with the deletion of its last card earns its points', async () => {
+    const { account, route, studySet, fetchPoints } = await createStudentWithChapter();
+    for (const card of studySet.flashcards.slice(0, 2)) await scheduleCard(account, card, 2, TODAY);
+    await renderApp({ account, route: `${route}/flashcards`, now: NOW });
+    await answerCard('Je savais');
+    await screen.findByText('2/2');
+    await pressButton('Modifier');
+    await pressButton('Supprimer la carte');
+    await waitFor(async () => expect(await fetchPoints()).toBe(5));
+  });
+
   test('"Tout réviser" drills every card, due or not', async () => {
     const { account, route, studySet } = await createStudentWithChapter();
     await renderApp({ account, route: `${route}/flashcards`, now: NOW });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useToday } from '@/hooks/dates/use-now';
 import { useEnqueueEdit } from '@/hooks/sync/use-enqueue-edit';
@@ -57,13 +57,20 @@ export function useDrill(
     }
   }
 
+  // A drill ends with its last known card, or with the deletion of its last pending one.
+  const isFinished = currentCard === undefined && drill.steps.length > 0;
+  const wasFinished = useRef(false);
+  useEffect(() => {
+    if (isFinished && !wasFinished.current) void claimPoints();
+    wasFinished.current = isFinished;
+  });
+
   async function saveAnswer(answer: FlashcardAnswer): Promise<void> {
     if (!currentCard) return;
     if (!(await scheduleCard(currentCard, applyFlashcardAnswer(currentCard, answer, today))))
       return;
     const previousSchedule = getFlashcardSchedule(currentCard);
     setFullDrill(addDrillStep(fullDrill, { cardId: currentCard.id, answer, previousSchedule }));
-    if (answer === 'known' && pendingCards.length === 1) await claimPoints();
   }
 
   async function revertAnswer(): Promise<void> {
