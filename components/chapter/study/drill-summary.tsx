@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { navigateBack, StackHeader } from '@/components/ui/header';
+import { StackHeader } from '@/components/ui/header';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { DrillState } from '@/hooks/chapter/use-drill';
 
 import { FlashcardRow } from './flashcard-row';
+import { ResultFooter } from './result-footer';
 import { ScoreSummary } from './score-summary';
 
 type DrillSummaryProps = {
@@ -37,10 +38,9 @@ export function DrillSummary({ drill, nextAction }: DrillSummaryProps): ReactEle
         </StackHeader>
       }
       footer={
-        <>
+        <ResultFooter>
           <Button variant="tinted" {...nextAction} />
-          <Button label={t('finish')} onPress={navigateBack} />
-        </>
+        </ResultFooter>
       }
     >
       <FlatList

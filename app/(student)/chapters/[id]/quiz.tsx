@@ -6,9 +6,10 @@ import { QuestionFormSheet } from '@/components/chapter/study/question-form-shee
 import { QuitQuizDialog } from '@/components/chapter/study/quit-quiz-dialog';
 import { QuizQuestionView } from '@/components/chapter/study/quiz-question-view';
 import { QuizResult } from '@/components/chapter/study/quiz-result';
+import { ResultFooter } from '@/components/chapter/study/result-footer';
 import { StudyHeader } from '@/components/chapter/study/study-header';
 import { Button } from '@/components/ui/button';
-import { navigateBack, StackHeader } from '@/components/ui/header';
+import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useOpenChapter } from '@/contexts/chapter-context';
 import { useQuestionActions } from '@/hooks/chapter/use-question-actions';
@@ -58,7 +59,7 @@ function QuizSession(): ReactElement {
         <StackHeader leadingButton="close" title={t('quiz.title')} subtitle={chapter.title} />
       }
       footer={
-        <>
+        <ResultFooter>
           {quiz.missedQuestions.length > 0 ? (
             <Button
               variant="warning"
@@ -69,8 +70,7 @@ function QuizSession(): ReactElement {
           ) : (
             <Button variant="tinted" label={t('quiz.restart')} onPress={quiz.restartQuiz} />
           )}
-          <Button label={t('finish')} onPress={navigateBack} />
-        </>
+        </ResultFooter>
       }
     >
       <QuizResult
