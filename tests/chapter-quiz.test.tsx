@@ -66,6 +66,13 @@ describe('quiz', () => {
     await waitFor(() => expect(app.getPathname()).toBe(route));
   });
 
+  test('an option wraps in its field, so that a long one can be read', async () => {
+    const { account, route } = await createStudentWithChapter();
+    await renderApp({ account, route: `${route}/questions` });
+    fireEvent.press((await screen.findAllByLabelText('Modifier la question'))[0]);
+    expect(await screen.findByLabelText('Réponse A')).toHaveProp('multiline', true);
+  });
+
   test('a wrong question can be corrected', async () => {
     const { account, route, fetchStudySet } = await createStudentWithChapter();
     await renderApp({ account, route: `${route}/questions` });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { scheduleCard, seedChapters } from '@/dev/seed/chapters';
 import { FRACTIONS_LESSON, REVOLUTION_LESSON } from '@/dev/seed/lessons';
+import { createStudentWithLongTexts, LONG_QUESTION } from '@/dev/seed/long-texts';
 import { seedPlanner } from '@/dev/seed/planner';
 import { createTestStudent } from '@/dev/seed/test-accounts';
 import { createStudentWithChapter } from '@/dev/seed/test-chapters';
@@ -149,6 +150,27 @@ test('quiz', async ({ app, page, capture }) => {
   await page.getByText('+12 points').waitFor();
   await page.getByText('+12 points').waitFor({ state: 'hidden' });
   await capture('quiz-score');
+});
+
+test('the longest card and question', async ({ app, page, capture }) => {
+  const { account, route } = await createStudentWithLongTexts();
+  await app.open({ account, route: `${route}/flashcards` });
+  await getButton(page, 'Retourner la carte').waitFor();
+  await capture('flashcard-long-front');
+  await getButton(page, 'Retourner la carte').click();
+  await capture('flashcard-long-back');
+  await getButton(page, 'Modifier').click();
+  await capture('flashcard-long-form');
+
+  await app.open({ account, route: `${route}/quiz` });
+  await page.getByText('1/10').waitFor();
+  await capture('quiz-long-question');
+  await chooseOption(page, LONG_QUESTION, false);
+  await capture('quiz-long-wrong');
+
+  await app.open({ account, route: `${route}/questions` });
+  await getButton(page, 'Modifier la question').first().click();
+  await capture('quiz-long-form');
 });
 
 test('exercises', async ({ app, page, capture }) => {

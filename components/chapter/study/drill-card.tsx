@@ -45,13 +45,7 @@ export function DrillCard({ drill, card, subject, onEdit }: DrillCardProps): Rea
           />
         </SwipeableCard>
       </View>
-      <AppText
-        variant="supporting"
-        color="muted"
-        align="center"
-
-        maxFontSizeMultiplier={1.1}
-      >
+      <AppText variant="supporting" color="muted" align="center" maxFontSizeMultiplier={1.1}>
         {t(isFlipped ? 'drill.swipeHint' : 'drill.thinkHint')}
       </AppText>
       {isFlipped ? (

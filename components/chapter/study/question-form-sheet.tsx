@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
@@ -50,6 +51,8 @@ export function QuestionFormSheet({
       {OPTION_LETTERS.map((letter, index) => (
         <FormTextField
           key={letter}
+          multiline
+          submitBehavior="blurAndSubmit"
           control={control}
           name={`options.${index}`}
           label={t('questions.option', { letter })}
@@ -59,6 +62,7 @@ export function QuestionFormSheet({
             validate: (_, values) =>
               !isRepeatedOption(values.options, index) || t('questions.repeatedOption'),
           }}
+          style={styles.option}
         />
       ))}
       <Controller
@@ -90,3 +94,6 @@ export function QuestionFormSheet({
     </FormSheet>
   );
 }
+
+/** One line high, and taller when the option wraps. */
+const styles = StyleSheet.create({ option: { minHeight: 0 } });

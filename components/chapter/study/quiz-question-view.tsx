@@ -31,7 +31,8 @@ export function QuizQuestionView({
   onContinue,
 }: QuizQuestionViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
-  const correctOptionBottom = useRef(0);
+  const visibleHeight = useRef(0);
+  const correctOptionLayout = useRef({ y: 0, height: 0 });
 
   function getOptionState(index: number): OptionState {
     if (!answer) return 'open';
@@ -39,10 +40,15 @@ export function QuizQuestionView({
     return index === answer.selected_index ? 'wrong' : 'other';
   }
 
-  /** The feedback panel shrinks the list, which could otherwise hide the correct option. */
-  function revealCorrectOption(visibleHeight: number): void {
-    const y = Math.max(0, correctOptionBottom.current + SPACING.md - visibleHeight);
-    if (answer) scrollView.current?.scrollTo({ y });
+  /**
+   * The feedback panel shrinks the list, which could otherwise hide the correct option. An option
+   * that is taller than the list shows its first lines.
+   */
+  function revealCorrectOption(): void {
+    if (!answer) return;
+    const { y: top, height } = correctOptionLayout.current;
+    const bottomAlignedOffset = top + height + SPACING.md - visibleHeight.current;
+    scrollView.current?.scrollTo({ y: Math.max(0, Math.min(top, bottomAlignedOffset)) });
   }
 
   return (
@@ -50,7 +56,10 @@ export function QuizQuestionView({
       <ScrollView
         ref={scrollView}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
-        onLayout={({ nativeEvent }) => revealCorrectOption(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => {
+          visibleHeight.current = nativeEvent.layout.height;
+          revealCorrectOption();
+        }}
       >
         <SubjectBadge subject={subject} style={styles.badge} />
         <AppText
@@ -67,8 +76,9 @@ export function QuizQuestionView({
           <View
             key={index}
             onLayout={({ nativeEvent: { layout } }) => {
-              if (index === question.correct_index)
-                correctOptionBottom.current = layout.y + layout.height;
+              if (index !== question.correct_index) return;
+              correctOptionLayout.current = layout;
+              revealCorrectOption();
             }}
           >
             <QuizOption
