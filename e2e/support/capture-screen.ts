@@ -13,7 +13,7 @@ const RENDER_DELAY_MS = 250;
  */
 function enlargeText() {
   const scalesByFontSize = { '40px': 1.3, '28px': 1.4, '21px': 1.6, '11px': 1.1 };
-  const styles = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+  const styles = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea')]
     .map((text) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
       return { text, fontFamily, fontSize, lineHeight, original: text.style.cssText };
