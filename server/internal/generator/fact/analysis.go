@@ -1,12 +1,11 @@
 package fact
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 
-	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
 	"buvard/server/internal/subject"
@@ -21,34 +20,39 @@ var (
 // extractor reads the sections of one lesson.
 type extractor struct {
 	vocabulary *vocabulary
+	glossary   curriculum.Glossary
 	title      string
+	// titleTopic is the subject of title, which may be empty.
+	titleTopic string
 	language   string
 	// isQuantitative reports a subject whose numbers are worked examples rather than facts.
 	isQuantitative bool
 	// isHumanities reports a subject in which "=" is shorthand rather than a formula.
 	isHumanities bool
-	section      outline.Section
+	// isHistory reports a subject that tells of events.
+	isHistory bool
+	section   outline.Section
 	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
 	hypothesis string
 	// isPhilosophy reports a subject whose sentences often state an author's view.
 	isPhilosophy bool
-	// passages are the sentences read so far, and introducedKeys the keys of their topics.
-	passages       []passage
-	introducedKeys map[string]bool
 }
 
 // Analyze extracts the facts of lesson. Its time is linear in the length of the text.
 func Analyze(lesson generator.Lesson) Analysis {
 	sections := outline.Parse(lesson.Text)
 	match, _ := subject.NewMatcher(nil).Match(lesson.Subject)
+	glossary := curriculum.NewGlossary(match.Name, outline.NormalizeText(lesson.Text))
 	reader := extractor{
-		vocabulary:     indexVocabulary(sections),
+		vocabulary:     indexVocabulary(sections, glossary),
+		glossary:       glossary,
 		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
-		introducedKeys: map[string]bool{},
 		isPhilosophy:   match.Name == "Philosophie" || match.Name == "",
+		isHistory:      match.Name == "Histoire-Géographie" || match.Name == "HGGSP",
 		isHumanities:   slices.Contains(humanitiesSubjects, match.Name),
 	}
+	reader.titleTopic = reader.getContextTopic(reader.title)
 	if slices.Contains(languageSubjects, match.Name) {
 		reader.language = strings.ToLower(match.Name)
 	}
@@ -63,31 +67,42 @@ func Analyze(lesson generator.Lesson) Analysis {
 			facts = append(facts, found)
 		}
 	}
-	reader.vocabulary.markDefinedTerms(facts)
-	facts = reader.addTopicFacts(reader.chooseGaps(removeFalseTranslations(facts)))
+	facts = reader.chooseNotionFacts(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed))
 	return Analysis{
-		Title:      reader.title,
-		Facts:      reader.assignContexts(removeFlawedFacts(facts)),
-		KeyPhrases: reader.vocabulary.listKeyPhrases(),
-		People:     reader.vocabulary.people,
-		Language:   reader.language,
-		WordCount:  reader.vocabulary.wordCount,
+		Title:     reader.title,
+		Facts:     reader.assignContexts(removeRepeatedFacts(facts)),
+		Notions:   reader.vocabulary.notions,
+		People:    reader.vocabulary.people,
+		Language:  reader.language,
+		WordCount: reader.vocabulary.wordCount,
 	}
 }
 
 func (reader *extractor) extractSection() []Fact {
 	var facts []Fact
-	for index, block := range reader.section.Blocks {
+	blocks := reader.section.Blocks
+	for index, block := range blocks {
 		switch {
 		case block.Rows != nil:
 			facts = append(facts, reader.extractTable(block.Rows)...)
 		case block.Items != nil:
 			facts = append(facts, reader.extractList(index)...)
 		default:
-			facts = append(facts, reader.extractParagraph(block.Paragraph)...)
+			opensList := index+1 < len(blocks) && blocks[index+1].Paragraph == ""
+			facts = append(facts, reader.extractParagraph(closeIntroduction(block.Paragraph, opensList))...)
 		}
 	}
 	return reader.addHeadingFact(facts)
+}
+
+// closeIntroduction ends with a stop a complete sentence whose colon only leads to a formula or a quotation.
+func closeIntroduction(paragraph string, opensList bool) string {
+	text, hasColon := strings.CutSuffix(paragraph, " :")
+	words := strings.Fields(text)
+	if !hasColon || opensList || len(words) == 0 || !grammar.IsNoun(words[len(words)-1]) || countedNounPattern.MatchString(text) || !grammar.IsSentence(text) {
+		return paragraph
+	}
+	return text + "."
 }
 
 // extractParagraph reads a paragraph or a list item.
@@ -103,50 +118,4 @@ func (reader *extractor) extractParagraph(text string) []Fact {
 		return append([]Fact{entry}, reader.extractSentences(sentences[sentenceCount:])...)
 	}
 	return reader.extractSentences(sentences)
-}
-
-// Lengths past which a question or an answer no longer fits a card, in bytes.
-const (
-	maxQuestionLength = 290
-	maxAnswerLength   = 340
-)
-
-// markupPattern matches LaTeX and wiki markup, which a card would show as it is.
-var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
-
-// removeFlawedFacts drops each fact that is oversized, holds markup, gives its answer away or repeats another.
-func removeFlawedFacts(facts []Fact) []Fact {
-	seenKeys := map[string]bool{}
-	return slices.DeleteFunc(facts, func(current Fact) bool {
-		if len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
-			!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
-			givesAnswerAway(current) || isAnswerIncomplete(current) {
-			return true
-		}
-		key := frenchtext.Fold(current.Question)
-		if current.Kind == Definition {
-			key = getPhraseKey(current.Term)
-		}
-		isRepeated := seenKeys[key]
-		seenKeys[key] = true
-		return isRepeated
-	})
-}
-
-func givesAnswerAway(current Fact) bool {
-	if current.Kind == Translation || current.Kind == Property {
-		return frenchtext.Fold(current.Term) == frenchtext.Fold(current.Answer)
-	}
-	return grammar.Mentions(current.Question, current.Answer)
-}
-
-var echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire )`)
-
-// isAnswerIncomplete reports an answer that stops before its list, or that leans on the sentence before.
-func isAnswerIncomplete(current Fact) bool {
-	tokens := grammar.Tokenize(current.Answer)
-	last := grammar.GetToken(tokens, len(tokens)-1)
-	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" ||
-		last.Text == "pour")
-	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
 }

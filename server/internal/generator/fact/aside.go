@@ -7,25 +7,20 @@ import (
 	"strings"
 
 	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
 var (
 	parenthesisPattern = regexp.MustCompile(` \(([^()]+)\)`)
-	// glossPattern captures the explanation that follows a term after a comma.
-	glossPattern = regexp.MustCompile(`,? (?:c'est-à-dire|autrement dit),? ([^:;()]+)|, (?:qui (?:est|désigne|correspond à) )((?:l[ea] |l')[^:;()]+)|, ((?:l[ea] |l'|une? |des )[^:;(),]+)(?:,|$)`)
-	// listTailPattern matches the last two items of a list, which a comma also precedes.
-	listTailPattern = regexp.MustCompile(`^(?:\S+ ){2,6}(?:et|ou) (?:l|un|des )`)
 	// describedNounPattern matches a noun and the clause that describes it: "images sacrées représentant le Christ".
 	describedNounPattern = regexp.MustCompile(`^\p{Ll}{4,} (?:\p{Ll}+ )?(?:qui|où|\p{Ll}{3,}ant) \S+ \S`)
-	uniquenessPattern    = regexp.MustCompile(`^l[ea] seule? `)
 	etymonPattern        = regexp.MustCompile(`^(?:latin|grec|arabe|anglais|mot) `)
 	glossPrefixPattern   = regexp.MustCompile(`^(?:= ?|c'est-à-dire,? )`)
 )
 
 // extractAsides returns the definitions, dates and works that a sentence gives in passing.
-// isDefined says that the sentence as a whole is already a definition.
-func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact {
+func (reader *extractor) extractAsides(current statement) []Fact {
 	var facts []Fact
 	text := current.text
 	work, isWorkCited := readWork(current)
@@ -33,22 +28,22 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 		facts = append(facts, work)
 	}
 	for _, match := range parenthesisPattern.FindAllStringSubmatchIndex(text, -1) {
-		if found, isFound := reader.readParenthesis(text[:match[0]], text[match[2]:match[3]]); isFound {
+		if found, isFound := reader.readParenthesis(current, match[0], text[match[2]:match[3]]); isFound && (!isWorkCited || found.Kind != Event) {
 			facts = append(facts, found)
 		} else if found, isFound := readAsideDate(current, match[2], match[3]); isFound && !isWorkCited {
 			facts = append(facts, found)
 		}
 	}
-	text = grammar.RemoveAsides(text)
-	for _, match := range glossPattern.FindAllStringSubmatchIndex(text, -1) {
-		if found, isFound := reader.readGloss(text, match); isFound {
-			facts = append(facts, found)
+	for _, named := range current.mentions {
+		found, isFound := reader.readGloss(text, named)
+		if !isFound {
+			found, isFound = reader.readIntroducedDefinition(text, named)
+		}
+		if isFound && found.Priority > ReservePriority {
+			facts = append(facts, withAuthor(found, current))
 		}
 	}
-	if found, isFound := readIntroducedName(current); isFound && !isDefined {
-		facts = append(facts, found)
-	}
-	if found, isFound := reader.readTrailingDefinition(current); isFound && !isDefined {
+	if found, isFound := reader.readTrailingDefinition(current); isFound {
 		facts = append(facts, found)
 	}
 	for index := range facts {
@@ -57,75 +52,71 @@ func (reader *extractor) extractAsides(current statement, isDefined bool) []Fact
 	return facts
 }
 
-// findTrailingPhrase returns the noun phrase that ends text, and what precedes its article.
-func findTrailingPhrase(text string) (phrase grammar.NounPhrase, before string, isFound bool) {
-	text = quotationMarkRemover.Replace(text)
-	phrases := grammar.FindNounPhrases(text)
-	if len(phrases) == 0 || phrases[len(phrases)-1].End != len(text) {
-		return grammar.NounPhrase{}, "", false
+// findTrailingMention returns the mention of text that ends at the byte offset end, quotation mark aside.
+func findTrailingMention(text string, mentions []mention, end int) (mention, bool) {
+	end = len(strings.TrimRight(text[:end], ` »"`))
+	index := slices.IndexFunc(mentions, func(candidate mention) bool { return candidate.end == end })
+	if index < 0 {
+		return mention{}, false
 	}
-	phrase = phrases[len(phrases)-1]
-	before = strings.TrimSpace(text[:phrase.Start])
-	return phrase, strings.TrimSpace(before[:len(before)-len(phrase.Article)]), true
+	return mentions[index], true
 }
 
-// isNounComplement reports whether phrase completes an earlier noun, as in "la hausse des prix".
-// An aside after it may then be about either noun.
-func isNounComplement(phrase grammar.NounPhrase, before string) bool {
-	tokens := grammar.Tokenize(before)
-	lastIndex := len(tokens) - 1
-	if last := grammar.GetToken(tokens, lastIndex); last.Lower == "de" || last.Lower == "d'" {
-		lastIndex--
-	} else if phrase.Article != "du" && phrase.Article != "des" {
-		return false
-	}
-	governor := grammar.GetToken(tokens, lastIndex)
-	return governor.IsContentWord() && !grammar.IsFiniteVerb(tokens, lastIndex) && !grammar.IsInfinitive(governor)
-}
-
-func (reader *extractor) readParenthesis(before, content string) (Fact, bool) {
+// readParenthesis reads content, an aside that opens at the byte offset start of current.
+func (reader *extractor) readParenthesis(current statement, start int, content string) (Fact, bool) {
+	text := current.text
 	if acronymPattern.MatchString(content) {
-		return readAcronym(content, before)
+		return readAcronym(content, text[:start])
 	}
-	phrase, opening, isFound := findTrailingPhrase(before)
-	if !isFound {
+	named, isFound := findTrailingMention(text, current.mentions, start)
+	core := named.phrase.Core
+	if strings.HasPrefix(content, "qui ") {
+		return reader.readQuotedTerm(text[:start], content)
+	}
+	if !isFound || named.isPerson || etymonPattern.MatchString(core) {
 		return Fact{}, false
 	}
-	if etymonPattern.MatchString(phrase.Core) {
-		return Fact{}, false
-	}
-	term := formatWithArticle(phrase)
 	if date, isDate := grammar.ParseDate(strings.Split(content, ", ")[0]); isDate {
-		name, isNamed := nameDatedEvent(before, phrase, opening)
-		return reader.newLabelledEvent(name, date), isNamed
+		isNamedEvent := named.isNotion() && (named.phrase.IsProper || named.term.Kind == curriculum.Event) &&
+			(named.term.Kind == curriculum.Event || named.term.Kind == curriculum.Text || !named.isNounComplement(text))
+		return withSentence(reader.newLabelledEvent(named.name, date), current), isNamedEvent && !digitPattern.MatchString(named.name)
 	}
-	if acronymPattern.MatchString(phrase.Core) {
-		return readAcronym(phrase.Core, content)
-	}
-	if strings.HasPrefix(content, "qui ") && strings.HasSuffix(before, "»") && !phrase.IsProper {
-		return reader.newDefinition(term, grammar.GetHeadNoun(phrase.Core)+" "+content), grammar.CountWords(phrase.Core) > 1
+	if acronymPattern.MatchString(core) {
+		return readAcronym(core, content)
 	}
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
-	head := grammar.GetHeadNoun(meaning)
-	isCategory := grammar.CategoryNouns.HasNoun(head) && !strings.Contains(meaning, ",") &&
-		!grammar.GetFirstToken(meaning).IsCapitalized() &&
-		grammar.IsNounPhrase(cutAtRelativeClause(meaning)) && isExplicitGloss(meaning, phrase)
-	isSubjectGloss := opening == "" && strings.HasPrefix(phrase.Article, "l") && !phrase.IsProper && describedNounPattern.MatchString(meaning)
-	isExplained := (isCategory || isSubjectGloss || reader.isNotionGloss(phrase, meaning)) && (!phrase.IsProper || !digitPattern.MatchString(meaning) && !grammar.GetFirstToken(meaning).IsDeterminer())
-	return reader.newDefinition(term, meaning), isExplained && isGlossable(phrase, opening) ||
-		meaning != content && grammar.CountWords(meaning) > 1 && !isNounComplement(phrase, opening) &&
+	if meaning != content {
+		return reader.newDefinition(named.name, meaning), grammar.CountWords(meaning) > 1 && !named.isNounComplement(text) &&
 			!strings.ContainsAny(meaning, "0123456789")
+	}
+	isSubjectGloss := named.start == 0 && strings.HasPrefix(named.phrase.Article, "l") && !named.phrase.IsProper && describedNounPattern.MatchString(meaning)
+	return reader.newDefinition(named.name, meaning), (isSubjectGloss || isParaphrase(meaning, named)) && !named.isNounComplement(text)
 }
 
-// paraphrasePattern matches words in lower case that are neither a list nor a figure.
-var paraphrasePattern = regexp.MustCompile(`^[\p{Ll}' -]+$`)
+// quotedTermPattern captures a plural noun and the quoted word that completes it: des facteurs « push ».
+var quotedTermPattern = regexp.MustCompile(`(?:[dl]es) (\p{Ll}+s) « (\p{Ll}+) »$`)
 
-// isNotionGloss reports whether meaning, which follows a technical term in parentheses, paraphrases it.
-func (reader *extractor) isNotionGloss(phrase grammar.NounPhrase, meaning string) bool {
-	first := grammar.GetFirstToken(meaning)
-	isTechnical := doctrinePattern.MatchString(phrase.Core) || technicalCompoundPattern.MatchString(phrase.Core)
-	return isTechnical && strings.HasPrefix(phrase.Article, "l") && reader.vocabulary.getUsage(phrase).isNotion() && paraphrasePattern.MatchString(meaning) &&
-		first.IsContentWord() && !grammar.IsParticiple(first) && !grammar.IsVerbForm(first) && isExplicitGloss(meaning, phrase)
+func (reader *extractor) readQuotedTerm(before, relativeClause string) (Fact, bool) {
+	match := quotedTermPattern.FindStringSubmatch(before)
+	if match == nil {
+		return Fact{}, false
+	}
+	return reader.newDefinition("les "+match[1]+" "+match[2], match[1]+" "+relativeClause), true
+}
+
+// paraphrasePattern matches words that are neither a list nor a figure.
+var paraphrasePattern = regexp.MustCompile(`^\p{Ll}[\pL' -]+$`)
+
+// isParaphrase tells the meaning of a technical term from a synonym, an example or a pair of examples.
+func isParaphrase(meaning string, named mention) bool {
+	const minStemCount, openingWordCount = 3, 3
+	head := grammar.GetHeadNoun(meaning)
+	opening := strings.Fields(meaning)[:min(openingWordCount, grammar.CountWords(meaning))]
+	isCategory := grammar.CategoryNouns.HasNoun(head) && (named.isNamed() || isTechnicalCompound(named.phrase.Core) && !named.phrase.IsProper)
+	isAbstraction := (named.isNotion() || named.isTechnical()) && abstractNounPattern.MatchString(named.phrase.Core) && grammar.IsNoun(head) && !grammar.IsPluralNoun(head)
+	return (isCategory || isAbstraction) && paraphrasePattern.MatchString(meaning) && len(grammar.ListStems(meaning)) >= minStemCount &&
+		!slices.Contains(opening, "et") && !slices.Contains(opening, "ou") && grammar.IsNounPhrase(cutAtRelativeClause(meaning)) &&
+		grammar.IsSelfContained("La chose est "+meaning)
 }
 
 // readAsideDate blanks the date, between the byte offsets start and end, of an event that has no name.
@@ -137,41 +128,6 @@ func readAsideDate(current statement, start, end int) (Fact, bool) {
 	found := newDateGap(current.text[:start]+Blank+current.text[end:], date)
 	found.Priority = LowPriority
 	return found, len(current.text) <= maxGapSentenceLength
-}
-
-// isExplicitGloss tells a meaning from a synonym, an example or a pair of examples.
-func isExplicitGloss(meaning string, phrase grammar.NounPhrase) bool {
-	stemCount := len(grammar.ListStems(meaning))
-	opening := strings.Fields(meaning)[:min(3, grammar.CountWords(meaning))]
-	return (stemCount > 2 || stemCount == 2 && phrase.IsProper && grammar.CountWords(phrase.Core) == 1) &&
-		!slices.Contains(opening, "et") && !slices.Contains(opening, "ou")
-}
-
-// nameDatedEvent returns the event that ends text, whose last noun phrase is phrase, after opening.
-func nameDatedEvent(text string, phrase grammar.NounPhrase, opening string) (string, bool) {
-	if !isNounComplement(phrase, opening) {
-		name := formatWithArticle(phrase)
-		isNamedEvent := phrase.IsProper && len(grammar.FindPeople(name)) == 0 || eventNouns.HasNoun(grammar.GetHeadNoun(name))
-		return name, isNamedEvent && (grammar.CountWords(phrase.Core) > 1 || acronymPattern.MatchString(phrase.Core))
-	}
-	// "La crise des missiles de Cuba" is two phrases.
-	governor, _, isFound := findTrailingPhrase(strings.TrimSuffix(opening, " de"))
-	if !isFound || !eventNouns.HasNoun(grammar.GetHeadNoun(governor.Core)) || strings.ContainsAny(text, `«"`) {
-		return "", false
-	}
-	return formatWithArticle(governor) + text[governor.End:], true
-}
-
-var relativeClausePattern = regexp.MustCompile(` (?:qui |que |qu'|dont |où |\pL+ (?:lequel|laquelle|lesquel)).*`)
-
-func cutAtRelativeClause(text string) string { return relativeClausePattern.ReplaceAllString(text, "") }
-
-// isGlossable reports whether phrase is technical enough for an aside to be its definition.
-func isGlossable(phrase grammar.NounPhrase, before string) bool {
-	head := grammar.GetHeadNoun(phrase.Core)
-	isEverydayNoun := grammar.CountWords(phrase.Core) == 1 && grammar.CategoryNouns.HasNoun(head)
-	return !isNounComplement(phrase, before) && !grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head) &&
-		!isEverydayNoun && grammar.GetFirstToken(phrase.Core).Lower == head
 }
 
 var acronymPattern = regexp.MustCompile(`^\p{Lu}{2,6}$`)
@@ -192,43 +148,4 @@ func readAcronym(acronym, text string) (Fact, bool) {
 	}
 	expansion := text[words[index].Start:words[index+len(letters)-1].End]
 	return Fact{Kind: Note, Term: acronym, Question: "Que signifie le sigle " + acronym + " ?", Answer: expansion}, true
-}
-
-func (reader *extractor) readGloss(text string, match []int) (Fact, bool) {
-	phrase, opening, isFound := findTrailingPhrase(text[:match[0]])
-	const explicitGroup, appositionGroup = 2, 6
-	start, end := max(match[2], match[4], match[6]), max(match[3], match[5], match[7])
-	meaning := cutAtMainVerb(text[start:end])
-	if !isFound || grammar.CountWords(meaning) < minMeaningWordCount || !grammar.IsSelfContained("La chose est "+meaning) {
-		return Fact{}, false
-	}
-	first := grammar.GetFirstToken(meaning)
-	isNominal := first.IsDeterminer() && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
-	term := wrapperPattern.ReplaceAllString(formatWithArticle(phrase), "")
-	found := reader.newDefinition(term, meaning)
-	if match[appositionGroup] < 0 {
-		isClear := !isNounComplement(phrase, opening) || reader.vocabulary.getUsage(phrase).isNotion()
-		isDefining := match[explicitGroup] >= 0 || reader.isDefiningAttribute(found.Term, meaning)
-		return found, isNominal && isClear && isDefining && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(term))
-	}
-	// A bare apposition could be the next item of a list, or the subject after an opening phrase.
-	const minAppositionWordCount = 6
-	isApposition := grammar.CountWords(meaning) >= minAppositionWordCount && !uniquenessPattern.MatchString(meaning) &&
-		!grammar.HasFiniteVerb(cutAtRelativeClause(text[start:end])) && !listTailPattern.MatchString(cutAtRelativeClause(meaning)) &&
-		(grammar.HasFiniteVerb(opening[strings.LastIndexAny(opening, ",:;")+1:]) && end == len(text) || opening == "")
-	isSubjectGloss := opening == "" && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(meaning))
-	return found, isApposition && (isSubjectGloss || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))) &&
-		isGlossable(phrase, opening)
-}
-
-// cutAtMainVerb ends a gloss where the sentence around it resumes.
-func cutAtMainVerb(gloss string) string {
-	parts := strings.Split(gloss, ", ")
-	for index := 1; index < len(parts); index++ {
-		first := grammar.GetFirstToken(parts[index])
-		if grammar.IsVerbForm(first) || first.Lower == "et" || first.Lower == "mais" || grammar.HasFiniteVerb(parts[index]) {
-			return strings.Join(parts[:index], ", ")
-		}
-	}
-	return strings.TrimSpace(gloss)
 }

@@ -6,31 +6,63 @@ import (
 	"slices"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
 var (
-	// numberingPattern matches the opening of a title such as "Chapitre 4 : le chômage".
-	numberingPattern = regexp.MustCompile(`^(?i:chapitre|leçon|séquence|séance|thème|partie) [\dIVX]+(?: [-:] |$)`)
+	// titleOpeningPattern matches the words before the subject of a title: "Chapitre 4 :", "Bilan sur".
+	titleOpeningPattern    = regexp.MustCompile(`^(?i:(?:chapitre|leçon|séquence|séance|thème|partie|fiche|cours)(?: de \pL+| n°)? ?[\dIVX]*(?: [-:] |$)|(?:bilan|ce que je retiens|l'essentiel|cours|fiche) sur )`)
+	definiteOpeningPattern = regexp.MustCompile(`^L(?:[ea]s? |')`)
 	// subtitlePattern matches what a title or a heading adds after its subject.
-	subtitlePattern = regexp.MustCompile(` (?:[-:] |\().*`)
+	subtitlePattern = regexp.MustCompile(`(?: [-:] | \(|, une? ).*`)
 )
 
 // getContextTopic returns the subject of a heading or a title, or "" when it is long or names none.
-func getContextTopic(heading string) string {
-	const maxContextWordCount = 10
-	topic := subtitlePattern.ReplaceAllString(numberingPattern.ReplaceAllString(heading, ""), "")
+// That of a question is its first term: "La liberté" for "La liberté est-elle une illusion ?".
+func (reader *extractor) getContextTopic(heading string) string {
+	const maxContextWordCount = 9
+	topic := subtitlePattern.ReplaceAllString(titleOpeningPattern.ReplaceAllString(heading, ""), "")
+	if strings.Contains(topic, "?") || grammar.CountWords(topic) > maxContextWordCount {
+		mentions := reader.listMentions(topic)
+		index := slices.IndexFunc(mentions, mention.isNotion)
+		if index < 0 {
+			index = slices.IndexFunc(mentions, mention.isNamed)
+		}
+		if index >= 0 {
+			return grammar.Capitalize(mentions[index].getGenericName())
+		}
+		return ""
+	}
 	first := grammar.GetFirstToken(topic)
-	if !first.IsWord() || first.IsSubordinator() || strings.Contains(topic, "?") || strings.Contains(topic, "xemple") ||
-		grammar.CountWords(topic) > maxContextWordCount {
+	if !first.IsWord() || first.IsSubordinator() || strings.Contains(topic, "xemple") || grammar.HasShorthand(topic) {
 		return ""
 	}
 	return grammar.Capitalize(topic)
 }
 
+// getHeadingTopic returns the subject of a heading that names a term, a person or a place, unlike "Un pouvoir sans partage".
+func (reader *extractor) getHeadingTopic(heading string) string {
+	topic := reader.getContextTopic(heading)
+	isNamed := slices.ContainsFunc(reader.listMentions(topic), func(named mention) bool {
+		return named.isPerson || named.isNotion() && (named.term.IsListed() || named.phrase.IsProper)
+	})
+	// The term of a question, or the start of a long heading, may not be what its part is about.
+	isWhole := strings.HasPrefix(heading, topic) && !strings.Contains(heading, "?")
+	isDefinite := isWhole && definiteOpeningPattern.MatchString(topic) && !isClassroomLabel(topic) && !aspectNouns.HasNoun(grammar.GetHeadNoun(topic))
+	if reader.isQuantitative || !judgementPattern.MatchString(topic) && !grammar.HasFiniteVerb(topic) && topic != strings.ToUpper(topic) &&
+		(isNamed || isDefinite && (grammar.SharesStem(topic, reader.title) || reader.titleTopic == "")) {
+		return topic
+	}
+	return ""
+}
+
 // addContext prefixes a question with the heading that it depends on, or else with the title.
 func (reader *extractor) addContext(question string) string {
-	topic := cmp.Or(getContextTopic(reader.section.Heading), getContextTopic(reader.title))
+	return prependTopic(cmp.Or(reader.getHeadingTopic(reader.section.Heading), reader.titleTopic), question)
+}
+
+func prependTopic(topic, question string) string {
 	if topic == "" || grammar.Mentions(question, topic) {
 		return grammar.Capitalize(question)
 	}
@@ -38,33 +70,34 @@ func (reader *extractor) addContext(question string) string {
 }
 
 // sentenceKinds are the facts whose question is a sentence of the lesson, reworded.
-var sentenceKinds = []Kind{Event, Actor, Cause, Relation, Enumeration, Figure, Gap}
+var sentenceKinds = []Kind{Event, Actor, Cause, Relation, Enumeration, Figure, Gap, Topic}
 
 // assignContexts gives its heading, or else the title, to each question that names nothing in particular.
 func (reader *extractor) assignContexts(facts []Fact) []Fact {
 	for index, current := range facts {
-		if current.Context != "" || !slices.Contains(sentenceKinds, current.Kind) || reader.isAnchored(current) {
-			continue
+		if current.Context == "" && slices.Contains(sentenceKinds, current.Kind) && !reader.isAnchored(current) {
+			facts[index].Context = reader.chooseContext(current)
 		}
-		facts[index].Context = reader.chooseContext(current)
 	}
 	return facts
 }
 
-// topicHeadingPattern matches a heading that names its subject, unlike "Un pouvoir sans partage" or a glossary word.
-var topicHeadingPattern = regexp.MustCompile(`^L(?:[ea]s? |')|^\S+ .*\p{Lu}`)
-
 // chooseContext returns "" when the question already says what the heading or the title would.
 func (reader *extractor) chooseContext(current Fact) string {
-	topics := []string{getContextTopic(reader.title)}
-	if heading := getContextTopic(current.Heading); topicHeadingPattern.MatchString(heading) || grammar.SharesStem(heading, reader.title) {
-		topics = slices.Insert(topics, 0, heading)
+	topics := []string{reader.getHeadingTopic(current.Heading), reader.titleTopic}
+	// A notion means the same throughout its lesson.
+	if current.Kind == Topic {
+		slices.Reverse(topics)
 	}
 	for _, topic := range topics {
-		if sharedCount, stemCount := grammar.CountSharedStems(topic, current.Question); 2*sharedCount >= stemCount {
+		if topic == "" {
+			continue
+		}
+		if sharedCount, stemCount := grammar.CountSharedStems(topic, current.Question); 2*sharedCount > stemCount {
 			return ""
 		}
-		if !grammar.SharesStem(current.Answer, topic) {
+		// A topic card's answer repeats its question, and is too long to be given away.
+		if current.Kind == Topic || !grammar.SharesStem(current.Answer, topic) {
 			return topic
 		}
 	}
@@ -75,18 +108,18 @@ func (reader *extractor) chooseContext(current Fact) string {
 var anchorPattern = regexp.MustCompile(`[\pL,][ ']\p{Lu}|\d{4}|^[^«]+ : \p{Ll}|^(?:De|À) qui | appel`)
 
 // commonNamePattern matches the names that are in every lesson.
-var commonNamePattern = regexp.MustCompile(`France|Français|Europe|États?[ ?]`)
+var commonNamePattern = regexp.MustCompile(`France|Français|Europe|États?[ ?,]|Église|Assemblée|Parlement`)
 
 // isAnchored reports whether a question names something that sets it apart from those of other lessons.
 func (reader *extractor) isAnchored(current Fact) bool {
-	const minSelfExplanatoryStemCount = 8
+	const minSelfExplanatoryStemCount = 12
 	isNamedEvent := current.Kind == Event && current.GapSentence == "" && !grammar.HasFiniteVerb(current.Term)
-	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) || len(grammar.ListStems(cmp.Or(current.GapSentence, current.Question))) >= minSelfExplanatoryStemCount {
+	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) ||
+		len(grammar.ListStems(cmp.Or(current.GapSentence, current.Question))) >= minSelfExplanatoryStemCount {
 		return true
 	}
-	return slices.ContainsFunc(grammar.FindNounPhrases(current.Question), func(phrase grammar.NounPhrase) bool {
-		usage := reader.vocabulary.getUsage(phrase)
-		return usage.isDefined || doctrinePattern.MatchString(phrase.Core) || usage.isNotion() && usage.occurrenceCount > 1 && current.Kind != Actor
+	return current.Kind == Relation && slices.ContainsFunc(reader.listMentions(current.Question), func(named mention) bool {
+		return named.isNotion() && named.term.Kind == curriculum.Idea
 	})
 }
 
@@ -99,41 +132,4 @@ func (current Fact) PrependContext(question string) string {
 		return current.Context + ". " + question
 	}
 	return current.Context + " : " + lowerFirstWord(question)
-}
-
-// maxViewSentenceCount is how many sentences after a philosopher's name still report that philosopher's view.
-const maxViewSentenceCount = 2
-
-// otherViewPattern matches a sentence that turns to a school of thought.
-var otherViewPattern = regexp.MustCompile(`^(?:Pour|Selon|Chez) les |^L(?:e |')\pL+isme `)
-
-// viewTracker follows, along a paragraph, whose view its sentences report.
-type viewTracker struct {
-	author         string
-	remainingCount int
-}
-
-// attribute names the author in the Context of facts, which come from current, when they state a view as a truth.
-func (tracker *viewTracker) attribute(current statement, facts []Fact) {
-	if len(grammar.FindPeople(current.text)) > 0 {
-		*tracker = viewTracker{}
-		if person, isFound := findSolePerson(current); isFound && person.Field == grammar.PhilosopherField {
-			*tracker = viewTracker{author: person.Name, remainingCount: maxViewSentenceCount}
-		}
-		return
-	}
-	if otherViewPattern.MatchString(current.text) {
-		*tracker = viewTracker{}
-	}
-	if tracker.remainingCount == 0 {
-		return
-	}
-	tracker.remainingCount--
-	for index := range facts {
-		facts[index].Context = formatViewContext(tracker.author)
-	}
-}
-
-func formatViewContext(author string) string {
-	return "La pensée " + grammar.PrependWord("de", author)
 }

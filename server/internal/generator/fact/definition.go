@@ -31,10 +31,11 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 	if !grammar.IsBalanced(term) {
 		term = quotationMarkRemover.Replace(term)
 	}
-	meaning = wholeQuotationPattern.ReplaceAllString(meaning, "$1")
+	meaning = wholeQuotationPattern.ReplaceAllString(strings.TrimPrefix(meaning, "donc "), "$1")
 	found := Fact{Kind: Definition, Answer: grammar.TrimPunctuation(meaning), Priority: TopPriority}
 	var hasArticle bool
 	found.Term, hasArticle = reader.vocabulary.addArticle(term)
+	found.ListedTerm, _ = reader.glossary.FindTerm(term)
 	_, isPerson := matchSubjectPerson(term)
 	isName := !hasArticle && grammar.GetFirstToken(term).IsCapitalized() && reader.vocabulary.surnames[term]
 	switch {
@@ -173,7 +174,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 
 var (
 	domainPattern      = regexp.MustCompile(`^(?:en \pL+|, [^,]+,|traditionnellement|généralement|avant tout) `)
-	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\b(?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?|très)\b`)
+	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\S+ \S+ (?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?) |\btrès `)
 )
 
 // isDefiningAttribute tells "Un séisme est une secousse du sol" from "La ville est un enjeu majeur".
@@ -201,16 +202,18 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	isJudgement := grammar.EvaluationNouns.HasNoun(head) || grammar.EvaluationNouns[grammar.GetFirstToken(attributeCore).Lower]
 	isGeneric := subjectArticle == "un" || subjectArticle == "une"
 	subjectHead := grammar.GetHeadNoun(subject)
+	term, isListed := reader.glossary.FindTerm(subject)
 	isPlace := grammar.GetFirstToken(subjectCore).IsCapitalized() && placeNouns.HasNoun(head)
 	switch {
 	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace,
 		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric &&
-			strings.Contains(subjectCore, " d"):
+			!isListed && !reader.isQuantitative:
 		return false
 	case isAnnounced:
 		return !isJudgement || isGeneric || reader.section.Rubric == outline.DefinitionRubric
 	}
-	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || grammar.CategoryNouns.HasNoun(head))
+	isDescribedNotion := isListed && !term.IsEveryday && !term.IsProperName() && descriptionPattern.MatchString(attribute)
+	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || isDescribedNotion || grammar.CategoryNouns.HasNoun(head))
 }
 
 var placeNouns = grammar.NewWordSet("pays état puissance ville région territoire espace république démocratie monarchie dictature")
@@ -222,4 +225,26 @@ func (reader *extractor) isNameOf(attribute, subject string) bool {
 	isAnnounced := getPhraseKey(attribute) == getPhraseKey(reader.section.Heading)
 	hasSameHead := grammar.GetHeadNoun(attribute) == grammar.GetHeadNoun(subject) && grammar.CountWords(attribute) <= maxNameWordCount
 	return reader.isQuantitative && grammar.GetFirstToken(attribute).IsDeterminer() && (isAnnounced || hasSameHead)
+}
+
+// AskForTerm words the question that gives the meaning of a Definition and asks for its term. It
+// reports false when the meaning is too short to tell, or gives the term away.
+func (current Fact) AskForTerm() (string, bool) {
+	const minWordCount = 4
+	noun := "définition"
+	if current.IsMeaningSentence() {
+		noun = "description"
+	}
+	return "Quel terme correspond à la " + noun + " suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer)),
+		current.Kind == Definition && !current.RevealsTerm() && grammar.CountWords(current.Answer) >= minWordCount
+}
+
+// IsMeaningSentence reports a Definition whose meaning is a clause rather than a phrase.
+func (current Fact) IsMeaningSentence() bool {
+	return grammar.IsSentence(current.Answer) || grammar.GetFirstToken(current.Answer).IsSubordinator()
+}
+
+// RevealsTerm reports whether the meaning of a Definition repeats the word that sets its term apart, the last one.
+func (current Fact) RevealsTerm() bool {
+	return grammar.Mentions(current.Answer, current.Term[strings.LastIndexAny(current.Term, " '")+1:])
 }

@@ -26,7 +26,7 @@ var (
 func askForList(introduction string) (question string, announcedCount int, isFound bool) {
 	introduction = grammar.RemoveAsides(grammar.TrimPunctuation(grammar.RemoveConnectors(introduction)))
 	match := countedNounPattern.FindStringSubmatchIndex(introduction)
-	if match == nil || !grammar.IsSelfContained(introduction) {
+	if match == nil || !grammar.IsSelfContained(introduction) || strings.Contains(introduction, " ; ") || !grammar.IsWellFormed(introduction) {
 		return "", 0, false
 	}
 	opening, phrase, count := introduction[:match[0]], introduction[match[2]:], introduction[match[4]:match[5]]
@@ -111,24 +111,43 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 		found.Question = question
 		return found, announcedCount == 0 || announcedCount == len(items)
 	}
-	if label := grammar.TrimPunctuation(introduction); strings.HasSuffix(introduction, ":") &&
-		reader.isLessonStatement(introduction) && grammar.IsSelfContained(label) {
-		found.Question = CompletionVerb + " la liste : " + grammar.Quote(grammar.RemoveConnectors(label)+" : "+Blank)
-		if isTerm(label) {
-			found.Question = reader.askForNote(label)
-			return found, !isClassroomLabel(label) && reader.isAskableLabel(label) && !strings.Contains(found.Answer, " = ")
-		}
-		found.Priority = ReservePriority
-		const maxItemWordCount = 12
+	label := heading
+	if introduction != "" || !isUnderHeading {
+		label = grammar.TrimPunctuation(introduction)
+	} else if block.IsOrdered || reader.section.IsContinuation || slices.ContainsFunc(items, grammar.HasFiniteVerb) {
+		return Fact{}, false
+	}
+	if introduction != "" && !strings.HasSuffix(introduction, ":") || !reader.isLessonStatement(label) || !grammar.IsSelfContained(label) ||
+		reader.isWorkedExample(found.Answer) || strings.Contains(found.Answer, " = ") {
+		return Fact{}, false
+	}
+	var isAsked bool
+	found.Question, isAsked = reader.askForItems(label, items)
+	return found, isAsked
+}
+
+// askForItems words the question that items answer under label, which is a noun phrase or the start of a sentence.
+func (reader *extractor) askForItems(label string, items []string) (string, bool) {
+	const maxItemWordCount, minOpeningStemCount = 12, 3
+	label = grammar.RemoveConnectors(label)
+	if !isTerm(label) {
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
-		return found, !hasLongItem && grammar.HasFiniteVerb(label) && len(grammar.ListStems(label)) > 2
+		opening := reader.prepareStatement(label, statement{})
+		return CompletionVerb + " la liste : " + grammar.Quote(label+" : "+Blank), !hasLongItem && opening.hasClause && opening.hasAnchor() &&
+			!opening.clause.HasPronounSubject() && len(grammar.ListStems(label)) >= minOpeningStemCount && grammar.IsWellFormed(label)
 	}
-	if isUnderHeading && !block.IsOrdered && isTerm(heading) && !isClassroomLabel(heading) && !reader.section.IsContinuation &&
-		!slices.ContainsFunc(items, grammar.HasFiniteVerb) && !reader.isWorkedExample(found.Answer) {
-		found.Question, found.Priority = reader.askForHeading(), MediumPriority
-		return found, true
+	topic, hasArticle := reader.vocabulary.addArticle(label)
+	if !hasArticle || isClassroomLabel(label) || digitPattern.MatchString(label) || judgementPattern.MatchString(label) {
+		return "", false
 	}
-	return Fact{}, false
+	agreement := grammar.GetAgreement(topic)
+	named, _ := reader.findLeadingMention(topic)
+	isWholeNotion := named.isNotion() && named.end == len(topic)
+	if question, isAsked := askWhich(topic, agreement); isAsked && agreement.IsPlural && !isWholeNotion {
+		isPrecise := grammar.CountWords(topic) > 2 || aspectNouns.HasNoun(grammar.GetHeadNoun(topic)) && reader.getHeadingTopic(reader.section.Heading) != ""
+		return reader.addContext(question), isPrecise
+	}
+	return reader.addContext("que faut-il retenir sur " + topic + " ?"), isWholeNotion || reader.isQuantitative
 }
 
 // shortenItems keeps the name of each item when the whole list is too long for a card. It returns

@@ -13,6 +13,9 @@ var eventNouns = grammar.NewWordSet(`bataille traité guerre révolution révolt
 	génocide blocus krach coup serment nuit ouverture exécution entrée fin début capitulation rafle siège règne concile
 	arrivée victoire défaite adoption réforme unification réunification invasion interdiction persécution publication croisade califat`)
 
+// namedEventNouns make the name of one event with a proper noun: "la bataille de Verdun".
+var namedEventNouns = grammar.NewWordSet("bataille traité guerre révolution loi édit accord conférence congrès blocus serment concile siège rafle")
+
 var actionNounPattern = regexp.MustCompile(`(?:[tsx]ion|ement)$`)
 
 // newLabelledEvent asks for the date of an event that a noun phrase or a timeline entry names.
@@ -48,7 +51,7 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 func (reader *extractor) extractEvent(current statement) (Fact, bool) {
 	_, date, isDated := reader.findFirstDate(current)
 	clause, isRemoved := removeDate(current, date)
-	if !isDated || !isRemoved {
+	if !isDated || !isRemoved || date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) {
 		return Fact{}, false
 	}
 	found := Fact{
@@ -60,7 +63,7 @@ func (reader *extractor) extractEvent(current statement) (Fact, bool) {
 
 // withSentence shows the whole sentence under the answer when the question leaves part of it out.
 func withSentence(found Fact, current statement) Fact {
-	if grammar.Mentions(found.Question+" "+found.Answer, current.text) {
+	if !current.isSelfContained || grammar.Mentions(found.Question+" "+found.Answer, current.text) {
 		return found
 	}
 	return withDetail(found, grammar.FormatSentence(current.text))
@@ -70,7 +73,8 @@ func withSentence(found Fact, current statement) Fact {
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
-		rangeOpeningPattern.MatchString(text[:date.Start]) || !grammar.HasFiniteVerb(text) ||
+		rangeOpeningPattern.MatchString(text[:date.Start]) || nextYearPattern.MatchString(text[date.End:]) ||
+		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.HasFiniteVerb(text) ||
 		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
 		date.Start == 0 && current.hasClause && (!isSpecificAction(current.clause) ||
 			date.Precision == grammar.CenturyPrecision && strings.HasPrefix(current.clause.Subject, "un")) {
@@ -80,6 +84,15 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	// A state that holds at one date holds at its neighbours too.
 	isState := date.End <= len(current.clause.Lead) && statePattern.MatchString(current.clause.GetPredicate())
 	return found, !isState || date.Preposition == "depuis" || strings.HasPrefix(date.Preposition, "à partir")
+}
+
+// nextYearPattern matches a second date that shares the preposition of the first.
+var nextYearPattern = regexp.MustCompile(`^(?: et| ou|,) (?:en )?\d{3}`)
+
+// isAboutNotion reports whether the subject of current is a term to learn.
+func (reader *extractor) isAboutNotion(current statement) bool {
+	subject, _ := reader.findLeadingMention(current.clause.Subject)
+	return subject.isNotion()
 }
 
 func newDateGap(blankedText string, date grammar.Date) Fact {
@@ -93,14 +106,14 @@ func newDateGap(blankedText string, date grammar.Date) Fact {
 // findFirstDate returns the part of a statement that stands alone, and its first date.
 func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
 	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
-	if current.hasClause && (len(text) > maxGapSentenceLength || !isSelfContainedPart(current, text)) {
+	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {
 		text = formatMainClause(current.clause)
 	}
 	dates := grammar.FindDates(text)
 	if len(dates) == 0 {
 		return "", grammar.Date{}, false
 	}
-	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && isSelfContainedPart(current, text) &&
+	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && reader.isSelfContainedPart(current, text) &&
 		!unnamedSubjectPattern.MatchString(current.clause.Subject)
 }
 
@@ -108,12 +121,6 @@ func (reader *extractor) findFirstDate(current statement) (text string, date gra
 var unnamedSubjectPattern = regexp.MustCompile(`^l(?:[ea] |')(?:entreprise|firme|usine|ville|région|groupe|parti|organisation)$`)
 
 var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
-
-// isSelfContainedPart reports whether the opening part of a statement stands alone.
-func isSelfContainedPart(current statement, part string) bool {
-	return current.isSelfContained || grammar.IsSelfContained(part) && grammar.IsBalanced(part) &&
-		current.hasClause && !isVagueSubject(current.clause.Subject)
-}
 
 // statePattern matches a predicate that describes a lasting state, which no single date answers.
 var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà|souvent)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
@@ -129,8 +136,12 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 	clause := current.clause
 	isUnfitRange := date.Precision == grammar.RangePrecision && !durativeVerbPattern.MatchString(clause.GetPredicate())
 	if !current.hasClause || clause.HasPronounSubject() || isUnfitRange || indefiniteSubjectPattern.MatchString(clause.Subject) ||
-		strings.HasPrefix(clause.Subject, "un") || statePattern.MatchString(clause.GetPredicate()) &&
+		strings.HasPrefix(clause.Subject, "un") || grammar.GetFirstToken(clause.Subject).IsNumber() || statePattern.MatchString(clause.GetPredicate()) &&
 		!strings.HasPrefix(date.Preposition, "depuis") {
+		return clause, false
+	}
+	// An imperfect describes, and a clause after "que" is the object that a question cannot do without.
+	if strings.HasSuffix(clause.Verb, "ait") || unfinishedRestPattern.MatchString(strings.TrimPrefix(clause.Complement, clause.CutComplement())) {
 		return clause, false
 	}
 	clause.Complement, _, _ = strings.Cut(clause.CutComplement(), " lorsqu")

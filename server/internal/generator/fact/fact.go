@@ -5,6 +5,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -72,6 +73,12 @@ type Fact struct {
 	Date        grammar.Date
 	Person      grammar.Person
 	Phrase      grammar.NounPhrase
+	// ListedTerm is the curriculum term that Term names, if any.
+	ListedTerm curriculum.Term
+	// IsExplained reports a Gap whose sentence is about the missing phrase, and so fits no other.
+	IsExplained bool
+	// isProposal marks a fact about a notion, which other facts may make redundant.
+	isProposal bool
 }
 
 // Priority is how much a fact matters. Higher values matter more.
@@ -100,8 +107,8 @@ type Analysis struct {
 	Title string
 	// Facts are in the order of the lesson.
 	Facts []Fact
-	// KeyPhrases are in order of first occurrence.
-	KeyPhrases []KeyPhrase
+	// Notions are the listed terms that the lesson uses, everyday words aside, in order of first occurrence.
+	Notions []curriculum.Term
 	// People are those whom the lesson names, each once.
 	People []grammar.Person
 	// Language is the French name of the language taught ("anglais"), or empty.
@@ -120,15 +127,6 @@ func (analysis Analysis) FilterByKind(kinds ...Kind) []Fact {
 		}
 	}
 	return facts
-}
-
-// KeyPhrase is a noun phrase that the lesson repeats, or treats as a term to learn.
-type KeyPhrase struct {
-	grammar.NounPhrase
-	IsNotion  bool
-	IsDefined bool
-	// Heading is that of the section where the phrase first occurs.
-	Heading string
 }
 
 // AskForAuthor words the question that asks whose idea claim is.

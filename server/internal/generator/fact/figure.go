@@ -19,7 +19,7 @@ var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
 // extractFigure leaves a quantity out of its sentence.
 func (reader *extractor) extractFigure(current statement) (Fact, bool) {
-	text, isUsable := selectGapSentence(current)
+	text, isUsable := reader.selectGapSentence(current)
 	match := figurePattern.FindStringSubmatchIndex(text)
 	if !isUsable || match == nil || reader.isQuantitative || unanchoredPattern.MatchString(text) ||
 		commentPattern.MatchString(current.clause.GetPredicate()) {

@@ -18,7 +18,7 @@ func (reader *extractor) askForHeading() string {
 	}
 	question := "que faut-il retenir sur " + reader.formatTopic(heading) + " ?"
 	if parent == "" {
-		parent = reader.title
+		parent = reader.titleTopic
 	}
 	if len(grammar.ListStems(heading)) >= minStandaloneStemCount || parent == "" || strings.HasSuffix(parent, "?") ||
 		grammar.Mentions(heading, parent) {
@@ -46,7 +46,7 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		}) {
 		return facts
 	}
-	if reader.isUnrelatedToHeading(sentences[0]) {
+	if reader.isUnrelatedToHeading(sentences[0]) || !reader.isQuantitative && !reader.namesNotion(term) {
 		return facts
 	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
@@ -61,6 +61,17 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		facts = demoteFactsFrom(facts, found.Source)
 	}
 	return append([]Fact{found}, facts...)
+}
+
+// namesNotion tells a heading that is a term or a name from one that sums up its part: "Les difficultés du royaume".
+func (reader *extractor) namesNotion(heading string) bool {
+	const maxUnlistedWordCount = 3
+	_, isListed := reader.glossary.FindTerm(heading)
+	_, isPerson := matchSubjectPerson(heading)
+	_, core := grammar.SplitArticle(heading)
+	return isListed || isPerson || acronymPattern.MatchString(heading) || eventNouns[grammar.GetHeadNoun(heading)] && digitPattern.MatchString(heading) ||
+		reader.section.Rubric == outline.DefinitionRubric ||
+		grammar.CountWords(core) <= maxUnlistedWordCount && reader.isDefinable(heading) && !isClassroomLabel(heading)
 }
 
 // isUnrelatedToHeading reports a line that has a label or a date of its own, or that is a calculation.
@@ -116,9 +127,14 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	isGloss := isFragment && startsWithNoun && (isBox || reader.isShortSection() || !strings.Contains(sentence, " qui ")) &&
 		!grammar.HasFiniteVerb(cutAtRelativeClause(sentence))
 	isSummary := reader.isShortSection() && (isBox || reader.isQuantitative || opensWith(sentence, term))
+	// Under a term alone, a sentence that opens with a pronoun is about that term.
+	listed, _ := reader.glossary.FindTerm(term)
+	if listed.IsKey() && isClause && headingReferencePattern.MatchString(sentence) && (!strings.HasPrefix(sentence, "Il ") || isContinuation(sentence)) {
+		return Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForNote(term), Priority: MediumPriority}, grammar.IsWellFormed(sentence)
+	}
 	if !isGloss && !isSummary && !presentativePattern.MatchString(sentence) {
 		found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: ReservePriority}
-		return found, opensWith(sentence, term) && grammar.IsSelfContained(sentence) &&
+		return found, opensWith(sentence, term) && grammar.IsSelfContained(sentence) && grammar.IsWellFormed(sentence) &&
 			!judgementPattern.MatchString(term) && !isClassroomLabel(term)
 	}
 	if isFragment && !strings.HasPrefix(sentence, `"`) || strings.HasPrefix(sentence, `"`) && !strings.HasSuffix(sentence, `"`) ||
@@ -133,9 +149,11 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: HighPriority}
 	const minNoteWordCount = 5
 	isSubstantial := isClause || grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
-	return found, isSubstantial && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
+	return found, isSubstantial && (reader.isQuantitative || grammar.IsWellFormed(sentence)) && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
 		!judgementPattern.MatchString(term)
 }
+
+var headingReferencePattern = regexp.MustCompile(`^(?:Ils?|Elles?|Cet|Cette|Ces) |^Ce [^qs]`)
 
 // judgementPattern matches a heading or a label such as "Un royaume en crise", which sums up a part rather than naming a notion.
 var judgementPattern = regexp.MustCompile(`^(?i:une?|des?) `)

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -11,57 +12,96 @@ import (
 const maxTerseMeaningLength = 40
 
 const (
-	namedTermExpression = `([^,:;.()]+?)(?: ?[,;(].*)?$`
+	namedTermExpression = `([^,:;.()]+?)(?: ?[,;:(].*)?$`
 	// namingExpression gives a name to what was just described.
-	namingExpression = `on (?:les? |la |l')(?:appelle|nomme)(?: parfois| aussi| alors)?|(?:ce|cet|cette|ces) \pL+ (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?)`
+	namingExpression = `on (?:les? |la |l')(?:appelle|nomme)(?: parfois| aussi| alors)?|` +
+		`(?:ce|cet|cette|ces) \pL+ (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?)|` +
+		`(?:c'est )?ce (?:que l'on|qu'on|que (?:les \pL+|\p{Lu}[\pL -]+)) (?:appellen?t?|nommen?t?)|` +
+		`(?:si bien que l'|et l')?on (?:parle (?:alors |ici |donc )?d[e']|dit (?:alors )?qu'il y a)|on appelle cela`
+	presentativeExpression = `c'est|ce sont|c'était|il s'agit d[e']`
 )
 
 var (
-	// meaningFirstPatterns capture a meaning, then the name that it is given. All but the last are
-	// explicit enough for any name.
+	// meaningFirstPatterns capture a meaning, then the name that it is given. The first two are
+	// explicit enough for any name, and the others need a listed one.
 	meaningFirstPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`^(.+?) ?[:,;] (?:c'est ce (?:que l'|qu')on (?:appelle|nomme)|ce (?:que l'|qu')on appelle|on parle (?:alors |ici |donc )?d[e']|on appelle cela|` + namingExpression + `) ?` + namedTermExpression),
+		regexp.MustCompile(`^(.+?) ?[:,;] (?:` + namingExpression + `) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?) ` + namedTermExpression),
-		regexp.MustCompile(`^(.+?)(?: :|,) (?:c'est|ce sont|il s'agit d[e']) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
+		regexp.MustCompile(`^(.+?)(?: :|,) (?:` + presentativeExpression + `) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
+		regexp.MustCompile(`^((?:Une?|Des|Les) [^,:]+ (?:qui|où|dont) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
-	backReferencePattern = regexp.MustCompile(
-		`^(?:C'est ce (?:que l'|qu')on (?:appelle|nomme) |On parle (?:alors |ici |donc )?d[e'] ?|On appelle cela |(?i:` + namingExpression + `) |(?:C'est|Ce sont) (?:(l[ea]s? |l')))` + namedTermExpression)
+	backReferencePattern = regexp.MustCompile(`^(?:(?i:` + namingExpression + `) ?|(?:C'est|Ce sont|C'était) (l[ea]s? |l'))` + namedTermExpression)
 	// nameFirstPatterns capture a name, then its meaning.
 	nameFirstPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? ((?:l[ea]s? |l'|une? |toute?s? |tous |ce qu).+)$`),
-		regexp.MustCompile(`^On parle d[e'] ?(.+?) ((?:lorsqu|quand |si |s'il|pour désigner ).+)$`),
+		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? (` + meaningOpeningExpression + `.+)$`),
+		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n parle d[e'] ?(.+?),? ((?:lorsqu|quand |si |s'il|pour (?:désigner|souligner|dire) ).+)$`),
 		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
+		regexp.MustCompile(`^Par ([^,]+), (?:il faut entendre|on entend|on désigne) (.+)$`),
 	}
+	// attributedNamePattern captures a name that someone gives, then its meaning: "Kant appelle autonomie la capacité…".
+	attributedNamePattern = regexp.MustCompile(`\pL{2} (?:appellen?t?|nommen?t?) ([^,:]+?) (` + meaningOpeningExpression + `.+)$`)
+	purposeReplacer       = strings.NewReplacer("pour désigner ", "", "pour souligner qu", "le fait qu", "pour dire qu", "le fait qu")
+)
+
+const (
+	meaningOpeningExpression = `(?:l[ea]s? |l'|une? |toute?s? |tous |ce |cet |cette |ces )`
+	explicitPatternCount     = 2
 )
 
 // extractNamedDefinition reads a sentence that gives a name: "On appelle X…", "… : c'est X".
 func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) {
-	for _, pattern := range nameFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) &&
-			!grammar.GetFirstToken(match[1]).IsNumber() {
-			return reader.newDescribedName(match[1], strings.TrimPrefix(match[2], "pour désigner "))
-		}
+	if found, isFound := reader.readNameThenMeaning(current); isFound {
+		return found, true
+	}
+	if match := backReferencePattern.FindStringSubmatch(current.text); match != nil {
+		name, isName := reader.readGivenName(match[1]+match[2], match[1] == "")
+		found, isFound := reader.newDescribedName(name, current.previous)
+		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
+		found = withNamingSentence(found, grammar.FormatSentence(current.previous)+" "+current.text)
+		return found, isName && isFound && !grammar.Mentions(current.previous, name)
 	}
 	for index, pattern := range meaningFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && !backReferencePattern.MatchString(current.text) &&
-			!isRestatement(current.text, match[1]) &&
-			(isGivenName(match[2]) || index < len(meaningFirstPatterns)-1 && isTerm(match[2])) {
-			found, isFound := reader.newDescribedName(match[2], match[1])
-			// "Ce n'est pas X : c'est Y" corrects a judgement.
-			isFound = isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
+		match := pattern.FindStringSubmatch(current.text)
+		if match == nil || isRestatement(current.text, match[1]) {
+			continue
+		}
+		if name, isName := reader.readGivenName(match[2], index < explicitPatternCount); isName {
+			found, isFound := reader.newDescribedName(name, match[1])
+			found = withNamingSentence(found, current.text)
 			if len(found.Answer) < maxTerseMeaningLength {
-				found = withDetail(found, current.next)
+				found = withFollowUp(found, current.next)
 			}
-			return found, isFound
+			// "Ce n'est pas X : c'est Y" corrects a judgement.
+			return withAuthor(found, current), isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
 		}
 	}
-	if match := backReferencePattern.FindStringSubmatch(current.text); match != nil && isGivenName(match[1]+match[2]) {
-		found, isFound := reader.newDescribedName(match[1]+match[2], current.previous)
-		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
-		return found, isFound
-	}
 	return Fact{}, false
+}
+
+// withNamingSentence shows the name after a meaning that is a sentence, which would not answer the question alone.
+func withNamingSentence(found Fact, sentence string) Fact {
+	if strings.HasPrefix(found.Question, "Qu'appelle") && strings.HasPrefix(sentence, grammar.Capitalize(found.Answer)) && len(sentence) <= maxCardLength {
+		found.Detail = grammar.FormatSentence(sentence)
+	}
+	return found
+}
+
+func (reader *extractor) readNameThenMeaning(current statement) (Fact, bool) {
+	for _, pattern := range nameFirstPatterns {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) {
+			found, isFound := reader.newDescribedName(match[1], purposeReplacer.Replace(match[2]))
+			return withAuthor(found, current), isFound
+		}
+	}
+	match := attributedNamePattern.FindStringSubmatch(current.text)
+	if match == nil {
+		return Fact{}, false
+	}
+	// Only a notion tells naming from appointing: "le roi nomme intendant un fidèle".
+	term, _ := reader.glossary.FindTerm(strings.Trim(match[1], `«»" `))
+	found, isFound := reader.newDescribedName(match[1], cutModifier(match[2]))
+	return withAuthor(found, current), isFound && term.Kind == curriculum.Idea && !grammar.GetFirstToken(match[1]).IsDeterminer()
 }
 
 var (
@@ -71,17 +111,35 @@ var (
 
 // isRestatement tells "Habiter, c'est vivre…", whose opening is the term, from "Les riches s'isolent, c'est la ségrégation".
 func isRestatement(text, opening string) bool {
-	if !strings.HasPrefix(text[len(opening):], ", c") || strings.Contains(text, "on appelle") {
+	if !strings.HasPrefix(text[len(opening):], ", c'") || strings.Contains(text, "on appelle") {
 		return false
 	}
 	clause, isClause := grammar.ParseClause(opening)
 	return !isClause || clause.Lead != "" || hasSubordinateClause(clause.Complement)
 }
 
-// isGivenName tells "c'est la périurbanisation" from "c'est le début de la crise".
+// readGivenName returns the name that starts text. Unless the sentence is explicit about giving a
+// name, it must be a term of the curriculum or look like one.
+func (reader *extractor) readGivenName(text string, isExplicit bool) (string, bool) {
+	text = possessivePattern.ReplaceAllString(quotationMarkRemover.Replace(text), "")
+	named, isFound := reader.findLeadingMention(text)
+	if rankPattern.MatchString(text) && !named.term.IsProperName() {
+		return "", false
+	}
+	if isFound && named.term.IsListed() && (named.end == len(text) || named.end == len(cutAtRelativeClause(text))) {
+		return named.name, isExplicit || !named.term.IsEveryday || reader.isQuantitative
+	}
+	if isExplicit {
+		return text, isGivenName(text) && !strings.Contains(text, " ou ") || isTerm(text) && reader.isQuantitative
+	}
+	_, core := grammar.SplitArticle(text)
+	isTechnical := isTechnicalCompound(core) || grammar.CountWords(core) == 1 && !grammar.IsFrequentNoun(core) && core == strings.ToLower(core)
+	return text, isGivenName(text) && (reader.isQuantitative || isTechnical && strings.HasPrefix(text, "l") && !named.phrase.IsProper)
+}
+
+// isGivenName tells "la périurbanisation" from "le début de la crise".
 func isGivenName(text string) bool {
 	const maxNameWordCount = 6
-	text = possessivePattern.ReplaceAllString(text, "")
 	head := grammar.GetHeadNoun(text)
 	return isTerm(text) && grammar.CountWords(text) <= maxNameWordCount && !strings.Contains(text, " et ") &&
 		!superlativePattern.MatchString(text+" ") && !rankPattern.MatchString(text) &&
@@ -90,30 +148,37 @@ func isGivenName(text string) bool {
 
 // newDescribedName defines name by the words that lead to it, which may be a whole clause.
 func (reader *extractor) newDescribedName(name, description string) (Fact, bool) {
-	name = possessivePattern.ReplaceAllString(name, "")
 	if noun, isPlural := strings.CutPrefix(name, "des "); isPlural {
 		name = "les " + noun
 	}
 	if rest := occurrencePattern.FindStringSubmatch(description); rest != nil {
 		description = grammar.PrependWord("le fait que", rest[1])
 	}
+	clause, isParsed := grammar.ParseClause(description)
+	isSentence := isParsed || grammar.HasMainVerb(description) || grammar.IsSentence(description)
+	if isParsed && strings.HasPrefix(clause.Subject, "ces ") {
+		description = replaceDemonstrative(clause.FormatStatement())
+	} else if !isSentence && descriptionPattern.MatchString(description) {
+		description = replaceDemonstrative(description)
+	}
 	found := reader.newDefinition(name, grammar.Decapitalize(description))
-	_, isClause := grammar.ParseClause(description)
-	isClause = isClause || grammar.HasMainVerb(description)
 	article, core := grammar.SplitArticle(found.Term)
 	switch {
 	case found.Kind != Definition:
-	case conditionOpeningPattern.MatchString(found.Answer) && !isClause:
+	case conditionOpeningPattern.MatchString(found.Answer) && !isSentence:
 		found.Question = "Quand parle-t-on " + grammar.PrependWord("de", core) + " ?"
-	case isClause && article != "":
+	case isSentence && article != "":
 		found.Question = "Qu'appelle-t-on " + found.Term + " ?"
-	case isClause:
+	case isSentence:
 		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
 	}
-	return found, grammar.CountWords(description) >= minMeaningWordCount && grammar.IsSelfContained(description)
+	// A dated or personal sentence is one instance of the name, which a gap asks for better.
+	isInstance := isSentence && !reader.isQuantitative && (len(grammar.FindDates(description)) > 0 || len(grammar.FindPeople(description)) > 0)
+	return found, grammar.CountWords(description) >= minMeaningWordCount && !isInstance &&
+		(isSentence && reader.isSelfContained(description) || !isSentence && reader.isMeaningComplete(description))
 }
 
 var (
-	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:que |qu')(.+)$`)
+	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:même |aussi )?(?:que |qu')(.+)$`)
 	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il)`)
 )

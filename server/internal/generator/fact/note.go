@@ -1,6 +1,7 @@
 package fact
 
 import (
+	"regexp"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -14,48 +15,86 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
 			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
-			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", getContextTopic(reader.title)
+			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", reader.titleTopic
 		}
 		return found, true
 	}
-	const maxFragmentWordCount = 5
-	isFragment := grammar.GetFirstToken(content).IsPreposition() && grammar.CountWords(content) <= maxFragmentWordCount
-	// A terse content, or a label that the lesson never uses in a sentence, may only make sense on its page.
-	if _, hasArticle := reader.vocabulary.addArticle(label); grammar.CountWords(content) < minMeaningWordCount ||
-		!grammar.HasMainVerb(content) && (!hasArticle && !reader.isName(label) || isFragment) {
-		found.Priority = LowPriority
+	if reader.isQuantitative {
+		isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
+		return found, isSubstantial && !strings.ContainsAny(content, "=<>") && !isNestedLabel(label)
 	}
-	isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
-	return found, isSubstantial && !strings.ContainsAny(content, "=<>") && reader.isAskableLabel(label)
+	const minNoteWordCount = 4
+	isExplanation := grammar.CountWords(grammar.RemoveAsides(content)) >= minNoteWordCount && grammar.IsWellFormed(content) &&
+		!quotationOpeningPattern.MatchString(content)
+	return found, isExplanation && reader.isAskableLabel(label, content)
 }
 
-// isAskableLabel reports whether a student can tell what label refers to away from its page.
-func (reader *extractor) isAskableLabel(label string) bool {
-	// A lower-case word is an item of a nested list, whose parent is lost.
-	isNested := grammar.CountWords(label) == 1 && !grammar.GetFirstToken(label).IsCapitalized()
-	if isNested || judgementPattern.MatchString(label) {
+// quotationOpeningPattern matches a content that is an example from a text seen in class.
+var quotationOpeningPattern = regexp.MustCompile(`^[«"]`)
+
+// isNestedLabel reports a lower-case word, which is an item of a nested list whose parent is lost.
+func isNestedLabel(label string) bool {
+	return grammar.CountWords(label) == 1 && !grammar.GetFirstToken(label).IsCapitalized()
+}
+
+// isAskableLabel reports whether a student can tell what label refers to away from its page, and expect content.
+func (reader *extractor) isAskableLabel(label, content string) bool {
+	const maxLabelWordCount = 5
+	name, hasArticle := reader.vocabulary.addArticle(label)
+	named, _ := reader.findLeadingMention(name)
+	_, core := grammar.SplitArticle(name)
+	head := grammar.GetHeadNoun(name)
+	switch {
+	case digitPattern.MatchString(label) && !named.isNotion() && !eventNouns[head], judgementPattern.MatchString(label), grammar.CountWords(core) > maxLabelWordCount:
 		return false
+	case aspectNouns.HasNoun(head):
+		return hasArticle && (grammar.CountWords(core) > 2 || reader.getHeadingTopic(reader.section.Heading) != "")
+	case !hasArticle:
+		return reader.vocabulary.properNouns[label]
+	case named.isNotion() && named.end == len(name), reader.isName(label), digitPattern.MatchString(label):
+		return true
 	}
-	hasContext := getContextTopic(reader.section.Heading) != ""
-	return hasContext || reader.isName(label) || reader.vocabulary.usages[getPhraseKey(label)] != nil ||
-		abstractNounPattern.MatchString(grammar.GetHeadNoun(label)) ||
-		grammar.CountWords(label) == 1 && !attributeLabels.HasNoun(strings.ToLower(label))
+	// A verbless content under an ordinary label only makes sense on its page.
+	return grammar.CountWords(core) > 1 && !isClassroomLabel(label) &&
+		(grammar.IsSentence(content) && grammar.IsSelfContained(content) || isTechnicalCompound(core) && !listPattern.MatchString(content))
 }
 
 // isName reports whether label has a capital letter that its position does not explain.
 func (reader *extractor) isName(label string) bool {
 	_, core := grammar.SplitArticle(label)
-	return lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
+	_, isPlace := grammar.FindPlaceAgreement(core)
+	return isPlace || lowerFirstWord(core) != strings.ToLower(core) || reader.vocabulary.properNouns[core]
 }
 
 // askForNote asks what the lesson says under a label that needs its heading to be understood.
 func (reader *extractor) askForNote(label string) string {
-	return reader.addContext("que faut-il retenir sur " + reader.formatTopic(label) + " ?")
+	topic := reader.formatTopic(label)
+	if term, _ := reader.glossary.FindTerm(label); term.IsKey() {
+		return prependTopic(reader.titleTopic, "que faut-il retenir sur "+topic+" ?")
+	}
+	if agreement := grammar.GetAgreement(topic); aspectNouns.HasNoun(grammar.GetHeadNoun(topic)) {
+		if question, isAsked := askWhich(topic, agreement); isAsked {
+			return reader.addContext(question)
+		}
+	}
+	return reader.addContext("que faut-il retenir sur " + topic + " ?")
+}
+
+// askWhich words "quels sont les avantages ?". It reports false when the gender is unknown.
+func askWhich(topic string, agreement grammar.Agreement) (string, bool) {
+	verb := " est "
+	if agreement.IsPlural {
+		verb = " sont "
+	}
+	return agreement.Inflect("quel", "quelle") + verb + topic + " ?", agreement.Gender != grammar.UnknownGender && strings.HasPrefix(topic, "l")
 }
 
 // formatTopic writes a label so that it can follow a preposition.
 func (reader *extractor) formatTopic(label string) string {
 	topic, hasArticle := reader.vocabulary.addArticle(label)
+	if !hasArticle && reader.vocabulary.properNouns[label] {
+		return label
+	}
 	if !hasArticle {
 		return grammar.Quote(label)
 	}
@@ -66,6 +105,9 @@ func (reader *extractor) formatTopic(label string) string {
 	}
 	return topic
 }
+
+// recordPattern matches a phrase that has a single referent.
+var recordPattern = regexp.MustCompile(`^(?:\S+ )?l(?:e|a|es) (?:premi|deuxi|(?:\S+ l(?:e|a|es) )?plus )`)
 
 // extractIdentity reads a sentence that says what a name is: "Airbus est un constructeur européen".
 func (*extractor) extractIdentity(current statement) (Fact, bool) {

@@ -27,13 +27,16 @@ func isDebateMove(clause grammar.Clause) bool {
 	return debatePattern.MatchString(clause.GetPredicate()) || !grammar.IsSelfContained(clause.FormatStatement())
 }
 
+// unfinishedRestPattern matches the rest of a sentence that its main verb still governs.
+var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu')`)
+
 // extractActor asks who does what a sentence says of a person.
-func (*extractor) extractActor(current statement) (Fact, bool) {
+func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
-		isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
+	if !current.hasClause || !isPerson || grammar.IsPluralVerb(clause.Verb) || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
+		grammar.Mentions(reader.title, person.Surname) || isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -45,7 +48,8 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
 	}
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
-	if len(grammar.ListStems(predicate)) < minPredicateStemCount ||
+	isCutShort := !isCompleteClause(clause) || current.label != "" && strings.Contains(predicate, " même") || unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement)) || strings.Contains(predicate, "par exemple")
+	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort ||
 		!grammar.IsSelfContained(clause.Lead) || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
@@ -59,16 +63,18 @@ func (*extractor) extractActor(current statement) (Fact, bool) {
 
 var (
 	attributionPattern = regexp.MustCompile(`^(?:Selon|Pour|D'après|Chez) ([^,]+)(?:, (?:dans|en) [^,]+)?(?:, (.+))?$`)
-	reportingPattern   = regexp.MustCompile(`^(?:affirme|pense|soutient|considère|estime|montre|explique|souligne|écrit|observe|remarque|` +
-		`constate|démontre|rappelle|suppose|défend l'idée|a montré|défend|dit|déclare|juge|objecte|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
+	reportingPattern   = regexp.MustCompile(`^(?:(?:affirm|pens|consid[èé]r|estim|montr|expliqu|soulign|observ|remarqu|constat|démontr|suppos|déclar|object)(?:e|ait)|` +
+		`soutient|écrit|rappelle|défend l'idée|a montré|défend|dit|juge|fait l'hypothèse|conclut) (?:que |qu')(.+)$`)
 )
 
 const maxClaimLength = 220
 
+var secondClaimPattern = regexp.MustCompile(`(?:,| -) (?:et|mais) qu.*`)
+
 var semicolon = grammar.NewWordSet(";")
 
 // extractThesis reads "Selon Kant, …" and "Kant affirme que…".
-func (*extractor) extractThesis(current statement) (Fact, bool) {
+func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	author, claim := current.clause.Subject, ""
 	if match := attributionPattern.FindStringSubmatch(grammar.RemoveAsides(current.text)); match != nil {
 		author, claim = match[1], match[2]
@@ -83,18 +89,19 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 		!grammar.HasFiniteVerb(title) {
 		claim = rest
 	}
-	if len(claim) > maxClaimLength || !grammar.IsSelfContained(claim) {
+	claim = secondClaimPattern.ReplaceAllString(claim, "")
+	if len(claim) > maxClaimLength || !reader.isSelfContained(claim) {
 		claim = cutAtClause(claim)
 	}
 	person, isPerson := matchSubjectPerson(author)
 	const minClaimStemCount = 3
-	if !isPerson || len(grammar.ListStems(claim)) < minClaimStemCount || !grammar.IsSelfContained(claim) {
+	if !isPerson || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
 	clause, isClause := grammar.ParseClause(claim)
 	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) &&
-		strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) {
+		strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) && !grammar.Mentions(clause.Subject, person.Surname) {
 		found.Term = clause.Subject
 		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)
@@ -102,7 +109,7 @@ func (*extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	found.Kind, found.Answer = Actor, person.Name
 	found.Question = AskForAuthor(claim)
-	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim, person.Surname) && !grammar.IsParticiple(grammar.GetFirstToken(claim))
+	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim+" "+reader.title, person.Surname) && !grammar.IsParticiple(grammar.GetFirstToken(claim))
 }
 
 var (
@@ -123,8 +130,8 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 	authors := grammar.FindPeople(after)
 	if len(authors) == 0 || !signaturePattern.MatchString(after[:authors[0].Start]) {
 		authors = grammar.FindPeople(before)
-		isIntroduced := strings.HasSuffix(before, ": ") || strings.HasSuffix(before, "que ") || strings.HasSuffix(before, ", ")
-		if len(authors) != 1 || !isIntroduced || !isSpeaker(current, authors[0]) {
+		isIntroduced := strings.HasSuffix(before, ": ") || strings.HasSuffix(before, "que ") || strings.HasSuffix(before, ", ") || strings.HasSuffix(before, "selon lequel ")
+		if len(authors) != 1 || !isIntroduced || !isCredited(current, authors[0]) {
 			return Fact{}, false
 		}
 	}
@@ -158,11 +165,41 @@ func readWork(current statement) (Fact, bool) {
 	}
 	title, year := grammar.Capitalize(match[1]+match[3]), match[2]+match[4]
 	people := grammar.FindPeople(current.text)
-	index := slices.IndexFunc(people, func(person grammar.Person) bool { return person.IsAuthor() && isSpeaker(current, person) })
+	index := slices.IndexFunc(people, func(person grammar.Person) bool { return person.IsAuthor() && isCredited(current, person) })
 	// A name in the title may be that of the real author: "(Platon, Gorgias, 1950)".
 	if index < 0 || len(grammar.FindPeople(title)) > 0 || match[3] != "" && !strings.Contains(current.text, people[index].Name+" ("+match[3]) {
 		return Fact{}, false
 	}
 	question := "Qui a écrit " + grammar.Quote(title) + " (" + year + ") ?"
 	return Fact{Kind: Actor, Person: people[index], Question: question, Answer: people[index].Name, Priority: MediumPriority}, true
+}
+
+// viewOpeningPattern matches the words before a name that credit the sentence to that person.
+var viewOpeningPattern = regexp.MustCompile(`(?:^|[ ,])(?:[Ss]elon|[Pp]our|D'après|(?:remarque|écrit|dit|affirme|montre|explique|observe|dresse|décrit|souligne|note)|(?:thèse|idée|objection|soupçon|réponse|formule|analyse|hypothèse|théorie|position) (?:de|d')) ?(?:l[ea'] ?\pL+ (?:\p{Ll}+ )?)?$`)
+
+// isCredited reports whether current gives the view or the words of person.
+func isCredited(current statement, person grammar.Person) bool {
+	return viewOpeningPattern.MatchString(current.text[:person.Start]) || isSpeaker(current, person)
+}
+
+// extractNameGap leaves out of a sentence the one author whose view or work it reports.
+func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
+	const minClueCount = 6
+	people := grammar.FindPeople(current.text)
+	if len(people) != 1 || !people[0].IsAuthor() || grammar.Mentions(reader.title, people[0].Surname) || current.label != "" {
+		return Fact{}, false
+	}
+	person := people[0]
+	if strings.HasSuffix(current.clause.Subject, person.Name) && grammar.IsPluralVerb(current.clause.Verb) {
+		return Fact{}, false
+	}
+	current.antecedent = ""
+	text, isFound := reader.selectPassage(current, nil, person.Name, maxGapSentenceLength)
+	sentence := grammar.FormatSentence(strings.Replace(text, person.Name, Blank, 1))
+	found := Fact{
+		Kind: Actor, Person: person, Answer: person.Name, GapSentence: sentence, Priority: MediumPriority,
+		Question: CompletionVerb + " avec le nom de l'auteur : " + grammar.Quote(sentence),
+	}
+	return found, isCredited(current, person) && isFound && grammar.HasFiniteVerb(current.text) && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
+		!strings.HasSuffix(current.source, ":")
 }

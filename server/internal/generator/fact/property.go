@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
 )
@@ -36,21 +37,20 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 	}
 	if match := methodPattern.FindStringSubmatch(text); match != nil && startsWithInfinitive("pour "+match[1]) {
 		found.Question, found.Answer = "Comment "+match[1]+" ?", match[2]
-		return found, true
+		return found, reader.isQuantitative || current.hasAnchor()
 	}
 	if match := correlationPattern.FindStringSubmatch(text); match != nil {
-		return newCompletion(match[1], match[2]), true
+		return newCompletion(match[1], match[2]), reader.isQuantitative || current.hasAnchor()
 	}
-	if condition, consequence, isFound := cutImplication(text); isFound &&
-		(reader.isQuantitative || !strings.HasPrefix(text, "Si ") || strings.Contains(condition, "alors")) {
-		isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric ||
-			grammar.HasFiniteVerb(consequence) && grammar.CountWords(consequence) <= maxConsequenceWordCount
+	// In other subjects, a conditional sentence tells a story or gives an example.
+	isRule := reader.isQuantitative || reader.section.Rubric == outline.PropertyRubric
+	if condition, consequence, isFound := cutImplication(text); isFound {
 		return newCompletion(condition+" ", consequence), isRule && !strings.Contains(consequence, "possible")
 	}
-	return readCondition(current)
+	found, isFound := readCondition(current)
+	subject, _ := reader.glossary.FindTerm(current.clause.Subject)
+	return found, isFound && (isRule || subject.Kind == curriculum.Idea && current.clause.Lead == "" && current.clause.Complement != found.Answer)
 }
-
-const maxConsequenceWordCount = 12
 
 // newCompletion asks for the end of a sentence.
 func newCompletion(opening, ending string) Fact {
@@ -105,7 +105,8 @@ func readCondition(current statement) (Fact, bool) {
 	clause := current.clause
 	complement := " " + clause.Complement
 	match := conditionPattern.FindStringSubmatchIndex(complement)
-	if !current.hasClause || match == nil || clause.HasPronounSubject() || strings.HasSuffix(complement[:match[0]], "même") {
+	if !current.hasClause || match == nil || clause.HasPronounSubject() || strings.HasSuffix(complement[:match[0]], "même") ||
+		strings.HasPrefix(complement[match[2]:], "si bien") {
 		return Fact{}, false
 	}
 	condition := complement[match[2]:]
@@ -145,5 +146,6 @@ func (reader *extractor) extractFormula(current statement) (Fact, bool) {
 		return found, true
 	}
 	found.Question = reader.addContext("quelle formule donne " + grammar.Quote(name) + " ?")
-	return found, name != "x" && (len(name) > maxSymbolLength || !strings.Contains(name, " "))
+	// Outside the sciences, a symbol is known on its page only.
+	return found, name != "x" && (len(name) > maxSymbolLength || !strings.Contains(name, " ") && reader.isQuantitative)
 }

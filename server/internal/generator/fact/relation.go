@@ -13,7 +13,7 @@ var causeMarkers = []struct {
 	interrogative string
 }{
 	{regexp.MustCompile(`,? ((?:car|parce que?|parce qu'|puisque|puisqu'|en raison d|à cause d|du fait d)\b.+|à cause d.+|en raison d.+)$`), "Pourquoi"},
-	{regexp.MustCompile(`,? ((?:afin d|afin qu|dans le but d).+)$`), "Dans quel but"},
+	{regexp.MustCompile(`,? ((?:afin d|afin qu).+)$`), "Dans quel but"},
 	{regexp.MustCompile(`,? (pour (?:mieux |se |s'|ne pas )?\pL+(?:er|ir|re) .+)$`), "Dans quel but"},
 	{regexp.MustCompile(`,? (grâce (?:à|aux?) .+)$`), "Grâce à quoi"},
 }
@@ -29,10 +29,10 @@ var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieu
 
 // extractCause asks why, to what end or thanks to what something happens.
 func (reader *extractor) extractCause(current statement) (Fact, bool) {
-	const minReasonWordCount = 4
+	const minReasonWordCount, minEffectStemCount = 4, 2
 	clause := current.clause
 	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || isVagueSubject(clause.Subject) ||
-		grammar.HasFiniteVerb(clause.Lead) {
+		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() {
 		return Fact{}, false
 	}
 	complement := " " + cutAtClause(clause.Complement)
@@ -43,12 +43,13 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		}
 		reason := complement[match[2]:]
 		if !strings.HasPrefix(marker.interrogative, "Pourquoi") {
-			reason = cutSecondClause(grammar.Clause{Complement: reason})
+			reason, _, _ = strings.Cut(cutSecondClause(grammar.Clause{Complement: reason}), ", ce qui ")
 		}
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
-			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || degreePattern.MatchString(clause.GetPredicate()) ||
+			!reader.isQuantitative && len(grammar.ListStems(clause.FormatStatement())) < minEffectStemCount || strings.HasPrefix(clause.Subject, "tou") ||
+			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
 				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false
@@ -56,9 +57,10 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
 		found := Fact{
 			Kind: Cause, Term: marker.interrogative, Question: question, Priority: HighPriority,
-			Answer: carPattern.ReplaceAllStringFunc(reason, func(opening string) string {
-				return grammar.PrependWord("parce que", strings.TrimPrefix(opening, "car "))
-			}),
+			Answer: reason,
+		}
+		if opening := becausePattern.FindString(reason); opening != "" {
+			found.Answer = grammar.PrependWord("parce que", strings.TrimPrefix(reason, opening))
 		}
 		if clause.Lead == "" {
 			found.IndirectQuestion = lowerFirstWord(marker.interrogative) + " " + clause.FormatStatement()
@@ -70,7 +72,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 }
 
 var (
-	carPattern           = regexp.MustCompile(`^car \S+`)
+	becausePattern       = regexp.MustCompile(`^(?:car |puisque |puisqu')`)
 	aimOpeningPattern    = regexp.MustCompile(`^pour (?:mieux |se |s'|ne pas )?`)
 	danglingWordsPattern = regexp.MustCompile(`(?:^| )(?:notamment|surtout|aussi|seulement|pas|non|principalement|essentiellement|partie|et|ou|mais)$`)
 )
@@ -94,7 +96,7 @@ func hasSubordinateClause(text string) bool {
 // isCompleteClause reports whether clause still makes sense once its last complement is cut off.
 func isCompleteClause(clause grammar.Clause) bool {
 	needsComplement := clause.HasCopula() || clause.Verb == "a" || clause.Verb == "ont" || clause.Verb == "fait"
-	return !danglingWordsPattern.MatchString(clause.Complement) && (clause.Complement != "" || !needsComplement)
+	return !danglingWordsPattern.MatchString(clause.Complement) && !grammar.HasUnfinishedClause(clause.FormatStatement()) && (clause.Complement != "" || !needsComplement)
 }
 
 // prependLead puts the opening phrase of a sentence back before the question made from it.
@@ -113,8 +115,8 @@ var relationVerbs = []struct {
 }{
 	{regexp.MustCompile(`^(permet(?:tent)?|entraîne(?:nt)?|provoque(?:nt)?|engendre(?:nt)?|garanti(?:t|ssent)|interdi(?:t|sent)|` +
 		`dénonce(?:nt)?|critique(?:nt)?|défend(?:ent)?|revendique(?:nt)?|réclame(?:nt)?|prône(?:nt)?|rejette(?:nt)?|privilégie(?:nt)?|` +
-		`mesure(?:nt)?|regroupe(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
-		`suppose(?:nt)?|implique(?:nt)?|concentre(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
+		`mesure(?:nt)?|regroupe(?:nt)?|réuni(?:t|ssent)|favorise(?:nt)?|rassemble(?:nt)?|exprime(?:nt)?|symbolise(?:nt)?|prévoi(?:t|ent)|instaure(?:nt)?|proclame(?:nt)?|` +
+		`suppose(?:nt)?|implique(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
 		`transmet(?:tent)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|aboli(?:t|ssent)|` +
 		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|décri(?:t|vent)|` +
 		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|exige(?:nt)?|nécessite(?:nt)?) ` +
@@ -135,7 +137,13 @@ var relationVerbs = []struct {
 }
 
 // indefiniteSubjectPattern matches a subject that does not say which things it is about.
-var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|plusieurs|quelques|des |de |d')`)
+var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|plusieurs|quelques|tout|beaucoup|des |de |d')`)
+
+// focusAdverbPattern matches an adverb between a verb and its complement that the answer can do without.
+var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|surtout|notamment|avant tout|d'abord|généralement) `)
+
+// elidedVerbPattern matches a second subject that shares the verb: "X consiste à vouloir le bien, Y à choisir".
+var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) `)
 
 var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet) (?:de |d')?(.+)$`)
 
@@ -151,6 +159,10 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	found := Fact{Kind: Relation, Priority: MediumPriority}
 	if _, list, hasColon := grammar.CutAtColon(clause.Complement); !hasColon || grammar.HasFiniteVerb(list) {
 		clause.Complement = clause.CutComplement()
+	}
+	clause.Complement = strings.TrimPrefix(clause.Complement, focusAdverbPattern.FindString(clause.Complement))
+	if !isCompleteClause(clause) || elidedVerbPattern.MatchString(clause.Complement) {
+		return Fact{}, false
 	}
 	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
 		agreement := grammar.Agreement{Gender: grammar.GuessGender(match[1])}
@@ -172,7 +184,9 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found = withSentence(found, current)
 	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
-	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
+	// An everyday noun alone, as in "le compromis suppose…", stands for something named earlier.
+	isPrecise := reader.isQuantitative || len(grammar.ListStems(clause.Lead+" "+clause.Subject)) > 1 || reader.isListedOrProper(clause.Subject)
+	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && isPrecise && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
 }
 

@@ -16,6 +16,8 @@ type statement struct {
 	text string
 	// previous is the text of the sentence before, in the same paragraph.
 	previous string
+	// antecedent is the sentences before source that stand alone, and so can be shown first to explain it.
+	antecedent string
 	// previousTopic is the subject of that sentence when it says what its subject is.
 	previousTopic string
 	// label is what precedes the colon when text is only a part of source.
@@ -27,6 +29,36 @@ type statement struct {
 	clause          grammar.Clause
 	hasClause       bool
 	isSelfContained bool
+	// isRestated reports a text made of a term and of the modifier that follows it in source.
+	isRestated bool
+	mentions   []mention
+}
+
+// isSentence tells a sentence from a note, which has no main verb or starts with a bare noun.
+func (current statement) isSentence() bool {
+	first := grammar.GetFirstToken(current.text)
+	isNoteLike := first.IsContentWord() && (grammar.IsNoun(first.Lower) || grammar.IsVerbForm(first)) && !first.IsNumber()
+	return current.hasClause || !isNoteLike && first.IsWord() && grammar.IsSentence(current.text)
+}
+
+// formatAsAntecedent returns the sentences that end with current and stand alone, or "".
+func (current statement) formatAsAntecedent() string {
+	switch {
+	case !current.isSentence() || grammar.PointsOutsideLesson(current.text):
+		return ""
+	case current.isSelfContained:
+		return grammar.FormatSentence(current.text)
+	case current.antecedent != "" && len(current.antecedent) < maxCardLength:
+		return current.antecedent + " " + removeReferences(current.source)
+	}
+	return ""
+}
+
+// hasAnchor reports whether the statement names a notion, a person, a place or a date: something that a test could ask about.
+func (current statement) hasAnchor() bool {
+	return len(grammar.FindDates(current.text)) > 0 || slices.ContainsFunc(current.mentions, func(named mention) bool {
+		return named.isNotion() || named.phrase.IsProper
+	})
 }
 
 // sentenceRule returns the fact that it recognises in a statement.
@@ -50,7 +82,7 @@ var sentenceRules = []sentenceRule{
 	(*extractor).extractActor,
 	(*extractor).extractRelation,
 	(*extractor).extractRule,
-	(*extractor).markGapCandidate,
+	(*extractor).extractNameGap,
 }
 
 // maxSentenceLength, in bytes, keeps the rules off text without punctuation.
@@ -73,7 +105,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			previous, previousFactIndex = statement{}, -1
 			continue
 		}
-		current := prepareStatement(sentence, previous)
+		current := reader.prepareStatement(sentence, previous)
 		if current.hasClause && reader.isUnknownName(current.clause.Subject) {
 			current.hasClause, current.isSelfContained = false, false
 		}
@@ -81,18 +113,19 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			current.next = sentences[index+1]
 		}
 		sentenceFacts := reader.applyRules(current)
-		reader.recordPassage(current, previous)
 		if reader.isPhilosophy {
 			views.attribute(current, sentenceFacts)
 		}
 		if len(sentenceFacts) > 0 && sentenceFacts[0].Kind == Definition {
 			current.definedTerm = sentenceFacts[0].Term
 		}
-		if len(sentenceFacts) == 0 && previousFactIndex >= 0 && followUpPattern.MatchString(sentence) {
+		if !slices.ContainsFunc(sentenceFacts, isCard) && previousFactIndex >= 0 && followUpPattern.MatchString(sentence) &&
+			grammar.IsWellFormed(sentence) && !grammar.PointsOutsideLesson(sentence) {
 			facts[previousFactIndex] = withFollowUp(facts[previousFactIndex], sentence)
 		}
 		previousFactIndex = -1
-		if len(sentenceFacts) > 0 {
+		// A definition taken from the middle of a sentence is not what the next one goes on about.
+		if len(sentenceFacts) > 0 && grammar.Mentions(sentenceFacts[0].Question+" "+sentenceFacts[0].Answer+" "+sentenceFacts[0].Detail, current.text) {
 			previousFactIndex = len(facts)
 		}
 		facts, previous = append(facts, sentenceFacts...), current
@@ -103,7 +136,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 var (
 	hypothesisPattern = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
 	// followUpPattern matches a sentence about the one before. A personal pronoun may refer further back.
-	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est|Celui-ci|Celle-ci|Ceux-ci) .*\.$`)
+	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est) (?:[^n]|n[^'e]).*\.$`)
 	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
 )
 
@@ -130,27 +163,19 @@ func isContinuation(sentence string) bool {
 
 func (reader *extractor) applyRules(current statement) []Fact {
 	facts := reader.applySentenceRules(current)
-	if parts := splitClauses(current); len(parts) > 1 && !isAnsweredInFull(facts, parts[len(parts)-1]) {
-		previous := prepareStatement(parts[0], statement{})
-		// What follows a name is that person's view, not a truth to define or to state.
-		isAttributed := len(grammar.FindPeople(parts[0])) > 0
-		for _, part := range parts[1:] {
-			previous = prepareStatement(part, previous)
-			previous.source, previous.label = current.source, parts[0]
-			facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(previous), func(found Fact) bool {
-				return found.Kind == Gap || isAttributed && (found.Kind == Definition || found.Kind == Property)
-			})...)
+	parts := reader.listParts(current)
+	for index, part := range parts {
+		if index == 0 && !part.isRestated && len(facts) > 0 || isAnsweredInFull(facts, part.text) {
+			continue
 		}
+		// What follows a name is that person's view, not a truth to define or to state.
+		isAttributed := len(grammar.FindPeople(part.label)) > 0
+		facts = append(facts, slices.DeleteFunc(reader.applySentenceRules(part), func(found Fact) bool {
+			// A topic card shows a restated modifier whole.
+			return isAttributed && (found.Kind == Definition || found.Kind == Property) || part.isRestated && found.Kind == Cause
+		})...)
 	}
-	asides := reader.extractAsides(current, len(facts) > 0 && facts[0].Kind == Definition)
-	if slices.ContainsFunc(asides, func(aside Fact) bool { return aside.Kind == Gap }) {
-		// The name that the sentence introduces is its best blank.
-		facts = slices.DeleteFunc(facts, func(found Fact) bool { return found.Kind == Gap || found.Kind == Property && found.GapSentence != "" })
-	}
-	if len(asides) > 0 && len(facts) > 0 && facts[0].Kind == Gap {
-		facts[0].Priority = QuizOnlyPriority
-	}
-	facts = append(facts, asides...)
+	facts = slices.Concat(facts, reader.extractAsides(current), reader.proposeNotionFacts(current, parts))
 	if current.isSelfContained && strings.HasSuffix(current.source, ".") {
 		for index := range facts {
 			facts[index].Statement = grammar.FormatSentence(current.text)
@@ -159,17 +184,42 @@ func (reader *extractor) applyRules(current statement) []Fact {
 	return facts
 }
 
-// isAnsweredInFull reports whether the card of a sentence already asks for its last part.
-func isAnsweredInFull(facts []Fact, lastPart string) bool {
-	return len(facts) > 0 && facts[0].Kind != Gap && grammar.Mentions(facts[0].Question+" "+facts[0].Answer, lastPart)
+// listParts returns the clauses of a compound sentence, then its modifiers restated as sentences.
+func (reader *extractor) listParts(current statement) []statement {
+	var parts []statement
+	if clauses := splitClauses(current.text); len(clauses) > 1 {
+		var previous statement
+		for index, clause := range clauses {
+			previous = reader.prepareStatement(clause, previous)
+			previous.source, previous.antecedent = current.source, ""
+			if index > 0 {
+				previous.label = clauses[0]
+			}
+			parts = append(parts, previous)
+		}
+	}
+	for _, sentence := range restateModifiers(current.text, current.mentions) {
+		part := reader.prepareStatement(sentence, statement{})
+		part.source, part.isRestated = current.source, true
+		parts = append(parts, part)
+	}
+	return parts
+}
+
+func isCard(found Fact) bool { return found.Priority > LowPriority }
+
+// isAnsweredInFull reports whether one of facts already asks for part.
+func isAnsweredInFull(facts []Fact, part string) bool {
+	return slices.ContainsFunc(facts, func(found Fact) bool { return grammar.Mentions(found.Question+" "+found.Answer, part) })
 }
 
 func (reader *extractor) applySentenceRules(current statement) []Fact {
 	var facts []Fact
 	for _, rule := range sentenceRules {
 		found, isFound := rule(reader, current)
-		// A definition, a list or a thesis leaves nothing else to ask of its sentence but a gap.
-		isExhausted := len(facts) > 0 && slices.Contains([]Kind{Definition, Enumeration, Thesis}, facts[0].Kind) && found.Kind != Gap
+		// A definition, a list or a thesis leaves nothing else to ask of its sentence.
+		isExhausted := len(facts) > 0 && (slices.Contains([]Kind{Definition, Enumeration, Thesis}, facts[0].Kind) ||
+			slices.ContainsFunc(facts, func(earlier Fact) bool { return earlier.Kind == found.Kind }))
 		if !isFound || isExhausted || len(found.Question) > maxQuestionLength {
 			continue
 		}
@@ -196,41 +246,48 @@ var (
 		`(?:savoir|être capable|à l'aide|à partir d[ue]s? (?:doc|tableau|texte)|d'après l|en suivant|en t'aidant|en vous aidant)|` +
 		`(?:indiquer|identifier|calculer|expliquer|justifier|compléter|relever|rédiger|décrire|citer|lire|apprendre|réviser) |` +
 		`(?:indique|identifie|calcule|explique|justifie|complète|relève|rédige|décris|cite|lis|apprends|révise|observe|regarde) |` +
-		`\pL+(?:ons|ez)\b(?:-| l| d| u| m| qu|,))`)
-	metaPattern = regexp.MustCompile(`(?i)\b(?:nous (?:allons|verrons|avons vu|étudierons|reparlerons)|on (?:va|verra|voit|étudie|introduit|plonge)|` +
-		`(?:ce|le|du|au|prochain) (?:chapitre|cours|programme de)\b|(?:la|cette) (?:leçon|page|séance|vidéo)|le document|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|par exemple,|https?:|www\.)`)
-	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|nous en)\b[^()]*\)| ?\[\d+\]`)
+		`\pL+ons\b(?:-| l| d| u| m| qu|,)|\pL{3,}ez[ ,-])`)
+	metaPattern = regexp.MustCompile(`(?i)\b(?:en classe|nous (?:allons|verrons|avons (?:vu|étudié|lu|rencontré|classé|travaillé)|étudierons|reparlerons)|on (?:va|verra|voit (?:que|sur|ici|d.abord)|étudie|introduit|plonge)|` +
+		`(?:ce|le|du|au|prochain) (?:chapitre|programme de)\b|(?:ce|notre|prochain) cours\b|(?:cette|la prochaine) leçon|(?:la|cette) (?:page|séance|séquence|vidéo)|(?:cet|l')extrait|cet extrait|le document|paragraphe|voir (?:le )?dossier|\blot [a-d]\b|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|^par exemple|pour le brevet|à connaître|fais (?:bien )?attention|retenez|retiens|https?:|www\.)`)
+	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|schéma|exercice|vidéo|nous en)\b[^()]*\)| ?\[\d+\]`)
 	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".
 	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= -?[1-9]|\b(?:notre|nos) |«`)
 )
 
 func (reader *extractor) isLessonStatement(sentence string) bool {
-	sentence = referencePattern.ReplaceAllString(sentence, "")
+	sentence = removeReferences(sentence)
 	first := grammar.GetFirstToken(sentence)
 	isNounInOns := first.IsDeterminer() || strings.HasSuffix(first.Lower, "tions")
 	isQuestion := strings.HasSuffix(strings.TrimRight(sentence, "."), "?")
 	return !isQuestion && (isNounInOns || !classroomPattern.MatchString(sentence)) &&
-		!metaPattern.MatchString(strings.ReplaceAll(sentence, "u cours d", "")) &&
+		!metaPattern.MatchString(sentence) &&
 		!strings.Contains(sentence, "|") && (!reader.isQuantitative || !workedExamplePattern.MatchString(sentence))
 }
 
-func prepareStatement(sentence string, previous statement) statement {
-	text := grammar.TrimPunctuation(grammar.RemoveConnectors(referencePattern.ReplaceAllString(sentence, "")))
+func removeReferences(text string) string { return referencePattern.ReplaceAllString(text, "") }
+
+func (reader *extractor) prepareStatement(sentence string, previous statement) statement {
+	text := grammar.TrimPunctuation(grammar.RemoveConnectors(removeReferences(sentence)))
 	text = removeBackReferringLead(resolveAttribution(text, previous))
 	current := statement{source: sentence, text: text, previous: previous.text}
+	current.antecedent = previous.formatAsAntecedent()
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
 		grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
 		current.previousTopic = topic
 	}
 	current.clause, current.hasClause = grammar.ParseClause(text)
-	if antecedent, isFound := resolveSubject(current, previous); isFound {
+	if antecedent, isFound := resolveSubject(current, previous); isFound && !impersonalInversionPattern.MatchString(current.clause.Complement) {
 		current.clause.Subject = antecedent
 		current.text = grammar.Capitalize(strings.TrimPrefix(current.clause.Lead+", "+current.clause.FormatStatement(), ", "))
 	}
-	current.isSelfContained = grammar.IsSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
+	current.mentions = reader.listMentions(current.text)
+	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
 		(!current.hasClause || current.clause.HasPronounSubject() || !isVagueSubject(current.clause.Subject))
 	return current
 }
+
+// impersonalInversionPattern matches the rest of "il n'est de loi légitime que…".
+var impersonalInversionPattern = regexp.MustCompile(`^(?:à ses yeux |pas |point )?de \pL+ .* que `)
 
 // circumstancePattern matches an opening phrase without which its sentence stays true.
 var circumstancePattern = regexp.MustCompile(`^(?:Face (?:à|aux?)|Après|Malgré|Suite à|Grâce à|Devant) (?:ce|cet|cette|ces|son|sa|ses|leurs?) [^,\d]+, `)

@@ -26,6 +26,9 @@ var (
 // documentHeaderPattern matches the header of a table that analyses a document seen in class.
 var documentHeaderPattern = regexp.MustCompile(`(?i)^titre\t|\bdoc(?:ument)?s?\b`)
 
+// shareCellPattern matches a percentage, which means nothing without the caption of its table.
+var shareCellPattern = regexp.MustCompile(`^[\d,]+ ?%$`)
+
 // minutesPattern matches a cell of a table that times the phases of a class.
 var minutesPattern = regexp.MustCompile(`^\d+ ?min$`)
 
@@ -82,9 +85,15 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 		if header[0] == "" || isHeaderIn(criterionHeaders, header[0]) {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
 		}
-		return found, isTerm(term) && !digitPattern.MatchString(term) && reader.isAskableLabel(term) && !strings.Contains(found.Answer, " ?")
+		return found, isTerm(term) && !digitPattern.MatchString(term) && !isNestedLabel(term) && !judgementPattern.MatchString(term) &&
+			!strings.Contains(found.Answer, " ?") && !slices.Contains(row, "-") && !shareCellPattern.MatchString(row[1])
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))
+	// A header says what the cell is, so that a terse one is clear too.
+	if !isFound && header[1] != "" && (isTerm(row[0]) || dayPattern.MatchString(row[0])) && !isClassroomLabel(row[0]) && !isNestedLabel(row[0]) && !reader.isWorkedExample(row[1]) &&
+		isHeaderIn(meaningHeaders, header[1]) != isHeaderIn(attributeHeaders, header[1]) && !strings.Contains(row[1], "?") {
+		found, isFound = Fact{Kind: Note, Term: row[0], Answer: row[1]}, true
+	}
 	if found.Kind == Note || found.Kind == Definition && isHeaderIn(aspectHeaders, header[0]) {
 		found.Kind, found.Priority, found.Question = Note, MediumPriority, reader.askForCell(header, row[0])
 	}
@@ -112,11 +121,6 @@ func (reader *extractor) askForCell(header []string, key string) string {
 		return reader.addContext(which + " " + attribute + " associe-t-on " + grammar.PrependWord("à", topic) + " ?")
 	}
 	return reader.addContext("que faut-il retenir sur " + topic + " ?")
-}
-
-func getNounAgreement(phrase string) grammar.Agreement {
-	head := grammar.GetHeadNoun(phrase)
-	return grammar.Agreement{Gender: grammar.GuessGender(head), IsPlural: strings.HasSuffix(head, "s")}
 }
 
 func formatCells(header, cells []string) string {
@@ -147,7 +151,8 @@ func (reader *extractor) extractComparison(header []string, rows [][]string) []F
 		}
 	}
 	answer := formatCells(header, []string{strings.Join(columns[0], " ; "), strings.Join(columns[1], " ; ")})
-	if len(rows) < minItemCount || strings.Contains(answer, " ?") {
+	isResultTable := slices.ContainsFunc(columns[0], func(cell string) bool { return len(cell) <= 2 })
+	if len(rows) < minItemCount || strings.Contains(answer, " ?") || isResultTable {
 		return nil
 	}
 	return []Fact{{

@@ -5,184 +5,161 @@ import (
 	"slices"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
-// maxTopicOccurrenceCount is how often a lesson may name a phrase that one sentence still sums up.
-const maxTopicOccurrenceCount = 4
-
-var schoolOfThoughtPattern = regexp.MustCompile(`isme$`)
-
-// topic is a phrase or a person that one sentence introduces.
-type topic struct {
-	// name has its article.
-	name     string
-	priority Priority
-	// phrase locates the topic in its sentence. It is zero for a person.
-	phrase grammar.NounPhrase
-}
-
-// passage is a sentence of the lesson, with the topics that no earlier sentence names.
-type passage struct {
-	source, heading string
-	// text stands alone. It is empty when the sentence needs more than the one before it.
-	text string
-	// allowsGap says that text is the sentence alone, and that it identifies a phrase left out of it.
-	allowsGap bool
-	topics    []topic
-}
-
-// recordPassage notes what current introduces, for addTopicFacts.
-func (reader *extractor) recordPassage(current, previous statement) {
-	if reader.isQuantitative || reader.language != "" {
-		return
+// proposeNotionFacts returns, for each notion of a sentence, the card and the gap that the sentence
+// allows. chooseNotionFacts keeps the best of them once the whole lesson is read.
+func (reader *extractor) proposeNotionFacts(current statement, parts []statement) []Fact {
+	if reader.language != "" || reader.isWorkedExample(current.text) || strings.HasSuffix(current.source, ":") {
+		return nil
 	}
-	recorded := passage{source: current.source, heading: reader.section.Heading}
-	switch {
-	case !current.hasClause || isDebateMove(current.clause) || commentPattern.MatchString(current.clause.GetPredicate()):
-	case current.isSelfContained && !danglingPattern.MatchString(current.text):
-		recorded.text = current.text
-		recorded.allowsGap = len(current.text) <= maxGapSentenceLength && !current.clause.IsNegative() && !isPredicateTerse(current.clause)
-	case previous.isSelfContained && previous.hasClause:
-		recorded.text = grammar.FormatSentence(previous.text) + " " + current.source
-	}
-	for _, candidate := range reader.listTopics(current) {
-		if key := getPhraseKey(candidate.name); !reader.introducedKeys[key] && recorded.text != "" {
-			reader.introducedKeys[key] = true
-			recorded.topics = append(recorded.topics, candidate)
+	var facts []Fact
+	explainedKeys := map[string]bool{}
+	for _, part := range append([]statement{current}, parts...) {
+		topic, isFound := reader.findTopic(part)
+		if key := getPhraseKey(topic.phrase.Core); isFound && !explainedKeys[key] {
+			explainedKeys[key] = true
+			facts = append(facts, reader.proposeTopicFacts(topic, part, current)...)
 		}
 	}
-	reader.passages = append(reader.passages, recorded)
-}
-
-// listTopics returns the doctrines, the subjects and the people of a sentence, in that order.
-func (reader *extractor) listTopics(current statement) []topic {
-	var subjectKeys []string
-	for _, part := range append([]string{current.text}, splitClauses(current)...) {
-		if clause, isClause := grammar.ParseClause(part); isClause && !isPredicateEmpty(clause) {
-			subjectKeys = append(subjectKeys, getPhraseKey(clause.Subject))
-		}
-	}
-
-	var doctrines, subjects, people []topic
-	for _, phrase := range grammar.FindNounPhrases(current.text) {
-		usage, name := reader.vocabulary.getUsage(phrase), formatWithArticle(phrase)
-		isSubject := slices.Contains(subjectKeys, getPhraseKey(phrase.Core))
-		isRare := usage.occurrenceCount <= maxTopicOccurrenceCount
-		switch {
-		case usage.occurrenceCount == 0 || phrase.Article == "des" && isSubject:
-		case isSubject && usage.isNotion():
-			subjects = append(subjects, topic{name: toGenericPhrase(phrase), phrase: phrase, priority: MediumPriority})
-		case isSubject && isRare && current.isSelfContained && isSpecificPhrase(phrase):
-			subjects = append(subjects, topic{name: toGenericPhrase(phrase), phrase: phrase, priority: LowPriority})
-		case isRare && usage.isPlainNoun() && schoolOfThoughtPattern.MatchString(phrase.Core) &&
-			isWholePhrase(current.text[:phrase.Start], current.text[phrase.End:]):
-			doctrines = append(doctrines, topic{name: name, phrase: phrase, priority: MediumPriority})
-		}
-	}
-	if subject := current.clause.Subject; len(subjects) == 0 && current.isSelfContained && isComplexName(current.clause) {
-		subjects = append(subjects, topic{name: subject, priority: LowPriority})
-	}
-	if person, isFound := findSolePerson(current); isFound {
-		people = append(people, topic{name: person.Name, priority: LowPriority})
-	}
-	return slices.Concat(doctrines, subjects, people)
-}
-
-// complexNamePattern matches a subject such as "la diagonale des faibles densités" or "l'armistice du 11 novembre 1918".
-var complexNamePattern = regexp.MustCompile(`^l(?:[ea] |')\p{Ll}+ (?:du|des) (?:\S+ ){1,2}\S+$`)
-
-func isComplexName(clause grammar.Clause) bool {
-	head := grammar.GetHeadNoun(clause.Subject)
-	return complexNamePattern.MatchString(clause.Subject) && !isPredicateEmpty(clause) && isPreciseHead(head) &&
-		(eventNouns.HasNoun(head) || !grammar.CategoryNouns.HasNoun(head))
-}
-
-// danglingPattern matches a possessive or a pronoun that no noun of its own sentence can explain.
-var danglingPattern = regexp.MustCompile(`^(?:L[ea] |L')\S+ (?:\S+ )?leurs? |\p{Lu}\pL+ \pL+ qu'(?:elles?|ils) `)
-
-// isSpecificPhrase tells "le cogito" and "une taxe" from "la ville" and "les paysans pauvres", which only describe.
-func isSpecificPhrase(phrase grammar.NounPhrase) bool {
-	wordCount := grammar.CountWords(phrase.Core)
-	isEveryday := (wordCount == 1 || phrase.Agreement.IsPlural) && !strings.HasPrefix(phrase.Article, "un") &&
-		grammar.IsCommonNoun(grammar.GetHeadNoun(phrase.Core))
-	return !phrase.IsProper && !isEveryday && isPreciseHead(phrase.Core) && wordCount <= maxNotionWordCount
-}
-
-// evaluationPattern matches a predicate that rates its subject, or announces what follows.
-var evaluationPattern = regexp.MustCompile(`^[^:(,]*\b(?:majeure?s?|importante?s?|similaires?|profonde?s?|complexes?|plusieurs|deux|trois|quatre)\b[^:(]*$`)
-
-// isPredicateEmpty reports a clause, such as "les prix augmentent", that says too little for a card.
-func isPredicateEmpty(clause grammar.Clause) bool {
-	const minStemCount = 3
-	return len(grammar.ListStems(clause.Lead+" "+clause.Apposition+" "+clause.GetPredicate())) < minStemCount ||
-		evaluationPattern.MatchString(clause.GetPredicate())
-}
-
-// toGenericPhrase writes "un oligopole" as "l'oligopole".
-func toGenericPhrase(phrase grammar.NounPhrase) string {
-	if article, isIndefinite := map[string]string{"un": "le", "une": "la"}[phrase.Article]; isIndefinite {
-		return grammar.PrependWord(article, phrase.Core)
-	}
-	return formatWithArticle(phrase)
-}
-
-// addTopicFacts asks what to remember about each topic that no other card names. The answer is the
-// lesson's own sentence, so the card holds even where the other rules understand nothing.
-func (reader *extractor) addTopicFacts(facts []Fact) []Fact {
-	indexesBySource := map[string][]int{}
-	for index, current := range facts {
-		indexesBySource[current.Source] = append(indexesBySource[current.Source], index)
-	}
-	addedFactsByIndex := map[int][]Fact{}
-	lastIndex := -1
-	for _, current := range reader.passages {
-		var siblings []Fact
-		for _, index := range indexesBySource[current.source] {
-			siblings, lastIndex = append(siblings, facts[index]), index
-		}
-		topicIndex := slices.IndexFunc(current.topics, func(candidate topic) bool { return reader.needsCard(candidate, siblings) })
-		if topicIndex < 0 || len(current.text) > maxCardLength {
-			continue
-		}
-		addedFactsByIndex[lastIndex] = append(addedFactsByIndex[lastIndex], reader.buildTopicFacts(current, current.topics[topicIndex])...)
-		for _, index := range indexesBySource[current.source] {
-			if facts[index].Priority == ReservePriority {
-				facts[index].Priority = QuizOnlyPriority
+	for _, cited := range current.mentions {
+		if !explainedKeys[getPhraseKey(cited.phrase.Core)] {
+			if found, isFound := reader.proposeGap(cited, current, parts); isFound {
+				facts = append(facts, found)
 			}
 		}
 	}
-
-	merged := addedFactsByIndex[-1]
-	for index, current := range facts {
-		merged = append(append(merged, current), addedFactsByIndex[index]...)
-	}
-	return merged
-}
-
-// needsCard reports whether neither the lesson's definitions nor the other facts of its sentence cover candidate.
-func (reader *extractor) needsCard(candidate topic, siblings []Fact) bool {
-	isCovered := slices.ContainsFunc(siblings, func(sibling Fact) bool {
-		return sibling.Priority >= LowPriority &&
-			(candidate.priority == LowPriority || grammar.Mentions(sibling.Question+" "+sibling.Answer, candidate.name))
-	})
-	return !isCovered && !reader.vocabulary.getUsage(candidate.phrase).isDefined && !grammar.Mentions(reader.title, candidate.name)
-}
-
-// buildTopicFacts returns the topic's card and, for the quiz, its sentence with a blank in its place.
-func (reader *extractor) buildTopicFacts(current passage, chosen topic) []Fact {
-	facts := []Fact{{
-		Kind: Topic, Term: chosen.name, Question: "Que faut-il retenir sur " + chosen.name + " ?", Answer: current.text,
-		Source: current.source, Heading: current.heading, Context: getContextTopic(reader.title), Priority: chosen.priority,
-	}}
-	usage := reader.vocabulary.usages[getPhraseKey(chosen.phrase.Core)]
-	if usage == nil {
-		return facts
-	}
-	usage.isDefined = true
-	if current.allowsGap {
-		gap := Fact{Source: current.source, Heading: current.heading, Priority: QuizOnlyPriority}
-		facts = append(facts, withGap(gap, current.text, chosen.phrase))
+	for index := range facts {
+		facts[index].Source, facts[index].isProposal = current.source, true
 	}
 	return facts
+}
+
+var (
+	// meansLeadPattern matches an opening that makes its noun the topic of the sentence: "Grâce au point de vue interne,".
+	meansLeadPattern = regexp.MustCompile(`^(?:Par|Grâce(?: à)?|Avec|Dans|Pendant|Selon|(?:À l'intérieur|Au sein|Au cours)(?: de)?) $`)
+	// approachNouns name one of several ways to think or to act.
+	approachNouns = grammar.NewWordSet("approche modèle conception système régime logique méthode théorie")
+	// commentPattern matches a predicate that comments on its subject, or supposes, and states no fact about it.
+	commentPattern = regexp.MustCompile(`^(?:ne |n')?(?:serai|jouen?t? (?:\S+ )?(?:un|le même) rôle|occupen?t? une place|\pL+[ei]r(?:ait|aient) |aurai|(?:est|sont) (?:\S+ )?(?:très|importante?s?|différente?s?|nombreu|essentiel))`)
+	// evaluationPattern matches a predicate that rates its subject, or announces what follows.
+	evaluationPattern = regexp.MustCompile(`^[^:(,]*\b(?:majeure?s?|importante?s?|similaires?|profonde?s?|complexes?|plusieurs|différente?s)\b[^:(]*$`)
+)
+
+// findTopic returns the notion that part is about: its subject, or the means that opens it.
+func (reader *extractor) findTopic(part statement) (mention, bool) {
+	const minStemCount, minRestatedStemCount = 4, 2
+	clause := part.clause
+	stemCount := len(grammar.ListStems(part.text))
+	if !part.hasClause || strings.Contains(clause.Apposition, " ce") || commentPattern.MatchString(clause.GetPredicate()) || evaluationPattern.MatchString(clause.GetPredicate()) {
+		return mention{}, false
+	}
+	for _, candidate := range part.mentions {
+		isSubject := getPhraseKey(clause.Subject) == getPhraseKey(quotationMarkRemover.Replace(part.text[candidate.start:candidate.end])) &&
+			candidate.start >= len(clause.Lead) && candidate.start <= len(clause.Lead+", ") && candidate.phrase.Article != "des" && !candidate.isPerson
+		isMeans := candidate.end == len(clause.Lead) && meansLeadPattern.MatchString(part.text[:candidate.start]) &&
+			(part.isRestated || candidate.term.Kind == curriculum.Idea ||
+				candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)])
+		if !isSubject && !isMeans || isSubject && !part.isRestated && !reader.isIntroducedBy(part, candidate) || !candidate.isNotion() && (!candidate.isTechnical() || !part.isRestated && !isMeans && !candidate.term.IsListed()) {
+			continue
+		}
+		clueCount := stemCount - len(grammar.ListStems(candidate.name))
+		return candidate, clueCount >= minStemCount || part.isRestated && clueCount >= minRestatedStemCount
+	}
+	return mention{}, false
+}
+
+// isIntroducedBy tells a sentence about its subject from a story in which the subject only takes part.
+func (reader *extractor) isIntroducedBy(part statement, subject mention) bool {
+	const maxModifierWordCount = 1
+	isOccurrence := strings.HasPrefix(subject.phrase.Article, "un") && reader.isHistory && !part.clause.HasCopula()
+	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (part.label != "" && !reader.isContrasted(part) || grammar.PersonNouns.HasNoun(subject.phrase.Core))
+	return !isOccurrence && !isActor && grammar.CountWords(part.text[subject.phrase.End:subject.end]) <= maxModifierWordCount
+}
+
+// isContrasted reports a clause that follows one about another notion: "…, alors que les serfs…".
+func (reader *extractor) isContrasted(part statement) bool {
+	first, _ := reader.findLeadingMention(part.label)
+	return first.isNotion()
+}
+
+// maxTopicLength, in bytes, leaves room on a card for the question and its context.
+const maxTopicLength = 300
+
+// proposeTopicFacts answers for topic with the lesson's own words, so the card holds even where no rule understands them.
+func (reader *extractor) proposeTopicFacts(topic mention, part, sentence statement) []Fact {
+	passage, isFound := reader.selectPassage(sentence, []statement{part}, topic.phrase.Core, maxTopicLength)
+	if part.isRestated {
+		passage, isFound = part.text, part.isSelfContained
+	}
+	if !isFound {
+		return nil
+	}
+	name := topic.getGenericName()
+	card := Fact{
+		Kind: Topic, Term: name, Question: "Que faut-il retenir sur " + name + " ?", Answer: passage,
+		Phrase: topic.phrase, ListedTerm: topic.term, Priority: MediumPriority,
+	}
+	if part.isRestated {
+		card.Priority = HighPriority
+	} else if topic.term.IsOffSubject {
+		card.Priority = LowPriority
+	}
+	if passage == sentence.text && isContinuation(sentence.next) {
+		card = withDetail(card, sentence.next)
+	}
+	gap, hasGap := newNotionGap(part.text, topic)
+	if !hasGap || !part.isSelfContained || part.clause.IsNegative() && !part.isRestated {
+		return []Fact{card}
+	}
+	gap.Priority, gap.IsExplained = QuizOnlyPriority, true
+	return []Fact{card, gap}
+}
+
+// chooseNotionFacts keeps one card for each notion that no definition covers, and the other gaps for the quiz.
+func (reader *extractor) chooseNotionFacts(facts []Fact) []Fact {
+	coveredKeys := map[string]bool{}
+	cardsBySource := map[string][]Fact{}
+	var proposalIndexes []int
+	for index, current := range facts {
+		switch {
+		case current.isProposal:
+			proposalIndexes = append(proposalIndexes, index)
+		case current.Priority >= LowPriority:
+			cardsBySource[current.Source] = append(cardsBySource[current.Source], current)
+			if current.Kind == Definition || current.Kind == Note {
+				coveredKeys[getPhraseKey(current.Term)] = true
+			}
+		}
+	}
+	slices.SortStableFunc(proposalIndexes, func(left, right int) int { return int(facts[right].Priority - facts[left].Priority) })
+	for _, index := range proposalIndexes {
+		proposal, key := &facts[index], getPhraseKey(facts[index].Term)
+		if proposal.Priority == QuizOnlyPriority {
+			continue
+		}
+		isRedundant := slices.ContainsFunc(cardsBySource[proposal.Source], func(card Fact) bool { return makesRedundant(card, *proposal) })
+		switch {
+		case isRedundant:
+			proposal.Priority = QuizOnlyPriority
+		case coveredKeys[key] && (proposal.Kind == Topic || !reader.isQuantitative):
+			proposal.Priority = QuizOnlyPriority
+		default:
+			cardsBySource[proposal.Source] = append(cardsBySource[proposal.Source], *proposal)
+		}
+		coveredKeys[key] = coveredKeys[key] || proposal.Priority > ReservePriority || isRedundant && proposal.Kind == Topic
+	}
+	return slices.DeleteFunc(facts, func(current Fact) bool { return current.Kind == Topic && current.Priority == QuizOnlyPriority })
+}
+
+// makesRedundant reports whether card, from the same sentence, already shows what proposal would.
+func makesRedundant(card, proposal Fact) bool {
+	shown := card.Question + " " + card.Answer + " " + card.Detail
+	if proposal.Kind == Topic {
+		return grammar.Mentions(shown, proposal.Answer) || card.Kind != Topic && card.Kind != Gap && grammar.Mentions(card.Question, proposal.Term) && card.Term != proposal.Term && card.Kind != Note &&
+			2*len(shown) > len(proposal.Answer)
+	}
+	return grammar.Mentions(shown, proposal.Answer) && (!proposal.IsExplained || card.Kind != Event && card.Kind != Figure)
 }

@@ -1,33 +1,26 @@
 package fact
 
 import (
-	"cmp"
 	"regexp"
 	"slices"
 	"strings"
 
 	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
 )
 
-// phraseUsage is what the whole lesson shows about one noun phrase.
-type phraseUsage struct {
-	phrase          grammar.NounPhrase
-	occurrenceCount int
-	// heading is that of the section where the phrase first occurs.
-	heading     string
-	isInHeading bool
-	isDefined   bool
-}
-
-// vocabulary indexes the noun phrases and the people of a lesson.
+// vocabulary indexes the noun phrases, the notions and the people of a lesson.
 type vocabulary struct {
-	usages map[string]*phraseUsage
-	// usageOrder lists the values of usages by first occurrence.
-	usageOrder []*phraseUsage
-	people     []grammar.Person
-	surnames   map[string]bool
+	glossary curriculum.Glossary
+	// phrases holds the first occurrence of each noun phrase, by getPhraseKey.
+	phrases map[string]grammar.NounPhrase
+	// headingKeys are the keys of the noun phrases in headings.
+	headingKeys map[string]bool
+	notions     []curriculum.Term
+	people      []grammar.Person
+	surnames    map[string]bool
 	// properNouns are the words that the lesson capitalises inside a sentence.
 	properNouns grammar.WordSet
 	wordCount   int
@@ -38,42 +31,48 @@ func getPhraseKey(phrase string) string {
 	_, core := grammar.SplitArticle(phrase)
 	words := frenchtext.FoldWords(core)
 	for index, word := range words {
-		words[index] = strings.TrimSuffix(word, "s")
+		words[index] = grammar.ToSingular(word)
 	}
 	return strings.Join(words, " ")
 }
 
-func indexVocabulary(sections []outline.Section) *vocabulary {
-	index := &vocabulary{usages: map[string]*phraseUsage{}, surnames: map[string]bool{}, properNouns: grammar.WordSet{}}
+func indexVocabulary(sections []outline.Section, glossary curriculum.Glossary) *vocabulary {
+	index := &vocabulary{
+		glossary: glossary, phrases: map[string]grammar.NounPhrase{},
+		headingKeys: map[string]bool{}, surnames: map[string]bool{}, properNouns: grammar.WordSet{},
+	}
 	for _, section := range sections {
 		for _, block := range section.Blocks {
 			for _, text := range slices.Concat([]string{block.Paragraph}, block.Items, slices.Concat(block.Rows...)) {
-				index.addText(text, section.Heading)
+				index.addText(text)
 			}
 		}
 	}
 	for _, section := range sections {
+		index.addPhrases(section.Heading)
+		index.headingKeys[getPhraseKey(section.Heading)] = true
 		for _, phrase := range grammar.FindNounPhrases(section.Heading) {
-			index.addPhrase(phrase).isInHeading = true
-		}
-		if usage := index.usages[getPhraseKey(section.Heading)]; usage != nil {
-			usage.isInHeading = true
+			index.headingKeys[getPhraseKey(phrase.Core)] = index.headingKeys[getPhraseKey(phrase.Core)] || strings.HasPrefix(phrase.Article, "l")
 		}
 	}
 	return index
 }
 
-func (index *vocabulary) addText(text, heading string) {
+// maxNotionCount bounds the search for wrong options.
+const maxNotionCount = 200
+
+func (index *vocabulary) addText(text string) {
 	index.wordCount += grammar.CountWords(text)
-	for _, phrase := range grammar.FindNounPhrases(text) {
-		usage := index.addPhrase(phrase)
-		usage.occurrenceCount++
-		usage.heading = cmp.Or(usage.heading, heading)
-	}
+	index.addPhrases(text)
 	tokens := grammar.Tokenize(text)
 	for tokenIndex, token := range tokens {
 		if previous := grammar.GetToken(tokens, tokenIndex-1); token.IsCapitalized() && (previous.IsWord() || previous.Text == ",") {
 			index.properNouns[token.Text] = true
+		}
+	}
+	for _, match := range index.glossary.FindMatches(tokens) {
+		if match.Term.IsKey() && len(index.notions) < maxNotionCount && !slices.ContainsFunc(index.notions, match.Term.IsSynonymOf) {
+			index.notions = append(index.notions, match.Term)
 		}
 	}
 	for _, person := range grammar.FindPeople(text) {
@@ -84,20 +83,10 @@ func (index *vocabulary) addText(text, heading string) {
 	}
 }
 
-func (index *vocabulary) addPhrase(phrase grammar.NounPhrase) *phraseUsage {
-	key := getPhraseKey(phrase.Core)
-	if index.usages[key] == nil {
-		index.usages[key] = &phraseUsage{phrase: phrase}
-		index.usageOrder = append(index.usageOrder, index.usages[key])
-	}
-	return index.usages[key]
-}
-
-// markDefinedTerms runs before chooseGaps, when the only gaps with a Term are names that the lesson introduces.
-func (index *vocabulary) markDefinedTerms(facts []Fact) {
-	for _, current := range facts {
-		if usage := index.usages[getPhraseKey(current.Term)]; usage != nil && (current.Kind == Definition || current.Kind == Gap) {
-			usage.isDefined = true
+func (index *vocabulary) addPhrases(text string) {
+	for _, phrase := range grammar.FindNounPhrases(text) {
+		if key := getPhraseKey(phrase.Core); index.phrases[key].Core == "" {
+			index.phrases[key] = phrase
 		}
 	}
 }
@@ -107,36 +96,40 @@ var symbolPattern = regexp.MustCompile(`(?:^| )(?:[b-xz]|\p{Ll}\p{Lu})(?:[ (,.]|
 
 var abstractNounPattern = regexp.MustCompile(`(?:isme|ation|ité|ence|ance|ie)$`)
 
-// addArticle returns term with the article that the lesson gives it, or that its ending implies.
+// addArticle returns term with its article, which the lesson, the curriculum or the lexicon gives.
 func (index *vocabulary) addArticle(term string) (string, bool) {
 	if article, core := grammar.SplitArticle(term); article != "" {
 		return grammar.JoinArticle(article, core), true
 	}
-	if grammar.IsInfinitive(grammar.GetFirstToken(term)) && !grammar.CategoryNouns[strings.ToLower(term)] &&
-		!strings.HasPrefix(strings.ToLower(term), "pouvoir ") {
+	if listed, isListed := index.glossary.FindTerm(term); isListed {
+		agreement := grammar.Agreement{Gender: listed.Agreement.Gender, IsPlural: isWrittenInPlural(term, listed)}
+		return grammar.AddDefiniteArticle(matchInitialCase(term, listed), agreement)
+	}
+	head := grammar.GetFirstToken(term)
+	if grammar.IsInfinitive(head) && (!grammar.CategoryNouns[head.Lower] || head.Lower == "être") || !grammar.IsNounPhrase(term) {
 		return term, false
 	}
-	if usage := index.usages[getPhraseKey(term)]; usage != nil && frenchtext.Fold(usage.phrase.Core) == frenchtext.Fold(term) {
-		return formatWithArticle(usage.phrase), true
+	if phrase := index.phrases[getPhraseKey(term)]; frenchtext.Fold(phrase.Core) == frenchtext.Fold(term) {
+		return formatWithArticle(phrase), true
 	}
-	head, lowerTerm := grammar.GetFirstToken(term), lowerFirstWord(term)
-	isCommonAbstraction := abstractNounPattern.MatchString(head.Lower) && !strings.HasSuffix(head.Lower, "ie")
-	isCompound := grammar.CountWords(term) > 1 && (grammar.CategoryNouns[head.Lower] || eventNouns[head.Lower] ||
-		grammar.EvaluationNouns[head.Lower])
-	article := grammar.Agreement{Gender: grammar.GuessGender(head.Lower)}.Inflect("le", "la")
-	if article == "" || !isCommonAbstraction && !isCompound || !grammar.IsNounPhrase(term) {
-		return term, false
+	if agreement, isPlace := grammar.FindPlaceAgreement(term); isPlace {
+		return grammar.AddDefiniteArticle(term, agreement)
 	}
-	return grammar.PrependWord(article, lowerTerm), true
+	isAcronym := len(head.Text) > 1 && head.Text == strings.ToUpper(head.Text)
+	if noun := grammar.GetHeadNoun(term); grammar.IsNoun(noun) && !isAcronym && !head.IsNumber() && !index.properNouns[head.Text] {
+		if name, hasArticle := grammar.AddDefiniteArticle(lowerFirstWord(term), getNounAgreement(term)); hasArticle {
+			return name, true
+		}
+	}
+	return term, false
+}
+
+func getNounAgreement(phrase string) grammar.Agreement {
+	head := grammar.GetHeadNoun(phrase)
+	return grammar.Agreement{Gender: grammar.GuessGender(head), IsPlural: grammar.IsPluralNoun(head)}
 }
 
 func lowerFirstWord(text string) string {
 	first := grammar.GetFirstToken(text)
 	return first.Lower + text[first.End:]
-}
-
-// formatWithArticle writes phrase as it would be outside its sentence: "du roi" gives "le roi".
-func formatWithArticle(phrase grammar.NounPhrase) string {
-	uncontracted := map[string]string{"du": "le", "au": "le", "des": "les", "aux": "les"}
-	return grammar.JoinArticle(cmp.Or(uncontracted[phrase.Article], phrase.Article), phrase.Core)
 }

@@ -26,7 +26,7 @@ const (
 )
 
 var (
-	clitics     = NewWordSet("ne n' se s' y en lui nous")
+	clitics     = NewWordSet("ne n' se s' y en lui nous le la l' les leur")
 	comma       = NewWordSet(",")
 	leadOpeners = NewWordSet("si s' quand lorsque lorsqu' comme aujourd'hui autrefois suite contrairement")
 )
@@ -74,13 +74,18 @@ func cutLead(sentence string) (lead, rest string) {
 	return "", sentence
 }
 
+// quantityOpeningPattern matches a subject that starts with a preposition: "Près de deux millions de personnes".
+var quantityOpeningPattern = regexp.MustCompile(`^(?:Près de|Entre) (?:\d{1,3}\b|deux|trois|la moitié|un )`)
+
 func isLead(phrase string) bool {
 	first := GetFirstToken(phrase)
 	if _, isDate := ParseDate(phrase); isDate || leadOpeners[first.Lower] {
 		return true
 	}
 	_, isName := MatchLeadingPerson(phrase)
-	return (first.IsPreposition() || first.Text == "A" || IsParticiple(first)) && !isName && !HasFiniteVerb(phrase)
+	isAdjectival := IsParticiple(first) || IsAdjective(first.Lower) && GetFirstToken(phrase[first.End:]).IsPreposition()
+	isQuantity := quantityOpeningPattern.MatchString(phrase)
+	return (first.IsPreposition() || first.Text == "A" || isAdjectival) && !isName && !isQuantity && !HasFiniteVerb(phrase)
 }
 
 // findMainVerb returns the index of the first finite verb outside asides, or -1.
@@ -100,9 +105,9 @@ func findMainVerb(tokens []Token) int {
 	return -1
 }
 
-var subjectPronouns = NewWordSet("il elle ils elles on")
+var subjectPronouns = NewWordSet("il elle ils elles on nous")
 
-// HasPronounSubject reports whether the subject is "il", "elle", "ils", "elles" or "on".
+// HasPronounSubject reports whether the subject is "il", "elle", "ils", "elles", "on" or "nous".
 func (clause Clause) HasPronounSubject() bool { return subjectPronouns[clause.Subject] }
 
 func (clause Clause) hasValidSubject() bool {
@@ -183,7 +188,7 @@ func (clause Clause) FormatQuestion(interrogative string) string {
 		return interrogative + " " + PrependWord("est-ce que", clause.FormatStatement()) + " ?"
 	}
 	liaison := "-t-"
-	if strings.HasSuffix(clause.Verb, "t") || strings.HasSuffix(clause.Verb, "d") {
+	if strings.HasSuffix(clause.Verb, "t") || strings.HasSuffix(clause.Verb, "d") || pronoun == "nous" {
 		liaison = "-"
 	}
 	return joinWords(interrogative+" "+subject+clause.Clitics+clause.Verb+liaison+pronoun, clause.Complement) + " ?"
@@ -211,11 +216,11 @@ func (clause Clause) CutComplement() string {
 	return strings.TrimSpace(complement)
 }
 
-var commentOpeners = NewWordSet("mais car puis ce c' c'est-à-dire soit alors tandis notamment donc et même bien")
+var commentOpeners = NewWordSet("mais car puis ce c' c'est-à-dire soit alors tandis notamment donc même bien")
 
 func endsMainClause(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
-	opensVerb := IsFiniteVerb(tokens, index+1) || clitics[next.Lower] && next.Lower != "en" || subjectPronouns[next.Lower]
+	opensVerb := IsFiniteVerb(tokens, index+1) || clitics[next.Lower] && (!objectArticles[next.Lower] || IsFiniteVerb(tokens, index+2)) || subjectPronouns[next.Lower]
 	switch tokens[index].Lower {
 	case ":", ";", "mais", "car", "tandis":
 		return true
@@ -224,6 +229,10 @@ func endsMainClause(tokens []Token, index int) bool {
 	case "alors":
 		return next.IsSubordinator()
 	case ",":
+		if next.Lower == "et" {
+			afterNext := GetToken(tokens, index+2)
+			return endsMainClause(tokens, index+1) || afterNext.IsSubordinator() || afterNext.IsAdverb() || commentOpeners[afterNext.Lower]
+		}
 		return opensVerb || commentOpeners[next.Lower] || next.IsSubordinator() || IsParticiple(next) || startsClause(tokens, index+1)
 	case "et", "puis":
 		return opensVerb || next.Text == "," || startsClause(tokens, index+1)

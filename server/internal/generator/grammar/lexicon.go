@@ -24,10 +24,11 @@ func NewWordSet(words string) WordSet {
 
 // HasNoun reports whether the set holds the lower-case noun or its singular.
 func (set WordSet) HasNoun(noun string) bool {
-	return set[noun] || set[toSingular(noun)]
+	return set[noun] || set[ToSingular(noun)]
 }
 
-func toSingular(noun string) string {
+// ToSingular removes the plural mark of a lower-case word, and the same letter from an invariable one.
+func ToSingular(noun string) string {
 	if stem, isPlural := strings.CutSuffix(noun, "aux"); isPlural && !strings.HasSuffix(stem, "e") {
 		return stem + "al"
 	}
@@ -80,21 +81,23 @@ var (
 	nounSections   = readLexiconSections("nouns.txt")
 	masculineNouns = NewWordSet(nounSections["masculine"])
 	feminineNouns  = NewWordSet(nounSections["feminine"])
+
+	placeSections   = readLexiconSections("places.txt")
+	masculinePlaces = NewWordSet(placeSections["masculine"])
+	pluralPlaces    = NewWordSet(placeSections["masculine-plural"])
+	femininePlaces  = NewWordSet(placeSections["feminine"])
+
+	nounClassSections = readLexiconSections("noun-classes.txt")
 )
 
 // Classes of nouns, in the singular.
 var (
 	// CategoryNouns open a definition: "l'ensemble des…", "un processus par lequel…".
-	CategoryNouns = NewWordSet(nounSections["categories"])
+	CategoryNouns = NewWordSet(nounClassSections["categories"])
 	// EvaluationNouns open a judgement that only looks like a definition: "un enjeu majeur".
-	EvaluationNouns = NewWordSet(nounSections["evaluations"])
+	EvaluationNouns = NewWordSet(nounClassSections["evaluations"])
 	// VagueNouns mean too little to be an answer or a subject on their own.
-	VagueNouns = NewWordSet(nounSections["vague"])
+	VagueNouns = NewWordSet(nounClassSections["vague"])
 	// PersonNouns are titles and occupations.
-	PersonNouns = NewWordSet(nounSections["people"])
+	PersonNouns = NewWordSet(nounClassSections["people"])
 )
-
-// IsCommonNoun reports whether the lexicon lists noun, which holds the everyday nouns of lessons.
-func IsCommonNoun(noun string) bool {
-	return masculineNouns.HasNoun(noun) || feminineNouns.HasNoun(noun) || CategoryNouns.HasNoun(noun) || PersonNouns.HasNoun(noun)
-}

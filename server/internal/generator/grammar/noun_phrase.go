@@ -47,11 +47,11 @@ var (
 
 // GuessGender returns the gender of a lower-case noun, from the lexicon or from its ending.
 func GuessGender(noun string) Gender {
-	singular := toSingular(noun)
+	singular := ToSingular(noun)
 	switch {
-	case masculineNouns.HasNoun(noun):
+	case masculineNouns.HasNoun(noun), masculinePlaces[noun], pluralPlaces[noun]:
 		return Masculine
-	case feminineNouns.HasNoun(noun), feminineEndingPattern.MatchString(singular):
+	case feminineNouns.HasNoun(noun), femininePlaces[noun], feminineEndingPattern.MatchString(singular):
 		return Feminine
 	case masculineEndingPattern.MatchString(singular), masculineEndingPattern.MatchString(noun):
 		return Masculine
@@ -128,7 +128,7 @@ func FindNounPhrases(text string) []NounPhrase {
 			IsFiniteVerb(tokens, index+1) || IsInfinitive(first) && !CategoryNouns[first.Lower] {
 			continue
 		}
-		lastIndex := findNounPhraseEnd(tokens, index+1)
+		lastIndex := FindNounPhraseEnd(tokens, index+1)
 		end := tokens[lastIndex].End
 		core := text[first.Start:end]
 		phrases = append(phrases, NounPhrase{
@@ -140,8 +140,8 @@ func FindNounPhrases(text string) []NounPhrase {
 	return phrases
 }
 
-// findNounPhraseEnd returns the index of the last token of the phrase whose first word is at index.
-func findNounPhraseEnd(tokens []Token, index int) int {
+// FindNounPhraseEnd returns the index of the last token of the phrase that goes on at least to index.
+func FindNounPhraseEnd(tokens []Token, index int) int {
 	for {
 		next, afterNext := GetToken(tokens, index+1), GetToken(tokens, index+2)
 		switch {

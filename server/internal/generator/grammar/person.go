@@ -1,6 +1,7 @@
 package grammar
 
 import (
+	"cmp"
 	"maps"
 	"regexp"
 	"slices"
@@ -25,7 +26,7 @@ type Person struct {
 // PhilosopherField is the Person.Field of philosophers.
 const PhilosopherField = "philosophers"
 
-var authorFields = NewWordSet(PhilosopherField + " writers economists sociologists scientists")
+var authorFields = NewWordSet(PhilosopherField + " writers economists sociologists scientists historians")
 
 // IsAuthor reports a listed person who is known for writing.
 func (person Person) IsAuthor() bool { return authorFields[person.Field] }
@@ -73,13 +74,21 @@ func ListPeopleInField(field string) []Person {
 // isRomanOrdinal reports whether token is an ordinal such as "XIXe".
 func isRomanOrdinal(token Token) bool { return romanOrdinalPattern.MatchString(token.Text) }
 
-// FindPeople returns the names in text that have a listed surname or first name.
+// FindPeople returns the names in text that have a listed surname or first name, or that follow an author's title.
 func FindPeople(text string) []Person {
 	var people []Person
 	tokens := Tokenize(text)
 	for index := 0; index < len(tokens); index++ {
 		previous := GetToken(tokens, index-1)
 		person, tokenCount := matchPerson(text, tokens[index:])
+		if field, isTitled := findTitleField(tokens, index); isTitled && person.Field == "" {
+			tokenCount = max(tokenCount, countNameTokens(tokens[index:], true))
+			last := tokens[index+tokenCount-1]
+			person = Person{
+				Name: text[tokens[index].Start:last.End], Surname: last.Text, Gender: cmp.Or(person.Gender, Masculine), Field: field,
+				Start: tokens[index].Start, End: last.End,
+			}
+		}
 		isEponym := eponymOpeners[previous.Lower] && (previous.Lower != "à" || person.Surname == "Washington")
 		if tokenCount > 0 && !isEponym && !articles[previous.Lower] {
 			people = append(people, person)
@@ -87,6 +96,26 @@ func FindPeople(text string) []Person {
 		index += max(0, tokenCount-1)
 	}
 	return people
+}
+
+var fieldsByTitle = map[string]string{
+	"philosophe": PhilosopherField, "sociologue": "sociologists", "anthropologue": "sociologists", "politiste": "sociologists",
+	"économiste": "economists", "historien": "historians", "historienne": "historians", "géographe": "historians",
+	"écrivain": "writers", "poète": "writers", "romancier": "writers", "dramaturge": "writers", "critique": "writers", "linguiste": "writers",
+}
+
+// findTitleField returns the field of the name at index when an author's title comes before it: "le sociologue américain Robert Park".
+func findTitleField(tokens []Token, index int) (string, bool) {
+	if !tokens[index].IsCapitalized() || !tokens[index].IsContentWord() {
+		return "", false
+	}
+	titleIndex := index - 1
+	if adjective := GetToken(tokens, titleIndex).Text; fieldsByTitle[adjective] == "" && IsAdjective(adjective) {
+		titleIndex--
+	}
+	field := fieldsByTitle[GetToken(tokens, titleIndex).Text]
+	article := GetToken(tokens, titleIndex-1).Lower
+	return field, field != "" && (article == "le" || article == "l'" || article == "du" || article == "la" && field != "writers")
 }
 
 // maxNameByteCount bounds the text that MatchLeadingPerson reads.

@@ -7,10 +7,11 @@ import (
 )
 
 var (
-	// deicticWords always point outside the sentence, to the text before or to the classroom.
-	deicticWords = NewWordSet(`cela celà ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là ici là
-		ci-dessus ci-dessous ci-contre précédent précédente précédents précédemment suivant suivante suivants suivantes
-		doc je j' tu vous votre vos mon ma mes ton ta tes`)
+	// demonstrativePronouns always point to the text before.
+	demonstrativePronouns = NewWordSet("cela celà ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là là")
+	// deicticWords point to the page or to the classroom.
+	deicticWords = NewWordSet(`ici ci-dessus ci-dessous ci-contre précédent précédente précédents précédemment
+		suivant suivante suivants suivantes doc je j' tu vous votre vos mon ma mes ton ta tes`)
 	// anaphoricWords need a noun earlier in the sentence.
 	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' ce celui celle ceux celles
 		autre autres tel telle tels telles chacun chacune`)
@@ -18,11 +19,25 @@ var (
 	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
-	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y a|faut|existe|suffit|convient|arrive qu|(?:doit|peut)(?: pas)? y avoir|` +
+	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y (?:a|ait|avait)|faut|fallait|existe|suffit|convient|arrive (?:même |aussi )?qu|(?:doit|peut)(?: pas)? y avoir|` +
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
+	// genericPhrasePattern matches an anaphoric word that stands for anyone, or for a phrase that follows.
+	genericPhrasePattern = regexp.MustCompile(`^(?i:chacun (?:de nous|contre)|(?:celui|celle|ceux|celles) (?:qui|que|qu')|elle seule|lui seul|autre chose|suivant l)`)
 	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	backReferencePattern = regexp.MustCompile(`(?i)la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après`)
+	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? \pL+ l|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
+		`l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
+		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|\bl[ea]s? mêmes? \pL+$|tout autant|(?:lui|elle|eux|elles) aussi|` +
+		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 )
+
+// referent is a noun that a later pronoun may stand for.
+type referent struct {
+	noun      string
+	agreement Agreement
+	// isNumberKnown is false for a name.
+	isNumberKnown bool
+	hasDeterminer bool
+}
 
 // IsSelfContained reports whether text can be read without the sentences around it: it has no
 // demonstrative, and no pronoun or possessive ahead of every noun that it could stand for.
@@ -32,40 +47,112 @@ func IsSelfContained(text string) bool {
 		return false
 	}
 	tokens := Tokenize(text)
-	seenNouns := WordSet{}
+	var referents []referent
 	hasSeenVerb := false
 	// An object pronoun cannot stand for the subject: "Staline parvient à le chasser".
 	isSubjectOnlyNoun := false
 	for index, token := range tokens {
 		next := GetToken(tokens, index+1)
-		isImpersonal := token.Lower == "il" && impersonalPattern.MatchString(text[token.Start:]) ||
-			token.Lower == "y" && (next.Lower == "a" || next.Lower == "avoir")
-		// The "je" of "ce que je dois faire" is anyone.
-		isGeneric := firstPersonWords[token.Lower] && strings.Contains(text[:token.End], "ce que je")
 		switch {
-		case token.isNominalized, isImpersonal, isGeneric, token.Lower == "suivant" && next.IsDeterminer(), strings.HasPrefix(token.Lower, "ce") && relativePronouns[next.Lower]:
+		case isNonReferring(text, token, next):
 		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
-			if !seenNouns[next.Lower] && !strings.HasPrefix(text[token.Start:], "ce jour ") {
+			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
+			// An apposition, or a noun with its own complement, says what it points at.
+			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)
+			if !isRepeated && !isApposition && GetToken(tokens, index+2).Lower != "entre" {
 				return false
 			}
-		case deicticWords[token.Lower], isNounOmitted(tokens, index):
+		case deicticWords[token.Lower], demonstrativePronouns[token.Lower], isNounOmitted(tokens, index):
 			return false
 		case isObjectPronoun(tokens, index) && isSubjectOnlyNoun:
 			return false
 		case anaphoricWords[token.Lower], isObjectPronoun(tokens, index):
-			if len(seenNouns) == 0 || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
+			if !hasAntecedent(tokens, index, referents) || !hasSeenVerb && isUnboundBeforeVerb(tokens, index) {
 				return false
 			}
 		case IsFiniteVerb(tokens, index):
 			isSubjectOnlyNoun = !hasSeenVerb && !strings.Contains(text[:token.Start], ",")
 			hasSeenVerb = true
 		case token.Text == ":":
-			hasSeenVerb = len(seenNouns) > 0
+			hasSeenVerb = len(referents) > 0
 		case token.IsContentWord() && !IsInfinitive(token) && !slices.Contains(monthNames, token.Lower):
-			seenNouns[token.Lower], isSubjectOnlyNoun = true, false
+			referents, isSubjectOnlyNoun = appendReferent(referents, tokens, index), false
 		}
 	}
 	return true
+}
+
+// isNonReferring reports a pronoun or a demonstrative that stands for nothing earlier: "il faut", "ce qui".
+func isNonReferring(text string, token, next Token) bool {
+	if !anaphoricWords[token.Lower] && !deicticWords[token.Lower] && !token.isNominalized {
+		return false
+	}
+	isImpersonal := token.Lower == "il" && impersonalPattern.MatchString(text[token.Start:]) ||
+		token.Lower == "y" && (next.Lower == "a" || next.Lower == "avoir" || next.Lower == "ait" || next.Lower == "avait")
+	// The "je" of "ce que je dois faire" is anyone.
+	isGeneric := firstPersonWords[token.Lower] && strings.Contains(text[:token.End], "ce que je") ||
+		genericPhrasePattern.MatchString(text[token.Start:]) || strings.HasPrefix(text[token.Start:], "ce jour ")
+	isRankOrder := strings.HasPrefix(token.Lower, "suivant") && strings.HasSuffix(text[:token.Start], "vers ")
+	return token.isNominalized || isImpersonal || isGeneric || isRankOrder || token.Lower == "ce" && relativePronouns[next.Lower]
+}
+
+// appendReferent appends the word at index, unless it is an adjective.
+func appendReferent(referents []referent, tokens []Token, index int) []referent {
+	token, previous := tokens[index], GetToken(tokens, index-1)
+	added := referent{noun: token.Lower, hasDeterminer: previous.IsDeterminer() || startsNounPhrase(tokens, index-1)}
+	switch {
+	case token.IsCapitalized() && !previous.IsDeterminer() && (index > 0 || !IsNoun(token.Lower)):
+		added.hasDeterminer = true
+	case startsNounPhrase(tokens, index) && GetToken(tokens, index+1).IsContentWord(),
+		!IsNoun(token.Lower) && (IsAdjective(token.Lower) || IsParticiple(token)) && !previous.IsDeterminer():
+		return referents
+	default:
+		added.isNumberKnown, added.agreement.IsPlural = true, IsPluralNoun(token.Lower) || pluralDeterminers[previous.Lower]
+		if _, isPlace := FindPlaceAgreement(token.Text); isPlace || IsNoun(token.Lower) && !PersonNouns.HasNoun(token.Lower) {
+			added.agreement.Gender = GuessGender(token.Lower)
+		}
+	}
+	return append(referents, added)
+}
+
+var pronounAgreements = map[string]Agreement{
+	"il": {Gender: Masculine}, "elle": {Gender: Feminine}, "ils": {IsPlural: true}, "elles": {Gender: Feminine, IsPlural: true},
+	"eux": {IsPlural: true}, "le": {Gender: Masculine}, "la": {Gender: Feminine}, "les": {IsPlural: true}, "leur": {IsPlural: true}, "leurs": {IsPlural: true},
+}
+
+// hasAntecedent reports whether one of referents agrees with the anaphoric word at index. The noun
+// that a relative clause describes is not one: "un domaine sur lequel il règne".
+func hasAntecedent(tokens []Token, index int, referents []referent) bool {
+	expected, isPersonal := pronounAgreements[tokens[index].Lower]
+	if tokens[index].Lower == "en" {
+		return len(referents) > 1
+	}
+	if !isPersonal {
+		return len(referents) > 0
+	}
+	previous := GetToken(tokens, index-1)
+	isCoordinated := slices.ContainsFunc(tokens[:index], func(token Token) bool { return token.Lower == "et" })
+	beforePrevious := GetToken(tokens, index-2)
+	isRelative := previous.IsSubordinator() && strings.Contains(previous.Lower, "quel") || previous.Lower == "où" || previous.Lower == "dont" ||
+		relativePronouns[previous.Lower] && beforePrevious.IsContentWord() && !IsVerbForm(beforePrevious) && !IsInfinitive(beforePrevious)
+	if isRelative {
+		referents = referents[:findDescribedIndex(referents)]
+	}
+	return slices.ContainsFunc(referents, func(candidate referent) bool {
+		gender := candidate.agreement.Gender
+		agreesInNumber := candidate.agreement.IsPlural == expected.IsPlural || expected.IsPlural && (isCoordinated || !candidate.isNumberKnown)
+		return agreesInNumber && (gender == UnknownGender || expected.Gender == UnknownGender || gender == expected.Gender)
+	})
+}
+
+// findDescribedIndex returns the index of the last noun that has a determiner, which a relative clause would describe.
+func findDescribedIndex(referents []referent) int {
+	for index, candidate := range slices.Backward(referents) {
+		if candidate.hasDeterminer {
+			return index
+		}
+	}
+	return 0
 }
 
 // isUnboundBeforeVerb reports whether the anaphoric word at index, ahead of the main verb, is a
@@ -75,7 +162,7 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 	switch {
 	case token.Lower == "c'" || token.Lower == "ce":
 		return tokens[0].IsPreposition()
-	case pronouns[token.Lower] || objectArticles[token.Lower] && token.Lower != "leur":
+	case pronouns[token.Lower] || objectArticles[token.Lower] && isObjectPronoun(tokens, index):
 		return !previous.IsSubordinator() && !previous.IsPreposition()
 	}
 	const firstComplementIndex = 3
@@ -86,9 +173,8 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 
 // isObjectPronoun tells the "le" of "il le voit" and of "pour le voir" from the article.
 func isObjectPronoun(tokens []Token, index int) bool {
-	next := GetToken(tokens, index+1)
-	return objectArticles[tokens[index].Lower] &&
-		(IsFiniteVerb(tokens, index+1) || IsInfinitive(next) && !CategoryNouns[next.Lower])
+	token, next := tokens[index], GetToken(tokens, index+1)
+	return objectArticles[token.Lower] && (IsFiniteVerb(tokens, index+1) || IsInfinitive(next) && !IsFrequentNoun(next.Lower))
 }
 
 // isNounOmitted reports the "deux" of "entre les deux".
@@ -96,4 +182,9 @@ func isNounOmitted(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
 	return tokens[index].Lower == "deux" && GetToken(tokens, index-1).IsDeterminer() &&
 		(!next.IsContentWord() && next.Lower != "plus" || IsFiniteVerb(tokens, index+1))
+}
+
+// PointsOutsideLesson reports whether text addresses the reader or refers to the page, which no earlier sentence explains.
+func PointsOutsideLesson(text string) bool {
+	return slices.ContainsFunc(Tokenize(quotationPattern.ReplaceAllString(text, "")), func(token Token) bool { return deicticWords[token.Lower] })
 }

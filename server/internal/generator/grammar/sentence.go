@@ -98,26 +98,26 @@ func IsBalanced(text string) bool {
 }
 
 var (
-	leadingConnectorPattern = regexp.MustCompile(`^(?i:(?:mais|or|et|donc|puis|ainsi|alors|enfin|ensuite|cependant|pourtant|` +
+	leadingConnectorPattern = regexp.MustCompile(`^(?i:(?:mais|or|et|a l'inverse|seulement|d'ailleurs|en contrepartie|concrètement|plus précisément|entre-temps|donc|puis|ainsi|alors|enfin|ensuite|cependant|pourtant|` +
 		`toutefois|néanmoins|en effet|de plus|en outre|par ailleurs|en revanche|par contre|au contraire|à l'inverse|` +
 		`(?:tout )?d'abord|finalement|par conséquent|c'est pourquoi|dès lors|de même|en fait|en réalité|en résumé|en conclusion|` +
 		`autrement dit|d'une part|d'autre part|premièrement|deuxièmement|surtout|bref|certes|désormais|rapidement|` +
 		`parallèlement|dans le même temps|en même temps|en retour|de fait|inversement|peu à peu|progressivement|au total|` +
 		`au final|par définition|attention|de son côté|de leur côté|pour autant|par la suite|très vite|parcontre|auparavant|à l'opposé|en somme|en particulier|en échange|dans ce (?:contexte|cadre)|on sait (?:aujourd'hui )?que)(?:,? |,))+`)
-	// prepositionalConnectorPattern matches a connector that governs a noun, and so belongs to its sentence.
-	prepositionalConnectorPattern = regexp.MustCompile(`^(?i:à l'inverse|au contraire|à l'opposé) d(?:e|u|es|')\b`)
-	leadingAdverbPattern          = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
-	etymologyPattern              = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
-	innerConnectorPattern         = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
-		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|de (?:son|leur) côté|quant à (?:lui|elle|eux|elles)) `)
+	// governingConnectorPattern matches a connector that governs a noun or a clause, and so belongs to its sentence.
+	governingConnectorPattern = regexp.MustCompile(`^(?i:à l'inverse|au contraire|à l'opposé|en échange) d(?:e|u|es|')\b|^(?:Alors|Ainsi|De même|Dès lors) qu|^De plus en |^Seulement \d|^Et si `)
+	leadingAdverbPattern      = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
+	etymologyPattern          = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
+	innerConnectorPattern     = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
+		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|en outre|certes|à (?:son|leur) tour|à l'inverse|de (?:son|leur) côté|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
-		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre),`)
+		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre|toutefois|pourtant|néanmoins|enfin|donc|par exemple),`)
 	comparisonPattern = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)
 )
 
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
 func RemoveConnectors(sentence string) string {
-	if !prepositionalConnectorPattern.MatchString(sentence) {
+	if !governingConnectorPattern.MatchString(sentence) {
 		sentence = leadingConnectorPattern.ReplaceAllString(sentence, "")
 	}
 	sentence = etymologyPattern.ReplaceAllString(leadingAdverbPattern.ReplaceAllString(sentence, ""), "")

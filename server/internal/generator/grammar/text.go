@@ -67,7 +67,7 @@ var nestedQuoteReplacer = strings.NewReplacer("« ", "“", " »", "”", "«", 
 var (
 	asidePattern     = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\pL\d ,.°-]{4,}\)`)
 	vowelPattern     = regexp.MustCompile(`^[aeiouh]`)
-	aspirateHPattern = regexp.MustCompile(`^(?:haus|haut|hain|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
+	aspirateHPattern = regexp.MustCompile(`^(?:haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
 
 // RemoveAsides removes parenthesised words and dates, and keeps the parentheses of a formula.
@@ -117,7 +117,7 @@ func ListStems(text string) []string {
 		}
 		for _, word := range frenchtext.FoldWords(token.Lower) {
 			if len(word) > len("les") {
-				word = strings.TrimSuffix(toSingular(word), "e")
+				word = strings.TrimSuffix(ToSingular(word), "e")
 			}
 			stems = append(stems, word[:min(len(word), stemLength)])
 		}

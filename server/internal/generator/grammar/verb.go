@@ -81,10 +81,12 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 	case verbOnlyClitic[previous.Lower]:
 		return true
 	case objectArticles[previous.Lower]:
-		return verbOnlyClitic[GetToken(tokens, index-2).Lower] ||
+		return verbOnlyClitic[GetToken(tokens, index-2).Lower] || isVerbAfterObjectPronoun(tokens, index) ||
 			previous.Lower == "en" && (next.Lower == "un" || next.Lower == "une") && !nounsAfterEn[token.Text]
 	case token.Text == "entre":
 		return next.Lower == "en" || next.Lower == "dans" || next.Lower == "à"
+	case !token.IsContentWord():
+		return false
 	case token.Text == "a":
 		// In mathematics, "a" is a variable.
 		return next.IsWord() && !finiteVerbs[next.Text] && next.Lower != "et" && len(next.Text) > 1
@@ -92,13 +94,31 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 		return false
 	case auxiliaries[token.Text]:
 		return true
+	case previous.Text == "," && !IsNoun(token.Text) && !IsAdjective(token.Text) && !verbHomographs[token.Text]:
+		return true
 	case index == 0 || previous.IsNumber() && !next.IsDeterminer() || startsNounPhrase(tokens, index-1):
 		return false
-	case verbHomographs[token.Text]:
+	case (!previous.IsWord() && previous.Text != ")" && previous.Text != "»" || conjunctions[previous.Lower]) && IsFrequentNoun(token.Text) && !verbHomographs[token.Text]:
+		// A noun also follows a comma or "et", and has no object.
+		return next.IsDeterminer() && !next.IsPreposition() && next.Lower != "des" || verbComplementOpeners[next.Lower] || next.IsNumber() || next.IsAdverb() || next.Lower == "contre"
+	case verbHomographs[token.Text], adjectives[token.Text]:
 		return isHomographUsedAsVerb(token, next)
 	}
 	return !auxiliaries[next.Text]
 }
+
+// isVerbAfterObjectPronoun recognises "Rousseau l'affirme" and "la mode en est lancée" by a form that no noun has.
+func isVerbAfterObjectPronoun(tokens []Token, index int) bool {
+	word, subject := tokens[index].Text, GetToken(tokens, index-2)
+	if auxiliaries[word] {
+		return tokens[index-1].Lower == "en" || word != "est" && word != "a"
+	}
+	isAfterSubject := subject.IsContentWord() && (subject.IsCapitalized() || IsNoun(subject.Lower) && !finiteVerbs[subject.Lower])
+	return index > 1 && !IsNoun(word) && !IsAdjective(word) &&
+		(unambiguousVerbEndingPattern.MatchString(word) || isAfterSubject && tokens[index-1].Lower != "en")
+}
+
+var unambiguousVerbEndingPattern = regexp.MustCompile(`(?:ait|aient|[^m]ent|era|eront|[^a]ient|^peut|^doit)$`)
 
 // startsNounPhrase reports whether tokens[index] is an adjective between a determiner and its noun.
 func startsNounPhrase(tokens []Token, index int) bool {
@@ -110,7 +130,7 @@ var verbComplementOpeners = NewWordSet("que qu' partie face appel référence al
 
 func isHomographUsedAsVerb(token, next Token) bool {
 	isObjectNext := next.IsDeterminer() && (!next.IsPreposition() || token.Text == "fait")
-	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && (IsInfinitive(next) || next.IsNumber() || next.Lower == "environ") ||
+	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && (IsInfinitive(next) || next.IsNumber() || next.Lower == "environ" || next.Lower == "à" || next.Lower == "plus") ||
 		token.Text == "interdit" && (next.Lower == "de" || next.Lower == "d'") ||
 		(token.Text == "part" || token.Text == "sort") && (next.Lower == "en" || next.Lower == "pour" || next.Lower == "vers") ||
 		token.Text == "conduit" && next.IsPreposition() && next.Lower != "par"
@@ -127,6 +147,8 @@ func isUnlistedVerb(token, previous, next Token) bool {
 	switch previous.Lower {
 	case "se", "s'", "ne", "n'", "on", "il", "ils", "je", "j'":
 		return true
+	case "nous":
+		return strings.HasSuffix(token.Text, "ons") || token.Text == "sommes"
 	}
 	if previous.Lower == "et" && directObjectArticles[next.Lower] {
 		isInfinitive := strings.HasSuffix(token.Text, "uire") || strings.HasSuffix(token.Text, "dre")

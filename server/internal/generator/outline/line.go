@@ -33,10 +33,10 @@ var markerPatterns = []struct {
 	kind    markerKind
 	pattern *regexp.Regexp
 }{
-	{headingMarker, regexp.MustCompile(`^(?:#+|[IVX]+ ?[-./)]|[A-H] ?[./)]|[A-H] -|\d+(?:\.\d+)+\.?)\s+`)},
+	{headingMarker, regexp.MustCompile(`^(?:#+|[IVX]+ ?[-./)\]]|[A-H] ?-?[./)\]]|[A-H] -|\d+(?:\.\d+)+\.?)\s+`)},
 	{headingMarker, regexp.MustCompile(`^(?i:chapitre|module|thème|partie|leçon|séance|séquence|document|doc\.?|activité) ?(?:n° ?)?[\dIVX][\d.]* ?[-:.]\s*`)},
 	{numberMarker, regexp.MustCompile(`^(?:\d{1,2}(?:\.|°?\)|°|/)|\d{1,2} -|[a-h][.)])\s+(?:\pL|[«"])`)},
-	{bulletMarker, regexp.MustCompile(`^(?:[-*>]\s+|\[\d+\]\s+|[•●○◦▪■□►▶➢➤➔➡→⇒✓✔·]\s*|[-=]>\s*)`)},
+	{bulletMarker, regexp.MustCompile(`^(?:[-*>oèØ§ü]\s+|\[\d+\]\s+|[•●○◦▪■□►▶➢➤➔➡→⇒✓✔·]\s*|[-=]>\s*)`)},
 }
 
 func parseLine(text string) line {
@@ -177,11 +177,16 @@ func isMeaningOfLabel(previous, current line) bool {
 	const maxLabelWordCount = 7
 	label, isLabel := strings.CutSuffix(previous.text, " :")
 	if !isLabel || grammar.CountWords(label) > maxLabelWordCount || !grammar.IsNounPhrase(grammar.RemoveAsides(label)) ||
-		parseRubric(label).isFound || current.isAfterBlank || !startsInLowerCase(current.text) {
+		parseRubric(label).isFound || current.isAfterBlank || !startsInLowerCase(current.text) && !opensMeaning(current.text) {
 		return false
 	}
 	isNestedItem := previous.marker == bulletMarker && current.marker == bulletMarker && strings.HasSuffix(current.text, ".")
 	return current.marker == noMarker || isNestedItem
+}
+
+// opensMeaning reports a capitalised line that can only be a definition: "C'est…", "Ensemble des…".
+func opensMeaning(text string) bool {
+	return strings.HasPrefix(text, "C'est ") || grammar.CategoryNouns[grammar.GetFirstToken(text).Lower] && !entryPattern.MatchString(text)
 }
 
 func isFormula(text string) bool {

@@ -14,9 +14,10 @@ var characterReplacer = strings.NewReplacer(
 	"ᵉ", "e", "ʳ", "r", "ﬁ", "fi", "ﬂ", "fl", "ﬀ", "ff", "ﬃ", "ffi", "ﬄ", "ffl", "**", "", "__", "", "`", "",
 )
 
-// speller restores the accents and the hyphens that hurried typing leaves out of the words that the rules rely on.
+// speller corrects the hurried typing of the words and the marks that the rules rely on.
 var speller = strings.NewReplacer(
 	" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ", "'est à dire", "'est-à-dire", "'est a dire", "'est-à-dire",
+	"Etat", "État", "Eglise", "Église", "( ", "(", " )", ")",
 )
 
 var (
@@ -27,7 +28,8 @@ var (
 	gluedMarkPattern       = regexp.MustCompile(`([\pL)»])([:;?!])( |$)`)
 	gluedAsidePattern      = regexp.MustCompile(`(\pL{4})\((\pL{3})`)
 	gluedSentencePattern   = regexp.MustCompile(`(\p{Ll}{3}\.)(\p{Lu}\p{Ll})`)
-	spacedMarkPattern      = regexp.MustCompile(`([\pL)]) ([,.])( |$)`)
+	hashtagPattern         = regexp.MustCompile(`([ '])#(\pL)`)
+	spacedMarkPattern      = regexp.MustCompile(`([\pL)\d]) ([,.])( |$)`)
 	openingQuotePattern    = regexp.MustCompile(`« ?`)
 	closingQuotePattern    = regexp.MustCompile(` ?»`)
 	markdownRulePattern    = regexp.MustCompile(`^[-|:= _*]{3,}$`)
@@ -72,7 +74,7 @@ func normalizeLine(line string) string {
 	if strings.HasPrefix(line, "|") && strings.HasSuffix(line, "|") {
 		line = strings.ReplaceAll(strings.Trim(line, "| "), "|", "\t")
 	}
-	line = speller.Replace(line)
+	line = hashtagPattern.ReplaceAllString(speller.Replace(line), "$1$2")
 	line = centuryPattern.ReplaceAllString(line, "$1 siècle$2")
 	line = approximateYearPattern.ReplaceAllString(line, "vers $1")
 	line = tabPattern.ReplaceAllString(line, "\t")

@@ -29,14 +29,14 @@ var rubricPatterns = []struct {
 	{DefinitionRubric, regexp.MustCompile(`^(?:definitions?(?: \w+)?|def\.?|vocabulaire(?: \w+)*|lexique|glossaire|(?:notions et )?(?:mots?|notions?)[- ]cles?|notions)$`)},
 	{PropertyRubric, regexp.MustCompile(`^(?:proprietes?|theoremes?|regles?|formules?|corollaire|proposition|reciproque)$`)},
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
-	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?|questions?|` +
+	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?(?: .*)?|questions?(?: p.*)?|methodologie|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
 		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote|title|examples?|idees? recues?(?: .*)?)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
-		`plan(?: d[eu] .*)?|bibliographie|pour aller plus loin|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
+		`plan(?: d[eu] .*)?|bibliographie|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
 		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
 	{PlainRubric, regexp.MustCompile(`^(?:remarques?|rappels?|attention|a retenir|a savoir|a noter|nb|bilan|conclusion|introduction|intro|` +
-		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|contenu disciplinaire|cours|le cours|transition|notations?|notes|astuce|portrait|biographie|focus|zoom|point \w+|` +
+		`resume|en resume|synthese|contexte|important|l'essentiel|trace ecrite|contenu disciplinaire|cours|le cours|transition|notations?|notes|astuce|pour aller plus loin|portrait|biographie|focus|zoom|point \w+|` +
 		`(?:dates?|reperes?|personnages?|chiffres?)(?:[- ](?:cles?|chronologiques?|importante?s?|a retenir))?|chronologie)$`)},
 }
 

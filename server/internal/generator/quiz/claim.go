@@ -23,7 +23,7 @@ func (writer *Writer) WriteClaims(current fact.Fact) (trueClaim, falseClaim stri
 func (writer *Writer) prepareClaim(current fact.Fact) (draft, func(option string) string) {
 	predicate, isWhoQuestion := strings.CutPrefix(current.Question, "Qui ")
 	switch {
-	case current.Kind == fact.Definition && !isClause(current.Answer):
+	case current.Kind == fact.Definition && !current.IsMeaningSentence():
 		return writer.draftMeaningQuestion(current), func(meaning string) string { return stateDefinition(current.Term, meaning) }
 	case current.Kind == fact.Event && current.GapSentence != "", current.Kind == fact.Figure:
 		return writer.listDrafts(current)[0], current.FillGapSentence

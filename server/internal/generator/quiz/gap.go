@@ -2,7 +2,6 @@ package quiz
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/fact"
@@ -10,79 +9,68 @@ import (
 )
 
 var (
-	negationPattern = regexp.MustCompile(` n(?:e |')\S+ (?:pas|jamais|plus) [^,:;]*` + fact.Blank)
-	// blankArticlePattern captures what precedes a definite article, then matches the article and its blank.
-	blankArticlePattern = regexp.MustCompile(`(^|\S+ )(?i:l[ea]s? |l')` + fact.Blank)
+	// blankDeterminerPattern captures the article before a blank, with the preposition that it contracts with.
+	blankDeterminerPattern = regexp.MustCompile(`(?i)(?:^|[ (])((?:(de |à )?(?:l[ea]s? |l')|(du |des )|(aux? )|(de |d')?(une? )|(de |d'))?` + fact.Blank + `)`)
 	// laterAgreementPattern matches the words after a blank that may show its gender.
-	laterAgreementPattern = regexp.MustCompile(fact.Blank + `(?:,| \S+ée?s? | (?:\S+ )?(?:est|sont|était|étaient|été|reste|devient) |.* (?:ils?|elles?) )`)
-
-	elidingArticles = grammar.NewWordSet("le la l' du au")
+	laterAgreementPattern = regexp.MustCompile(fact.Blank + `(?:,| \p{Ll}{4,} | (?:\S+ )?(?:est|sont|était|étaient|été|reste|devient) |.* (?:ils?|elles?|lequel|laquelle)\b)`)
+	// earlierAgreementPattern matches a determiner, an adjective or a participle that agrees with a blank.
+	earlierAgreementPattern = regexp.MustCompile(`^\pL+(?:ée?|ie?|ue?|ise?|ite?)s? [^,]*, [^,]*` + fact.Blank)
 )
 
-// draftGapQuestion offers notions of the lesson that fit the grammar of the blank. Where it can, the
-// article moves into the options, so that more notions fit.
+// draftGapQuestion offers terms that fit the grammar of the blank. The article moves into the
+// options, so that it does not point at the right one.
 func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
-	// What is denied of one phrase can be denied of many.
-	if negationPattern.MatchString(current.GapSentence) {
+	sentence, determine := current.GapSentence, func(core string, _ grammar.Agreement) string { return core }
+	isArticleMoved := false
+	if match := blankDeterminerPattern.FindStringSubmatch(sentence); match != nil && match[1] != fact.Blank {
+		sentence, determine, isArticleMoved = strings.Replace(sentence, match[1], fact.Blank, 1), newDeterminer(match), true
+	}
+	answer := current.Phrase
+	isGenderShown := laterAgreementPattern.MatchString(sentence) || earlierAgreementPattern.MatchString(sentence) ||
+		!isArticleMoved && (answer.Article != "" || !strings.HasPrefix(sentence, fact.Blank))
+	format := func(core string, agreement grammar.Agreement) string {
+		if strings.HasPrefix(sentence, fact.Blank) {
+			return grammar.Capitalize(determine(core, agreement))
+		}
+		return determine(core, agreement)
+	}
+	distractors := writer.listWrongTerms(current, current.GapSentence, func(core string, agreement grammar.Agreement) (string, bool) {
+		isInflected := agreement.IsPlural == answer.Agreement.IsPlural
+		if answer.Agreement.IsPlural && !agreement.IsPlural {
+			core, isInflected = grammar.Pluralize(core)
+			agreement.IsPlural = true
+		}
+		fitsGender := agreement.Gender != grammar.UnknownGender && (!isGenderShown || agreement.Gender == answer.Agreement.Gender)
+		fitsElision := isArticleMoved || answer.Article == "" || agreement.IsPlural ||
+			grammar.StartsWithVowelSound(core) == grammar.StartsWithVowelSound(answer.Core)
+		return format(core, agreement), isInflected && fitsGender && fitsElision
+	})
+	if answer.Agreement.Gender == grammar.UnknownGender {
 		return draft{}
 	}
-	answer := current.Phrase
-	match := blankArticlePattern.FindStringSubmatch(current.GapSentence)
-	if match == nil || match[1] == "de " || match[1] == "à " {
-		return draft{current.Question, answer.Core, writer.listWrongPhrases(current, func(phrase grammar.NounPhrase) (string, bool) {
-			fitsArticle := !elidingArticles[answer.Article] || grammar.StartsWithVowelSound(phrase.Core) == (answer.Article == "l'")
-			return phrase.Core, answer.Article == "" || fitsArticle && phrase.Agreement.Gender == answer.Agreement.Gender
-		})}
+	return draft{fact.FormatCompletion(sentence), format(answer.Core, answer.Agreement), distractors}
+}
+
+// newDeterminer returns the function that writes a noun after the determiner that blankDeterminerPattern matched.
+func newDeterminer(match []string) func(core string, agreement grammar.Agreement) string {
+	preposition := strings.ToLower(strings.TrimSpace(match[2]))
+	switch {
+	case match[3] != "", match[5] != "", match[7] != "":
+		preposition = "de"
+	case match[4] != "":
+		preposition = "à"
 	}
-	sentence := strings.Replace(current.GapSentence, match[0], match[1]+fact.Blank, 1)
-	isGenderShown := laterAgreementPattern.MatchString(current.GapSentence)
-	options := slices.Insert(writer.listWrongPhrases(current, func(phrase grammar.NounPhrase) (string, bool) {
-		text, hasArticle := addDefiniteArticle(phrase)
-		return text, hasArticle && (!isGenderShown || phrase.Agreement.Gender == answer.Agreement.Gender)
-	}), 0, current.Term)
-	if strings.HasPrefix(sentence, fact.Blank) {
-		for index, option := range options {
-			options[index] = grammar.Capitalize(option)
+	return func(core string, agreement grammar.Agreement) string {
+		phrase, _ := grammar.AddDefiniteArticle(core, agreement)
+		switch {
+		case match[6] != "":
+			phrase = agreement.Inflect("un", "une") + " " + core
+		case match[7] != "":
+			phrase = core
 		}
-	}
-	return draft{fact.FormatCompletion(sentence), options[0], options[1:]}
-}
-
-// addDefiniteArticle reports false when the gender of phrase is unknown.
-func addDefiniteArticle(phrase grammar.NounPhrase) (string, bool) {
-	if phrase.Agreement.IsPlural {
-		return "les " + phrase.Core, true
-	}
-	article := phrase.Agreement.Inflect("le", "la")
-	return grammar.PrependWord(article, phrase.Core), article != ""
-}
-
-// isBroaderTerm reports whether phrase starts answer, as "socialisation" does "socialisation primaire", and so fits its gap too.
-func isBroaderTerm(phrase, answer string) bool { return strings.HasPrefix(answer, phrase+" ") }
-
-// listWrongPhrases returns the key phrases that fit the gap, as format writes them. Only a defined term may be in its sentence.
-func (writer *Writer) listWrongPhrases(current fact.Fact, format func(grammar.NounPhrase) (string, bool)) []string {
-	answer := current.Phrase
-	answerHead := grammar.GetHeadNoun(answer.Core)
-	var candidates []candidate
-	for _, phrase := range writer.analysis.KeyPhrases {
-		text, isFitting := format(phrase.NounPhrase)
-		ratio := computeLengthRatio(answer.Core, phrase.Core)
-		if !isFitting || phrase.Agreement.IsPlural != answer.Agreement.IsPlural || isName(phrase.Core) != isName(answer.Core) ||
-			ratio > maxLengthRatio || isBroaderTerm(phrase.Core, answer.Core) {
-			continue
+		if preposition == "" {
+			return phrase
 		}
-		// Only a definition shows that two phrases with one head exclude each other.
-		isSibling := grammar.GetHeadNoun(phrase.Core) == answerHead && phrase.IsDefined
-		distance := ratio + penalize(!isSibling) + penalize(isAbstract(phrase.Core) != isAbstract(answer.Core)) +
-			penalize(phrase.IsProper != answer.IsProper) + penalize(!phrase.IsNotion) + penalize(!phrase.IsDefined) +
-			penalize(phrase.Heading == current.Heading && !phrase.IsDefined) // A neighbour might fit the sentence too.
-		candidates = append(candidates, candidate{text: text, distance: distance, isSafe: func() bool {
-			return (phrase.IsDefined || !grammar.Mentions(current.Source+" "+current.Question, phrase.Core)) &&
-				!grammar.Mentions(phrase.Core, answer.Core) && (isSibling || !grammar.SharesStem(phrase.Core, answer.Core))
-		}})
+		return grammar.PrependWord(preposition, phrase)
 	}
-	return writer.rankCandidates(candidates)
 }
-
-func isName(phrase string) bool { return grammar.GetFirstToken(phrase).IsCapitalized() }

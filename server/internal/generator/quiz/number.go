@@ -89,7 +89,7 @@ func (writer *Writer) listWrongFigures(answer string) []string {
 	value := parseNumber(digits)
 	unit := computeRoundingUnit(digits)
 	var candidates []candidate
-	for _, factor := range []float64{0.25, 0.4, 0.55, 0.75, 1.3, 1.6, 2, 3} {
+	for _, factor := range []float64{0.25, 0.4, 0.55, 0.7, 1.4, 1.7, 2, 3} {
 		scaled := math.Round(value*factor/unit) * unit
 		changesPlural := (scaled >= 2) != (value >= 2) && !strings.Contains(answer, "%")
 		if scaled > 0 && !changesPlural && (!strings.Contains(answer, "%") || scaled < max(maxPercentage, value)) {

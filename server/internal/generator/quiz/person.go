@@ -40,9 +40,17 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 		distance := outsiderPenalty*penalize(index >= len(lessonPeople)) + penalize(person.Field != answer.Field) +
 			penalize(!actorSurnames[person.Surname]) +
 			math.Abs(float64(person.Rank-answer.Rank))/ranksPerDistanceUnit
-		candidates = append(candidates, candidate{text: grammar.Capitalize(person.Surname), distance: distance})
+		candidates = append(candidates, candidate{text: formatSurname(person), distance: distance})
 	}
-	return draft{prompt, grammar.Capitalize(answer.Surname), writer.rankCandidates(candidates)}
+	return draft{prompt, formatSurname(answer), writer.rankCandidates(candidates)}
+}
+
+// formatSurname keeps whole a name whose surname is never said alone: "Olympe de Gouges".
+func formatSurname(person grammar.Person) string {
+	if strings.HasSuffix(person.Name, " de "+person.Surname) && person.Gender == grammar.Feminine {
+		return person.Name
+	}
+	return grammar.Capitalize(person.Surname)
 }
 
 func hasRegnalNumber(person grammar.Person) bool {

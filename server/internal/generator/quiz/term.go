@@ -11,9 +11,6 @@ import (
 // maxMeaningLength, in bytes, is the longest option that a phone shows comfortably.
 const maxMeaningLength = 150
 
-// minDefinitionWordCount keeps out a meaning such as "le paramètre b", which needs its page.
-const minDefinitionWordCount = 4
-
 func formatTerm(term string) string {
 	_, core := grammar.SplitArticle(term)
 	return grammar.Capitalize(core)
@@ -29,50 +26,19 @@ func couldBeSynonyms(left, right fact.Fact) bool {
 
 // draftTermQuestion gives a meaning and asks for its term.
 func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
-	answer := formatTerm(current.Term)
-	if grammar.Mentions(current.Answer, answer) || leaksOwnWord(current) ||
-		grammar.CountWords(current.Answer) < minDefinitionWordCount {
+	prompt, isAsked := current.AskForTerm()
+	if !isAsked {
 		return draft{}
 	}
-	isAnswerAbstract := isAbstract(answer)
-	var candidates []candidate
-	for _, other := range writer.factsByKind[fact.Definition] {
-		term := formatTerm(other.Term)
-		candidates = append(candidates, candidate{
-			text:     term,
-			distance: computeLengthRatio(answer, term) + penalize(other.Heading != current.Heading) + penalize(isAbstract(term) != isAnswerAbstract),
-			isSafe: func() bool {
-				return !couldBeSynonyms(current, other) && !grammar.Mentions(current.Answer, term) &&
-					!grammar.Mentions(answer, term) && !grammar.Mentions(term, answer)
-			},
-		})
-	}
-	const undefinedPenalty = 3
-	for _, phrase := range writer.analysis.KeyPhrases {
-		if phrase.IsNotion && !phrase.IsProper {
-			candidates = append(candidates, candidate{
-				text:     grammar.Capitalize(phrase.Core),
-				distance: undefinedPenalty + computeLengthRatio(answer, phrase.Core) + penalize(isAbstract(phrase.Core) != isAnswerAbstract),
-				isSafe:   func() bool { return !grammar.SharesStem(phrase.Core, current.Source+" "+answer) },
-			})
-		}
-	}
-	prompt := "Quel terme correspond à la définition suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer))
-	if isClause(current.Answer) {
-		prompt = strings.Replace(prompt, "définition", "description", 1)
-	}
-	return draft{prompt, answer, writer.rankCandidates(candidates)}
-}
-
-// leaksOwnWord reports whether a meaning repeats the word that sets its term apart, the last one.
-func leaksOwnWord(current fact.Fact) bool {
-	return grammar.Mentions(current.Answer, current.Term[strings.LastIndex(current.Term, " ")+1:])
+	return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, func(core string, _ grammar.Agreement) (string, bool) {
+		return grammar.Capitalize(core), true
+	})}
 }
 
 // draftMeaningQuestion gives a term and asks for its meaning.
 func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 	answer := formatMeaning(current.Answer)
-	if len(answer) > maxMeaningLength || leaksOwnWord(current) {
+	if len(answer) > maxMeaningLength || current.RevealsTerm() {
 		return draft{}
 	}
 	var candidates []candidate
@@ -86,15 +52,10 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 			isNarrowerOrBroader := grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) ||
 				grammar.Mentions(current.Answer, other.Term)
 			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) &&
-				isClause(meaning) == isClause(answer)
+				other.IsMeaningSentence() == current.IsMeaningSentence() && !other.ListedTerm.IsSynonymOf(current.ListedTerm)
 		}})
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}
-}
-
-func isClause(text string) bool {
-	_, isParsed := grammar.ParseClause(text)
-	return isParsed || grammar.HasMainVerb(text) || grammar.GetFirstToken(text).IsSubordinator()
 }
 
 func formatMeaning(meaning string) string {
@@ -131,13 +92,6 @@ func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 		prompt = current.Heading + " : " + prompt
 	}
 	return draft{prompt, formatTerm(current.Term), writer.rankCandidates(candidates)}
-}
-
-var abstractEndings = strings.Fields("isme tion sion té ance ence ment ie ure age")
-
-func isAbstract(phrase string) bool {
-	head := strings.TrimSuffix(grammar.GetHeadNoun(phrase), "s")
-	return slices.ContainsFunc(abstractEndings, func(ending string) bool { return strings.HasSuffix(head, ending) })
 }
 
 // draftComplementQuestion offers the complements that the same kind of verb has about other subjects.

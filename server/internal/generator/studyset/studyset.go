@@ -20,6 +20,7 @@ func Build(analysis fact.Analysis, topics []computed.Topic, grade string, random
 	for index, current := range cardFacts {
 		flashcards[index] = generator.Flashcard{Front: formatFront(current), Back: formatBack(current)}
 	}
+	flashcards = fillTo(flashcards, writeReversedCards(cardFacts), minCardTarget)
 	drawer := computedDrawer{topics: topics, grade: grade, random: random, seenStatements: map[string]bool{}}
 	questions := selectQuizQuestions(analysis, random)
 	return generator.StudySet{
@@ -35,7 +36,7 @@ const (
 	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to lowCardTarget.
 	wordsPerCard  = 28
 	lowCardTarget = 18
-	// Reserve facts only fill it up to minCardTarget.
+	// Reserve facts, then reversed definitions, only fill it up to minCardTarget.
 	minCardTarget = 10
 )
 
@@ -72,6 +73,17 @@ func selectCardFacts(analysis fact.Analysis) []fact.Fact {
 	return selected
 }
 
+// writeReversedCards asks for the term of each definition whose meaning does not give it away.
+func writeReversedCards(facts []fact.Fact) []generator.Flashcard {
+	var cards []generator.Flashcard
+	for _, current := range facts {
+		if question, isAsked := current.AskForTerm(); isAsked {
+			cards = append(cards, generator.Flashcard{Front: current.PrependContext(question), Back: grammar.Capitalize(current.Term)})
+		}
+	}
+	return cards
+}
+
 // formatFront gives the initials of a missing phrase, since other phrases might fit its sentence.
 func formatFront(current fact.Fact) string {
 	question := current.PrependContext(current.Question)
@@ -93,7 +105,7 @@ func formatBack(current fact.Fact) string {
 	if current.Detail == "" {
 		return current.FormatAnswer()
 	}
-	if strings.HasPrefix(current.Detail, current.FormatAnswer()) {
+	if strings.HasPrefix(current.Detail, strings.TrimSuffix(current.FormatAnswer(), ".")) {
 		return current.Detail
 	}
 	return current.FormatAnswer() + "\n" + current.Detail
@@ -116,7 +128,7 @@ func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.
 		current := analysis.Facts[index]
 		for _, question := range writer.WriteQuestions(current) {
 			switch {
-			case askedSources[current.Source], current.Priority < fact.LowPriority && current.Kind == fact.Gap:
+			case askedSources[current.Source], current.Kind == fact.Gap && !current.IsExplained:
 				spare = append(spare, question)
 			case current.Priority == fact.LowPriority:
 				weak = append(weak, question)

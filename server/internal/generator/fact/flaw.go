@@ -1,0 +1,70 @@
+package fact
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"buvard/server/internal/frenchtext"
+	"buvard/server/internal/generator/grammar"
+)
+
+// Lengths past which a question or an answer no longer fits a card, in bytes.
+const (
+	maxQuestionLength = 320
+	maxAnswerLength   = 340
+)
+
+// markupPattern matches LaTeX and wiki markup, which a card would show as it is.
+var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
+
+// isFlawed reports a fact that is oversized, holds markup, gives its answer away or quotes a faulty sentence.
+func (reader *extractor) isFlawed(current Fact) bool {
+	return len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
+		!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
+		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.isIllFormed(current)
+}
+
+// isIllFormed reports shorthand where prose is expected, and a sentence with a grammar mistake.
+// A definition is worth its card despite a mistake.
+func (reader *extractor) isIllFormed(current Fact) bool {
+	switch {
+	case reader.isQuantitative || reader.language != "" || current.Kind == Property && current.Term != "":
+		return false
+	case current.Kind == Definition, current.Kind == Note, current.Kind == Enumeration:
+		return grammar.HasShorthand(current.Term + " " + current.Answer)
+	}
+	return !grammar.IsWellFormed(strings.ReplaceAll(current.Question, Blank, "x")) || !grammar.IsWellFormed(current.Answer)
+}
+
+// removeRepeatedFacts keeps the first card of each question, and the first definition of each term.
+func removeRepeatedFacts(facts []Fact) []Fact {
+	seenKeys := map[string]bool{}
+	return slices.DeleteFunc(facts, func(current Fact) bool {
+		key := frenchtext.Fold(current.Question)
+		if current.Kind == Definition {
+			key = getPhraseKey(current.Term)
+		}
+		isRepeated := seenKeys[key]
+		seenKeys[key] = true
+		return isRepeated
+	})
+}
+
+func givesAnswerAway(current Fact) bool {
+	if current.Kind == Translation || current.Kind == Property {
+		return frenchtext.Fold(current.Term) == frenchtext.Fold(current.Answer)
+	}
+	return grammar.Mentions(current.Question, current.Answer)
+}
+
+var echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire )`)
+
+// isAnswerIncomplete reports an answer that stops before its list, or that leans on the sentence before.
+func isAnswerIncomplete(current Fact) bool {
+	tokens := grammar.Tokenize(current.Answer)
+	last := grammar.GetToken(tokens, len(tokens)-1)
+	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" ||
+		last.Text == "pour")
+	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
+}

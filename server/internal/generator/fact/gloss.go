@@ -1,0 +1,177 @@
+package fact
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+var (
+	// glossMarkerPattern matches the words that announce a meaning, and the preposition that they may repeat.
+	glossMarkerPattern = regexp.MustCompile(`^(?:,? (?:c'est-à-dire|autrement dit),? (?:(?:de|par|dans|sur|à|avec) (l[ea]s? |l'|une? |des )|d'(une? ))?|` +
+		`, (?:entendu|défini|compris)e?s? comme |,? qui (?:désigne|désignent) )`)
+	// weakGlossMarkerPattern matches words that announce a meaning only when a description follows.
+	weakGlossMarkerPattern = regexp.MustCompile(`^(?:, soit |, qui (?:est|sont|était|étaient|correspond à) |, | : )`)
+	// descriptionPattern matches what makes a description of a noun: a relative clause or a complement.
+	descriptionPattern = regexp.MustCompile(` (?:qui|que|dont|où|lequel|laquelle|lesquel(?:le)?s|de|du|des|à|pour|par|sur|aux?|dans|entre) | (?:qu|d)'`)
+	// listTailPattern matches the last items of a list, which a comma also precedes.
+	listTailPattern   = regexp.MustCompile(`(?:,| et| ou) (?:l[ea]s? |l'|une? |des |de )`)
+	collectiveNouns   = grammar.NewWordSet("ensemble groupe totalité somme série")
+	uniquenessPattern = regexp.MustCompile(`^l[ea] seule? `)
+)
+
+// readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".
+func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
+	remainder := current.getRemainder(text)
+	if match := glossMarkerPattern.FindStringSubmatch(remainder); match != nil {
+		meaning := cutModifier(match[1] + match[2] + remainder[len(match[0]):])
+		first := grammar.GetFirstToken(meaning)
+		isNominal := first.IsDeterminer() && first.Lower != "du" && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
+		isClear := current.isNotion() || !current.isNounComplement(text) && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(current.name))
+		return reader.newDefinition(current.name, meaning), isNominal && isClear && reader.isMeaningComplete(meaning)
+	}
+	marker := weakGlossMarkerPattern.FindString(remainder)
+	if marker == "" || isInsideAside(text[:current.start]) {
+		return Fact{}, false
+	}
+	meaning := cutModifier(remainder[len(marker):])
+	isMarked := strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
+	// After "limiter l'immigration :" come the means, and not a meaning.
+	isIntroduced := indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
+	if !isMarked && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
+		return Fact{}, false
+	}
+	meaning = replaceDemonstrative(meaning)
+	return reader.newDefinition(current.name, meaning), reader.describes(meaning, current) && reader.isMeaningComplete(meaning) &&
+		(!current.isNounComplement(text) || current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) &&
+			!grammar.IsNoun(getGovernor(text, current)))
+}
+
+func getGovernor(text string, current mention) string {
+	words := strings.Fields(strings.TrimSuffix(strings.TrimSuffix(text[:current.start], "de "), "d'"))
+	if len(words) == 0 {
+		return ""
+	}
+	return words[len(words)-1]
+}
+
+func (reader *extractor) isMeaningComplete(meaning string) bool {
+	return grammar.CountWords(meaning) >= minMeaningWordCount && reader.isSelfContained("On a "+meaning) && grammar.IsBalanced(meaning)
+}
+
+// canOpenApposition tells an apposition from the next item of a list, and from the subject after an opening phrase.
+func canOpenApposition(text string, current mention, meaning string) bool {
+	before, first := text[:current.start], grammar.GetFirstToken(meaning)
+	segment := before[strings.LastIndexAny(before, ",:;")+1:]
+	isSubject := strings.TrimSpace(before) == ""
+	if isSubject {
+		return !strings.HasSuffix(text, meaning) && !strings.HasPrefix(current.getRemainder(text), " :")
+	}
+	if demonstratives[first.Lower] || first.IsContentWord() && current.phrase.Article != "" {
+		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
+	}
+	isListed := listTailPattern.MatchString(cutAtRelativeClause(meaning)) || strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
+	isSameArticle := strings.HasPrefix(first.Lower, "l") && strings.HasPrefix(current.phrase.Article, "l")
+	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
+	return grammar.HasFiniteVerb(segment) && !isListed && !isInLead &&
+		(!isSameArticle || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && cutAtRelativeClause(meaning) != meaning)
+}
+
+// describes reports whether meaning is a described noun that can say what current is.
+func (reader *extractor) describes(meaning string, current mention) bool {
+	const minDescriptionWordCount = 3
+	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
+	isNominal := (first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) || first.IsContentWord()) &&
+		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.HasMainVerb(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson)
+	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || uniquenessPattern.MatchString(meaning) ||
+		grammar.EvaluationNouns.HasNoun(head) || superlativePattern.MatchString(meaning+" ") {
+		return false
+	}
+	if current.isPerson {
+		return grammar.PersonNouns[head] && !grammar.IsPluralNoun(head)
+	}
+	opening, _ := reader.findLeadingMention(meaning)
+	agreesInNumber := grammar.IsPluralNoun(head) == current.phrase.Agreement.IsPlural || collectiveNouns[head]
+	isTechnical := current.isNamed() || current.isTechnical() && cutAtRelativeClause(meaning) != meaning
+	return isTechnical && agreesInNumber && descriptionPattern.MatchString(meaning) && !opening.term.IsSiblingOf(current.term) &&
+		(!current.term.IsEveryday || grammar.CategoryNouns.HasNoun(head) || current.start == 0) && !isClassroomLabel(head)
+}
+
+// technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".
+var technicalCompoundPattern = regexp.MustCompile(`^\S+ (?:\S+(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?|ieuse|icole)s?|d(?:e |')\p{Ll}+)$`)
+
+func isTechnicalCompound(core string) bool {
+	head := grammar.GetFirstToken(core).Lower
+	return technicalCompoundPattern.MatchString(core) && grammar.GetHeadNoun(core) == head &&
+		!grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head)
+}
+
+var (
+	demonstratives         = grammar.NewWordSet("ce cet cette ces")
+	demonstrativeArticles  = map[string]string{"ce": "le", "cet": "le", "cette": "la", "ces": "des"}
+	relativePronounPattern = regexp.MustCompile(`^(?:qui|que|dont) |^qu'`)
+)
+
+// replaceDemonstrative turns "cette façon de se mentir" into "la façon de se mentir".
+func replaceDemonstrative(phrase string) string {
+	determiner, rest, _ := strings.Cut(phrase, " ")
+	article, isDemonstrative := demonstrativeArticles[strings.ToLower(determiner)]
+	if !isDemonstrative || relativePronounPattern.MatchString(rest) {
+		return phrase
+	}
+	return grammar.PrependWord(article, rest)
+}
+
+var (
+	// introductionPattern matches the words between a description and the name that it is given.
+	introductionPattern = regexp.MustCompile(`(?:,? (?:qu'on|que l'on|que les \pL+) (?:appellen?t?|nommen?t?|qualifien?t? d[e'])|,? (?:aussi )?(?:appel|surnomm|nomm)ée?s?(?: aussi)?|, ou) ?(?:« |")?$`)
+	indefiniteArticles  = grammar.NewWordSet("un une des")
+)
+
+// readIntroducedDefinition defines a mention by the phrase before it: "des journées de travail gratuit, les corvées".
+func (reader *extractor) readIntroducedDefinition(text string, current mention) (Fact, bool) {
+	const minDescriptionStemCount = 2
+	before, remainder := text[:current.start], current.getRemainder(text)
+	introduction := introductionPattern.FindString(before)
+	isSetOff := remainder == "" || strings.HasPrefix(remainder, ",")
+	isApposition := introduction == "" && strings.HasSuffix(before, ", ") && strings.HasPrefix(current.phrase.Article, "l")
+	if isApposition {
+		introduction = ", "
+	}
+	isExplicit := !isApposition && !strings.HasPrefix(introduction, ", ou")
+	if introduction == "" || current.isPerson || !isExplicit && (!current.isNotion() || !isSetOff) {
+		return Fact{}, false
+	}
+	description := findTrailingDescription(strings.TrimSuffix(before, introduction))
+	opening, _ := reader.findLeadingMention(description)
+	isPrecise := descriptionPattern.MatchString(description) || isTechnicalCompound(opening.phrase.Core) || opening.start == 0 && strings.HasPrefix(before, description)
+	isDescription := isPrecise && len(grammar.ListStems(description)) >= minDescriptionStemCount && !opening.term.IsSiblingOf(current.term) &&
+		grammar.IsPluralNoun(grammar.GetHeadNoun(description)) == current.phrase.Agreement.IsPlural &&
+		(!isApposition || indefiniteArticles[grammar.GetFirstToken(description).Lower] && !listTailPattern.MatchString(remainder))
+	description = replaceDemonstrative(grammar.Decapitalize(description))
+	return reader.newDefinition(current.name, description), isDescription && reader.isMeaningComplete(description) && isGivenName(current.name)
+}
+
+// findTrailingDescription returns the subject that is all of text, or else the indefinite phrase that ends it.
+func findTrailingDescription(text string) string {
+	if grammar.GetFirstToken(text).IsDeterminer() && grammar.IsNounPhrase(text) {
+		return text
+	}
+	tokens := grammar.Tokenize(text)
+	for index, token := range slices.Backward(tokens) {
+		isComplement := token.Lower == "des" && grammar.IsNoun(grammar.GetToken(tokens, index-1).Lower) && !grammar.IsFiniteVerb(tokens, index-1)
+		if indefiniteArticles[token.Lower] && !isComplement {
+			if grammar.IsNounPhrase(text[token.Start:]) {
+				return text[token.Start:]
+			}
+			break
+		}
+	}
+	return ""
+}
+
+var relativeClausePattern = regexp.MustCompile(` (?:qui |que |qu'|dont |où |\pL+ (?:lequel|laquelle|lesquel)).*`)
+
+func cutAtRelativeClause(text string) string { return relativeClausePattern.ReplaceAllString(text, "") }

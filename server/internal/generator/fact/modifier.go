@@ -1,0 +1,83 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+var (
+	subjectRelativePattern = regexp.MustCompile(`^(?:,? qui|, (?:lequel|laquelle|lesquel(?:le)?s))([ ,].+)$`)
+	// governedRelativePattern captures the preposition of a relative pronoun, then the clause after it.
+	governedRelativePattern = regexp.MustCompile(`^, (?:(par|dans|pendant|selon|pour|avec) (?:lequel|laquelle|lesquel(?:le)?s|qui)|(à l'intérieur|au sein|au cours) (?:duquel|de laquelle|desquel(?:le)?s)) (.+)$`)
+	// secondRelativePattern matches a clause that was coordinated with the restated one, and cannot follow it.
+	secondRelativePattern = regexp.MustCompile(`(?:,? et (?:qui |que |qu'|dont |où ).*)`)
+	pastParticiplePattern = regexp.MustCompile(`^\pL+?(?:é|i|u|is|it|ert)(e?)(s?)$`)
+)
+
+// restateModifiers rewrites as sentences the relative clauses and the participles that follow the named mentions of text.
+func restateModifiers(text string, mentions []mention) []string {
+	var sentences []string
+	for _, current := range mentions {
+		if !current.isNamed() && !current.isTechnical() || isInsideAside(text[:current.start]) || isInsideQuotation(text[:current.start]) {
+			continue
+		}
+		if sentence, isRestated := restateModifier(text, current); isRestated && !grammar.HasUnfinishedClause(sentence) {
+			sentences = append(sentences, grammar.Capitalize(secondRelativePattern.ReplaceAllString(sentence, "")))
+		}
+	}
+	return sentences
+}
+
+// restateModifier turns "…la haute mer, qui n'appartient à aucun État" into "la haute mer n'appartient à aucun État".
+func restateModifier(text string, current mention) (string, bool) {
+	remainder, name := current.getRemainder(text), current.getGenericName()
+	if match := governedRelativePattern.FindStringSubmatch(remainder); match != nil {
+		lead := match[1] + " " + name
+		if match[2] != "" {
+			lead = match[2] + " " + grammar.PrependWord("de", name)
+		}
+		clause := cutModifier(match[3])
+		return lead + ", " + clause, isClause(clause) && (current.isPerson || current.isNotion() && !current.isNounComplement(text))
+	}
+	// Without a comma, a clause restricts a common noun to some of its instances.
+	if current.isNounComplement(text) || !strings.HasPrefix(remainder, ",") && !current.phrase.IsProper || current.isPerson ||
+		current.isTechnical() && !current.isNotion() && (grammar.CountWords(current.phrase.Core) > 1 || !strings.HasPrefix(current.phrase.Article, "l")) {
+		return "", false
+	}
+	if match := subjectRelativePattern.FindStringSubmatch(remainder); match != nil {
+		sentence := name + strings.TrimPrefix(cutModifier("qui"+match[1]), "qui")
+		clause, isParsed := grammar.ParseClause(sentence)
+		return sentence, isParsed && grammar.IsPluralVerb(clause.Verb) == current.phrase.Agreement.IsPlural
+	}
+	modifier, hasComma := strings.CutPrefix(remainder, ", ")
+	copula := " est "
+	if current.phrase.Agreement.IsPlural {
+		copula = " sont "
+	}
+	// In "l'IDH, publié depuis 1990, qui tient compte…", the relative clause is about the noun too.
+	modifier, _, _ = strings.Cut(cutModifier(modifier), ", qui ")
+	sentence := name + copula + modifier
+	if relative, hasRelative := strings.CutPrefix(remainder, ", "+modifier+", qui "); hasRelative {
+		sentence = name + ", " + modifier + ", " + cutModifier(relative)
+	}
+	return sentence, hasComma && current.isNotion() && agreesAsParticiple(grammar.GetFirstToken(modifier), current.phrase.Agreement) && isClause(sentence)
+}
+
+// agreesAsParticiple reports whether token is a past participle of the given gender and number.
+func agreesAsParticiple(token grammar.Token, agreement grammar.Agreement) bool {
+	match := pastParticiplePattern.FindStringSubmatch(token.Text)
+	return match != nil && grammar.IsParticiple(token) && !grammar.IsVerbForm(token) && !grammar.IsFrequentNoun(token.Lower) &&
+		(match[1] == "e") == (agreement.Gender == grammar.Feminine) && (match[2] == "s") == agreement.IsPlural
+}
+
+func isInsideAside(before string) bool {
+	return strings.Count(before, "(") > strings.Count(before, ")")
+}
+
+// isInsideQuotation ignores a quotation mark that ends before: it sets off the next term alone.
+func isInsideQuotation(before string) bool {
+	before = strings.TrimSuffix(strings.TrimSuffix(before, "« "), `"`)
+	return strings.Count(before, "«") > strings.Count(before, "»") || strings.Count(before, `"`)%2 == 1
+}
