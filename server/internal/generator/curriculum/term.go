@@ -68,9 +68,10 @@ func (term Term) IsSiblingOf(other Term) bool {
 	return term.IsListed() && term.family == other.family && term.memberIndex != other.memberIndex
 }
 
-// ListSiblings returns the other members of the term's family.
+// ListSiblings returns the other members of the term's family. A single word of another subject has
+// none, since the lesson may use it in another sense: "l'élasticité" in economics.
 func (term Term) ListSiblings() []Term {
-	if !term.IsListed() {
+	if !term.IsListed() || term.IsOffSubject && !strings.Contains(term.Core, " ") {
 		return nil
 	}
 	var siblings []Term

@@ -4,11 +4,12 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
 var impersonalPredicatePattern = regexp.MustCompile(
-	`^(?:ne |n')?(?:y |en |faut|fallait|existe|s'agit|s'agissait|suffit|semble|reste|arrive que|convient|vaut mieux|se peut|peut (?:se produire|y avoir|arriver|s'agir|exister)|ne peut pas y|doit pas y|doit y|(?:est|devient|était|serait) (?:\S+ ){1,2}(?:de |d'|que |qu'))`)
+	`^(?:ne |n')?(?:y |en |faut|fallait|existe|s'agit|s'agissait|suffit|semble|reste|arrive que|convient|vaut mieux|se peut|peut (?:se produire|y avoir|arriver|s'agir|exister)|ne peut pas y|est (?:à ses yeux |pas |point )?de \pL+ .* que |doit pas y|doit y|(?:est|devient|était|serait) (?:\S+ ){1,2}(?:de |d'|que |qu'))`)
 
 // resolveSubject returns what the subject of current stands for, when it is a pronoun, a
 // demonstrative or a possessive that only one phrase of previous can explain.
@@ -26,6 +27,20 @@ func resolveSubject(current, previous statement) (string, bool) {
 		return resolvePossessive(determiner, noun, previous)
 	}
 	return "", false
+}
+
+// ownNotionPattern captures a subject after its possessive or its demonstrative.
+var ownNotionPattern = regexp.MustCompile(`^(?:ce|cet|cette|ces|son|sa) (.+)$`)
+
+// nameSubjectNotion turns "ce protectionnisme" into "le protectionnisme": a notion needs no antecedent.
+func (reader *extractor) nameSubjectNotion(current statement) (string, bool) {
+	match := ownNotionPattern.FindStringSubmatch(current.clause.Subject)
+	if !current.hasClause || match == nil {
+		return "", false
+	}
+	term, _ := reader.glossary.FindTerm(match[1])
+	name, _ := reader.vocabulary.addArticle(match[1])
+	return name, term.IsKey() && (term.IsProperName() || term.Kind == curriculum.Idea && (strings.Contains(term.Core, " ") || schoolOfThoughtPattern.MatchString(term.Core)))
 }
 
 // getTopic returns the subject of previous when it names something.

@@ -86,7 +86,8 @@ func (reader *extractor) readParenthesis(current statement, start int, content s
 	}
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
 	if meaning != content {
-		return reader.newDefinition(named.name, meaning), grammar.CountWords(meaning) > 1 && !named.isNounComplement(text) &&
+		return reader.newDefinition(named.name, meaning), grammar.CountWords(meaning) > 1 && !grammar.GetFirstToken(meaning).IsPreposition() &&
+			!grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(named.name)) && !named.isNounComplement(text) &&
 			!strings.ContainsAny(meaning, "0123456789")
 	}
 	isSubjectGloss := named.start == 0 && strings.HasPrefix(named.phrase.Article, "l") && !named.phrase.IsProper && describedNounPattern.MatchString(meaning)

@@ -27,7 +27,9 @@ func (reader *extractor) getContextTopic(heading string) string {
 		mentions := reader.listMentions(topic)
 		index := slices.IndexFunc(mentions, mention.isNotion)
 		if index < 0 {
-			index = slices.IndexFunc(mentions, mention.isNamed)
+			index = slices.IndexFunc(mentions, func(named mention) bool {
+				return named.isPerson || named.term.IsListed() && !named.term.IsOffSubject || isTechnicalCompound(named.phrase.Core)
+			})
 		}
 		if index >= 0 {
 			return grammar.Capitalize(mentions[index].getGenericName())
@@ -35,7 +37,7 @@ func (reader *extractor) getContextTopic(heading string) string {
 		return ""
 	}
 	first := grammar.GetFirstToken(topic)
-	if !first.IsWord() || first.IsSubordinator() || strings.Contains(topic, "xemple") || grammar.HasShorthand(topic) {
+	if !first.IsWord() || first.IsSubordinator() || strings.Contains(topic, "xemple") || strings.Contains(topic, "/") || grammar.HasShorthand(topic) {
 		return ""
 	}
 	return grammar.Capitalize(topic)

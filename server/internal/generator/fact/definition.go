@@ -37,7 +37,8 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 	found.Term, hasArticle = reader.vocabulary.addArticle(term)
 	found.ListedTerm, _ = reader.glossary.FindTerm(term)
 	_, isPerson := matchSubjectPerson(term)
-	isName := !hasArticle && grammar.GetFirstToken(term).IsCapitalized() && reader.vocabulary.surnames[term]
+	isName := !hasArticle && grammar.GetFirstToken(term).IsCapitalized() &&
+		(reader.vocabulary.surnames[term] || reader.vocabulary.properNouns[term] && grammar.PersonNouns[grammar.GetHeadNoun(meaning)])
 	switch {
 	case isPerson || isName:
 		found.Kind, found.Term, found.Question = Note, term, "Qui est "+grammar.Decapitalize(term)+" ?"
@@ -105,6 +106,7 @@ var (
 	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
 	// explanationPattern captures what a subject is, after a comment on it: "… jouent un rôle : ce sont des…".
 	explanationPattern = regexp.MustCompile(`^[^:]+ : (?:c'est|ce sont) ((?:une?|des) .+)$`)
+	additionPattern    = regexp.MustCompile(`c'est (?:donc )?(?:aussi|encore|déjà|également) `)
 	synonymPattern     = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
 )
 
@@ -137,7 +139,8 @@ var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|g
 
 func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
-		return grammar.Decapitalize(match[1]), match[2], true
+		// "Voter, c'est aussi…" adds a side of the term, and does not say what it is.
+		return grammar.Decapitalize(match[1]), match[2], !additionPattern.MatchString(current.source)
 	}
 	if meaning, isRestated := strings.CutPrefix(current.text, "C'est "); isRestated && current.previousTopic != "" {
 		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") &&
@@ -204,8 +207,9 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	subjectHead := grammar.GetHeadNoun(subject)
 	term, isListed := reader.glossary.FindTerm(subject)
 	isPlace := grammar.GetFirstToken(subjectCore).IsCapitalized() && placeNouns.HasNoun(head)
+	isExample := isGeneric && !isListed && subjectCore != strings.ToLower(subjectCore) && !reader.isQuantitative
 	switch {
-	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace,
+	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace, isExample,
 		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric &&
 			!isListed && !reader.isQuantitative:
 		return false
@@ -236,7 +240,8 @@ func (current Fact) AskForTerm() (string, bool) {
 		noun = "description"
 	}
 	return "Quel terme correspond à la " + noun + " suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer)),
-		current.Kind == Definition && !current.RevealsTerm() && grammar.CountWords(current.Answer) >= minWordCount
+		current.Kind == Definition && !current.RevealsTerm() && len(current.Answer) <= maxGapSentenceLength && grammar.CountWords(current.Answer) >= minWordCount &&
+			(len(grammar.ListStems(current.Answer)) > 2 || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
 }
 
 // IsMeaningSentence reports a Definition whose meaning is a clause rather than a phrase.

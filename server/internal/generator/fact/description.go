@@ -54,7 +54,8 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 // isDefinable tells a term from a label that only names an aspect, a place or a step: "Causes principales", "La France".
 func (reader *extractor) isDefinable(label string) bool {
 	const maxUnlistedWordCount = 4
-	if _, isListed := reader.glossary.FindTerm(label); isListed || reader.isQuantitative {
+	named, _ := reader.findLeadingMention(label)
+	if _, isListed := reader.glossary.FindTerm(label); isListed || named.term.IsKey() && named.end == len(label) || reader.isQuantitative {
 		return true
 	}
 	_, core := grammar.SplitArticle(label)
@@ -106,4 +107,4 @@ func isClassroomLabel(label string) bool {
 	return classroomNouns.HasNoun(head) || grammar.VagueNouns.HasNoun(head) && !aspectNouns.HasNoun(head) && !grammar.CategoryNouns.HasNoun(head)
 }
 
-var classroomNouns = grammar.NewWordSet("synonyme note consigne méthodologie formulation problématique correction feuille axe étude")
+var classroomNouns = grammar.NewWordSet("synonyme note consigne méthodologie formulation problématique correction feuille axe étude concept")

@@ -45,8 +45,8 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 	default:
 		question = introduction + ". " + which.Inflect("Lesquel", "Lesquelle") + " ?"
 	}
-	const maxPhraseWordCount = 9
-	return question, itemCounts[count], grammar.CountWords(phrase) <= maxPhraseWordCount && !strings.Contains(phrase, ",") &&
+	const maxPhraseWordCount, maxIntroductionWordCount = 9, 22
+	return question, itemCounts[count], grammar.CountWords(introduction) <= maxIntroductionWordCount && grammar.CountWords(phrase) <= maxPhraseWordCount && !strings.Contains(phrase, ",") &&
 		grammar.GetToken(grammar.Tokenize(phrase), 1).Lower != "par" && !grammar.HasFiniteVerb(cutAtRelativeClause(phrase))
 }
 
@@ -132,8 +132,10 @@ func (reader *extractor) askForItems(label string, items []string) (string, bool
 	label = grammar.RemoveConnectors(label)
 	if !isTerm(label) {
 		hasLongItem := slices.ContainsFunc(items, func(item string) bool { return grammar.CountWords(item) > maxItemWordCount })
-		opening := reader.prepareStatement(label, statement{})
+		// After a complete sentence, which ends with a noun, the items are only examples.
+		opening, words := reader.prepareStatement(label, statement{}), strings.Split(label, " ")
 		return CompletionVerb + " la liste : " + grammar.Quote(label+" : "+Blank), !hasLongItem && opening.hasClause && opening.hasAnchor() &&
+			!grammar.IsNoun(words[len(words)-1]) &&
 			!opening.clause.HasPronounSubject() && len(grammar.ListStems(label)) >= minOpeningStemCount && grammar.IsWellFormed(label)
 	}
 	topic, hasArticle := reader.vocabulary.addArticle(label)

@@ -58,21 +58,20 @@ func (reader *extractor) extractEvent(current statement) (Fact, bool) {
 		Kind: Event, Date: date, Answer: date.String(), Priority: HighPriority,
 		Term: grammar.Capitalize(clause.FormatStatement()), Question: clause.FormatQuestion(date.GetInterrogative()),
 	}
-	return withSentence(found, current), true
+	if place := strings.Split(current.clause.Lead, ", ")[0]; placeLeadPattern.MatchString(place) {
+		found.Question = prependLead(place, found.Question)
+	}
+	return found, true
 }
 
-// withSentence shows the whole sentence under the answer when the question leaves part of it out.
-func withSentence(found Fact, current statement) Fact {
-	if !current.isSelfContained || grammar.Mentions(found.Question+" "+found.Answer, current.text) {
-		return found
-	}
-	return withDetail(found, grammar.FormatSentence(current.text))
-}
+// placeLeadPattern matches an opening such as "En Italie", without which a question may have several answers.
+var placeLeadPattern = regexp.MustCompile(`^(?:En|Au|Aux|À) \p{Lu}\p{Ll}[\pL -]+$`)
 
 // extractDateGap leaves out a date that no direct question can ask for.
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
+		current.clause.IsNegative() || date.Start == 0 && strings.HasSuffix(current.clause.Verb, "ait") && !reader.isListedOrProper(current.clause.Subject) ||
 		rangeOpeningPattern.MatchString(text[:date.Start]) || nextYearPattern.MatchString(text[date.End:]) ||
 		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.HasFiniteVerb(text) ||
 		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
@@ -123,7 +122,7 @@ var unnamedSubjectPattern = regexp.MustCompile(`^l(?:[ea] |')(?:entreprise|firme
 var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
 
 // statePattern matches a predicate that describes a lasting state, which no single date answers.
-var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà|souvent)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|\d))`)
+var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà|souvent)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|près|environ|\d))`)
 
 // durativeVerbPattern matches a predicate whose start and end are worth asking for.
 var durativeVerbPattern = regexp.MustCompile(`^(?:dure|règne|se déroule|a lieu|ont lieu|dirige|gouverne|occupe|oppose|mène|préside|ravage|est (?:président|roi|au pouvoir))`)

@@ -17,12 +17,15 @@ var figurePattern = regexp.MustCompile(
 // unanchoredPattern matches a sentence that does not say what, or when, its figure counts.
 var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
+// numericExamplePattern matches a sentence whose figures are made up for an example.
+var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €`)
+
 // extractFigure leaves a quantity out of its sentence.
 func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	text, isUsable := reader.selectGapSentence(current)
 	match := figurePattern.FindStringSubmatchIndex(text)
 	if !isUsable || match == nil || reader.isQuantitative || unanchoredPattern.MatchString(text) ||
-		commentPattern.MatchString(current.clause.GetPredicate()) {
+		commentPattern.MatchString(current.clause.GetPredicate()) || !reader.isHistory && numericExamplePattern.MatchString(text) {
 		return Fact{}, false
 	}
 	start, end := match[2], match[3]

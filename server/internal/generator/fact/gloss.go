@@ -16,10 +16,11 @@ var (
 	weakGlossMarkerPattern = regexp.MustCompile(`^(?:, soit |, qui (?:est|sont|était|étaient|correspond à) |, | : )`)
 	// descriptionPattern matches what makes a description of a noun: a relative clause or a complement.
 	descriptionPattern = regexp.MustCompile(` (?:qui|que|dont|où|lequel|laquelle|lesquel(?:le)?s|de|du|des|à|pour|par|sur|aux?|dans|entre) | (?:qu|d)'`)
-	// listTailPattern matches the last items of a list, which a comma also precedes.
-	listTailPattern   = regexp.MustCompile(`(?:,| et| ou) (?:l[ea]s? |l'|une? |des |de )`)
-	collectiveNouns   = grammar.NewWordSet("ensemble groupe totalité somme série")
-	uniquenessPattern = regexp.MustCompile(`^l[ea] seule? `)
+	// nextItemPattern matches a later item of a list, which a comma also precedes.
+	nextItemPattern = regexp.MustCompile(`(?:,| et| ou) (?:(?:de |à )?(?:l[ea]s? |l')|(?:d')?une? |des |du |aux? )`)
+	collectiveNouns = grammar.NewWordSet("ensemble groupe totalité somme série")
+	// nonDefiningPattern matches an apposition that rates its noun, or that is about the whole clause.
+	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |ce qu|ce dont)`)
 )
 
 // readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".
@@ -39,13 +40,21 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	meaning := cutModifier(remainder[len(marker):])
 	isMarked := strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
 	// After "limiter l'immigration :" come the means, and not a meaning.
-	isIntroduced := indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
-	if !isMarked && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
+	isIntroduced := strings.HasPrefix(meaning, "ce qu") && current.isNotion() || indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
+	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
 		return Fact{}, false
 	}
+	if marker == " : " && strings.HasPrefix(meaning, "ce qu") {
+		meaning = cutAtClause(remainder[len(marker):])
+		return reader.newDefinition(current.name, meaning), reader.isMeaningComplete(meaning) && !grammar.IsSentence(meaning)
+	}
 	meaning = replaceDemonstrative(meaning)
+	// What follows a name's description is the story that the name is in.
+	if current.isBareName {
+		meaning, _, _ = strings.Cut(meaning, ", qui ")
+	}
 	return reader.newDefinition(current.name, meaning), reader.describes(meaning, current) && reader.isMeaningComplete(meaning) &&
-		(!current.isNounComplement(text) || current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) &&
+		(!current.isNounComplement(text) || current.isBareName && !grammar.PersonNouns[getGovernor(text, current)] || current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) &&
 			!grammar.IsNoun(getGovernor(text, current)))
 }
 
@@ -65,38 +74,48 @@ func (reader *extractor) isMeaningComplete(meaning string) bool {
 func canOpenApposition(text string, current mention, meaning string) bool {
 	before, first := text[:current.start], grammar.GetFirstToken(meaning)
 	segment := before[strings.LastIndexAny(before, ",:;")+1:]
-	isSubject := strings.TrimSpace(before) == ""
-	if isSubject {
-		return !strings.HasSuffix(text, meaning) && !strings.HasPrefix(current.getRemainder(text), " :")
+	_, rest, _ := strings.Cut(current.getRemainder(text), meaning)
+	if isSubject := strings.TrimSpace(segment) == "" && !grammar.HasFiniteVerb(before); isSubject {
+		return strings.HasPrefix(current.getRemainder(text), ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
 	}
-	if demonstratives[first.Lower] || first.IsContentWord() && current.phrase.Article != "" {
+	if first.IsContentWord() && (current.phrase.Article == "" || agreesAsParticiple(first, current.phrase.Agreement)) {
+		return false
+	}
+	if demonstratives[first.Lower] || first.IsContentWord() {
 		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
 	}
-	isListed := listTailPattern.MatchString(cutAtRelativeClause(meaning)) || strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
+	isListed := nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest) || strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
+	// A bare noun after the same article is the next item: "un travail, un mouvement".
+	isListed = isListed || first.Lower == current.phrase.Article && !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
 	isSameArticle := strings.HasPrefix(first.Lower, "l") && strings.HasPrefix(current.phrase.Article, "l")
 	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
 	return grammar.HasFiniteVerb(segment) && !isListed && !isInLead &&
-		(!isSameArticle || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && cutAtRelativeClause(meaning) != meaning)
+		(!isSameArticle || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && (current.isNotion() || cutAtRelativeClause(meaning) != meaning))
 }
 
 // describes reports whether meaning is a described noun that can say what current is.
 func (reader *extractor) describes(meaning string, current mention) bool {
-	const minDescriptionWordCount = 3
+	const minDescriptionWordCount, minUnlistedWordCount = 3, 5
 	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
 	isNominal := (first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) || first.IsContentWord()) &&
 		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.HasMainVerb(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson)
-	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || uniquenessPattern.MatchString(meaning) ||
+	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || nonDefiningPattern.MatchString(meaning) ||
 		grammar.EvaluationNouns.HasNoun(head) || superlativePattern.MatchString(meaning+" ") {
 		return false
 	}
-	if current.isPerson {
-		return grammar.PersonNouns[head] && !grammar.IsPluralNoun(head)
+	if current.isPerson || current.isBareName {
+		return grammar.PersonNouns[head]
+	}
+	if current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(current.phrase.Core)) || len(grammar.FindPeople(current.phrase.Core)) > 0 && !current.isNotion()) {
+		return false
 	}
 	opening, _ := reader.findLeadingMention(meaning)
 	agreesInNumber := grammar.IsPluralNoun(head) == current.phrase.Agreement.IsPlural || collectiveNouns[head]
-	isTechnical := current.isNamed() || current.isTechnical() && cutAtRelativeClause(meaning) != meaning
+	// An unlisted phrase needs a long description, which an item of a list seldom is.
+	isTechnical := current.isNamed() || current.isDescribable() && grammar.CountWords(meaning) >= minUnlistedWordCount &&
+		(current.isTechnical() || !current.phrase.IsProper && cutAtRelativeClause(meaning) != meaning || current.phrase.IsProper && grammar.CategoryNouns.HasNoun(head))
 	return isTechnical && agreesInNumber && descriptionPattern.MatchString(meaning) && !opening.term.IsSiblingOf(current.term) &&
-		(!current.term.IsEveryday || grammar.CategoryNouns.HasNoun(head) || current.start == 0) && !isClassroomLabel(head)
+		(!current.term.IsEveryday || grammar.CategoryNouns.HasNoun(head) || current.start == 0) && (!isClassroomLabel(head) || strings.HasPrefix(head, "sorte"))
 }
 
 // technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".
@@ -149,7 +168,7 @@ func (reader *extractor) readIntroducedDefinition(text string, current mention) 
 	isPrecise := descriptionPattern.MatchString(description) || isTechnicalCompound(opening.phrase.Core) || opening.start == 0 && strings.HasPrefix(before, description)
 	isDescription := isPrecise && len(grammar.ListStems(description)) >= minDescriptionStemCount && !opening.term.IsSiblingOf(current.term) &&
 		grammar.IsPluralNoun(grammar.GetHeadNoun(description)) == current.phrase.Agreement.IsPlural &&
-		(!isApposition || indefiniteArticles[grammar.GetFirstToken(description).Lower] && !listTailPattern.MatchString(remainder))
+		(!isApposition || indefiniteArticles[grammar.GetFirstToken(description).Lower] && !nextItemPattern.MatchString(remainder))
 	description = replaceDemonstrative(grammar.Decapitalize(description))
 	return reader.newDefinition(current.name, description), isDescription && reader.isMeaningComplete(description) && isGivenName(current.name)
 }

@@ -54,7 +54,8 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		return facts
 	}
 	found.Source = sentences[0]
-	if len(sentences) > 1 && reader.isLessonStatement(sentences[1]) && (found.Kind == Note || isContinuation(sentences[1])) {
+	if len(sentences) > 1 && reader.isLessonStatement(sentences[1]) &&
+		(found.Kind == Note && grammar.IsSelfContained(sentences[1]) && strings.HasSuffix(sentences[1], ".") || isContinuation(sentences[1])) {
 		found = withDetail(found, sentences[1])
 	}
 	if found.Priority > ReservePriority {
@@ -76,7 +77,8 @@ func (reader *extractor) namesNotion(heading string) bool {
 
 // isUnrelatedToHeading reports a line that has a label or a date of its own, or that is a calculation.
 func (reader *extractor) isUnrelatedToHeading(line string) bool {
-	isLabelled := !reader.isQuantitative && entrySeparatorPattern.MatchString(line) && !operatorPattern.MatchString(line) &&
+	label, _, hasColon := grammar.CutAtColon(line)
+	isLabelled := !reader.isQuantitative && (entrySeparatorPattern.MatchString(line) || hasColon && isTerm(label) && isClassroomLabel(label)) && !operatorPattern.MatchString(line) &&
 		grammar.GetFirstToken(line).IsWord()
 	dates := grammar.FindDates(line)
 	isDated := len(dates) > 0 && dates[0].Start == 0 && strings.Contains(line, " : ")
@@ -147,8 +149,8 @@ func (reader *extractor) readHeading(term, sentence string) (Fact, bool) {
 		}
 	}
 	found := Fact{Kind: Note, Term: term, Answer: sentence, Question: reader.askForHeading(), Priority: HighPriority}
-	const minNoteWordCount = 5
-	isSubstantial := isClause || grammar.CountWords(sentence) >= minNoteWordCount || strings.Contains(sentence, ", ")
+	const minSummaryWordCount = 5
+	isSubstantial := isClause || grammar.CountWords(sentence) >= minSummaryWordCount || strings.Contains(sentence, ", ")
 	return found, isSubstantial && (reader.isQuantitative || grammar.IsWellFormed(sentence)) && grammar.IsSelfContained(term+" est "+cutAtClause(sentence)) && !reader.isWorkedExample(sentence) &&
 		!judgementPattern.MatchString(term)
 }

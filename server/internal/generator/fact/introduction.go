@@ -20,12 +20,12 @@ func (reader *extractor) readTrailingDefinition(current statement) (Fact, bool) 
 	}
 	opening := grammar.RemoveAsides(current.previous)
 	named, isFound := findTrailingMention(opening, reader.listMentions(opening), len(opening))
-	return reader.newDefinition(named.name, meaning), isFound && indefiniteArticles[named.phrase.Article] && !named.isNounComplement(opening) &&
-		cutAtRelativeClause(meaning) != meaning && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
+	return reader.newDefinition(named.name, meaning), isFound && !named.isNounComplement(opening) && !named.isPerson &&
+		(named.isNotion() && named.phrase.Agreement.IsPlural || indefiniteArticles[named.phrase.Article] && cutAtRelativeClause(meaning) != meaning) && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
 }
 
 // qualificationPattern captures a clause that ends with a technical adjective, then what the adjective means.
-var qualificationPattern = regexp.MustCompile(`^([^,:]+ (?:est|sont|devient|deviennent) \p{Ll}+(?:iste|aire|ade)s?) : ((?:ils?|elles?) .+)$`)
+var qualificationPattern = regexp.MustCompile(`^([^,:]+ (?:est|sont|devient|deviennent) \p{Ll}+(?:iste|aire|ade)s?)(?: : |, c'est-à-dire qu')((?:ils?|elles?) .+)$`)
 
 // extractQualification reads "Les Égyptiens sont polythéistes : ils croient en plusieurs dieux".
 func (*extractor) extractQualification(current statement) (Fact, bool) {
@@ -34,5 +34,5 @@ func (*extractor) extractQualification(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	question := "Que veut dire " + grammar.Quote(grammar.Decapitalize(match[1])) + " ?"
-	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, current.isSelfContained
+	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, grammar.IsSelfContained(current.text)
 }

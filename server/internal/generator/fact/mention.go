@@ -20,7 +20,9 @@ type mention struct {
 	// start and end are byte offsets. They enclose the determiner and the modifiers.
 	start, end int
 	isPerson   bool
-	// isInHeading reports a phrase that the title or a heading of the lesson names.
+	// isBareName reports a proper noun without an article that is not known to be a person's: "Athéna", "Lagos".
+	isBareName bool
+	// isInHeading reports a phrase that a heading of the lesson names, or a variety of what its title names.
 	isInHeading bool
 }
 
@@ -29,6 +31,9 @@ var bareNamePattern = regexp.MustCompile(`appelée?(s?)(?: aussi)? (?:« |")?(\p
 
 // quotedNounPattern captures an article, then the common noun that quotation marks present as a term: une « muséification ».
 var quotedNounPattern = regexp.MustCompile(`\b(une?|des|l[ea]s?|l') ?« (\p{Ll}[\p{Ll}' -]{3,30}) »`)
+
+// apposedNamePattern captures the capitalised words before an apposition.
+var apposedNamePattern = regexp.MustCompile(`(?:^|[ '])(\p{Lu}[\pL-]+(?: \p{Lu}[\pL-]+)?), (?:l[ea] |l'|une? )`)
 
 // listMentions returns the listed terms, the other noun phrases and the people of text, in order.
 func (reader *extractor) listMentions(text string) []mention {
@@ -71,8 +76,17 @@ func (reader *extractor) listMentions(text string) []mention {
 			add(mention{phrase: phrase, name: name, start: phrase.Start, end: phrase.End})
 		}
 	}
+	for _, match := range apposedNamePattern.FindAllStringSubmatchIndex(text, -1) {
+		phrase := grammar.NounPhrase{Core: text[match[2]:match[3]], Start: match[2], End: match[3], IsProper: true}
+		if first := grammar.GetFirstToken(phrase.Core); first.IsContentWord() && (match[2] > 0 || reader.vocabulary.properNouns[first.Text]) {
+			add(mention{phrase: phrase, name: phrase.Core, start: phrase.Start, end: phrase.End, isBareName: true})
+		}
+	}
 	for index := range mentions {
-		mentions[index].isInHeading = reader.vocabulary.headingKeys[getPhraseKey(mentions[index].phrase.Core)]
+		phrase := mentions[index].phrase
+		isVariety := (phrase.Article == "le" || phrase.Article == "la" || phrase.Article == "l'") && !strings.Contains(phrase.Core, " d") &&
+			!reader.isHistory && grammar.Mentions(reader.titleTopic, grammar.GetHeadNoun(phrase.Core))
+		mentions[index].isInHeading = isVariety || reader.vocabulary.headingKeys[getPhraseKey(phrase.Core)]
 	}
 	slices.SortFunc(mentions, func(left, right mention) int { return cmp.Compare(left.start, right.start) })
 	return mentions
@@ -97,7 +111,11 @@ func newListedMention(text string, tokens []grammar.Token, match curriculum.Matc
 	found.phrase.Core = text[found.phrase.Start:found.phrase.End]
 	found.phrase.Agreement.IsPlural = isWrittenInPlural(found.phrase.Core, match.Term) || grammar.GetAgreement(found.phrase.Article).IsPlural
 	core := text[first.Start:found.end]
-	if !match.Term.IsProperName() || found.phrase.Article == "" {
+	// A capital in mid-sentence makes a name of a common noun: "la Commune".
+	if isName := first.IsCapitalized() && match.Term.Core == strings.ToLower(match.Term.Core) && found.phrase.Article != "" &&
+		match.FirstIndex == match.LastIndex && grammar.IsFrequentNoun(first.Lower); isName {
+		found.term = curriculum.Term{}
+	} else if !match.Term.IsProperName() || found.phrase.Article == "" {
 		core = matchInitialCase(core, match.Term)
 	}
 	found.phrase.IsProper = core != strings.ToLower(core)
@@ -180,13 +198,31 @@ func (current mention) isTechnical() bool {
 // commonDerivationPattern matches the endings of the everyday nouns that the lexicon leaves out.
 var commonDerivationPattern = regexp.MustCompile(`(?:[^a]tion|[^sc]ation|sion|ment|eur)s?$`)
 
+// isDescribable reports a short phrase precise enough for an apposition to define it.
+func (current mention) isDescribable() bool {
+	const maxWordCount = 3
+	core := current.phrase.Core
+	head := grammar.GetHeadNoun(core)
+	return grammar.CountWords(core) <= maxWordCount && grammar.GetFirstToken(core).Lower == head && !current.isBareName &&
+		!grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head) && !grammar.PersonNouns.HasNoun(head) &&
+		(grammar.CountWords(core) > 1 || !grammar.CategoryNouns.HasNoun(head))
+}
+
+// isPeopleName reports the name of a people that is no usual nationality: "les Inuits".
+func (current mention) isPeopleName() bool {
+	word := grammar.GetFirstToken(current.phrase.Core)
+	_, isPlace := grammar.FindPlaceAgreement(word.Text)
+	return current.phrase.Article == "les" && word.Text == current.phrase.Core && word.IsCapitalized() && word.Text != strings.ToUpper(word.Text) &&
+		!current.term.IsListed() && !isPlace && !grammar.IsAdjective(word.Lower) && !grammar.IsNoun(word.Lower)
+}
+
 // isNamed reports a listed term, a notion or a person: a mention whose limits are certain.
 func (current mention) isNamed() bool {
 	return current.term.IsListed() || current.isPerson || current.isNotion()
 }
 
 // transparentNouns only introduce their complement: "le principe de la séparation des pouvoirs".
-var transparentNouns = grammar.NewWordSet("principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre")
+var transparentNouns = grammar.NewWordSet("principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre théorie")
 
 // isNounComplement reports whether the mention completes an earlier noun of text, as in "la hausse
 // des prix". What follows it may then be about either noun.

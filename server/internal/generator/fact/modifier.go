@@ -20,7 +20,7 @@ var (
 func restateModifiers(text string, mentions []mention) []string {
 	var sentences []string
 	for _, current := range mentions {
-		if !current.isNamed() && !current.isTechnical() || isInsideAside(text[:current.start]) || isInsideQuotation(text[:current.start]) {
+		if !current.isNamed() && !current.isDescribable() || isInsideAside(text[:current.start]) || isInsideQuotation(text[:current.start]) {
 			continue
 		}
 		if sentence, isRestated := restateModifier(text, current); isRestated && !grammar.HasUnfinishedClause(sentence) {
@@ -38,12 +38,19 @@ func restateModifier(text string, current mention) (string, bool) {
 		if match[2] != "" {
 			lead = match[2] + " " + grammar.PrependWord("de", name)
 		}
+		if match[1] == "selon" && getGovernor(text, current) == "théorie" {
+			lead = "selon la théorie " + grammar.PrependWord("de", name)
+		}
 		clause := cutModifier(match[3])
 		return lead + ", " + clause, isClause(clause) && (current.isPerson || current.isNotion() && !current.isNounComplement(text))
 	}
+	// After the last item of a list, a plural modifier may describe the whole list.
+	if strings.HasSuffix(text[:current.start], " et ") && current.phrase.Agreement.IsPlural && !strings.HasSuffix(text[:current.start], ", et ") {
+		return "", false
+	}
 	// Without a comma, a clause restricts a common noun to some of its instances.
 	if current.isNounComplement(text) || !strings.HasPrefix(remainder, ",") && !current.phrase.IsProper || current.isPerson ||
-		current.isTechnical() && !current.isNotion() && (grammar.CountWords(current.phrase.Core) > 1 || !strings.HasPrefix(current.phrase.Article, "l")) {
+		!current.isNotion() && !current.term.IsListed() && !strings.HasPrefix(current.phrase.Article, "l") {
 		return "", false
 	}
 	if match := subjectRelativePattern.FindStringSubmatch(remainder); match != nil {
@@ -58,17 +65,18 @@ func restateModifier(text string, current mention) (string, bool) {
 	}
 	// In "l'IDH, publié depuis 1990, qui tient compte…", the relative clause is about the noun too.
 	modifier, _, _ = strings.Cut(cutModifier(modifier), ", qui ")
-	sentence := name + copula + modifier
+	sentence, participle := name+copula+modifier, grammar.GetFirstToken(modifier)
 	if relative, hasRelative := strings.CutPrefix(remainder, ", "+modifier+", qui "); hasRelative {
 		sentence = name + ", " + modifier + ", " + cutModifier(relative)
 	}
-	return sentence, hasComma && current.isNotion() && agreesAsParticiple(grammar.GetFirstToken(modifier), current.phrase.Agreement) && isClause(sentence)
+	return sentence, hasComma && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
+		!grammar.IsFrequentNoun(participle.Lower) && isClause(sentence)
 }
 
 // agreesAsParticiple reports whether token is a past participle of the given gender and number.
 func agreesAsParticiple(token grammar.Token, agreement grammar.Agreement) bool {
 	match := pastParticiplePattern.FindStringSubmatch(token.Text)
-	return match != nil && grammar.IsParticiple(token) && !grammar.IsVerbForm(token) && !grammar.IsFrequentNoun(token.Lower) &&
+	return match != nil && grammar.IsParticiple(token) && !grammar.IsVerbForm(token) &&
 		(match[1] == "e") == (agreement.Gender == grammar.Feminine) && (match[2] == "s") == agreement.IsPlural
 }
 

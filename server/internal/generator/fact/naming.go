@@ -66,10 +66,11 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 		if match == nil || isRestatement(current.text, match[1]) {
 			continue
 		}
-		if name, isName := reader.readGivenName(match[2], index < explicitPatternCount); isName {
+		isClassification := index == len(meaningFirstPatterns)-1 && isTechnicalCompound(strings.TrimPrefix(strings.TrimPrefix(match[2], "une "), "un "))
+		if name, isName := reader.readGivenName(match[2], index < explicitPatternCount || isClassification); isName {
 			found, isFound := reader.newDescribedName(name, match[1])
 			found = withNamingSentence(found, current.text)
-			if len(found.Answer) < maxTerseMeaningLength {
+			if len(found.Answer) < maxTerseMeaningLength && (reader.isQuantitative || isContinuation(current.next)) {
 				found = withFollowUp(found, current.next)
 			}
 			// "Ce n'est pas X : c'est Y" corrects a judgement.
@@ -111,7 +112,7 @@ var (
 
 // isRestatement tells "Habiter, c'est vivre…", whose opening is the term, from "Les riches s'isolent, c'est la ségrégation".
 func isRestatement(text, opening string) bool {
-	if !strings.HasPrefix(text[len(opening):], ", c'") || strings.Contains(text, "on appelle") {
+	if !strings.HasPrefix(text[len(opening):], ", c") || strings.HasPrefix(text[len(opening):], ", ce qu") || strings.Contains(text, "on appelle") {
 		return false
 	}
 	clause, isClause := grammar.ParseClause(opening)
@@ -173,9 +174,12 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
 	}
 	// A dated or personal sentence is one instance of the name, which a gap asks for better.
-	isInstance := isSentence && !reader.isQuantitative && (len(grammar.FindDates(description)) > 0 || len(grammar.FindPeople(description)) > 0)
-	return found, grammar.CountWords(description) >= minMeaningWordCount && !isInstance &&
-		(isSentence && reader.isSelfContained(description) || !isSentence && reader.isMeaningComplete(description))
+	isInstance := !reader.isQuantitative && (len(grammar.FindDates(description)) > 0 || len(grammar.FindPeople(description)) > 0)
+	if isSentence {
+		const minStemCount = 3
+		return found, !isInstance && reader.isSelfContained(description) && (reader.isQuantitative || len(grammar.ListStems(description)) >= minStemCount)
+	}
+	return found, reader.isMeaningComplete(description) && !grammar.GetFirstToken(description).IsPreposition()
 }
 
 var (

@@ -7,9 +7,12 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
+const minNoteWordCount = 4
+
 // readNote reads what the lesson says under a label that it does not define.
 func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
+	found.ListedTerm, _ = reader.glossary.FindTerm(label)
 	if person, isPerson := matchSubjectPerson(label); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
 		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
@@ -17,16 +20,22 @@ func (reader *extractor) readNote(label, content string) (Fact, bool) {
 			found.Kind, found.Person = Thesis, person
 			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", reader.titleTopic
 		}
-		return found, true
+		return found, found.Kind == Thesis || grammar.CountWords(content) >= minNoteWordCount || grammar.PersonNouns[grammar.GetHeadNoun(content)]
 	}
 	if reader.isQuantitative {
 		isSubstantial := grammar.CountWords(content) > 1 || grammar.GetFirstToken(content).IsCapitalized()
 		return found, isSubstantial && !strings.ContainsAny(content, "=<>") && !isNestedLabel(label)
 	}
-	const minNoteWordCount = 4
 	isExplanation := grammar.CountWords(grammar.RemoveAsides(content)) >= minNoteWordCount && grammar.IsWellFormed(content) &&
-		!quotationOpeningPattern.MatchString(content)
+		!quotationOpeningPattern.MatchString(content) && !reader.hasOtherSubject(content, label)
 	return found, isExplanation && reader.isAskableLabel(label, content)
+}
+
+// hasOtherSubject reports a content that opens with a pronoun that cannot stand for label.
+func (reader *extractor) hasOtherSubject(content, label string) bool {
+	clause, isParsed := grammar.ParseClause(content)
+	isPersonal := isParsed && clause.HasPronounSubject() && clause.Subject != "on" && isContinuation(grammar.Capitalize(content))
+	return isPersonal && grammar.GetAgreement(reader.formatTopic(label)).GetPronoun() != clause.Subject
 }
 
 // quotationOpeningPattern matches a content that is an example from a text seen in class.
@@ -56,7 +65,8 @@ func (reader *extractor) isAskableLabel(label, content string) bool {
 	}
 	// A verbless content under an ordinary label only makes sense on its page.
 	return grammar.CountWords(core) > 1 && !isClassroomLabel(label) &&
-		(grammar.IsSentence(content) && grammar.IsSelfContained(content) || isTechnicalCompound(core) && !listPattern.MatchString(content))
+		(grammar.IsSentence(content) && grammar.IsSelfContained(content) ||
+			isTechnicalCompound(core) && !listPattern.MatchString(content) && !grammar.IsAdjective(grammar.GetFirstToken(content).Lower))
 }
 
 // isName reports whether label has a capital letter that its position does not explain.

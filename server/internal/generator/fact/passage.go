@@ -50,9 +50,14 @@ func (reader *extractor) selectGapSentence(current statement) (string, bool) {
 		reader.isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
 
-// formatMainClause returns the clause with its opening phrase and without its trailing comments.
+// formatMainClause returns the clause without its trailing comments.
 func formatMainClause(clause grammar.Clause) string {
 	clause.Complement = clause.CutComplement()
+	return formatSentenceText(clause)
+}
+
+// formatSentenceText writes clause with its opening phrase and its apposition.
+func formatSentenceText(clause grammar.Clause) string {
 	if clause.Apposition != "" {
 		clause.Subject += ", " + clause.Apposition + ","
 	}
@@ -73,4 +78,14 @@ func (reader *extractor) isSelfContained(text string) bool {
 func (reader *extractor) isSelfContainedPart(current statement, part string) bool {
 	return current.isSelfContained || reader.isSelfContained(part) && grammar.IsBalanced(part) &&
 		current.hasClause && !isVagueSubject(current.clause.Subject)
+}
+
+// withSentence shows the whole sentence under the answer when the card leaves part of it out.
+func withSentence(found Fact, current statement) Fact {
+	const minHiddenStemCount = 2
+	sharedCount, stemCount := grammar.CountSharedStems(current.text, found.Question+" "+found.Answer)
+	if !current.isSelfContained || stemCount-sharedCount < minHiddenStemCount || !grammar.IsWellFormed(current.text) || strings.HasSuffix(current.source, ":") {
+		return found
+	}
+	return withDetail(found, grammar.FormatSentence(current.text))
 }

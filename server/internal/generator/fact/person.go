@@ -20,7 +20,7 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 }
 
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
-var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|va plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|renverse|va plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
 
 func isDebateMove(clause grammar.Clause) bool {
 	clause.Complement = clause.CutComplement()
@@ -58,7 +58,7 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	if person.Gender == grammar.Feminine && clause.HasCopula() {
 		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
 	}
-	return withSentence(found, current), true
+	return found, true
 }
 
 var (
@@ -89,7 +89,7 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 		!grammar.HasFiniteVerb(title) {
 		claim = rest
 	}
-	claim = secondClaimPattern.ReplaceAllString(claim, "")
+	claim = wholeQuotationPattern.ReplaceAllString(secondClaimPattern.ReplaceAllString(claim, ""), "$1")
 	if len(claim) > maxClaimLength || !reader.isSelfContained(claim) {
 		claim = cutAtClause(claim)
 	}
@@ -122,7 +122,7 @@ var (
 func (*extractor) extractQuotation(current statement) (Fact, bool) {
 	const minQuotationWordCount = 5
 	match := quotationPattern.FindStringSubmatchIndex(current.text)
-	if match == nil {
+	if match == nil || isInsideAside(current.text[:match[0]]) {
 		return Fact{}, false
 	}
 	quotation := grammar.TrimPunctuation(strings.Trim(current.text[match[0]:match[1]], `«»" `))
@@ -138,9 +138,6 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 	found := Fact{
 		Kind: Actor, Person: authors[0], Answer: authors[0].Name, Priority: TopPriority,
 		Question: "De qui est la citation " + grammar.Quote(quotation) + " ?",
-	}
-	if grammar.CountWords(before) > minQuotationWordCount && current.isSelfContained {
-		found = withSentence(found, current)
 	}
 	isFragment := !grammar.GetFirstToken(quotation).IsCapitalized() && !grammar.HasFiniteVerb(cutAtRelativeClause(quotation)) &&
 		!grammar.GetFirstToken(quotation).IsSubordinator()
@@ -200,6 +197,7 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 		Kind: Actor, Person: person, Answer: person.Name, GapSentence: sentence, Priority: MediumPriority,
 		Question: CompletionVerb + " avec le nom de l'auteur : " + grammar.Quote(sentence),
 	}
-	return found, isCredited(current, person) && isFound && grammar.HasFiniteVerb(current.text) && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
+	isMove := current.hasClause && debatePattern.MatchString(current.clause.GetPredicate()) && !strings.Contains(text, " : ")
+	return found, isCredited(current, person) && isFound && !isMove && grammar.HasFiniteVerb(current.text) && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
 		!strings.HasSuffix(current.source, ":")
 }

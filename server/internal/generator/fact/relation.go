@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -49,7 +50,8 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
 			!reader.isQuantitative && len(grammar.ListStems(clause.FormatStatement())) < minEffectStemCount || strings.HasPrefix(clause.Subject, "tou") ||
-			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || degreePattern.MatchString(clause.GetPredicate()) ||
+			definiteOpeningPattern.MatchString(grammar.Capitalize(clause.Complement)) && isVagueSubject(clause.Complement) ||
+			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || strings.Contains(clause.Complement, ",") || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
 				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false
@@ -119,7 +121,7 @@ var relationVerbs = []struct {
 		`suppose(?:nt)?|implique(?:nt)?|contien(?:t|nent)|comprend|comprennent|raconte(?:nt)?|étudie(?:nt)?|assure(?:nt)?|indique(?:nt)?|` +
 		`transmet(?:tent)?|crée(?:nt)?|produi(?:t|sent)|impose(?:nt)?|fixe(?:nt)?|aboli(?:t|ssent)|` +
 		`accorde(?:nt)?|établi(?:t|ssent)|supprime(?:nt)?|décri(?:t|vent)|` +
-		`évoque(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|exige(?:nt)?|nécessite(?:nt)?) ` +
+		`évoque(?:nt)?|représente(?:nt)?|met(?:tent)? en (?:scène|place|valeur)|exige(?:nt)?|nécessite(?:nt)?) ` +
 		`((?:l[ea]s? |l'|une? |des |de |d'|que |qu').+)$`), "Que"},
 	{regexp.MustCompile(`^(permet(?:tent)?) ((?:à|aux?) [^,]+ d(?:e |')(?:se |s')?\pL+(?:er|ir|re) .+)$`), "Que"},
 	{regexp.MustCompile(`^(repose(?:nt)?|s'appuie(?:nt)?|se fonde(?:nt)?|(?:est|sont) (?:fondé|basé)e?s?|débouche(?:nt)?) (sur .+)$`), "Sur quoi"},
@@ -140,10 +142,10 @@ var relationVerbs = []struct {
 var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|plusieurs|quelques|tout|beaucoup|des |de |d')`)
 
 // focusAdverbPattern matches an adverb between a verb and its complement that the answer can do without.
-var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|surtout|notamment|avant tout|d'abord|généralement) `)
+var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|surtout|notamment|avant tout|d'abord|généralement|seulement) `)
 
 // elidedVerbPattern matches a second subject that shares the verb: "X consiste à vouloir le bien, Y à choisir".
-var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) `)
+var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) |, l(?:[ea]s? |')\pL+ l(?:[ea]s? |')`)
 
 var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet) (?:de |d')?(.+)$`)
 
@@ -161,7 +163,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		clause.Complement = clause.CutComplement()
 	}
 	clause.Complement = strings.TrimPrefix(clause.Complement, focusAdverbPattern.FindString(clause.Complement))
-	if !isCompleteClause(clause) || elidedVerbPattern.MatchString(clause.Complement) {
+	if !isCompleteClause(clause) || strings.Contains(clause.Complement, "%") || elidedVerbPattern.MatchString(clause.Complement) {
 		return Fact{}, false
 	}
 	if match := purposePattern.FindStringSubmatch(clause.GetPredicate()); match != nil {
@@ -180,14 +182,24 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)
 	}
 	found.Question = prependLead(clause.Lead, found.Question)
-	if clause.Apposition != "" || clause.Complement != current.clause.Complement {
-		found = withSentence(found, current)
-	}
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
-	// An everyday noun alone, as in "le compromis suppose…", stands for something named earlier.
-	isPrecise := reader.isQuantitative || len(grammar.ListStems(clause.Lead+" "+clause.Subject)) > 1 || reader.isListedOrProper(clause.Subject)
+	isPrecise := reader.isQuantitative || reader.isPreciseSubject(current)
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && isPrecise && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
+}
+
+// isPreciseSubject tells a subject that names one thing throughout its lesson from "le compromis" or "l'effet net".
+func (reader *extractor) isPreciseSubject(current statement) bool {
+	const minDescribedStemCount = 3
+	subject := current.clause.Subject
+	named, _ := reader.findLeadingMention(subject)
+	stemCount := len(grammar.ListStems(subject))
+	isEvent := strings.HasPrefix(subject, "un") && reader.isHistory && !named.isNotion()
+	isNamed := named.isNotion() || named.phrase.IsProper || grammar.GetFirstToken(subject).IsCapitalized() ||
+		!reader.isHistory && (named.term.IsListed() && named.term.Kind != curriculum.People || current.isRestated) ||
+		named.isTechnical() && (current.isRestated || current.hasAnchor())
+	return isNamed && !isEvent || stemCount >= minDescribedStemCount || stemCount > 1 && current.hasAnchor() && !isVagueSubject(subject) &&
+		!grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(subject)) && !isEvent
 }
 
 // formatIndirectQuestion rewords a question whose subject follows its verb, or is "qui".

@@ -58,7 +58,7 @@ func splitCoordination(text string) []string {
 		if grammar.IsVerbForm(grammar.GetFirstToken(right)) && len(grammar.FindDates(right)) > 0 && !isClause(right) {
 			right = leftClause.Subject + " " + right
 		}
-		if isClause(right) {
+		if rightClause, isRightClause := grammar.ParseClause(right); isRightClause && (text[match[0]] == ',' || rightClause.Apposition == "") {
 			return append([]string{left}, splitCoordination(right)...)
 		}
 	}

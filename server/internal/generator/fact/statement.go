@@ -137,7 +137,7 @@ var (
 	hypothesisPattern = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
 	// followUpPattern matches a sentence about the one before. A personal pronoun may refer further back.
 	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est) (?:[^n]|n[^'e]).*\.$`)
-	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*$`)
+	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*[^?:]$`)
 )
 
 // isUnknownName reports a one-word subject that only its position capitalises, such as a misspelt pronoun.
@@ -175,7 +175,11 @@ func (reader *extractor) applyRules(current statement) []Fact {
 			return isAttributed && (found.Kind == Definition || found.Kind == Property) || part.isRestated && found.Kind == Cause
 		})...)
 	}
-	facts = slices.Concat(facts, reader.extractAsides(current), reader.proposeNotionFacts(current, parts))
+	facts = append(facts, reader.extractAsides(current)...)
+	if index := slices.IndexFunc(facts, isCard); index >= 0 && facts[index].Detail == "" && facts[index].Kind != Definition && facts[index].Kind != Enumeration {
+		facts[index] = withSentence(facts[index], current)
+	}
+	facts = append(facts, reader.proposeNotionFacts(current, parts)...)
 	if current.isSelfContained && strings.HasSuffix(current.source, ".") {
 		for index := range facts {
 			facts[index].Statement = grammar.FormatSentence(current.text)
@@ -243,12 +247,12 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 var (
 	// classroomPattern matches instructions, examples and the teacher's remarks about the lesson.
 	classroomPattern = regexp.MustCompile(`^(?i)(?:par exemple|exemple|ex ?[.:]|soit |soient |supposons|imagin|voir |cf\b|voici|voilà|` +
-		`(?:savoir|être capable|à l'aide|à partir d[ue]s? (?:doc|tableau|texte)|d'après l|en suivant|en t'aidant|en vous aidant)|` +
+		`(?:savoir|être capable|à l'aide|à partir d[ue]s? (?:doc|tableau|texte)|d'après l|en t'aidant|en vous aidant)|` +
 		`(?:indiquer|identifier|calculer|expliquer|justifier|compléter|relever|rédiger|décrire|citer|lire|apprendre|réviser) |` +
 		`(?:indique|identifie|calcule|explique|justifie|complète|relève|rédige|décris|cite|lis|apprends|révise|observe|regarde) |` +
 		`\pL+ons\b(?:-| l| d| u| m| qu|,)|\pL{3,}ez[ ,-])`)
 	metaPattern = regexp.MustCompile(`(?i)\b(?:en classe|nous (?:allons|verrons|avons (?:vu|étudié|lu|rencontré|classé|travaillé)|étudierons|reparlerons)|on (?:va|verra|voit (?:que|sur|ici|d.abord)|étudie|introduit|plonge)|` +
-		`(?:ce|le|du|au|prochain) (?:chapitre|programme de)\b|(?:ce|notre|prochain) cours\b|(?:cette|la prochaine) leçon|(?:la|cette) (?:page|séance|séquence|vidéo)|(?:cet|l')extrait|cet extrait|le document|paragraphe|voir (?:le )?dossier|\blot [a-d]\b|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|^par exemple|pour le brevet|à connaître|fais (?:bien )?attention|retenez|retiens|https?:|www\.)`)
+		`(?:ce|le|du|au|prochain) (?:chapitre|programme de)\b|(?:ce|notre|prochain) cours\b|(?:cette|la prochaine) leçon|(?:la|cette) (?:page|séance|séquence|vidéo)|(?:cet|l')extrait|cet extrait|le document|paragraphe|voir (?:le )?dossier|\blot [a-d]\b|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|^par exemple|pour le brevet|nous intéresse|à connaître|fais (?:bien )?attention|retenez|retiens|https?:|www\.)`)
 	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|schéma|exercice|vidéo|nous en)\b[^()]*\)| ?\[\d+\]`)
 	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".
 	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= -?[1-9]|\b(?:notre|nos) |«`)
@@ -268,7 +272,7 @@ func removeReferences(text string) string { return referencePattern.ReplaceAllSt
 
 func (reader *extractor) prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(removeReferences(sentence)))
-	text = removeBackReferringLead(resolveAttribution(text, previous))
+	text = removeBackReferringLead(resolveAttribution(cleftPattern.ReplaceAllString(text, "$1, $2"), previous))
 	current := statement{source: sentence, text: text, previous: previous.text}
 	current.antecedent = previous.formatAsAntecedent()
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
@@ -276,9 +280,12 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 		current.previousTopic = topic
 	}
 	current.clause, current.hasClause = grammar.ParseClause(text)
-	if antecedent, isFound := resolveSubject(current, previous); isFound && !impersonalInversionPattern.MatchString(current.clause.Complement) {
+	if antecedent, isFound := resolveSubject(current, previous); isFound {
 		current.clause.Subject = antecedent
-		current.text = grammar.Capitalize(strings.TrimPrefix(current.clause.Lead+", "+current.clause.FormatStatement(), ", "))
+		current.text = formatSentenceText(current.clause)
+	} else if name, isNotion := reader.nameSubjectNotion(current); isNotion {
+		current.clause.Subject = name
+		current.text = formatSentenceText(current.clause)
 	}
 	current.mentions = reader.listMentions(current.text)
 	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
@@ -286,8 +293,8 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	return current
 }
 
-// impersonalInversionPattern matches the rest of "il n'est de loi légitime que…".
-var impersonalInversionPattern = regexp.MustCompile(`^(?:à ses yeux |pas |point )?de \pL+ .* que `)
+// cleftPattern captures the date and the clause of "C'est en 1789 que la Révolution éclate".
+var cleftPattern = regexp.MustCompile(`^C'est ((?:en|vers|le|au|à partir d[eu]) [^,]*?(?:\d|siècle|J\.-C\.)) qu(?:e |')((?:l[ea]s? |l'|\p{Lu}).+)$`)
 
 // circumstancePattern matches an opening phrase without which its sentence stays true.
 var circumstancePattern = regexp.MustCompile(`^(?:Face (?:à|aux?)|Après|Malgré|Suite à|Grâce à|Devant) (?:ce|cet|cette|ces|son|sa|ses|leurs?) [^,\d]+, `)

@@ -12,6 +12,9 @@ const maxViewSentenceCount = 2
 // otherViewPattern matches a sentence that turns to a school of thought.
 var otherViewPattern = regexp.MustCompile(`^(?:Pour|Selon|Chez) les |^L(?:e |')\pL+isme `)
 
+// turnPattern matches the opening of a sentence that objects, or that changes the subject.
+var turnPattern = regexp.MustCompile(`^(?:Mais|Pourtant|Cependant|Toutefois|En revanche|Au contraire|À l'inverse|Or|On|En \pL+,|Quant) ?\b`)
+
 // viewTracker follows, along a paragraph, whose view its sentences report.
 type viewTracker struct {
 	author         string
@@ -27,7 +30,7 @@ func (tracker *viewTracker) attribute(current statement, facts []Fact) {
 		}
 		return
 	}
-	if otherViewPattern.MatchString(current.text) {
+	if otherViewPattern.MatchString(current.text) || turnPattern.MatchString(current.source) {
 		*tracker = viewTracker{}
 	}
 	if tracker.remainingCount == 0 {

@@ -54,7 +54,7 @@ func ParseClause(sentence string) (Clause, bool) {
 		Complement: strings.TrimSpace(rest[verb.End:]),
 	}
 	// Without a closing comma, the commas are those of a list of subjects.
-	isAppositionClosed := subjectParts[len(subjectParts)-1] == "" || len(subjectParts) == 1
+	isAppositionClosed := subjectParts[len(subjectParts)-1] == "" && clause.Apposition != "" || len(subjectParts) == 1
 	return clause, isAppositionClosed && clause.hasValidSubject()
 }
 
@@ -84,8 +84,10 @@ func isLead(phrase string) bool {
 	}
 	_, isName := MatchLeadingPerson(phrase)
 	isAdjectival := IsParticiple(first) || IsAdjective(first.Lower) && GetFirstToken(phrase[first.End:]).IsPreposition()
+	// A bare noun with a complement is in apposition to the subject: "Fruit d'un compromis,".
+	isApposition := IsFrequentNoun(first.Lower) && first.IsCapitalized() && GetFirstToken(phrase[first.End:]).IsPreposition()
 	isQuantity := quantityOpeningPattern.MatchString(phrase)
-	return (first.IsPreposition() || first.Text == "A" || isAdjectival) && !isName && !isQuantity && !HasFiniteVerb(phrase)
+	return (first.IsPreposition() || first.Text == "A" || first.Text == "Loin" || isAdjectival || isApposition) && !isName && !isQuantity && !HasFiniteVerb(phrase)
 }
 
 // findMainVerb returns the index of the first finite verb outside asides, or -1.

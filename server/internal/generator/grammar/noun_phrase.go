@@ -124,7 +124,7 @@ func FindNounPhrases(text string) []NounPhrase {
 	tokens := Tokenize(text)
 	for index := 0; index < len(tokens); index++ {
 		first := GetToken(tokens, index+1)
-		if !articles[tokens[index].Lower] || !first.IsContentWord() || first.IsNumber() ||
+		if !articles[tokens[index].Lower] || !first.IsContentWord() || first.IsNumber() || invertedVerbPattern.MatchString(first.Text) ||
 			IsFiniteVerb(tokens, index+1) || IsInfinitive(first) && !CategoryNouns[first.Lower] {
 			continue
 		}

@@ -151,9 +151,11 @@ func matchPerson(text string, tokens []Token) (person Person, tokenCount int) {
 		return Person{}, 0
 	}
 	last := tokens[tokenCount-1]
-	person, isListed = listedPeople[GetToken(tokens, tokenCount-2).Lower+" "+last.Lower]
-	if !isListed {
-		person, isListed = listedPeople[last.Lower]
+	// The longest listed ending of the name is its surname.
+	for _, token := range tokens[:tokenCount] {
+		if person, isListed = listedPeople[strings.ToLower(text[token.Start:last.End])]; isListed {
+			break
+		}
 	}
 	person.Name, person.Start, person.End = text[first.Start:last.End], first.Start, last.End
 	if !isListed {

@@ -75,7 +75,7 @@ func IsSelfContained(text string) bool {
 			hasSeenVerb = true
 		case token.Text == ":":
 			hasSeenVerb = len(referents) > 0
-		case token.IsContentWord() && !IsInfinitive(token) && !slices.Contains(monthNames, token.Lower):
+		case token.IsContentWord() && (!IsInfinitive(token) || GetToken(tokens, index-1).IsDeterminer()) && !slices.Contains(monthNames, token.Lower):
 			referents, isSubjectOnlyNoun = appendReferent(referents, tokens, index), false
 		}
 	}
@@ -124,8 +124,9 @@ var pronounAgreements = map[string]Agreement{
 // that a relative clause describes is not one: "un domaine sur lequel il règne".
 func hasAntecedent(tokens []Token, index int, referents []referent) bool {
 	expected, isPersonal := pronounAgreements[tokens[index].Lower]
-	if tokens[index].Lower == "en" {
-		return len(referents) > 1
+	// Neither "en" nor "y" stands for the subject, nor for a person.
+	if word := tokens[index].Lower; word == "en" || word == "y" {
+		return len(slices.DeleteFunc(slices.Clone(referents), func(candidate referent) bool { return !candidate.isNumberKnown })) > 1
 	}
 	if !isPersonal {
 		return len(referents) > 0
@@ -181,7 +182,7 @@ func isObjectPronoun(tokens []Token, index int) bool {
 func isNounOmitted(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
 	return tokens[index].Lower == "deux" && GetToken(tokens, index-1).IsDeterminer() &&
-		(!next.IsContentWord() && next.Lower != "plus" || IsFiniteVerb(tokens, index+1))
+		(!next.IsContentWord() && next.Lower != "plus" || next.Lower == "ensemble" || IsFiniteVerb(tokens, index+1))
 }
 
 // PointsOutsideLesson reports whether text addresses the reader or refers to the page, which no earlier sentence explains.

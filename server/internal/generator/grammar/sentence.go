@@ -109,7 +109,7 @@ var (
 	leadingAdverbPattern      = regexp.MustCompile(`^\pL+(?:ément|emment|amment|[lqv]u?ement), `)
 	etymologyPattern          = regexp.MustCompile(`^(?:Du|Issue? du|Venant du) (?:latin|grec) .*[»")], `)
 	innerConnectorPattern     = regexp.MustCompile(`^(?:donc|alors|ainsi|aussi|également|ensuite|enfin|cependant|pourtant|` +
-		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|en outre|certes|à (?:son|leur) tour|à l'inverse|de (?:son|leur) côté|quant à (?:lui|elle|eux|elles)) `)
+		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|en outre|certes|à (?:son|leur) tour|à l'inverse|de (?:son|leur) côté|pour (?:sa|leur) part|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
 		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre|toutefois|pourtant|néanmoins|enfin|donc|par exemple),`)
 	comparisonPattern = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)

@@ -123,7 +123,8 @@ var unambiguousVerbEndingPattern = regexp.MustCompile(`(?:ait|aient|[^m]ent|era|
 // startsNounPhrase reports whether tokens[index] is an adjective between a determiner and its noun.
 func startsNounPhrase(tokens []Token, index int) bool {
 	previous := GetToken(tokens, index-1)
-	return prenominalAdjectives[GetToken(tokens, index).Lower] && (index == 0 || previous.IsDeterminer() || previous.IsPreposition())
+	isPronoun := GetToken(tokens, index).Lower == "autres" && strings.HasSuffix(GetToken(tokens, index+1).Text, "ent")
+	return !isPronoun && prenominalAdjectives[GetToken(tokens, index).Lower] && (index == 0 || previous.IsDeterminer() || previous.IsPreposition())
 }
 
 var verbComplementOpeners = NewWordSet("que qu' partie face appel référence alors donc ainsi aussi souvent également")

@@ -17,6 +17,7 @@ var characterReplacer = strings.NewReplacer(
 // speller corrects the hurried typing of the words and the marks that the rules rely on.
 var speller = strings.NewReplacer(
 	" aout ", " août ", " fevrier ", " février ", " decembre ", " décembre ", "'est à dire", "'est-à-dire", "'est a dire", "'est-à-dire",
+	"'est-à- dire", "'est-à-dire", "'est à-dire", "'est-à-dire", "'est-à dire", "'est-à-dire",
 	"Etat", "État", "Eglise", "Église", "( ", "(", " )", ")",
 )
 

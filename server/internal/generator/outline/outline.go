@@ -159,7 +159,7 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 		isStep := isInList || grammar.IsInfinitive(grammar.GetFirstToken(current.text))
 		return (isSetApart || !isStep) && !isSentence && wordCount <= maxHeadingWordCount
 	}
-	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) ||
+	if _, _, hasColon := grammar.CutAtColon(current.text); hasColon && !builder.isTitle(index) && !builder.isSubtitledHeading(index) ||
 		!looksLikeHeading(current.text) || startsInLowerCase(current.text) {
 		return false
 	}
@@ -171,6 +171,16 @@ func (builder *sectionBuilder) isHeading(index int) bool {
 func (builder *sectionBuilder) isTitle(index int) bool {
 	return index == 0 && len(builder.lines) > 1 && builder.lines[1].isAfterBlank &&
 		grammar.GetFirstToken(builder.lines[0].text).IsWord()
+}
+
+// isSubtitledHeading tells "Aristote : la définition classique", alone above a paragraph, from an entry of a glossary.
+func (builder *sectionBuilder) isSubtitledHeading(index int) bool {
+	const maxSubtitleWordCount, minParagraphWordCount = 6, 20
+	current, next := builder.lines[index], builder.getLine(index+1)
+	_, subtitle, _ := grammar.CutAtColon(current.text)
+	return current.isAfterBlank && next.isAfterBlank && next.marker == noMarker && subtitle != "" && builder.getSection().Rubric == PlainRubric &&
+		grammar.CountWords(subtitle) <= maxSubtitleWordCount && grammar.CountWords(next.text) >= minParagraphWordCount &&
+		!entryPattern.MatchString(next.text) && len(grammar.FindDates(current.text)) == 0
 }
 
 // isBoxContent reports whether the short line at index is the text under a heading or a label,

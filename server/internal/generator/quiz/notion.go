@@ -37,9 +37,9 @@ func (writer *Writer) listWrongTerms(current fact.Fact, clue string, format term
 			})
 		}
 	}
-	if !current.ListedTerm.IsListed() && !isName(current.Term) && !isVerb(current.Term) {
+	if len(current.ListedTerm.ListSiblings()) == 0 && !isName(current.Term) && !isVerb(current.Term) {
 		for _, notion := range writer.analysis.Notions {
-			if notion.Kind == curriculum.Idea {
+			if notion.Kind == curriculum.Idea && (current.Kind != fact.Gap || current.IsExplained) {
 				add(notion.Core, notion.Agreement, unrelatedPenalty, func() bool { return !grammar.SharesStem(notion.Core, current.Source) })
 			}
 		}

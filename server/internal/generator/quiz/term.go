@@ -30,9 +30,11 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	if !isAsked {
 		return draft{}
 	}
-	return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, func(core string, _ grammar.Agreement) (string, bool) {
-		return grammar.Capitalize(core), true
-	})}
+	return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, formatBareTerm)}
+}
+
+func formatBareTerm(core string, _ grammar.Agreement) (string, bool) {
+	return grammar.Capitalize(core), true
 }
 
 // draftMeaningQuestion gives a term and asks for its meaning.
@@ -72,7 +74,11 @@ func formatMeaning(meaning string) string {
 
 // draftLabelQuestion gives a note and asks for its label among those of the same table or list.
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
-	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" ||
+	if current.ListedTerm.IsKey() && grammar.IsSentence(current.Answer) && !grammar.SharesStem(current.Term, current.Answer) {
+		prompt := "À quel terme le cours associe-t-il l'idée suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer))
+		return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, formatBareTerm)}
+	}
+	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" || len(grammar.FindPeople(current.Answer)) > 0 ||
 		strings.Contains(current.Question, "exemple") || current.Term == strings.ToUpper(current.Term) || current.Priority <= fact.LowPriority ||
 		!grammar.GetFirstToken(current.Answer).IsContentWord() && !grammar.GetFirstToken(current.Answer).IsDeterminer() {
 		return draft{}
