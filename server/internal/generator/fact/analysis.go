@@ -67,7 +67,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 			facts = append(facts, found)
 		}
 	}
-	facts = reader.chooseNotionFacts(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed))
+	facts = chooseNotionFacts(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed))
 	return Analysis{
 		Title:     reader.title,
 		Facts:     reader.assignContexts(removeRepeatedFacts(facts)),

@@ -47,7 +47,10 @@ func (reader *extractor) listMentions(text string) []mention {
 	}
 	tokens := grammar.Tokenize(text)
 	for _, match := range reader.glossary.FindMatches(tokens) {
-		add(newListedMention(text, tokens, match))
+		// "Pascal" and "Newton" are people before they are units.
+		if _, isPerson := grammar.MatchLeadingPerson(tokens[match.FirstIndex].Text); !isPerson || match.LastIndex > match.FirstIndex {
+			add(newListedMention(text, tokens, match))
+		}
 	}
 	for _, person := range grammar.FindPeople(text) {
 		phrase := grammar.NounPhrase{Core: person.Name, Start: person.Start, End: person.End, Agreement: grammar.Agreement{Gender: person.Gender}, IsProper: true}
@@ -187,7 +190,7 @@ func (current mention) isNotion() bool {
 func (current mention) isTechnical() bool {
 	const minRareNounLength = 5
 	core := current.phrase.Core
-	isRareNoun := grammar.CountWords(core) == 1 && len(core) >= minRareNounLength && !grammar.IsFrequentNoun(core) && !grammar.IsAdjective(core) &&
+	isRareNoun := grammar.CountWords(core) == 1 && len(core) >= minRareNounLength && !grammar.IsFrequentNoun(core) && !grammar.IsAdjective(core) && !grammar.VagueNouns.HasNoun(core) &&
 		!commonDerivationPattern.MatchString(core) && !grammar.IsParticiple(grammar.GetFirstToken(core))
 	if current.term.IsListed() {
 		return current.term.IsOffSubject && !current.term.IsEveryday && !current.phrase.IsProper
@@ -196,7 +199,7 @@ func (current mention) isTechnical() bool {
 }
 
 // commonDerivationPattern matches the endings of the everyday nouns that the lexicon leaves out.
-var commonDerivationPattern = regexp.MustCompile(`(?:[^a]tion|[^sc]ation|sion|ment|eur)s?$`)
+var commonDerivationPattern = regexp.MustCompile(`(?:[^a]tion|[^sc]ation|sion|ment|eur|ité)s?$`)
 
 // isDescribable reports a short phrase precise enough for an apposition to define it.
 func (current mention) isDescribable() bool {

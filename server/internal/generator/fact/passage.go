@@ -84,7 +84,7 @@ func (reader *extractor) isSelfContainedPart(current statement, part string) boo
 func withSentence(found Fact, current statement) Fact {
 	const minHiddenStemCount = 2
 	sharedCount, stemCount := grammar.CountSharedStems(current.text, found.Question+" "+found.Answer)
-	if !current.isSelfContained || stemCount-sharedCount < minHiddenStemCount || !grammar.IsWellFormed(current.text) || strings.HasSuffix(current.source, ":") {
+	if found.GapSentence != "" || !current.isSelfContained || stemCount-sharedCount < minHiddenStemCount || !grammar.IsWellFormed(current.text) || strings.HasSuffix(current.source, ":") {
 		return found
 	}
 	return withDetail(found, grammar.FormatSentence(current.text))

@@ -146,7 +146,9 @@ func (*extractor) extractQuotation(current statement) (Fact, bool) {
 
 func isSpeaker(current statement, person grammar.Person) bool {
 	opening := strings.TrimSpace(current.text[:person.Start])
-	return opening == "" || strings.HasSuffix(current.clause.Subject, person.Name) || attributionPattern.MatchString(opening+" x") ||
+	_, isSubject := matchSubjectPerson(current.clause.Subject)
+	isOwner := definiteOpeningPattern.MatchString(opening) && strings.HasSuffix(opening, " de")
+	return opening == "" || strings.HasSuffix(current.clause.Subject, person.Name) && (isSubject || isOwner) || attributionPattern.MatchString(opening+" x") ||
 		strings.HasPrefix(opening, "Comme l")
 }
 
@@ -179,15 +181,19 @@ func isCredited(current statement, person grammar.Person) bool {
 	return viewOpeningPattern.MatchString(current.text[:person.Start]) || isSpeaker(current, person)
 }
 
-// extractNameGap leaves out of a sentence the one author whose view or work it reports.
+// agentOpeningPattern matches the words before the name of someone who acts without being the subject.
+var agentOpeningPattern = regexp.MustCompile(`\pL(?:ée?|ie?|ue?|ite?)s? par (?:l[ea'] ?\pL+ (?:\p{Ll}+ )?)?$`)
+
+// extractNameGap leaves out of a sentence the one person whose view, work or deed it reports.
 func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	const minClueCount = 6
 	people := grammar.FindPeople(current.text)
-	if len(people) != 1 || !people[0].IsAuthor() || grammar.Mentions(reader.title, people[0].Surname) || current.label != "" {
+	if len(people) != 1 || grammar.Mentions(reader.title, people[0].Surname) || current.label != "" || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
 	person := people[0]
-	if strings.HasSuffix(current.clause.Subject, person.Name) && grammar.IsPluralVerb(current.clause.Verb) {
+	isSubject := strings.HasSuffix(current.clause.Subject, person.Name)
+	if isSubject && grammar.IsPluralVerb(current.clause.Verb) || !isCredited(current, person) && !agentOpeningPattern.MatchString(current.text[:person.Start]) {
 		return Fact{}, false
 	}
 	current.antecedent = ""
@@ -195,9 +201,8 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	sentence := grammar.FormatSentence(strings.Replace(text, person.Name, Blank, 1))
 	found := Fact{
 		Kind: Actor, Person: person, Answer: person.Name, GapSentence: sentence, Priority: MediumPriority,
-		Question: CompletionVerb + " avec le nom de l'auteur : " + grammar.Quote(sentence),
+		Question: CompletionVerb + " avec le bon nom : " + grammar.Quote(sentence),
 	}
 	isMove := current.hasClause && debatePattern.MatchString(current.clause.GetPredicate()) && !strings.Contains(text, " : ")
-	return found, isCredited(current, person) && isFound && !isMove && grammar.HasFiniteVerb(current.text) && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
-		!strings.HasSuffix(current.source, ":")
+	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank)
 }

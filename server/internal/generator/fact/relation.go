@@ -197,7 +197,7 @@ func (reader *extractor) isPreciseSubject(current statement) bool {
 	isEvent := strings.HasPrefix(subject, "un") && reader.isHistory && !named.isNotion()
 	isNamed := named.isNotion() || named.phrase.IsProper || grammar.GetFirstToken(subject).IsCapitalized() ||
 		!reader.isHistory && (named.term.IsListed() && named.term.Kind != curriculum.People || current.isRestated) ||
-		named.isTechnical() && (current.isRestated || current.hasAnchor())
+		named.isTechnical() && (current.isRestated || current.hasAnchor() || strings.Contains(subject, " d") && !reader.isHistory)
 	return isNamed && !isEvent || stemCount >= minDescribedStemCount || stemCount > 1 && current.hasAnchor() && !isVagueSubject(subject) &&
 		!grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(subject)) && !isEvent
 }

@@ -313,6 +313,10 @@ func isVagueSubject(subject string) bool {
 	head := grammar.GetHeadNoun(subject)
 	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") ||
 		strings.HasPrefix(core, "deuxi")
+	// "L'homme" and "les hommes" are mankind.
+	if core == "homme" || core == "hommes" {
+		return false
+	}
 	return head == "" && subject != "on" && subject != "il" || ellipsisPattern.MatchString(subject) ||
 		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) ||
 			isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)

@@ -9,38 +9,6 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
-// proposeNotionFacts returns, for each notion of a sentence, the card and the gap that the sentence
-// allows. chooseNotionFacts keeps the best of them once the whole lesson is read.
-func (reader *extractor) proposeNotionFacts(current statement, parts []statement) []Fact {
-	if reader.language != "" || reader.isWorkedExample(current.text) || strings.HasSuffix(current.source, ":") {
-		return nil
-	}
-	var facts []Fact
-	explainedKeys := map[string]bool{}
-	for _, part := range append([]statement{current}, parts...) {
-		topic, isFound := reader.findTopic(part)
-		if key := getPhraseKey(topic.phrase.Core); isFound && !explainedKeys[key] {
-			explainedKeys[key] = true
-			facts = append(facts, reader.proposeTopicFacts(topic, part, current, parts)...)
-		}
-	}
-	for _, cited := range current.mentions {
-		if !explainedKeys[getPhraseKey(cited.phrase.Core)] {
-			gap, hasGap := reader.proposeGap(cited, current, parts)
-			if card, hasCard := reader.proposeExplanation(cited, current); hasCard {
-				facts, gap.Priority = append(facts, card), QuizOnlyPriority
-			}
-			if hasGap {
-				facts = append(facts, gap)
-			}
-		}
-	}
-	for index := range facts {
-		facts[index].Source, facts[index].isProposal = current.source, true
-	}
-	return facts
-}
-
 var (
 	// meansLeadPattern matches an opening that makes its noun the topic of the sentence: "Grâce au point de vue interne,".
 	meansLeadPattern = regexp.MustCompile(`^(?:Par|Grâce(?: à)?|Avec|Dans|Pendant|Selon(?: la théorie(?: de)?)?|(?:À l'intérieur|Au sein|Au cours|Lors)(?: de)?) $`)
@@ -117,11 +85,11 @@ func (reader *extractor) proposeTopicFacts(topic mention, part, sentence stateme
 	if !part.isSelfContained && len(clauses) > 0 {
 		part = clauses[0]
 	}
-	gap, hasGap := newNotionGap(part.text, topic)
-	if !hasGap || !part.isSelfContained || topic.end > topic.phrase.End || part.clause.IsNegative() && !part.isRestated {
+	gap, hasGap := newGap(part.text, topic)
+	if grammar.Mentions(reader.title, topic.phrase.Core) || !hasGap || !part.isSelfContained || topic.end > topic.phrase.End || part.clause.IsNegative() && !part.isRestated {
 		return []Fact{card}
 	}
-	gap.Priority, gap.IsExplained = QuizOnlyPriority, true
+	gap.Priority, gap.IsExplained = ReservePriority, true
 	return []Fact{card, gap}
 }
 
@@ -142,7 +110,7 @@ func (reader *extractor) proposeExplanation(cited mention, current statement) (F
 	isIdea := cited.isNotion() && cited.term.Kind == curriculum.Idea || isQuoted && cited.isTechnical()
 	isAttached := !cited.isNounComplement(current.text) || cited.phrase.Article == ""
 	if !isExplained || !isIdea || !isAttached || strings.ContainsAny(current.text[:cited.start], ":;") || reader.isQuantitative ||
-		isListItem(current.text[:cited.start], "") || presentativePattern.MatchString(explanation) || !grammar.IsSentence(explanation) ||
+		lastItemPattern.MatchString(current.text[:cited.start]) || presentativePattern.MatchString(explanation) || !grammar.IsSentence(explanation) ||
 		len(grammar.ListStems(explanation)) < minExplanationStemCount || current.clause.IsNegative() {
 		return Fact{}, false
 	}
@@ -150,65 +118,4 @@ func (reader *extractor) proposeExplanation(cited mention, current statement) (F
 		return newTopic(cited, current.text), current.isSentence()
 	}
 	return newTopic(cited, explanation), reader.isSelfContained(explanation) && len(explanation) <= maxTopicLength && !reader.isHistory
-}
-
-// chooseNotionFacts keeps one card for each notion that no definition covers, and the other gaps for the quiz.
-func (reader *extractor) chooseNotionFacts(facts []Fact) []Fact {
-	coveredKeys := map[string]bool{}
-	cardsBySource := map[string][]Fact{}
-	topicsByKey := map[string]*Fact{}
-	var proposalIndexes []int
-	for index, current := range facts {
-		switch {
-		case current.isProposal:
-			proposalIndexes = append(proposalIndexes, index)
-		case current.Priority >= LowPriority:
-			cardsBySource[current.Source] = append(cardsBySource[current.Source], current)
-			if current.Kind == Definition || current.Kind == Note {
-				coveredKeys[getPhraseKey(current.Term)] = true
-			}
-		}
-	}
-	slices.SortStableFunc(proposalIndexes, func(left, right int) int { return int(facts[right].Priority - facts[left].Priority) })
-	for _, index := range proposalIndexes {
-		proposal, key := &facts[index], getPhraseKey(facts[index].Term)
-		if proposal.Priority == QuizOnlyPriority {
-			continue
-		}
-		isRedundant := slices.ContainsFunc(cardsBySource[proposal.Source], func(card Fact) bool { return makesRedundant(card, *proposal) })
-		switch {
-		case isRedundant:
-			proposal.Priority = QuizOnlyPriority
-		case proposal.Kind == Topic && topicsByKey[key] != nil:
-			mergeTopic(topicsByKey[key], *proposal)
-			proposal.Priority = QuizOnlyPriority
-		case coveredKeys[key] && (proposal.Kind == Topic || !reader.isQuantitative):
-			proposal.Priority = QuizOnlyPriority
-		default:
-			cardsBySource[proposal.Source] = append(cardsBySource[proposal.Source], *proposal)
-			if proposal.Kind == Topic {
-				topicsByKey[key] = proposal
-			}
-		}
-		coveredKeys[key] = coveredKeys[key] || proposal.Priority > ReservePriority || isRedundant && proposal.Kind == Topic
-	}
-	return slices.DeleteFunc(facts, func(current Fact) bool { return current.Kind == Topic && current.Priority == QuizOnlyPriority })
-}
-
-// mergeTopic shows on card a second sentence about its notion, when both fit.
-func mergeTopic(card *Fact, second Fact) {
-	if sentence := grammar.FormatSentence(second.Answer); card.Detail == "" && len(card.Answer)+len(sentence) <= maxTopicLength &&
-		!grammar.Mentions(card.Answer, sentence) && !grammar.Mentions(sentence, card.Answer) {
-		card.Detail = sentence
-	}
-}
-
-// makesRedundant reports whether card, from the same sentence, already shows what proposal would.
-func makesRedundant(card, proposal Fact) bool {
-	shown := card.Question + " " + card.Answer + " " + card.Detail
-	if proposal.Kind == Topic {
-		return grammar.Mentions(shown, proposal.Answer) || card.Kind != Topic && card.Kind != Gap && grammar.Mentions(card.Question, proposal.Term) && card.Term != proposal.Term && card.Kind != Note &&
-			2*len(shown) > len(proposal.Answer)
-	}
-	return grammar.Mentions(shown, proposal.Answer) && (!proposal.IsExplained || card.Kind != Event && card.Kind != Figure)
 }

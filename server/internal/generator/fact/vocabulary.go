@@ -15,7 +15,8 @@ import (
 type vocabulary struct {
 	glossary curriculum.Glossary
 	// phrases holds the first occurrence of each noun phrase, by getPhraseKey.
-	phrases map[string]grammar.NounPhrase
+	phrases          map[string]grammar.NounPhrase
+	occurrenceCounts map[string]int
 	// headingKeys are the keys of the noun phrases in headings.
 	headingKeys map[string]bool
 	notions     []curriculum.Term
@@ -39,7 +40,8 @@ func getPhraseKey(phrase string) string {
 func indexVocabulary(sections []outline.Section, glossary curriculum.Glossary) *vocabulary {
 	index := &vocabulary{
 		glossary: glossary, phrases: map[string]grammar.NounPhrase{},
-		headingKeys: map[string]bool{}, surnames: map[string]bool{}, properNouns: grammar.WordSet{},
+		occurrenceCounts: map[string]int{}, headingKeys: map[string]bool{},
+		surnames: map[string]bool{}, properNouns: grammar.WordSet{},
 	}
 	for _, section := range sections {
 		for _, block := range section.Blocks {
@@ -85,7 +87,8 @@ func (index *vocabulary) addText(text string) {
 
 func (index *vocabulary) addPhrases(text string) {
 	for _, phrase := range grammar.FindNounPhrases(text) {
-		if key := getPhraseKey(phrase.Core); index.phrases[key].Core == "" {
+		key := getPhraseKey(phrase.Core)
+		if index.occurrenceCounts[key]++; index.occurrenceCounts[key] == 1 {
 			index.phrases[key] = phrase
 		}
 	}

@@ -23,8 +23,10 @@ var (
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
 	// genericPhrasePattern matches an anaphoric word that stands for anyone, or for a phrase that follows.
 	genericPhrasePattern = regexp.MustCompile(`^(?i:chacun (?:de nous|contre)|(?:celui|celle|ceux|celles) (?:qui|que|qu')|elle seule|lui seul|autre chose|suivant l)`)
+	// cleftPattern matches the "c'est" that only stresses a phrase: "c'est la connaissance qui libère".
+	cleftPattern         = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
 	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? \pL+ l|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
+	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
 		`l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
 		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|\bl[ea]s? mêmes? \pL+$|tout autant|(?:lui|elle|eux|elles) aussi|` +
 		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
@@ -93,7 +95,8 @@ func isNonReferring(text string, token, next Token) bool {
 	isGeneric := firstPersonWords[token.Lower] && strings.Contains(text[:token.End], "ce que je") ||
 		genericPhrasePattern.MatchString(text[token.Start:]) || strings.HasPrefix(text[token.Start:], "ce jour ")
 	isRankOrder := strings.HasPrefix(token.Lower, "suivant") && strings.HasSuffix(text[:token.Start], "vers ")
-	return token.isNominalized || isImpersonal || isGeneric || isRankOrder || token.Lower == "ce" && relativePronouns[next.Lower]
+	isCleft := (token.Lower == "c'" || token.Lower == "ce") && cleftPattern.MatchString(text[token.Start:])
+	return token.isNominalized || isCleft || isImpersonal || isGeneric || isRankOrder || token.Lower == "ce" && relativePronouns[next.Lower]
 }
 
 // appendReferent appends the word at index, unless it is an adjective.

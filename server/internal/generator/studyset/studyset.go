@@ -36,8 +36,9 @@ const (
 	// Low-priority facts only fill a deck up to one card per wordsPerCard words, or to lowCardTarget.
 	wordsPerCard  = 28
 	lowCardTarget = 18
-	// Reserve facts, then reversed definitions, only fill it up to minCardTarget.
-	minCardTarget = 10
+	// Reserve facts only fill it up to one card per wordsPerReserveCard words, or to minCardTarget, as reversed definitions then do.
+	wordsPerReserveCard = 70
+	minCardTarget       = 10
 )
 
 // sortByPriority returns the indexes of facts, most important first and otherwise in lesson order.
@@ -53,7 +54,7 @@ func sortByPriority(facts []fact.Fact) []int {
 // selectCardFacts returns the most important facts in lesson order, then the remaining vocabulary.
 func selectCardFacts(analysis fact.Analysis) []fact.Fact {
 	fillTargets := map[fact.Priority]int{
-		fact.LowPriority: max(lowCardTarget, analysis.WordCount/wordsPerCard), fact.ReservePriority: minCardTarget,
+		fact.LowPriority: max(lowCardTarget, analysis.WordCount/wordsPerCard), fact.ReservePriority: max(minCardTarget, analysis.WordCount/wordsPerReserveCard),
 	}
 	var mainIndexes, vocabularyIndexes []int
 	for _, index := range sortByPriority(analysis.Facts) {
