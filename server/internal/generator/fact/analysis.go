@@ -32,6 +32,10 @@ type extractor struct {
 	// isHistory reports a subject that tells of events.
 	isHistory bool
 	section   outline.Section
+	// isListingAspects reports a list of causes or effects, whose items comment on their labels and do not define them.
+	isListingAspects bool
+	// mentionCounts counts, by key, the mentions in the sentences read so far.
+	mentionCounts map[string]int
 	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
 	hypothesis string
 	// isPhilosophy reports a subject whose sentences often state an author's view.
@@ -49,6 +53,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
 		isPhilosophy:   match.Name == "Philosophie" || match.Name == "",
+		mentionCounts:  map[string]int{},
 		isHistory:      match.Name == "Histoire-Géographie" || match.Name == "HGGSP",
 		isHumanities:   slices.Contains(humanitiesSubjects, match.Name),
 	}

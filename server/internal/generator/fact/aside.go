@@ -133,6 +133,8 @@ func readAsideDate(current statement, start, end int) (Fact, bool) {
 
 var acronymPattern = regexp.MustCompile(`^\p{Lu}{2,6}$`)
 
+const acronymQuestionOpening = "Que signifie le sigle "
+
 // readAcronym finds in text the run of words whose initials spell acronym.
 func readAcronym(acronym, text string) (Fact, bool) {
 	var words []grammar.Token
@@ -144,9 +146,9 @@ func readAcronym(acronym, text string) (Fact, bool) {
 	}
 	letters := frenchtext.Fold(acronym)
 	index := strings.LastIndex(initials, letters)
-	if index < 0 || len(initials) != len(words) {
+	if index < 0 || letters == "" || len(initials) != len(words) {
 		return Fact{}, false
 	}
 	expansion := text[words[index].Start:words[index+len(letters)-1].End]
-	return Fact{Kind: Note, Term: acronym, Question: "Que signifie le sigle " + acronym + " ?", Answer: expansion}, true
+	return Fact{Kind: Note, Term: acronym, Question: acronymQuestionOpening + acronym + " ?", Answer: expansion}, true
 }

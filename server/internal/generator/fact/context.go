@@ -99,7 +99,7 @@ func (reader *extractor) chooseContext(current Fact) string {
 			return ""
 		}
 		// A topic card's answer repeats its question, and is too long to be given away.
-		if current.Kind == Topic || !grammar.SharesStem(current.Answer, topic) {
+		if current.Kind == Topic || !grammar.SharesStem(current.Answer, topic) && (current.Kind != Actor || !namesPerson(topic, current.Person)) {
 			return topic
 		}
 	}

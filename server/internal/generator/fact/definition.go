@@ -47,6 +47,8 @@ func (reader *extractor) newDefinition(term, meaning string) Fact {
 		}
 	case strings.HasPrefix(found.Term, "la différence entre "):
 		found.Kind, found.Question = Note, "Quelle est "+found.Term+" ?"
+	case !hasArticle && siteNouns[grammar.GetHeadNoun(meaning)] && reader.vocabulary.properNouns[grammar.GetFirstToken(term).Text]:
+		found.Kind, found.Question = Note, grammar.PrependWord("Qu'est-ce que", term)+" ?"
 	case !hasArticle && deityPattern.MatchString(meaning) && grammar.GetFirstToken(term).IsCapitalized():
 		found.Question = "Qui est " + term + " ?"
 	case !hasArticle:
@@ -177,7 +179,7 @@ func (reader *extractor) cutDirectDefinition(current statement) (term, meaning s
 
 var (
 	domainPattern      = regexp.MustCompile(`^(?:en \pL+|, [^,]+,|traditionnellement|généralement|avant tout) `)
-	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\S+ \S+ (?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?) |\btrès `)
+	superlativePattern = regexp.MustCompile(`^\S+ (?:\S+ ){0,3}(?:le|la|les) (?:plus|moins) |^(?:l'une?|une?) des |\S+ \S+ (?:majeure?s?|essentiel(?:le)?s?|importante?s?|complexes?|centrale?|ancien(?:ne)?s?|récente?s?|universel(?:le)?s?|courante?s?|fréquente?s?) |\btrès `)
 )
 
 // isDefiningAttribute tells "Un séisme est une secousse du sol" from "La ville est un enjeu majeur".
@@ -251,5 +253,12 @@ func (current Fact) IsMeaningSentence() bool {
 
 // RevealsTerm reports whether the meaning of a Definition repeats the word that sets its term apart, the last one.
 func (current Fact) RevealsTerm() bool {
-	return grammar.Mentions(current.Answer, current.Term[strings.LastIndexAny(current.Term, " '")+1:])
+	return grammar.Mentions(current.Answer, current.Term[strings.LastIndexAny(current.Term, " '")+1:]) || current.isMeaningExpansion()
+}
+
+// isMeaningExpansion reports a meaning that spells out its acronym.
+func (current Fact) isMeaningExpansion() bool {
+	_, core := grammar.SplitArticle(current.Term)
+	_, isSpeltOut := readAcronym(core, current.Answer)
+	return acronymPattern.MatchString(core) && isSpeltOut
 }

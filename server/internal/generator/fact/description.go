@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
 )
@@ -43,7 +44,7 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 		return Fact{}, false
 	case isClassroomLabel(term) && !isGlossary, isNestedAdjective(term) && !isAnnounced:
 		return Fact{}, false
-	case isAnnounced && !isSentence, !isSentence && reader.isDefinable(term) && (meaning != content || reader.defines(meaning, term)):
+	case isAnnounced && !isSentence, !isSentence && reader.isDefinable(term) && (meaning != content || !reader.isListingAspects && reader.defines(meaning, term)):
 		return reader.newDefinition(term, meaning), true
 	case isSentence && grammar.Mentions(content, term), reader.isWorkedExample(content):
 		return Fact{}, false
@@ -58,7 +59,11 @@ func (reader *extractor) isDefinable(label string) bool {
 	if _, isListed := reader.glossary.FindTerm(label); isListed || named.term.IsKey() && named.end == len(label) || reader.isQuantitative {
 		return true
 	}
-	_, core := grammar.SplitArticle(label)
+	article, core := grammar.SplitArticle(label)
+	// A glossary leaves out the article, which a label that a list only comments on has.
+	if strings.HasPrefix(article, "l") && grammar.CountWords(core) > 1 && core == strings.ToLower(core) && !named.isInHeading {
+		return false
+	}
 	_, isPlace := grammar.FindPlaceAgreement(core)
 	head := grammar.GetHeadNoun(label)
 	isAspect := grammar.VagueNouns.HasNoun(head) || grammar.EvaluationNouns.HasNoun(head) || attributeLabels.HasNoun(head)
@@ -73,12 +78,14 @@ func (reader *extractor) defines(meaning, term string) bool {
 	const minOpeningWordCount = 4
 	first, head, termHead := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning), grammar.GetHeadNoun(term)
 	isVerb := grammar.IsInfinitive(grammar.GetFirstToken(term))
+	listed, _ := reader.glossary.FindTerm(term)
 	switch {
 	case strings.HasPrefix(meaning, "ce qu"):
 		return true
 	case grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower):
 		return isVerb || abstractNounPattern.MatchString(termHead)
-	case isVerb && !grammar.IsFrequentNoun(termHead) && !grammar.CategoryNouns.HasNoun(head), first.IsPreposition(), first.IsNumber(),
+	case isNamePhrase(meaning), inhabitantNouns.HasNoun(head) && listed.Kind == curriculum.Place,
+		isVerb && !grammar.IsFrequentNoun(termHead) && !grammar.CategoryNouns.HasNoun(head), first.IsPreposition(), first.IsNumber(),
 		listPattern.MatchString(grammar.RemoveAsides(meaning)), grammar.CountWords(meaning) < 2:
 		return false
 	}
@@ -88,6 +95,16 @@ func (reader *extractor) defines(meaning, term string) bool {
 	isDescribedNoun := grammar.IsNoun(head) && first.Lower == head && grammar.CountWords(opening) >= minOpeningWordCount &&
 		grammar.IsNounPhrase(cutAtRelativeClause(opening)) && !strings.HasPrefix(opening, first.Text+" et ")
 	return reader.isQuantitative && isCategory || agreesInNumber && (isCategory || isDescribedNoun)
+}
+
+// inhabitantNouns say who lives in a place, and not what it is.
+var inhabitantNouns = grammar.NewWordSet("population catégorie classe habitant")
+
+// isNamePhrase reports a phrase that names one instance: "les Jeux Pythiques".
+func isNamePhrase(phrase string) bool {
+	article, core := grammar.SplitArticle(phrase)
+	first := grammar.GetFirstToken(core)
+	return strings.HasPrefix(article, "l") && first.IsCapitalized() && first.Text != "État"
 }
 
 var adjectivePattern = regexp.MustCompile(`^\p{Ll}+(?:ique|aire|ant|al|ale|el|elle|if|eux|é|ixe)$`)

@@ -1,6 +1,7 @@
 package fact
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -68,6 +69,9 @@ func (*extractor) extractInlineEnumeration(current statement) (Fact, bool) {
 	return found, isFound && len(items) >= minItemCount && !isClause
 }
 
+// aspectListPattern matches the introduction of a list of causes, effects or problems.
+var aspectListPattern = regexp.MustCompile(`(?i)\b(?:causes|facteurs|raisons|conséquences|effets|impacts?|avantages|inconvénients|limites|problèmes|défis|enjeux|atouts|s'explique\pL*|entraîne\pL*)\b`)
+
 // extractList reads the list at blockIndex as a whole, then each of its items.
 func (reader *extractor) extractList(blockIndex int) []Fact {
 	block := reader.section.Blocks[blockIndex]
@@ -77,6 +81,8 @@ func (reader *extractor) extractList(blockIndex int) []Fact {
 			introduction = sentences[len(sentences)-1]
 		}
 	}
+	reader.isListingAspects = aspectListPattern.MatchString(cmp.Or(introduction, reader.section.Heading))
+	defer func() { reader.isListingAspects = false }()
 	var itemFacts []Fact
 	for _, item := range block.Items {
 		// A numbered list holds steps, or the answers to questions that the text leaves out.

@@ -73,13 +73,17 @@ func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
 		current.clause.IsNegative() || date.Start == 0 && strings.HasSuffix(current.clause.Verb, "ait") && !reader.isListedOrProper(current.clause.Subject) ||
 		rangeOpeningPattern.MatchString(text[:date.Start]) || nextYearPattern.MatchString(text[date.End:]) ||
-		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.HasFiniteVerb(text) ||
+		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.IsSentence(text) ||
 		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
 		date.Start == 0 && current.hasClause && (!isSpecificAction(current.clause) ||
 			date.Precision == grammar.CenturyPrecision && strings.HasPrefix(current.clause.Subject, "un")) {
 		return Fact{}, false
 	}
 	found := newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date)
+	// Outside history, a date that is not that of the main verb is a detail.
+	if !reader.isHistory && date.Start > 0 && !reader.isAboutNotion(current) {
+		found.Priority = ReservePriority
+	}
 	// A state that holds at one date holds at its neighbours too.
 	isState := date.End <= len(current.clause.Lead) && statePattern.MatchString(current.clause.GetPredicate())
 	return found, !isState || date.Preposition == "depuis" || strings.HasPrefix(date.Preposition, "à partir")
@@ -112,12 +116,8 @@ func (reader *extractor) findFirstDate(current statement) (text string, date gra
 	if len(dates) == 0 {
 		return "", grammar.Date{}, false
 	}
-	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && reader.isSelfContainedPart(current, text) &&
-		!unnamedSubjectPattern.MatchString(current.clause.Subject)
+	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && reader.isSelfContainedPart(current, text)
 }
-
-// unnamedSubjectPattern matches a subject that an earlier sentence named.
-var unnamedSubjectPattern = regexp.MustCompile(`^l(?:[ea] |')(?:entreprise|firme|usine|ville|région|groupe|parti|organisation)$`)
 
 var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
 

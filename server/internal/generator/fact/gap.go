@@ -43,13 +43,15 @@ var (
 func (reader *extractor) canBeBlanked(blanked mention, text string) bool {
 	before := text[:blanked.start]
 	isListItem := lastItemPattern.MatchString(before) || laterItemsPattern.MatchString(blanked.getRemainder(text))
-	return !blanked.isPerson && !blanked.isBareName && blanked.end == blanked.phrase.End && !grammar.Mentions(reader.title, blanked.phrase.Core) &&
+	// "Effet de serre" is only a part of "gaz à effet de serre".
+	isInsideTerm := blanked.phrase.Article == "" && strings.HasSuffix(before, " à ")
+	return !blanked.isPerson && !blanked.isBareName && !isInsideTerm && blanked.end == blanked.phrase.End && !grammar.Mentions(reader.title, blanked.phrase.Core) &&
 		!isInsideAside(before) && !isInsideQuotation(text[:blanked.phrase.Start]) && (!isListItem || reader.isQuantitative)
 }
 
 var (
 	// introductionEndPattern matches the words that give any phrase as a name.
-	introductionEndPattern = regexp.MustCompile(`(?:appel(?:ée?s?|le|lent|ons)|qu'on nomme|le nom de)(?: aussi)? (?:« |")?$`)
+	introductionEndPattern = regexp.MustCompile(`(?:appel(?:ée?s?|le|lent|ons)|qu'on nomme|le (?:nom|titre) de)(?: aussi)? (?:« |")?$`)
 	// presentationEndPattern matches the words that present a term as the name of what precedes.
 	presentationEndPattern = regexp.MustCompile(`(?:nomm\pL+|formen?t?|utilise|obtient|relèven?t?(?: de)?|(?:parler?|qualifie\pL*)(?: alors)? d[e']|il s'agit d[e']|` +
 		`(?:[:,] |^)(?:[Cc]'est|[Cc]e sont|[Cc]'était)(?: le début(?: de)?| la naissance(?: de)?)?|[«"]) ?$`)

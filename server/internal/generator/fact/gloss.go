@@ -18,6 +18,8 @@ var (
 	descriptionPattern = regexp.MustCompile(` (?:qui|que|dont|où|lequel|laquelle|lesquel(?:le)?s|de|du|des|à|pour|par|sur|aux?|dans|entre) | (?:qu|d)'`)
 	// nextItemPattern matches a later item of a list, which a comma also precedes.
 	nextItemPattern = regexp.MustCompile(`(?:,| et| ou) (?:(?:de |à )?(?:l[ea]s? |l')|(?:d')?une? |des |du |aux? )`)
+	storyPattern    = regexp.MustCompile(`(?:, (?:qui |que |qu'|dont )| ou comme ).*`)
+	siteNouns       = grammar.NewWordSet("ville village port station île église temple palais château quartier région sanctuaire")
 	collectiveNouns = grammar.NewWordSet("ensemble groupe totalité somme série")
 	// nonDefiningPattern matches an apposition that rates its noun, or that is about the whole clause.
 	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |ce qu|ce dont)`)
@@ -41,6 +43,9 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	isMarked := strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
 	// After "limiter l'immigration :" come the means, and not a meaning.
 	isIntroduced := strings.HasPrefix(meaning, "ce qu") && current.isNotion() || indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
+	if marker == " : " && !grammar.HasFiniteVerb(text[:current.start]) {
+		return Fact{}, false // A label: extractEntry has read it.
+	}
 	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
 		return Fact{}, false
 	}
@@ -50,8 +55,8 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	}
 	meaning = replaceDemonstrative(meaning)
 	// What follows a name's description is the story that the name is in.
-	if current.isBareName {
-		meaning, _, _ = strings.Cut(meaning, ", qui ")
+	if current.isBareName || current.isPerson {
+		meaning = storyPattern.ReplaceAllString(meaning, "")
 	}
 	return reader.newDefinition(current.name, meaning), reader.describes(meaning, current) && reader.isMeaningComplete(meaning) &&
 		(!current.isNounComplement(text) || current.isBareName && !grammar.PersonNouns[getGovernor(text, current)] || current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) &&
@@ -78,15 +83,15 @@ func canOpenApposition(text string, current mention, meaning string) bool {
 	if isSubject := strings.TrimSpace(segment) == "" && !grammar.HasFiniteVerb(before); isSubject {
 		return strings.HasPrefix(current.getRemainder(text), ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
 	}
-	if first.IsContentWord() && (current.phrase.Article == "" || agreesAsParticiple(first, current.phrase.Agreement)) {
+	if first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)) {
 		return false
 	}
 	if demonstratives[first.Lower] || first.IsContentWord() {
 		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
 	}
 	isListed := nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest) || strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
-	// A bare noun after the same article is the next item: "un travail, un mouvement".
-	isListed = isListed || first.Lower == current.phrase.Article && !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
+	// The items of a list have articles of one kind, and a bare noun after the same article is the next item.
+	isListed = isListed && indefiniteArticles[first.Lower] == indefiniteArticles[current.phrase.Article] || first.Lower == current.phrase.Article && !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
 	isSameArticle := strings.HasPrefix(first.Lower, "l") && strings.HasPrefix(current.phrase.Article, "l")
 	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
 	return grammar.HasFiniteVerb(segment) && !isListed && !isInLead &&
@@ -98,13 +103,13 @@ func (reader *extractor) describes(meaning string, current mention) bool {
 	const minDescriptionWordCount, minUnlistedWordCount = 3, 5
 	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
 	isNominal := (first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) || first.IsContentWord()) &&
-		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.HasMainVerb(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson)
+		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.HasMainVerb(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
 	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || nonDefiningPattern.MatchString(meaning) ||
 		grammar.EvaluationNouns.HasNoun(head) || superlativePattern.MatchString(meaning+" ") {
 		return false
 	}
 	if current.isPerson || current.isBareName {
-		return grammar.PersonNouns[head]
+		return grammar.PersonNouns[head] || current.isBareName && first.IsDeterminer() && siteNouns[head] && descriptionPattern.MatchString(meaning)
 	}
 	if current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(current.phrase.Core)) || len(grammar.FindPeople(current.phrase.Core)) > 0 && !current.isNotion()) {
 		return false

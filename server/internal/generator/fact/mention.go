@@ -27,13 +27,13 @@ type mention struct {
 }
 
 // bareNamePattern captures the plural mark of "appelés", then the name without an article that follows it.
-var bareNamePattern = regexp.MustCompile(`appelée?(s?)(?: aussi)? (?:« |")?(\p{Ll}[\p{Ll}-]{3,}(?: \p{Ll}{4,})?)(?:$|[,"]| [»:;(])`)
+var bareNamePattern = regexp.MustCompile(`(?:appelée?(s?)(?: aussi)?|le (?:nom|titre) de) (?:« |")?(\p{Ll}[\p{Ll}-]{3,}(?: \p{Ll}{4,})?)(?:$|[,"]| [»:;(])`)
 
 // quotedNounPattern captures an article, then the common noun that quotation marks present as a term: une « muséification ».
 var quotedNounPattern = regexp.MustCompile(`\b(une?|des|l[ea]s?|l') ?« (\p{Ll}[\p{Ll}' -]{3,30}) »`)
 
 // apposedNamePattern captures the capitalised words before an apposition.
-var apposedNamePattern = regexp.MustCompile(`(?:^|[ '])(\p{Lu}[\pL-]+(?: \p{Lu}[\pL-]+)?), (?:l[ea] |l'|une? )`)
+var apposedNamePattern = regexp.MustCompile(`(?:^|[ '])(\p{Lu}[\pL-]+(?: \p{Lu}[\pL-]+)?), \p{Ll}`)
 
 // listMentions returns the listed terms, the other noun phrases and the people of text, in order.
 func (reader *extractor) listMentions(text string) []mention {
@@ -191,7 +191,8 @@ func (current mention) isTechnical() bool {
 	const minRareNounLength = 5
 	core := current.phrase.Core
 	isRareNoun := grammar.CountWords(core) == 1 && len(core) >= minRareNounLength && !grammar.IsFrequentNoun(core) && !grammar.IsAdjective(core) && !grammar.VagueNouns.HasNoun(core) &&
-		!commonDerivationPattern.MatchString(core) && !grammar.IsParticiple(grammar.GetFirstToken(core))
+		!commonDerivationPattern.MatchString(core) && !grammar.IsParticiple(grammar.GetFirstToken(core)) &&
+		!grammar.IsVerbForm(grammar.GetFirstToken(grammar.ToSingular(core)))
 	if current.term.IsListed() {
 		return current.term.IsOffSubject && !current.term.IsEveryday && !current.phrase.IsProper
 	}

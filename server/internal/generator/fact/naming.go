@@ -35,7 +35,7 @@ var (
 	// nameFirstPatterns capture a name, then its meaning.
 	nameFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? (` + meaningOpeningExpression + `.+)$`),
-		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n parle d[e'] ?(.+?),? ((?:lorsqu|quand |si |s'il|pour (?:désigner|souligner|dire) ).+)$`),
+		regexp.MustCompile(`^(?:[^,]+, )?(?:(?:[Oo]n parle|[Ll]es \pL+ parlent|[Oo]n est en situation) d[e']|[Ii]l y a) ?(.+?),? ((?:lorsqu|quand |si |s'il|chaque fois qu|dès qu|pour (?:désigner|souligner|dire) ).+)$`),
 		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
 		regexp.MustCompile(`^Par ([^,]+), (?:il faut entendre|on entend|on désigne) (.+)$`),
 	}
@@ -46,7 +46,9 @@ var (
 
 const (
 	meaningOpeningExpression = `(?:l[ea]s? |l'|une? |toute?s? |tous |ce |cet |cette |ces )`
-	explicitPatternCount     = 2
+	// maxBareNameWordCount bounds the name in "Il y a aliénation lorsque…".
+	maxBareNameWordCount = 4
+	explicitPatternCount = 2
 )
 
 // extractNamedDefinition reads a sentence that gives a name: "On appelle X…", "… : c'est X".
@@ -59,11 +61,11 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 		found, isFound := reader.newDescribedName(name, current.previous)
 		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
 		found = withNamingSentence(found, grammar.FormatSentence(current.previous)+" "+current.text)
-		return found, isName && isFound && !grammar.Mentions(current.previous, name)
+		return found, isName && isFound && !grammar.Mentions(current.previous, name) && !strings.HasSuffix(current.source, ":")
 	}
 	for index, pattern := range meaningFirstPatterns {
 		match := pattern.FindStringSubmatch(current.text)
-		if match == nil || isRestatement(current.text, match[1]) {
+		if match == nil || isRestatement(current.text, match[1]) || strings.HasSuffix(match[1], " qui") {
 			continue
 		}
 		isClassification := index == len(meaningFirstPatterns)-1 && isTechnicalCompound(strings.TrimPrefix(strings.TrimPrefix(match[2], "une "), "un "))
@@ -90,7 +92,8 @@ func withNamingSentence(found Fact, sentence string) Fact {
 
 func (reader *extractor) readNameThenMeaning(current statement) (Fact, bool) {
 	for _, pattern := range nameFirstPatterns {
-		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) {
+		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) &&
+			(!strings.Contains(current.text, "l y a ") || !grammar.GetFirstToken(match[1]).IsDeterminer() && grammar.CountWords(match[1]) <= maxBareNameWordCount) {
 			found, isFound := reader.newDescribedName(match[1], purposeReplacer.Replace(match[2]))
 			return withAuthor(found, current), isFound
 		}
@@ -184,5 +187,5 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 
 var (
 	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:même |aussi )?(?:que |qu')(.+)$`)
-	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il)`)
+	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il|chaque fois qu|dès qu)`)
 )

@@ -121,7 +121,7 @@ var recordPattern = regexp.MustCompile(`^(?:\S+ )?l(?:e|a|es) (?:premi|deuxi|(?:
 
 // extractIdentity reads a sentence that says what a name is: "Airbus est un constructeur européen".
 func (*extractor) extractIdentity(current statement) (Fact, bool) {
-	const minAttributeStemCount = 4
+	const minAttributeStemCount = 3
 	clause := current.clause
 	attribute := cutAtClause(cutSecondClause(clause))
 	isIdentifying := recordPattern.MatchString(attribute) || indefiniteOpeningPattern.MatchString(attribute) &&

@@ -46,7 +46,7 @@ func (reader *extractor) selectGapSentence(current statement) (string, bool) {
 	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {
 		text = formatMainClause(current.clause)
 	}
-	return text, current.isSentence() && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minWordCount &&
+	return text, current.isSentence() && grammar.IsSentence(text) && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minWordCount &&
 		reader.isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
 
@@ -77,7 +77,7 @@ func (reader *extractor) isSelfContained(text string) bool {
 // isSelfContainedPart reports whether the opening part of a statement stands alone.
 func (reader *extractor) isSelfContainedPart(current statement, part string) bool {
 	return current.isSelfContained || reader.isSelfContained(part) && grammar.IsBalanced(part) &&
-		current.hasClause && !isVagueSubject(current.clause.Subject)
+		current.hasClause && reader.hasPreciseArguments(current.clause)
 }
 
 // withSentence shows the whole sentence under the answer when the card leaves part of it out.

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"buvard/server/internal/frenchtext"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -20,7 +21,7 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 }
 
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
-var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|renverse|va plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|renverse|(?:va|ira) plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
 
 func isDebateMove(clause grammar.Clause) bool {
 	clause.Complement = clause.CutComplement()
@@ -36,7 +37,7 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
 	if !current.hasClause || !isPerson || grammar.IsPluralVerb(clause.Verb) || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
-		grammar.Mentions(reader.title, person.Surname) || isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
+		namesPerson(reader.title, person) || isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
@@ -109,7 +110,7 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	found.Kind, found.Answer = Actor, person.Name
 	found.Question = AskForAuthor(claim)
-	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim+" "+reader.title, person.Surname) && !grammar.IsParticiple(grammar.GetFirstToken(claim))
+	return found, grammar.HasFiniteVerb(claim) && !grammar.Mentions(claim, person.Surname) && !namesPerson(reader.title, person) && !grammar.IsParticiple(grammar.GetFirstToken(claim))
 }
 
 var (
@@ -188,7 +189,7 @@ var agentOpeningPattern = regexp.MustCompile(`\pL(?:ée?|ie?|ue?|ite?)s? par (?:
 func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	const minClueCount = 6
 	people := grammar.FindPeople(current.text)
-	if len(people) != 1 || grammar.Mentions(reader.title, people[0].Surname) || current.label != "" || strings.HasSuffix(current.source, ":") {
+	if len(people) != 1 || namesPerson(reader.title, people[0]) || current.label != "" || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
 	person := people[0]
@@ -196,7 +197,9 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	if isSubject && grammar.IsPluralVerb(current.clause.Verb) || !isCredited(current, person) && !agentOpeningPattern.MatchString(current.text[:person.Start]) {
 		return Fact{}, false
 	}
-	current.antecedent = ""
+	if !strings.Contains(current.source, person.Name) {
+		current.antecedent = ""
+	}
 	text, isFound := reader.selectPassage(current, nil, person.Name, maxGapSentenceLength)
 	sentence := grammar.FormatSentence(strings.Replace(text, person.Name, Blank, 1))
 	found := Fact{
@@ -204,5 +207,13 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 		Question: CompletionVerb + " avec le bon nom : " + grammar.Quote(sentence),
 	}
 	isMove := current.hasClause && debatePattern.MatchString(current.clause.GetPredicate()) && !strings.Contains(text, " : ")
-	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank)
+	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
+		!grammar.Mentions(sentence, person.Surname)
+}
+
+// namesPerson reports whether text names person, even in an adjective: "L'inconscient freudien".
+func namesPerson(text string, person grammar.Person) bool {
+	const rootLength = 5
+	surname := frenchtext.Fold(person.Surname)
+	return grammar.Mentions(text, surname) || len(surname) >= rootLength-1 && strings.Contains(frenchtext.Fold(text), surname[:min(len(surname), rootLength)])
 }

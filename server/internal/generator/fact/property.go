@@ -54,7 +54,7 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 	}
 	found, isFound := readCondition(current)
 	subject, _ := reader.glossary.FindTerm(current.clause.Subject)
-	return found, isFound && (isRule || subject.Kind == curriculum.Idea && current.clause.Lead == "" && current.clause.Complement != found.Answer)
+	return found, isFound && (isRule || subject.Kind == curriculum.Idea && current.clause.Lead == "" && current.clause.HasCopula())
 }
 
 // newCompletion asks for the end of a sentence.
@@ -105,6 +105,9 @@ func cutImplication(text string) (condition, consequence string, isFound bool) {
 	return "", "", false
 }
 
+// otherCasePattern matches the second half of "négative quand elle nuit, et positive quand elle profite".
+var otherCasePattern = regexp.MustCompile(`,? (?:et|ou|mais) \p{Ll}+ (?:lorsqu|quand |si |s'il).*`)
+
 // readCondition asks for the condition in "Un produit est nul si l'un de ses facteurs est nul".
 func readCondition(current statement) (Fact, bool) {
 	clause := current.clause
@@ -114,7 +117,7 @@ func readCondition(current statement) (Fact, bool) {
 		strings.HasPrefix(complement[match[2]:], "si bien") {
 		return Fact{}, false
 	}
-	condition := complement[match[2]:]
+	condition := otherCasePattern.ReplaceAllString(complement[match[2]:], "")
 	clause.Complement = strings.TrimSpace(complement[:match[0]])
 	interrogative := "À quelle condition"
 	if strings.HasPrefix(condition, "lorsqu") || strings.HasPrefix(condition, "quand") {

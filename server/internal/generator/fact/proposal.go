@@ -33,6 +33,9 @@ func (reader *extractor) proposeNotionFacts(current statement, parts []statement
 			}
 		}
 	}
+	for _, cited := range current.mentions {
+		reader.mentionCounts[getPhraseKey(cited.phrase.Core)]++
+	}
 	for index := range facts {
 		facts[index].Source, facts[index].isProposal = current.source, true
 	}
@@ -82,7 +85,7 @@ func (chooser proposalChooser) addCard(card *Fact) {
 		chooser.coveredKeys[key] = true
 		chooser.gapCounts[key]++
 	case Definition, Note:
-		chooser.coveredKeys[key] = true
+		chooser.coveredKeys[key] = chooser.coveredKeys[key] || !strings.HasPrefix(card.Question, acronymQuestionOpening)
 	}
 }
 
@@ -120,7 +123,7 @@ func makesRedundant(card, proposal Fact) bool {
 	shown := card.Question + " " + card.Answer + " " + card.Detail
 	switch {
 	case proposal.Kind == Topic:
-		return grammar.Mentions(shown, proposal.Answer) || (card.Kind == Relation || card.Kind == Cause) && grammar.Mentions(card.Question, proposal.Term)
+		return grammar.Mentions(shown, proposal.Answer) || (card.Kind == Relation || card.Kind == Cause || card.Kind == Event && card.Term != proposal.Term) && grammar.Mentions(card.Question, proposal.Term)
 	case proposal.Priority > LowPriority:
 		return grammar.Mentions(shown, proposal.Answer) && card.Kind != Event && card.Kind != Figure
 	}

@@ -32,7 +32,7 @@ var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieu
 func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount, minEffectStemCount = 4, 2
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || isVagueSubject(clause.Subject) ||
+	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || !reader.hasPreciseArguments(clause) ||
 		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() {
 		return Fact{}, false
 	}
@@ -50,7 +50,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
 			!reader.isQuantitative && len(grammar.ListStems(clause.FormatStatement())) < minEffectStemCount || strings.HasPrefix(clause.Subject, "tou") ||
-			definiteOpeningPattern.MatchString(grammar.Capitalize(clause.Complement)) && isVagueSubject(clause.Complement) ||
+			!reader.hasPreciseArguments(clause) || vagueComplementPattern.MatchString(clause.Complement) ||
 			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || strings.Contains(clause.Complement, ",") || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
 				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
@@ -134,7 +134,7 @@ var relationVerbs = []struct {
 	{regexp.MustCompile(`^(consiste(?:nt)?) ((?:à|en) .+)$`), "En quoi"},
 	{regexp.MustCompile(`^(lutte(?:nt)?|protège(?:nt)?) (contre .+)$`), "Contre quoi"},
 	{regexp.MustCompile(`^(se situe(?:nt)?|se trouve(?:nt)?|se concentre(?:nt)?|se localise(?:nt)?|(?:est|sont) (?:situé|localisé)e?s?) ((?:dans|sur|en|à|aux?|le long|près|autour|entre) .+)$`), "Où"},
-	{regexp.MustCompile(`^(se calcule(?:nt)?|s'obtien(?:t|nent)|se forme(?:nt)?) (en \pL+ant .+)$`), "Comment"},
+	{regexp.MustCompile(`^(se calcule(?:nt)?|se mesure(?:nt)?|s'obtien(?:t|nent)|se forme(?:nt)?) (en \pL+ant .+)$`), "Comment"},
 	{regexp.MustCompile(`^(a lieu|ont lieu|se produi(?:t|sent)|apparaî?i?t|survient) ((?:quand |lorsqu).+)$`), "Quand"},
 }
 
@@ -147,7 +147,7 @@ var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|
 // elidedVerbPattern matches a second subject that shares the verb: "X consiste à vouloir le bien, Y à choisir".
 var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) |, l(?:[ea]s? |')\pL+ l(?:[ea]s? |')`)
 
-var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet) (?:de |d')?(.+)$`)
+var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet|capitale|devise) (?:de |d')?(.+)$`)
 
 // extractRelation asks for the complement of a verb such as "permet" or "repose sur".
 func (reader *extractor) extractRelation(current statement) (Fact, bool) {
@@ -159,7 +159,7 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Relation, Priority: MediumPriority}
-	if _, list, hasColon := grammar.CutAtColon(clause.Complement); !hasColon || grammar.HasFiniteVerb(list) {
+	if _, list, hasColon := grammar.CutAtColon(clause.Complement); !hasColon || grammar.IsSentence(list) {
 		clause.Complement = clause.CutComplement()
 	}
 	clause.Complement = strings.TrimPrefix(clause.Complement, focusAdverbPattern.FindString(clause.Complement))

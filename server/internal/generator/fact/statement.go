@@ -136,7 +136,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 var (
 	hypothesisPattern = regexp.MustCompile(`^Soi(?:t|ent) .{10,120}$`)
 	// followUpPattern matches a sentence about the one before. A personal pronoun may refer further back.
-	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est) (?:[^n]|n[^'e]).*\.$`)
+	followUpPattern     = regexp.MustCompile(`^(?:Ces?|Cet|Cette|C'est) (?:[^nq]|n[^'e]).*\.$`)
 	continuationPattern = regexp.MustCompile(`^(?:Ils?|Elles?|C'est) [^?]*[^?:]$`)
 )
 
@@ -289,7 +289,7 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	}
 	current.mentions = reader.listMentions(current.text)
 	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
-		(!current.hasClause || current.clause.HasPronounSubject() || !isVagueSubject(current.clause.Subject))
+		(!current.hasClause || reader.hasPreciseArguments(current.clause))
 	return current
 }
 
@@ -302,22 +302,4 @@ var circumstancePattern = regexp.MustCompile(`^(?:Face (?:à|aux?)|Après|Malgr�
 // removeBackReferringLead removes an opening such as "Face à cette crise,".
 func removeBackReferringLead(text string) string {
 	return grammar.Capitalize(circumstancePattern.ReplaceAllString(text, ""))
-}
-
-// ellipsisPattern matches a subject whose noun is in an earlier sentence: "l'une des plus connues".
-var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:e|a|es) (?:plus|moins) \pL+(?:ant|u)e?s?$`)
-
-// isVagueSubject reports a subject such as "le problème", which only its context identifies.
-func isVagueSubject(subject string) bool {
-	article, core := grammar.SplitArticle(subject)
-	head := grammar.GetHeadNoun(subject)
-	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") ||
-		strings.HasPrefix(core, "deuxi")
-	// "L'homme" and "les hommes" are mankind.
-	if core == "homme" || core == "hommes" {
-		return false
-	}
-	return head == "" && subject != "on" && subject != "il" || ellipsisPattern.MatchString(subject) ||
-		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) ||
-			isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
 }

@@ -84,6 +84,9 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 		found := Fact{Kind: Note, Term: term, Question: reader.askForNote(term), Answer: formatCells(header[1:], row[1:]), Priority: HighPriority}
 		if header[0] == "" || isHeaderIn(criterionHeaders, header[0]) {
 			found.Question = grammar.Capitalize(row[0]) + " : compare " + grammar.JoinList(quoteAll(header[1:])) + "."
+			if isAdjectival(row[0]) && isAdjectival(header[1]) {
+				return Fact{}, false // The cells of a table of two criteria have no label of their own.
+			}
 		}
 		return found, isTerm(term) && !digitPattern.MatchString(term) && !isNestedLabel(term) && !judgementPattern.MatchString(term) &&
 			!strings.Contains(found.Answer, " ?") && !slices.Contains(row, "-") && !shareCellPattern.MatchString(row[1])
@@ -102,6 +105,8 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 	}
 	return found, isFound
 }
+
+func isAdjectival(label string) bool { return grammar.IsAdjective(grammar.GetHeadNoun(label)) }
 
 // askForCell asks for the second cell of the row whose first cell is key, in the words of the header.
 func (reader *extractor) askForCell(header []string, key string) string {

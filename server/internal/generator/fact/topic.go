@@ -12,6 +12,7 @@ import (
 var (
 	// meansLeadPattern matches an opening that makes its noun the topic of the sentence: "Grâce au point de vue interne,".
 	meansLeadPattern = regexp.MustCompile(`^(?:Par|Grâce(?: à)?|Avec|Dans|Pendant|Selon(?: la théorie(?: de)?)?|(?:À l'intérieur|Au sein|Au cours|Lors)(?: de)?) $`)
+	futurePattern    = regexp.MustCompile(`r(?:a|ont)$`)
 	// approachNouns name one of several ways to think or to act.
 	approachNouns = grammar.NewWordSet("approche modèle conception système régime logique méthode théorie")
 	// commentPattern matches a predicate that comments on its subject, or supposes, and states no fact about it.
@@ -24,7 +25,8 @@ var (
 func (reader *extractor) findTopic(part statement) (mention, bool) {
 	const minStemCount, minRestatedStemCount = 3, 2
 	clause := part.clause
-	stemCount := len(grammar.ListStems(part.text))
+	// What a second clause says of another subject tells nothing about the first.
+	stemCount := len(grammar.ListStems(splitCoordination(part.text)[0]))
 	if !part.hasClause || strings.Contains(clause.Apposition, " ce") || commentPattern.MatchString(clause.GetPredicate()) || evaluationPattern.MatchString(clause.GetPredicate()) {
 		return mention{}, false
 	}
@@ -35,7 +37,7 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 			(part.isRestated || candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject ||
 				candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)])
 		isExplained := part.isRestated || isMeans
-		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed()) || candidate.isPeopleName()
+		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed() && strings.Contains(candidate.phrase.Core, " ")) || candidate.isPeopleName()
 		if !isTopic || !isMeans && (!isSubject || !part.isRestated && !reader.isIntroducedBy(part, candidate)) {
 			continue
 		}
@@ -47,11 +49,13 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 
 // isIntroducedBy tells a sentence about its subject from a story in which the subject only takes part.
 func (reader *extractor) isIntroducedBy(part statement, subject mention) bool {
-	const maxModifierWordCount = 1
-	isOccurrence := strings.HasPrefix(subject.phrase.Article, "un") && reader.isHistory && !part.clause.HasCopula()
+	const maxModifierWordCount, maxEarlierMentionCount = 1, 1
+	isOccurrence := futurePattern.MatchString(part.clause.Verb) || strings.HasPrefix(subject.phrase.Article, "un") && reader.isHistory && !part.clause.HasCopula()
 	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (part.label != "" && !reader.isContrasted(part) || grammar.PersonNouns.HasNoun(subject.phrase.Core))
 	isTitle := len(grammar.FindPeople(part.text[subject.phrase.End:subject.end])) > 0
-	return !isOccurrence && !isActor && !isTitle && grammar.CountWords(part.text[subject.phrase.End:subject.end]) <= maxModifierWordCount
+	// After its first mentions, a name is one actor among others.
+	isKnown := subject.phrase.IsProper && reader.mentionCounts[getPhraseKey(subject.phrase.Core)] > maxEarlierMentionCount
+	return !isOccurrence && !isActor && !isTitle && !isKnown && grammar.CountWords(part.text[subject.phrase.End:subject.end]) <= maxModifierWordCount
 }
 
 // isContrasted reports a clause that follows one about another notion: "…, alors que les serfs…".

@@ -22,7 +22,7 @@ type vocabulary struct {
 	notions     []curriculum.Term
 	people      []grammar.Person
 	surnames    map[string]bool
-	// properNouns are the words that the lesson capitalises inside a sentence.
+	// properNouns are the words that the lesson capitalises inside a sentence, or introduces as names.
 	properNouns grammar.WordSet
 	wordCount   int
 }
@@ -68,7 +68,8 @@ func (index *vocabulary) addText(text string) {
 	index.addPhrases(text)
 	tokens := grammar.Tokenize(text)
 	for tokenIndex, token := range tokens {
-		if previous := grammar.GetToken(tokens, tokenIndex-1); token.IsCapitalized() && (previous.IsWord() || previous.Text == ",") {
+		previous := grammar.GetToken(tokens, tokenIndex-1)
+		if token.IsCapitalized() && (previous.IsWord() || previous.Text == "," || opensWithName(tokens, tokenIndex)) {
 			index.properNouns[token.Text] = true
 		}
 	}
@@ -83,6 +84,17 @@ func (index *vocabulary) addText(text string) {
 			index.people = append(index.people, person)
 		}
 	}
+}
+
+// opensWithName reports an unknown word that opens a sentence, and that a person's description follows: "Toinette, la servante".
+func opensWithName(tokens []grammar.Token, index int) bool {
+	const maxDescriptionTokenCount = 3
+	word := tokens[index]
+	if grammar.GetToken(tokens, index+1).Text != "," || !word.IsContentWord() || grammar.IsNoun(word.Lower) || grammar.IsAdjective(word.Lower) || grammar.IsParticiple(word) {
+		return false
+	}
+	description := tokens[index+2 : min(len(tokens), index+2+maxDescriptionTokenCount)]
+	return slices.ContainsFunc(description, func(token grammar.Token) bool { return grammar.PersonNouns[token.Lower] }) && !strings.HasSuffix(word.Lower, "ment")
 }
 
 func (index *vocabulary) addPhrases(text string) {

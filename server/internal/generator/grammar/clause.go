@@ -74,12 +74,18 @@ func cutLead(sentence string) (lead, rest string) {
 	return "", sentence
 }
 
+// timeOpeningPattern matches a noun phrase that only dates its sentence: "Le jour de Noël de l'an 800".
+var timeOpeningPattern = regexp.MustCompile(`^(?:Le (?:jour|soir|matin|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche) .*\d|Chaque (?:année|jour|été|hiver)$)`)
+
 // quantityOpeningPattern matches a subject that starts with a preposition: "Près de deux millions de personnes".
 var quantityOpeningPattern = regexp.MustCompile(`^(?:Près de|Entre) (?:\d{1,3}\b|deux|trois|la moitié|un )`)
 
 func isLead(phrase string) bool {
 	first := GetFirstToken(phrase)
 	if _, isDate := ParseDate(phrase); isDate || leadOpeners[first.Lower] {
+		return true
+	}
+	if timeOpeningPattern.MatchString(phrase) && !HasFiniteVerb(phrase) {
 		return true
 	}
 	_, isName := MatchLeadingPerson(phrase)

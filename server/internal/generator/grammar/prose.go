@@ -11,13 +11,13 @@ var shorthandPattern = regexp.MustCompile(`[→↗↘⇒➔#\[\]{}|<>=*_]| [+/&]
 // HasShorthand reports whether text holds signs that only make sense in a notebook: arrows, "=", "l. 12".
 func HasShorthand(text string) bool { return shorthandPattern.MatchString(text) }
 
-// exampleLabelPattern matches "ex :" and a suspension that leaves a sentence unfinished.
-var exampleLabelPattern = regexp.MustCompile(`(?i:\bex\b ?[.:])|\.\.\. ?\pL`)
+// interruptionPattern matches "ex :", and a stop or a suspension in mid-sentence.
+var interruptionPattern = regexp.MustCompile(`(?i:\bex\b ?[.:])|\.\.\. ?\pL|\p{Ll}{4}\. \p{Ll}`)
 
 // IsWellFormed reports whether text reads as edited prose: no shorthand, no sentence run into the
 // next, and no determiner that disagrees with its noun.
 func IsWellFormed(text string) bool {
-	if HasShorthand(text) || exampleLabelPattern.MatchString(RemoveAsides(text)) || !IsBalanced(text) || countClauses(text).hasStrayVerb {
+	if HasShorthand(text) || interruptionPattern.MatchString(RemoveAsides(text)) || !IsBalanced(text) || countClauses(text).hasStrayVerb {
 		return false
 	}
 	tokens := Tokenize(quotationPattern.ReplaceAllString(text, "Citation"))
@@ -54,11 +54,13 @@ func disagreesWithNoun(tokens []Token, index int) bool {
 		masculineOnlyArticles[determiner] && isFeminine && !isMasculine && !finiteVerbs[noun]
 }
 
-// isMisspeltVerb reports an infinitive for a participle ("il est arriver"), or "a" for "à" before an infinitive.
+// isMisspeltVerb reports an infinitive or a present for a participle ("ils ont crée"), or "a" for "à" before an infinitive.
 func isMisspeltVerb(tokens []Token, index int) bool {
 	token, next := tokens[index], GetToken(tokens, index+1)
 	isAuxiliary := token.Text == "a" || token.Text == "ont" || token.Text == "sont" || token.Text == "été"
-	return isAuxiliary && IsInfinitive(next) && strings.HasSuffix(next.Text, "er")
+	isPresentForPast := (token.Text == "ont" || token.Text == "été") && strings.HasSuffix(next.Text, "e") && finiteVerbs[next.Text] &&
+		!IsNoun(next.Text) && !IsAdjective(next.Text)
+	return isAuxiliary && IsInfinitive(next) && strings.HasSuffix(next.Text, "er") || isPresentForPast
 }
 
 // clauseCount is what the first part of a text, up to a colon or a semicolon, holds.
@@ -80,14 +82,14 @@ func countClauses(text string) clauseCount {
 			return count
 		case opensClause(tokens, index):
 			count.openClauseCount++
-		case token.Text == "," || token.Text == "-" || conjunctions[token.Lower] || token.IsSubordinator():
+		case token.Text == "," || token.Text == "-" || token.Text == "." || conjunctions[token.Lower] || token.IsSubordinator():
 			isLinked = true
 		case !IsFiniteVerb(tokens, index):
 		case count.openClauseCount > 0:
 			count.openClauseCount--
 		case GetToken(tokens, index-1).Lower != "et" || count.mainVerbCount > 0:
 			count.mainVerbCount++
-			count.hasStrayVerb = count.hasStrayVerb || !isLinked && !IsNoun(token.Lower) && !IsAdjective(token.Lower)
+			count.hasStrayVerb = count.hasStrayVerb || !isLinked && (auxiliaries[token.Lower] || !IsNoun(token.Lower) && !IsAdjective(token.Lower))
 			isLinked = false
 		}
 	}

@@ -19,16 +19,16 @@ var (
 	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
-	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y (?:a|ait|avait)|faut|fallait|existe|suffit|convient|arrive (?:même |aussi )?qu|(?:doit|peut)(?: pas)? y avoir|` +
+	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y (?:a|ait|avait)|peut exister|faut|fallait|existe|suffit|convient|arrive (?:même |aussi )?qu|(?:doit|peut)(?: pas)? y avoir|` +
 		`est (?:pas )?(?:donc )?(?:possible|impossible|nécessaire|interdit|important|difficile|facile|essentiel) (?:de|d'|qu))`)
 	// genericPhrasePattern matches an anaphoric word that stands for anyone, or for a phrase that follows.
-	genericPhrasePattern = regexp.MustCompile(`^(?i:chacun (?:de nous|contre)|(?:celui|celle|ceux|celles) (?:qui|que|qu')|elle seule|lui seul|autre chose|suivant l)`)
+	genericPhrasePattern = regexp.MustCompile(`^(?i:chacun (?:de nous|contre|doit|peut)|(?:les |aux |d')?autres(?:$|[,.])|(?:celui|celle|ceux|celles) (?:qui|que|qu')|elle seule|lui seul|autre chose|suivant l)`)
 	// cleftPattern matches the "c'est" that only stresses a phrase: "c'est la connaissance qui libère".
 	cleftPattern         = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
 	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
 	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
 		`l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
-		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|\bl[ea]s? mêmes? \pL+$|tout autant|(?:lui|elle|eux|elles) aussi|` +
+		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|plus loin en |à l'avenir|tout autant|(?:lui|elle|eux|elles) aussi|` +
 		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 )
 
@@ -59,9 +59,9 @@ func IsSelfContained(text string) bool {
 		case isNonReferring(text, token, next):
 		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
 			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
-			// An apposition, or a noun with its own complement, says what it points at.
+			// An apposition says what it points at.
 			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)
-			if !isRepeated && !isApposition && GetToken(tokens, index+2).Lower != "entre" {
+			if !isRepeated && !isApposition {
 				return false
 			}
 		case deicticWords[token.Lower], demonstrativePronouns[token.Lower], isNounOmitted(tokens, index):
@@ -104,7 +104,7 @@ func appendReferent(referents []referent, tokens []Token, index int) []referent 
 	token, previous := tokens[index], GetToken(tokens, index-1)
 	added := referent{noun: token.Lower, hasDeterminer: previous.IsDeterminer() || startsNounPhrase(tokens, index-1)}
 	switch {
-	case token.IsCapitalized() && !previous.IsDeterminer() && (index > 0 || !IsNoun(token.Lower)):
+	case token.IsCapitalized() && !previous.IsDeterminer() && (index > 0 || !IsNoun(token.Lower) && !IsAdjective(token.Lower) && !IsParticiple(token)):
 		added.hasDeterminer = true
 	case startsNounPhrase(tokens, index) && GetToken(tokens, index+1).IsContentWord(),
 		!IsNoun(token.Lower) && (IsAdjective(token.Lower) || IsParticiple(token)) && !previous.IsDeterminer():

@@ -13,13 +13,13 @@ type Token struct {
 	Lower string
 	// Start and End are byte offsets in the tokenized text.
 	Start, End int
-	// isNominalized reports a function word used as a noun: "le bien", "le moi".
+	// isNominalized reports an adverb or a pronoun spelt like the noun that it is here: "le bien", "le classement".
 	isNominalized bool
 }
 
 var (
 	nominalizableWords = NewWordSet("bien mal moi ça")
-	singularArticles   = NewWordSet("le un du au")
+	singularArticles   = NewWordSet("le l' un du au")
 )
 
 // Tokenize splits text, whose apostrophes are straight, into tokens.
@@ -31,7 +31,8 @@ func Tokenize(text string) []Token {
 		if token.Text == "" {
 			break
 		}
-		token.isNominalized = nominalizableWords[token.Lower] && singularArticles[GetToken(tokens, len(tokens)-1).Lower]
+		isNominalizable := nominalizableWords[token.Lower] || strings.HasSuffix(token.Lower, "ment")
+		token.isNominalized = isNominalizable && singularArticles[GetToken(tokens, len(tokens)-1).Lower]
 		tokens, start = append(tokens, token), token.End
 	}
 	return tokens
@@ -131,13 +132,13 @@ var mannerAdverbHomographs = NewWordSet(`document monument argument instrument c
 	département comportement appartement établissement investissement accroissement vieillissement
 	élargissement affaiblissement enrichissement refroidissement ralentissement glissement classement
 	dépassement abaissement étalement soulèvement mouvement renouvellement affrontement consentement
-	recrutement raisonnement enracinement confinement ajustement tremblement rassemblement avertissement`)
+	déclassement réinvestissement endettement harcèlement encerclement recrutement raisonnement enracinement confinement ajustement tremblement rassemblement avertissement`)
 
 // IsAdverb reports whether the token is an adverb.
 func (token Token) IsAdverb() bool {
-	return adverbs[token.Lower] && !token.isNominalized ||
+	return !token.isNominalized && (adverbs[token.Lower] ||
 		strings.HasSuffix(token.Lower, "ment") && mannerAdverbPattern.MatchString(token.Lower) &&
-			!mannerAdverbHomographs[token.Lower] && !finiteVerbs[token.Lower]
+			!mannerAdverbHomographs[token.Lower] && !finiteVerbs[token.Lower])
 }
 
 // IsContentWord reports whether the token is a noun, an adjective or a verb.

@@ -111,7 +111,7 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 func isVerbAfterObjectPronoun(tokens []Token, index int) bool {
 	word, subject := tokens[index].Text, GetToken(tokens, index-2)
 	if auxiliaries[word] {
-		return tokens[index-1].Lower == "en" || word != "est" && word != "a"
+		return tokens[index-1].Lower == "en" || word != "est" && word != "a" || word == "a" && GetToken(tokens, index+1).IsWord() && subject.IsWord()
 	}
 	isAfterSubject := subject.IsContentWord() && (subject.IsCapitalized() || IsNoun(subject.Lower) && !finiteVerbs[subject.Lower])
 	return index > 1 && !IsNoun(word) && !IsAdjective(word) &&

@@ -83,9 +83,12 @@ func AddDefiniteArticle(core string, agreement Agreement) (string, bool) {
 	return PrependWord(article, core), true
 }
 
-var alEndingPattern = regexp.MustCompile(`al$`)
+var (
+	alEndingPattern = regexp.MustCompile(`al$`)
+	massNounPattern = regexp.MustCompile(`(?:isme|ité|isation|ulation|ance|ence)$`)
+)
 
-// Pluralize inflects a singular noun and the adjectives after it. It reports false for a compound or a proper noun.
+// Pluralize inflects a singular noun and the adjectives after it. It reports false for a compound, a proper noun or an abstraction.
 func Pluralize(core string) (string, bool) {
 	words := strings.Fields(core)
 	for index, word := range words {
@@ -93,7 +96,7 @@ func Pluralize(core string) (string, bool) {
 			break
 		}
 		switch {
-		case strings.Contains(word, "-") || word != strings.ToLower(word) || index > 0 && !IsAdjective(word) && !IsParticiple(GetFirstToken(word)):
+		case index == 0 && massNounPattern.MatchString(word), strings.Contains(word, "-") || word != strings.ToLower(word) || index > 0 && !IsAdjective(word) && !IsParticiple(GetFirstToken(word)):
 			return core, false
 		case alEndingPattern.MatchString(word):
 			words[index] = alEndingPattern.ReplaceAllString(word, "aux")

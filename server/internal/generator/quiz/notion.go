@@ -2,6 +2,7 @@ package quiz
 
 import (
 	"slices"
+	"strings"
 
 	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/fact"
@@ -60,6 +61,8 @@ func isName(term string) bool {
 	return article != "" && grammar.GetFirstToken(core).IsCapitalized()
 }
 
-func isPeople(current fact.Fact) bool { return current.ListedTerm.Kind == curriculum.People }
+func isPeople(current fact.Fact) bool {
+	return current.ListedTerm.Kind == curriculum.People || strings.HasPrefix(current.Question, "Qui ")
+}
 
 func isVerb(term string) bool { return grammar.IsInfinitive(grammar.GetFirstToken(term)) }

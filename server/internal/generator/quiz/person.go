@@ -16,10 +16,11 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 	if grammar.Mentions(prompt, answer.Surname) {
 		return draft{}
 	}
-	field := answer.Field
-	if index := slices.IndexFunc(writer.analysis.People, func(person grammar.Person) bool { return person.Field != "" }); field == "" && index >= 0 {
-		field = writer.analysis.People[index].Field
+	// An unlisted person is taken to be a contemporary of the first listed one.
+	if index := slices.IndexFunc(writer.analysis.People, func(person grammar.Person) bool { return person.Field != "" }); answer.Field == "" && index >= 0 {
+		answer.Field, answer.Rank = writer.analysis.People[index].Field, writer.analysis.People[index].Rank
 	}
+	field := answer.Field
 	const outsiderPenalty, ranksPerDistanceUnit = 1.5, 20
 	lessonPeople := writer.analysis.People[:min(len(writer.analysis.People), maxPeerCount)]
 	actorSurnames := map[string]bool{}
@@ -42,7 +43,7 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 			math.Abs(float64(person.Rank-answer.Rank))/ranksPerDistanceUnit
 		candidates = append(candidates, candidate{text: formatSurname(person), distance: distance})
 	}
-	return draft{prompt, formatSurname(answer), writer.rankCandidates(candidates)}
+	return draft{prompt, formatSurname(current.Person), writer.rankCandidates(candidates)}
 }
 
 // formatSurname keeps whole a name whose surname is never said alone: "Olympe de Gouges".

@@ -50,7 +50,7 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 		if len(meaning) > maxMeaningLength || ratio > maxLengthRatio {
 			continue
 		}
-		candidates = append(candidates, candidate{text: meaning, distance: ratio + penalize(other.Heading != current.Heading), isSafe: func() bool {
+		candidates = append(candidates, candidate{text: meaning, distance: ratio + penalize(other.Heading != current.Heading) + penalize(!isSameKind(current, other)), isSafe: func() bool {
 			isNarrowerOrBroader := grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) ||
 				grammar.Mentions(current.Answer, other.Term)
 			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) &&

@@ -94,7 +94,7 @@ func formatFront(current fact.Fact) string {
 	var initials []string
 	for _, token := range grammar.Tokenize(current.Answer) {
 		initial := token.Text + " "
-		if token.IsContentWord() || token.IsNumber() {
+		if token.IsContentWord() || token.IsNumber() || token.IsAdverb() {
 			initial = string([]rune(token.Text)[0]) + "… "
 		}
 		initials = append(initials, initial)
@@ -129,7 +129,7 @@ func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.
 		current := analysis.Facts[index]
 		for _, question := range writer.WriteQuestions(current) {
 			switch {
-			case askedSources[current.Source], current.Kind == fact.Gap && !current.IsExplained:
+			case askedSources[current.Source], current.Kind == fact.Gap && !current.IsExplained, current.Kind == fact.Event && current.Priority == fact.ReservePriority:
 				spare = append(spare, question)
 			case current.Priority == fact.LowPriority:
 				weak = append(weak, question)

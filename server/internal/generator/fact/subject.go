@@ -1,0 +1,63 @@
+package fact
+
+import (
+	"regexp"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+// ellipsisPattern matches a subject whose noun is in an earlier sentence: "l'une des plus connues".
+var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:e|a|es) (?:plus|moins) \pL+(?:ant|u)e?s?$`)
+
+// isVagueSubject reports a subject such as "le problème", which only its context identifies.
+func isVagueSubject(subject string) bool {
+	article, core := grammar.SplitArticle(subject)
+	head := grammar.GetHeadNoun(subject)
+	isOrdinal := strings.HasPrefix(core, "premi") || strings.HasPrefix(core, "second") || strings.HasPrefix(core, "derni") ||
+		strings.HasPrefix(core, "deuxi")
+	// "L'homme" and "les hommes" are mankind.
+	if core == "homme" || core == "hommes" {
+		return false
+	}
+	return head == "" && subject != "on" && subject != "il" || ellipsisPattern.MatchString(subject) ||
+		strings.HasPrefix(article, "l") && (grammar.CountWords(core) == 1 && (grammar.VagueNouns.HasNoun(head) || isOrdinal) ||
+			isOrdinal && grammar.VagueNouns.HasNoun(head) && grammar.CountWords(core) == 2)
+}
+
+// situationalNouns have one referent in any lesson that uses them: "le roi", unlike "la ville" or "le programme".
+var situationalNouns = grammar.NewWordSet(`homme roi reine empereur pape président peuple population gouvernement parlement armée guerre paix
+	monarchie république régime opinion presse police justice école famille société économie industrie agriculture commerce droite gauche
+	climat température eau mer terre soleil lecteur spectateur narrateur héros poète chômage consommateur producteur employeur salarié
+	électeur citoyen individu enfant sociologue`)
+
+// bareDefinitePattern captures a noun that has a definite article and no modifier but a participle.
+var bareDefinitePattern = regexp.MustCompile(`^l(?:[ea] |')(\p{Ll}+)(?: \p{Ll}+ée?(?: en .*)?)?$`)
+
+// refersBack reports a phrase such as "la rupture", whose definite article points at an earlier sentence.
+func (reader *extractor) refersBack(phrase string) bool {
+	match := bareDefinitePattern.FindStringSubmatch(phrase)
+	if match == nil || reader.isQuantitative {
+		return isVagueSubject(phrase)
+	}
+	noun := match[1]
+	term, _ := reader.glossary.FindTerm(noun)
+	isGeneric := term.IsKey() || term.IsListed() && !term.IsOffSubject && !reader.isHistory || situationalNouns[noun] ||
+		!grammar.IsFrequentNoun(noun) || abstractNounPattern.MatchString(noun) && !reader.isHistory || grammar.Mentions(reader.title, noun)
+	return !isGeneric || isVagueSubject(phrase)
+}
+
+// hasPreciseArguments reports whether neither the subject of clause nor its direct object refers back.
+// A subject that the clause defines is generic.
+func (reader *extractor) hasPreciseArguments(clause grammar.Clause) bool {
+	isDefined := definingPredicatePattern.MatchString(clause.GetPredicate()) || clause.Apposition != ""
+	object := trailingObjectPattern.FindStringSubmatch(clause.Complement)
+	isSubjectPrecise := clause.HasPronounSubject() || !isVagueSubject(clause.Subject) && (isDefined || !reader.refersBack(clause.Subject))
+	return isSubjectPrecise && (object == nil || !summaryNouns[object[1]])
+}
+
+var (
+	definingPredicatePattern = regexp.MustCompile(`^(?:est (?:une? |l[ea] |l'|ce )|désigne|correspond|consiste|se défini|signifie)`)
+	// trailingObjectPattern captures the noun of "ont encore accéléré le mouvement".
+	trailingObjectPattern = regexp.MustCompile(`^(?:\p{Ll}+ ){0,2}l(?:[ea] |')(\p{Ll}+)$`)
+)
