@@ -9,7 +9,7 @@ import (
 )
 
 var impersonalPredicatePattern = regexp.MustCompile(
-	`^(?:ne |n')?(?:y |en |faut|fallait|existe|s'agit|s'agissait|suffit|semble|reste|arrive que|convient|vaut mieux|se peut|peut (?:se produire|y avoir|arriver|s'agir|exister)|ne peut pas y|est (?:à ses yeux |pas |point )?de \pL+ .* que |doit pas y|doit y|(?:est|devient|était|serait) (?:\S+ ){1,2}(?:de |d'|que |qu'))`)
+	`^(?:ne |n')?(?:y |en |fau[td]|fall|a fallu|exist|s'agi|suffi|sembl|rest|manqu|importe|appartient (?:à|aux?) .* d[e']|paraî|est pas jusqu|arrive que|convient|vaut mieux|se peut|peut (?:se produire|y avoir|arriver|s'agir|exister)|ne peut pas y|est (?:à ses yeux |pas |point )?de \pL+ .* que |doit pas y|doit y|(?:est|devient|était|serait) (?:\S+ ){1,2}(?:de |d'|que |qu'))`)
 
 // resolveSubject returns what the subject of current stands for, when it is a pronoun, a
 // demonstrative or a possessive that only one phrase of previous can explain.

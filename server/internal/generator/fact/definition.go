@@ -108,14 +108,16 @@ var (
 	restatementPattern = regexp.MustCompile(`^([^,:]+), (?:c'est|ce sont) (.+)$`)
 	// explanationPattern captures what a subject is, after a comment on it: "… jouent un rôle : ce sont des…".
 	explanationPattern = regexp.MustCompile(`^[^:]+ : (?:c'est|ce sont) ((?:une?|des) .+)$`)
-	additionPattern    = regexp.MustCompile(`c'est (?:donc )?(?:aussi|encore|déjà|également) `)
-	synonymPattern     = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
+	// additionPattern matches "Voter, c'est aussi…", which adds a side of the term and does not say what it is.
+	additionPattern = regexp.MustCompile(`\b(?:est|sont) (?:donc )?(?:aussi|encore|déjà|également|ensuite|enfin|en outre) |er, c'est donc `)
+	synonymPattern  = regexp.MustCompile(`^(?:ou(?: encore)?|(?:aussi |encore |également )?(?:appelée?s?|dite?s?|nommée?s?)(?: aussi)?) (.+)$`)
 )
 
 // extractDirectDefinition reads a sentence whose subject is the term: "Une norme est une règle…".
 func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool) {
 	term, meaning, isFound := reader.cutDirectDefinition(current)
-	if !isFound || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative ||
+	isAddition := !reader.isQuantitative && additionPattern.MatchString(cutAtRelativeClause(current.source))
+	if !isFound || isAddition || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative ||
 		!grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
 		return Fact{}, false
 	}
@@ -141,8 +143,7 @@ var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|g
 
 func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
-		// "Voter, c'est aussi…" adds a side of the term, and does not say what it is.
-		return grammar.Decapitalize(match[1]), match[2], !additionPattern.MatchString(current.source)
+		return grammar.Decapitalize(match[1]), match[2], true
 	}
 	if meaning, isRestated := strings.CutPrefix(current.text, "C'est "); isRestated && current.previousTopic != "" {
 		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") &&
@@ -211,7 +212,7 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	isPlace := grammar.GetFirstToken(subjectCore).IsCapitalized() && placeNouns.HasNoun(head)
 	isExample := isGeneric && !isListed && subjectCore != strings.ToLower(subjectCore) && !reader.isQuantitative
 	switch {
-	case subjectArticle == "" && !grammar.IsInfinitive(grammar.GetFirstToken(subject)), isPlace, isExample,
+	case subjectArticle == "" && !isAnnounced, isPlace, isExample,
 		(grammar.EvaluationNouns.HasNoun(subjectHead) || grammar.VagueNouns.HasNoun(subjectHead)) && !isAnnounced && !isGeneric &&
 			!isListed && !reader.isQuantitative:
 		return false
@@ -236,14 +237,21 @@ func (reader *extractor) isNameOf(attribute, subject string) bool {
 // AskForTerm words the question that gives the meaning of a Definition and asks for its term. It
 // reports false when the meaning is too short to tell, or gives the term away.
 func (current Fact) AskForTerm() (string, bool) {
-	const minWordCount = 4
-	noun := "définition"
-	if current.IsMeaningSentence() {
-		noun = "description"
+	const minWordCount, minStemCount = 4, 3
+	isTelling := grammar.CountWords(current.Answer) >= minWordCount &&
+		(len(grammar.ListStems(current.Answer)) >= minStemCount || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
+	if current.Kind != Definition || !isTelling || len(current.Answer) > maxGapSentenceLength || current.RevealsTerm() {
+		return "", false
 	}
-	return "Quel terme correspond à la " + noun + " suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer)),
-		current.Kind == Definition && !current.RevealsTerm() && len(current.Answer) <= maxGapSentenceLength && grammar.CountWords(current.Answer) >= minWordCount &&
-			(len(grammar.ListStems(current.Answer)) > 2 || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
+	quotedMeaning := grammar.Quote(grammar.FormatSentence(current.Answer))
+	switch {
+	case conditionOpeningPattern.MatchString(current.Answer) && !grammar.IsSentence(current.Answer):
+		condition, _, _ := strings.Cut(cutAtClause(current.Answer), ", ce qu")
+		return "De quoi parle-t-on " + condition + " ?", true
+	case current.IsMeaningSentence():
+		return "Quel terme correspond à la description suivante ? " + quotedMeaning, true
+	}
+	return "Quel terme correspond à la définition suivante ? " + quotedMeaning, true
 }
 
 // IsMeaningSentence reports a Definition whose meaning is a clause rather than a phrase.

@@ -42,6 +42,8 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	switch {
 	case !isComplete && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
+	case meaning != content && first.IsPreposition():
+		return Fact{}, false // "C'est à Florence que…" stresses a place.
 	case isClassroomLabel(term) && !isGlossary, isNestedAdjective(term) && !isAnnounced:
 		return Fact{}, false
 	case isAnnounced && !isSentence, !isSentence && reader.isDefinable(term) && (meaning != content || !reader.isListingAspects && reader.defines(meaning, term)):
@@ -124,4 +126,4 @@ func isClassroomLabel(label string) bool {
 	return classroomNouns.HasNoun(head) || grammar.VagueNouns.HasNoun(head) && !aspectNouns.HasNoun(head) && !grammar.CategoryNouns.HasNoun(head)
 }
 
-var classroomNouns = grammar.NewWordSet("synonyme note consigne méthodologie formulation problématique correction feuille axe étude concept")
+var classroomNouns = grammar.NewWordSet("synonyme traduction explication interprétation reformulation note consigne méthodologie formulation problématique correction feuille axe étude concept")

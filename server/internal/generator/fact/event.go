@@ -71,7 +71,7 @@ var placeLeadPattern = regexp.MustCompile(`^(?:En|Au|Aux|À) \p{Lu}\p{Ll}[\pL -]
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
 	text, date, isDated := reader.findFirstDate(current)
 	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
-		current.clause.IsNegative() || date.Start == 0 && strings.HasSuffix(current.clause.Verb, "ait") && !reader.isListedOrProper(current.clause.Subject) ||
+		current.clause.IsNegative() || date.Start == 0 && isImperfect(current.clause.Verb) && !reader.isAboutNotion(current) ||
 		rangeOpeningPattern.MatchString(text[:date.Start]) || nextYearPattern.MatchString(text[date.End:]) ||
 		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.IsSentence(text) ||
 		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
@@ -109,6 +109,9 @@ func newDateGap(blankedText string, date grammar.Date) Fact {
 // findFirstDate returns the part of a statement that stands alone, and its first date.
 func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
 	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
+	if announcementPattern.MatchString(current.text) {
+		text = grammar.RemoveAsides(current.text)
+	}
 	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {
 		text = formatMainClause(current.clause)
 	}
@@ -130,6 +133,12 @@ var durativeVerbPattern = regexp.MustCompile(`^(?:dure|règne|se déroule|a lieu
 // nounOfTimePattern matches words that make one phrase with the date after them: "à la fin du".
 var nounOfTimePattern = regexp.MustCompile(`(?:^| )(?:fin|début|milieu|moitié|nuit|jusqu'|avant|après|et|du|de|dès|s'étend|va|[IVX]+e) ?$`)
 
+// otherEventPattern matches a complement that names a second event, which the date after it may belong to.
+var otherEventPattern = regexp.MustCompile(`(?:^| )(?:après|avant|depuis|grâce à|à la suite d|lors d|jusqu'à)`)
+
+// announcementPattern matches a complement that only announces what its colon names: "un accord : la convention…".
+var announcementPattern = regexp.MustCompile(`(?:^| )une? \pL+ : `)
+
 // removeDate returns the main clause without date, provided that date belongs to the main verb.
 func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 	clause := current.clause
@@ -140,7 +149,7 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		return clause, false
 	}
 	// An imperfect describes, and a clause after "que" is the object that a question cannot do without.
-	if strings.HasSuffix(clause.Verb, "ait") || unfinishedRestPattern.MatchString(strings.TrimPrefix(clause.Complement, clause.CutComplement())) {
+	if isImperfect(clause.Verb) || announcementPattern.MatchString(clause.Complement) || unfinishedRestPattern.MatchString(strings.TrimPrefix(clause.Complement, clause.CutComplement())) {
 		return clause, false
 	}
 	clause.Complement, _, _ = strings.Cut(clause.CutComplement(), " lorsqu")
@@ -161,11 +170,15 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		}
 	}
 	clause.Complement = strings.Join(strings.Fields(strings.Trim(before, ", ")+" "+strings.TrimLeft(after, ", ")), " ")
-	return clause, !strings.HasPrefix(after, " et ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before)
+	return clause, !strings.HasPrefix(after, " et ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before) && !otherEventPattern.MatchString(before)
 }
 
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.
 func isSpecificAction(clause grammar.Clause) bool {
 	const minStemCount = 3
 	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount || clause.Subject != strings.ToLower(clause.Subject)
+}
+
+func isImperfect(verb string) bool {
+	return strings.HasSuffix(verb, "ait") && !strings.HasSuffix(verb, "fait") || strings.HasSuffix(verb, "aient")
 }

@@ -22,7 +22,7 @@ var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
 func (reader *extractor) isFlawed(current Fact) bool {
 	return len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
 		!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
-		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.isIllFormed(current)
+		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.hasFalseTerm(current) || reader.isIllFormed(current)
 }
 
 // isIllFormed reports shorthand where prose is expected, and a sentence with a grammar mistake.
@@ -58,13 +58,26 @@ func givesAnswerAway(current Fact) bool {
 	return grammar.Mentions(current.Question, current.Answer)
 }
 
-var echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire )`)
+var (
+	echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire |qui |quelque chose de )`)
+	// openingWords cannot end a phrase.
+	openingWords   = grammar.NewWordSet("à de d' du des que qu' qui dont par pour dans sur et ou le la les l' une aux au")
+	numeralPattern = regexp.MustCompile(`^[IVX]+$`)
+)
+
+// hasFalseTerm reports a definition of a section number, of a part of the page, or of "le mot".
+func (reader *extractor) hasFalseTerm(current Fact) bool {
+	_, core := grammar.SplitArticle(current.Term)
+	isPageLabel := pageLabelPattern.MatchString(core) || numeralPattern.MatchString(core)
+	return (current.Kind == Definition || current.Kind == Note) && (isPageLabel || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term))
+}
+
+var pageLabelPattern = regexp.MustCompile(`^(?:texte|extrait|citation|document) d(?:e |')\p{Lu}| (?:exemple|leçon)$`)
 
 // isAnswerIncomplete reports an answer that stops before its list, or that leans on the sentence before.
 func isAnswerIncomplete(current Fact) bool {
 	tokens := grammar.Tokenize(current.Answer)
 	last := grammar.GetToken(tokens, len(tokens)-1)
-	isCut := len(tokens) > 1 && (last.Text == "à" || last.Text == "de" || last.Text == "que" || last.Text == "par" ||
-		last.Text == "pour")
+	isCut := len(tokens) > 1 && openingWords[last.Text]
 	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
 }

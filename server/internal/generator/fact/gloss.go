@@ -22,7 +22,7 @@ var (
 	siteNouns       = grammar.NewWordSet("ville village port station île église temple palais château quartier région sanctuaire")
 	collectiveNouns = grammar.NewWordSet("ensemble groupe totalité somme série")
 	// nonDefiningPattern matches an apposition that rates its noun, or that is about the whole clause.
-	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |ce qu|ce dont)`)
+	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |ce qu|ce dont|(?:\S+ ){1,3}(?:étant|ayant) )`)
 )
 
 // readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".
@@ -43,15 +43,16 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	isMarked := strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
 	// After "limiter l'immigration :" come the means, and not a meaning.
 	isIntroduced := strings.HasPrefix(meaning, "ce qu") && current.isNotion() || indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
-	if marker == " : " && !grammar.HasFiniteVerb(text[:current.start]) {
-		return Fact{}, false // A label: extractEntry has read it.
+	// extractEntry reads a label, and a sentence after a colon is an argument or an example.
+	if marker == " : " && (!grammar.HasFiniteVerb(text[:current.start]) || grammar.IsSentence(remainder[len(marker):])) {
+		return Fact{}, false
 	}
 	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
 		return Fact{}, false
 	}
 	if marker == " : " && strings.HasPrefix(meaning, "ce qu") {
 		meaning = cutAtClause(remainder[len(marker):])
-		return reader.newDefinition(current.name, meaning), reader.isMeaningComplete(meaning) && !grammar.IsSentence(meaning)
+		return reader.newDefinition(current.name, meaning), reader.isMeaningComplete(meaning)
 	}
 	meaning = replaceDemonstrative(meaning)
 	// What follows a name's description is the story that the name is in.
@@ -103,7 +104,7 @@ func (reader *extractor) describes(meaning string, current mention) bool {
 	const minDescriptionWordCount, minUnlistedWordCount = 3, 5
 	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
 	isNominal := (first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) || first.IsContentWord()) &&
-		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.HasMainVerb(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
+		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.IsSentence(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
 	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || nonDefiningPattern.MatchString(meaning) ||
 		grammar.EvaluationNouns.HasNoun(head) || superlativePattern.MatchString(meaning+" ") {
 		return false

@@ -261,9 +261,3 @@ func (reader *extractor) findLeadingMention(text string) (mention, bool) {
 	}
 	return mentions[0], true
 }
-
-// isListedOrProper reports whether phrase starts with a listed term or a proper noun.
-func (reader *extractor) isListedOrProper(phrase string) bool {
-	named, _ := reader.findLeadingMention(phrase)
-	return named.term.IsListed() || named.phrase.IsProper || grammar.GetFirstToken(phrase).IsCapitalized()
-}

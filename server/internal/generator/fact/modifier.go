@@ -69,7 +69,9 @@ func restateModifier(text string, current mention) (string, bool) {
 	if relative, hasRelative := strings.CutPrefix(remainder, ", "+modifier+", qui "); hasRelative {
 		sentence = name + ", " + modifier + ", " + cutModifier(relative)
 	}
-	return sentence, hasComma && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
+	// A subject's modifier that reaches the end of its clause has taken in the main verb.
+	hasMainVerb := current.start == 0 && cutAtClause(remainder) == ", "+modifier
+	return sentence, hasComma && !hasMainVerb && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
 		!grammar.IsFrequentNoun(participle.Lower) && isClause(sentence)
 }
 

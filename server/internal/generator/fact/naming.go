@@ -26,7 +26,7 @@ var (
 	// explicit enough for any name, and the others need a listed one.
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:` + namingExpression + `) ?` + namedTermExpression),
-		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?) ` + namedTermExpression),
+		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) (?:appelé|nommé)e?s?|porten?t? le nom de) ` + namedTermExpression),
 		regexp.MustCompile(`^(.+?)(?: :|,) (?:` + presentativeExpression + `) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 		regexp.MustCompile(`^((?:Une?|Des|Les) [^,:]+ (?:qui|où|dont) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
 	}
@@ -38,6 +38,7 @@ var (
 		regexp.MustCompile(`^(?:[^,]+, )?(?:(?:[Oo]n parle|[Ll]es \pL+ parlent|[Oo]n est en situation) d[e']|[Ii]l y a) ?(.+?),? ((?:lorsqu|quand |si |s'il|chaque fois qu|dès qu|pour (?:désigner|souligner|dire) ).+)$`),
 		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
 		regexp.MustCompile(`^Par ([^,]+), (?:il faut entendre|on entend|on désigne) (.+)$`),
+		regexp.MustCompile(`^(?:Nous entendons|Entendons|Il faut entendre) par (.+?),? (` + meaningOpeningExpression + `.+)$`),
 	}
 	// attributedNamePattern captures a name that someone gives, then its meaning: "Kant appelle autonomie la capacité…".
 	attributedNamePattern = regexp.MustCompile(`\pL{2} (?:appellen?t?|nommen?t?) ([^,:]+?) (` + meaningOpeningExpression + `.+)$`)

@@ -71,7 +71,7 @@ func (reader *extractor) isSelfContained(text string) bool {
 	if reader.isPhilosophy {
 		text = firstPersonReplacer.Replace(text)
 	}
-	return grammar.IsSelfContained(text)
+	return grammar.IsSelfContained(text) && !reader.hasAnaphoricNoun(text)
 }
 
 // isSelfContainedPart reports whether the opening part of a statement stands alone.

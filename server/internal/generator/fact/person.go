@@ -51,7 +51,7 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
 	isCutShort := !isCompleteClause(clause) || current.label != "" && strings.Contains(predicate, " même") || unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement)) || strings.Contains(predicate, "par exemple")
 	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort ||
-		!grammar.IsSelfContained(clause.Lead) || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
+		!grammar.IsSelfContained(clause.Lead) || reader.hasAnaphoricNoun(question) || strings.ContainsAny(clause.Lead, "-:") || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Actor, Person: person, Question: question, Answer: person.Name, Priority: HighPriority}

@@ -49,7 +49,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")
 		if clause.CutComplement() != clause.Complement || hasSubordinateClause(clause.Complement) || !isCompleteClause(clause) ||
-			!reader.isQuantitative && len(grammar.ListStems(clause.FormatStatement())) < minEffectStemCount || strings.HasPrefix(clause.Subject, "tou") ||
+			!reader.isQuantitative && len(grammar.ListStems(clause.FormatStatement())) < minEffectStemCount || strings.HasPrefix(clause.Subject, "tou") || strings.HasPrefix(clause.Subject, "divers") ||
 			!reader.hasPreciseArguments(clause) || vagueComplementPattern.MatchString(clause.Complement) ||
 			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || strings.Contains(clause.Complement, ",") || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
@@ -68,7 +68,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 			found.IndirectQuestion = lowerFirstWord(marker.interrogative) + " " + clause.FormatStatement()
 		}
 		return found, grammar.CountWords(reason) >= minReasonWordCount && !vagueComplementPattern.MatchString(reason) && grammar.IsSelfContained(clause.Lead) &&
-			grammar.IsSelfContained(clause.FormatStatement()+" "+reason) && !reader.isWorkedExample(current.text)
+			reader.isSelfContained(clause.FormatStatement()+" "+reason) && !reader.isWorkedExample(current.text)
 	}
 	return Fact{}, false
 }
@@ -95,10 +95,22 @@ func hasSubordinateClause(text string) bool {
 	return false
 }
 
+var (
+	// lastConjunctionPattern captures the words around the last "que" of a complement.
+	lastConjunctionPattern = regexp.MustCompile(`^(.*) qu(?:e |')(.+)$`)
+	comparisonPattern      = regexp.MustCompile(`\b(?:plus|moins|mieux|autant|ainsi|aussi|tant|tel|telle|tels|telles|autres?|mêmes?|plutôt)(?: |$)`)
+)
+
+// endsWithVerblessClause reports a complement that stops between "que" and its verb: "raconte qu'Épiméthée".
+func endsWithVerblessClause(clause grammar.Clause) bool {
+	match := lastConjunctionPattern.FindStringSubmatch(clause.Complement)
+	return match != nil && !clause.IsNegative() && !comparisonPattern.MatchString(match[1]) && !grammar.HasFiniteVerb("que "+match[2])
+}
+
 // isCompleteClause reports whether clause still makes sense once its last complement is cut off.
 func isCompleteClause(clause grammar.Clause) bool {
 	needsComplement := clause.HasCopula() || clause.Verb == "a" || clause.Verb == "ont" || clause.Verb == "fait"
-	return !danglingWordsPattern.MatchString(clause.Complement) && !grammar.HasUnfinishedClause(clause.FormatStatement()) && (clause.Complement != "" || !needsComplement)
+	return !danglingWordsPattern.MatchString(clause.Complement) && !grammar.HasUnfinishedClause(clause.FormatStatement()) && (clause.Complement != "" || !needsComplement) && !endsWithVerblessClause(clause)
 }
 
 // prependLead puts the opening phrase of a sentence back before the question made from it.
@@ -139,7 +151,7 @@ var relationVerbs = []struct {
 }
 
 // indefiniteSubjectPattern matches a subject that does not say which things it is about.
-var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|plusieurs|quelques|tout|beaucoup|des |de |d')`)
+var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|divers|plusieurs|quelques|tout|beaucoup|des |de |d')`)
 
 // focusAdverbPattern matches an adverb between a verb and its complement that the answer can do without.
 var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|surtout|notamment|avant tout|d'abord|généralement|seulement) `)

@@ -9,6 +9,9 @@ import (
 
 var secondClausePattern = regexp.MustCompile(`^(?:,? (?:et|puis|tandis que|alors que)|,? mais(?: aussi)?|,) (.+)$`)
 
+// verbClitics only come before a verb.
+var verbClitics = grammar.NewWordSet("ne n' se s' y lui")
+
 // cutSecondClause returns the complement without a clause that follows it with a verb of its own.
 func cutSecondClause(clause grammar.Clause) string {
 	mainComplement := clause.CutComplement()
@@ -17,7 +20,9 @@ func cutSecondClause(clause grammar.Clause) string {
 	if !isPrefix || match == nil {
 		return clause.Complement
 	}
-	if isClause(match[1]) || grammar.IsVerbForm(grammar.GetFirstToken(match[1])) {
+	// After a relative clause, a second verb is that clause's.
+	first := grammar.GetFirstToken(match[1])
+	if isClause(match[1]) || grammar.IsVerbForm(first) || verbClitics[first.Lower] && !hasSubordinateClause(mainComplement) {
 		return mainComplement
 	}
 	return clause.Complement

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -61,3 +62,33 @@ var (
 	// trailingObjectPattern captures the noun of "ont encore accéléré le mouvement".
 	trailingObjectPattern = regexp.MustCompile(`^(?:\p{Ll}+ ){0,2}l(?:[ea] |')(\p{Ll}+)$`)
 )
+
+// anaphoricNouns, without a modifier, stand for something named earlier: "l'île" for Cuba.
+var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
+	phénomène affaire opération argument objection dispositif mesure réforme épisode incident`)
+
+// hasAnaphoricNoun reports a phrase of text such as "le système" or "le même mot" that neither text nor the title explains.
+func (reader *extractor) hasAnaphoricNoun(text string) bool {
+	tokens := grammar.Tokenize(strings.ReplaceAll(text, " même ", " "))
+	for index, token := range tokens {
+		if !anaphoricNouns[token.Lower] || !singularDefiniteArticles[grammar.GetToken(tokens, index-1).Lower] || isModifier(tokens, index+1) {
+			continue
+		}
+		isIntroduced := slices.ContainsFunc(tokens[:index], func(earlier grammar.Token) bool { return earlier.Lower == token.Lower })
+		if !isIntroduced && !reader.isQuantitative && !grammar.Mentions(reader.title, token.Lower) {
+			return true
+		}
+	}
+	return false
+}
+
+var (
+	singularDefiniteArticles = grammar.NewWordSet("le la l' du au")
+	modifierOpeners          = grammar.NewWordSet(`de d' du des qui que qu' dont où selon entre « "`)
+)
+
+// isModifier reports whether tokens[index] starts words that say which instance of the noun before it is meant.
+func isModifier(tokens []grammar.Token, index int) bool {
+	token := grammar.GetToken(tokens, index)
+	return modifierOpeners[token.Lower] || strings.Contains(grammar.GetToken(tokens, index+1).Lower, "quel") || token.IsContentWord() && !grammar.IsFiniteVerb(tokens, index)
+}

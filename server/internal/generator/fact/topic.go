@@ -51,7 +51,7 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 func (reader *extractor) isIntroducedBy(part statement, subject mention) bool {
 	const maxModifierWordCount, maxEarlierMentionCount = 1, 1
 	isOccurrence := futurePattern.MatchString(part.clause.Verb) || strings.HasPrefix(subject.phrase.Article, "un") && reader.isHistory && !part.clause.HasCopula()
-	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (part.label != "" && !reader.isContrasted(part) || grammar.PersonNouns.HasNoun(subject.phrase.Core))
+	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (part.label != "" && !reader.isContrasted(part) || !reader.isHistory && grammar.IsFrequentNoun(subject.phrase.Core) || grammar.PersonNouns.HasNoun(subject.phrase.Core))
 	isTitle := len(grammar.FindPeople(part.text[subject.phrase.End:subject.end])) > 0
 	// After its first mentions, a name is one actor among others.
 	isKnown := subject.phrase.IsProper && reader.mentionCounts[getPhraseKey(subject.phrase.Core)] > maxEarlierMentionCount
@@ -121,5 +121,6 @@ func (reader *extractor) proposeExplanation(cited mention, current statement) (F
 	if current.isSelfContained && len(current.text) <= maxTopicLength {
 		return newTopic(cited, current.text), current.isSentence()
 	}
-	return newTopic(cited, explanation), reader.isSelfContained(explanation) && len(explanation) <= maxTopicLength && !reader.isHistory
+	return newTopic(cited, explanation), reader.isSelfContained(explanation) && len(explanation) <= maxTopicLength && !reader.isHistory &&
+		!indefiniteArticles[cited.phrase.Article]
 }

@@ -14,8 +14,9 @@ var (
 		suivant suivante suivants suivantes doc je j' tu vous votre vos mon ma mes ton ta tes`)
 	// anaphoricWords need a noun earlier in the sentence.
 	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' ce celui celle ceux celles
-		autre autres tel telle tels telles chacun chacune`)
+		autre autres tel telle tels telles chacun chacune sien sienne siens siennes`)
 	firstPersonWords = NewWordSet("je mon ma mes")
+	modalVerbs       = NewWordSet("peut peuvent doit doivent faut veut veulent pour de")
 	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
@@ -27,7 +28,7 @@ var (
 	cleftPattern         = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
 	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
 	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
-		`l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
+		`\bnos (?:deux|trois) |le premier de |l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
 		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|plus loin en |à l'avenir|tout autant|(?:lui|elle|eux|elles) aussi|` +
 		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 )
@@ -127,11 +128,13 @@ var pronounAgreements = map[string]Agreement{
 // that a relative clause describes is not one: "un domaine sur lequel il règne".
 func hasAntecedent(tokens []Token, index int, referents []referent) bool {
 	expected, isPersonal := pronounAgreements[tokens[index].Lower]
-	// Neither "en" nor "y" stands for the subject, nor for a person.
-	if word := tokens[index].Lower; word == "en" || word == "y" {
-		return len(slices.DeleteFunc(slices.Clone(referents), func(candidate referent) bool { return !candidate.isNumberKnown })) > 1
-	}
-	if !isPersonal {
+	commonNounCount := len(slices.DeleteFunc(slices.Clone(referents), func(candidate referent) bool { return !candidate.isNumberKnown }))
+	switch word := tokens[index].Lower; {
+	case word == "en" || word == "y":
+		return commonNounCount > 1 // Neither stands for the subject, nor for a person.
+	case strings.HasPrefix(word, "sien"):
+		return commonNounCount > 0
+	case !isPersonal:
 		return len(referents) > 0
 	}
 	previous := GetToken(tokens, index-1)
@@ -144,7 +147,7 @@ func hasAntecedent(tokens []Token, index int, referents []referent) bool {
 	}
 	return slices.ContainsFunc(referents, func(candidate referent) bool {
 		gender := candidate.agreement.Gender
-		agreesInNumber := candidate.agreement.IsPlural == expected.IsPlural || expected.IsPlural && (isCoordinated || !candidate.isNumberKnown)
+		agreesInNumber := candidate.agreement.IsPlural == expected.IsPlural || expected.IsPlural && isCoordinated
 		return agreesInNumber && (gender == UnknownGender || expected.Gender == UnknownGender || gender == expected.Gender)
 	})
 }
@@ -178,7 +181,8 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 // isObjectPronoun tells the "le" of "il le voit" and of "pour le voir" from the article.
 func isObjectPronoun(tokens []Token, index int) bool {
 	token, next := tokens[index], GetToken(tokens, index+1)
-	return objectArticles[token.Lower] && (IsFiniteVerb(tokens, index+1) || IsInfinitive(next) && !IsFrequentNoun(next.Lower))
+	isUnlistedInfinitive := modalVerbs[GetToken(tokens, index-1).Lower] && strings.HasSuffix(next.Lower, "iser")
+	return objectArticles[token.Lower] && (IsFiniteVerb(tokens, index+1) || isUnlistedInfinitive || IsInfinitive(next) && !IsFrequentNoun(next.Lower))
 }
 
 // isNounOmitted reports the "deux" of "entre les deux".

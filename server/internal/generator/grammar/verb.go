@@ -94,7 +94,7 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 		return false
 	case auxiliaries[token.Text]:
 		return true
-	case previous.Text == "," && !IsNoun(token.Text) && !IsAdjective(token.Text) && !verbHomographs[token.Text]:
+	case previous.Text == "," && isVerbOnly(token):
 		return true
 	case index == 0 || previous.IsNumber() && !next.IsDeterminer() || startsNounPhrase(tokens, index-1):
 		return false
@@ -112,6 +112,9 @@ func isVerbAfterObjectPronoun(tokens []Token, index int) bool {
 	word, subject := tokens[index].Text, GetToken(tokens, index-2)
 	if auxiliaries[word] {
 		return tokens[index-1].Lower == "en" || word != "est" && word != "a" || word == "a" && GetToken(tokens, index+1).IsWord() && subject.IsWord()
+	}
+	if tokens[index-1].Lower != "en" && (subject.Text == "," || subject.Lower == "et") && isVerbOnly(tokens[index]) && GetToken(tokens, index+1).IsPreposition() {
+		return true
 	}
 	isAfterSubject := subject.IsContentWord() && (subject.IsCapitalized() || IsNoun(subject.Lower) && !finiteVerbs[subject.Lower])
 	return index > 1 && !IsNoun(word) && !IsAdjective(word) &&
@@ -223,4 +226,9 @@ func IsPluralVerb(form string) bool {
 		return !strings.HasSuffix(form, "vient") && !strings.HasSuffix(form, "tient")
 	}
 	return strings.HasSuffix(form, "ent") || strings.HasSuffix(form, "ont")
+}
+
+// isVerbOnly reports a conjugated form that is neither a noun nor an adjective.
+func isVerbOnly(token Token) bool {
+	return finiteVerbs[token.Text] && !IsNoun(token.Text) && !IsAdjective(token.Text) && !verbHomographs[token.Text]
 }

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/fact"
 	"buvard/server/internal/generator/grammar"
 )
@@ -43,9 +44,12 @@ func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
 		fitsGender := agreement.Gender != grammar.UnknownGender && (!isGenderShown || agreement.Gender == answer.Agreement.Gender)
 		fitsElision := isArticleMoved || answer.Article == "" || agreement.IsPlural ||
 			grammar.StartsWithVowelSound(core) == grammar.StartsWithVowelSound(answer.Core)
-		return format(core, agreement), isInflected && fitsGender && fitsElision
+		// "La qualité de l'emploi du travail" would stack two complements.
+		fitsComplement := !strings.Contains(core, " d") || !strings.Contains(sentence, fact.Blank+" d")
+		return format(core, agreement), isInflected && fitsGender && fitsElision && fitsComplement
 	})
-	if answer.Agreement.Gender == grammar.UnknownGender {
+	// Each place has its own preposition: "en Amazonie", "dans la Sun Belt".
+	if answer.Agreement.Gender == grammar.UnknownGender || answer.IsProper && answer.Article == "" && current.ListedTerm.Kind == curriculum.Place {
 		return draft{}
 	}
 	return draft{fact.FormatCompletion(sentence), format(answer.Core, answer.Agreement), distractors}
