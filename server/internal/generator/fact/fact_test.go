@@ -50,8 +50,8 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 			"Qu'appelle-t-on la délocalisation ?", "les usines partent vers des pays à bas salaires",
 		},
 		"condition": {"On parle de monopole quand un seul vendeur fixe le prix.", "Quand parle-t-on de monopole ?", "quand un seul vendeur fixe le prix"},
-		"entry":     {"Troc : échange de biens sans monnaie.", "Que désigne le terme « Troc » ?", "échange de biens sans monnaie"},
-		"table row": {"Terme\tDéfinition\nSalaire\tRevenu du travail", "Que désigne le terme « Salaire » ?", "Revenu du travail"},
+		"entry":     {"Troc : échange de biens sans monnaie.", "Qu'est-ce que le troc ?", "échange de biens sans monnaie"},
+		"table row": {"Terme\tDéfinition\nSalaire\tRevenu du travail", "Qu'est-ce que le salaire ?", "Revenu du travail"},
 		"gloss": {
 			"L'État verse des subventions, c'est-à-dire des aides sans contrepartie.",
 			"Que sont les subventions ?", "des aides sans contrepartie",
@@ -111,6 +111,8 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		},
 		"qualification":          {"Les Égyptiens sont polythéistes : ils croient en plusieurs dieux.", "Que veut dire « les Égyptiens sont polythéistes » ?", "ils croient en plusieurs dieux"},
 		"approximate year":       {"~2500 av. J.-C. : Construction des pyramides", "De quand date la construction des pyramides ?", "vers 2500 av. J.-C."},
+		"record":                 {"La France est la première destination touristique mondiale.", "Quelle est la première destination touristique mondiale ?", "la France"},
+		"holder of a record":     {"Le premier animal domestiqué par les chasseurs est le chien.", "Quel est le premier animal domestiqué par les chasseurs ?", "le chien"},
 		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
 		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
 		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
@@ -202,6 +204,8 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"unnamed subject":        "En 2018, l'entreprise inaugure une usine à Toulouse.",
 		"dialogue":               "Claude Lévi-Strauss - On a longtemps pensé que l'outil faisait l'homme.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
+		"anaphoric noun":         "Kennedy isole l'île avec une flotte de guerre.",
+		"imperfect":              "Vers 1750, les familles vivaient dans de petites fermes.",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)
 	}
@@ -234,7 +238,7 @@ func TestListIsNoDefinition(t *testing.T) {
 func TestHeadingIsNotDefinedByAnEntryUnderIt(t *testing.T) {
 	cards := listCards("Histoire", "I) Une société transformée\nExode rural = départ des habitants vers les villes")
 
-	assert.Equal(t, map[string]string{"Que désigne l'expression « Exode rural » ?": "départ des habitants vers les villes"}, cards)
+	assert.Equal(t, map[string]string{"Qu'est-ce que l'exode rural ?": "départ des habitants vers les villes"}, cards)
 }
 
 func TestThemeSentencesNameTheirSubject(t *testing.T) {

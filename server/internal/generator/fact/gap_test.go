@@ -16,13 +16,9 @@ func listGaps(text string) []fact.Fact {
 
 func TestGapAsksForANotion(t *testing.T) {
 	for name, testCase := range map[string]struct{ text, expected string }{
-		"subject":            {"L'exode rural vide les campagnes de leurs jeunes habitants.", "exode rural"},
-		"name":               {"Les députés élus siègent chaque jour dans le palais Bourbon.", "palais Bourbon"},
-		"introduced name":    {"Les paysans cultivent une région appelée le Croissant fertile.", "Croissant fertile"},
-		"quoted term":        {"Ce tourisme entraîne une « muséification » des centres : les vieux quartiers deviennent des décors.", "muséification"},
-		"record":             {"La France est la première destination touristique mondiale des étrangers.", "France"},
-		"holder of a record": {"Le premier animal domestiqué par les chasseurs est le chien.", "chien"},
-		"before a colon":     {"Le roi tire profit du mercantilisme : il exporte des produits de luxe.", "mercantilisme"},
+		"introduced name": {"Les paysans cultivent une région appelée le Croissant fertile.", "Croissant fertile"},
+		"cited term":      {"Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural.", "exode rural"},
+		"before a gerund": {"Certains patrons pratiquent le paternalisme en offrant des logements à leurs ouvriers.", "paternalisme"},
 	} {
 		gaps := listGaps(testCase.text)
 
@@ -40,6 +36,7 @@ func TestSentenceThatManyPhrasesCouldCompleteGivesNoGap(t *testing.T) {
 		"everyday word":   "Les gens se réunissent chaque soir pour lire les journaux.",
 		"terse predicate": "La production industrielle diminue, les exportations chutent et les faillites se multiplient.",
 		"half a phrase":   "Les gens subissent chaque jour la domination économique et symbolique.",
+		"too few clues":   "Les députés élus siègent chaque jour dans le palais Bourbon.",
 		"list item":       "Les gens quittent en masse la Chine, l'Arabie saoudite, la Russie et l'Inde.",
 	} {
 		assert.Empty(t, listGaps(text), name)
@@ -47,8 +44,16 @@ func TestSentenceThatManyPhrasesCouldCompleteGivesNoGap(t *testing.T) {
 }
 
 func TestSecondGapOnAPhraseIsInReserve(t *testing.T) {
-	gaps := listGaps("L'exode rural vide les campagnes de leurs jeunes habitants. L'exode rural gonfle vite les faubourgs des grandes villes.")
+	gaps := listGaps("Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural. " +
+		"Les grandes villes gagnent chaque année de nouveaux habitants avec l'exode rural.")
 
 	require.Len(t, gaps, 2)
 	assert.Equal(t, fact.ReservePriority, gaps[1].Priority)
+}
+
+func TestGapOnATopicIsForTheQuizOnly(t *testing.T) {
+	gaps := listGaps("L'exode rural vide les campagnes de leurs jeunes habitants.")
+
+	require.Len(t, gaps, 1)
+	assert.Equal(t, fact.QuizOnlyPriority, gaps[0].Priority)
 }

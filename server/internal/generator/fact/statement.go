@@ -78,6 +78,7 @@ var sentenceRules = []sentenceRule{
 	(*extractor).extractEvent,
 	(*extractor).extractCause,
 	(*extractor).extractDateGap,
+	(*extractor).extractRecord,
 	(*extractor).extractIdentity,
 	(*extractor).extractActor,
 	(*extractor).extractRelation,

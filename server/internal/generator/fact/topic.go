@@ -112,7 +112,7 @@ func (reader *extractor) proposeExplanation(cited mention, current statement) (F
 	explanation, isExplained := strings.CutPrefix(cited.getRemainder(current.text), " : ")
 	isQuoted := strings.HasPrefix(current.text[cited.end:], " »") || strings.HasPrefix(current.text[cited.end:], `"`)
 	isIdea := cited.isNotion() && cited.term.Kind == curriculum.Idea || isQuoted && cited.isTechnical()
-	isAttached := !cited.isNounComplement(current.text) || cited.phrase.Article == ""
+	isAttached := !cited.isNounComplement(current.text) || cited.phrase.Article == "" || schoolOfThoughtPattern.MatchString(cited.phrase.Core)
 	if !isExplained || !isIdea || !isAttached || strings.ContainsAny(current.text[:cited.start], ":;") || reader.isQuantitative ||
 		lastItemPattern.MatchString(current.text[:cited.start]) || presentativePattern.MatchString(explanation) || !grammar.IsSentence(explanation) ||
 		len(grammar.ListStems(explanation)) < minExplanationStemCount || current.clause.IsNegative() {

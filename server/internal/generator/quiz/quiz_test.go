@@ -52,10 +52,21 @@ func TestWrongPrehistoricDatesAreRound(t *testing.T) {
 }
 
 func TestGapOptionsCarryTheirArticle(t *testing.T) {
-	question := writeFirstQuestion(t, "Histoire", "L'exode rural vide les campagnes de leurs jeunes habitants. "+
-		"On cite la révolution agricole. On cite le travail industriel. On cite la lutte syndicale.")
+	question := writeFirstQuestion(t, "Histoire", "Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural.")
 
-	assert.ElementsMatch(t, []string{"L'exode rural", "La révolution agricole", "Le travail industriel", "La lutte syndicale"}, question.Options)
+	assertOptionsMatch(t, question, `^(le |la |l')`)
+}
+
+func TestWrongTermsAreSiblingsOfTheRightOne(t *testing.T) {
+	question := writeFirstQuestion(t, "SES", "Un oligopole est un marché dominé par quelques vendeurs.")
+
+	assert.Subset(t, question.Options, []string{"Oligopole", "Monopole"})
+}
+
+func TestConditionIsAskedAsAQuestion(t *testing.T) {
+	question := writeFirstQuestion(t, "SES", "On parle de monopole quand un seul vendeur fixe le prix.")
+
+	assert.Equal(t, "De quoi parle-t-on quand un seul vendeur fixe le prix ?", question.Prompt)
 }
 
 func TestWrongDatesAreNotInTheFuture(t *testing.T) {
@@ -106,8 +117,8 @@ func TestFormulaIsOfferedWithOtherOperators(t *testing.T) {
 	assert.ElementsMatch(t, []string{"U = R × I", "U = R + I", "U = R - I", "U = R ÷ I"}, question.Options)
 }
 
-func TestDefinitionWithoutThreePeersGivesNoQuestion(t *testing.T) {
-	writer, first := createWriter("SES", "Troc : échange de biens sans monnaie.\nSalaire : revenu tiré du travail salarié.")
+func TestUnlistedTermWithoutThreePeersGivesNoQuestion(t *testing.T) {
+	writer, first := createWriter("SES", "Tontine : association de personnes qui épargnent ensemble.\nPourboire : somme laissée à un serveur.")
 
 	assert.Empty(t, writer.WriteQuestions(first))
 }

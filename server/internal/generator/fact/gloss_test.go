@@ -1,0 +1,49 @@
+package fact_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"buvard/server/internal/generator"
+	"buvard/server/internal/generator/fact"
+)
+
+func TestNotionIsDefinedInPassing(t *testing.T) {
+	assertCards(t, "SES", map[string]cardCase{
+		"apposition": {
+			"La famille transmet un habitus, ensemble de dispositions acquises dès l'enfance.",
+			"Qu'est-ce qu'un habitus ?", "ensemble de dispositions acquises dès l'enfance",
+		},
+		"author's name for it": {
+			"Durkheim appelle anomie l'affaiblissement des règles communes.", "Qu'est-ce que l'anomie ?", "l'affaiblissement des règles communes",
+		},
+		"name after its description": {
+			"La hausse durable des prix porte le nom d'inflation.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix",
+		},
+		"second verb": {
+			"Le chômage est la situation des actifs sans emploi et ne touche pas tous les âges.",
+			"Qu'est-ce que le chômage ?", "la situation des actifs sans emploi",
+		},
+	})
+}
+
+func TestRelativeClauseIsRestatedAboutItsNotion(t *testing.T) {
+	cards := listCards("Géographie", "Plus loin commence la haute mer, qui n'appartient à aucun État du monde.")
+
+	assert.Equal(t, "La haute mer n'appartient à aucun État du monde", cards["Que faut-il retenir sur la haute mer ?"])
+}
+
+func TestWordsThatOnlyFollowATermDoNotDefineIt(t *testing.T) {
+	for name, text := range map[string]string{
+		"added attribute":     "La monnaie est aussi un instrument de réserve pour les ménages.",
+		"example":             "Les aides ont un effet pervers : une banque qui se sait protégée prend des risques.",
+		"absolute participle": "Les prix nourrissent l'inflation, la monnaie étant une mesure de la valeur.",
+		"next item of a list": "L'État combat l'inflation, le chômage de longue durée et la pauvreté.",
+		"word about a word":   "Le mot désigne une institution chargée d'appliquer les lois.",
+		"section number":      "II : forme prise par les régimes de retraite.",
+		"cut meaning":         "Dumping : vente à perte pratiquée par les",
+	} {
+		assert.Empty(t, fact.Analyze(generator.Lesson{Subject: "SES", Text: text}).FilterByKind(fact.Definition), name)
+	}
+}
