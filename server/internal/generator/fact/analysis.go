@@ -74,12 +74,13 @@ func Analyze(lesson generator.Lesson) Analysis {
 	}
 	facts = chooseNotionFacts(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed))
 	return Analysis{
-		Title:     reader.title,
-		Facts:     reader.assignContexts(removeRepeatedFacts(facts)),
-		Notions:   reader.vocabulary.notions,
-		People:    reader.vocabulary.people,
-		Language:  reader.language,
-		WordCount: reader.vocabulary.wordCount,
+		Title:      reader.title,
+		Facts:      reader.assignContexts(removeRepeatedFacts(facts)),
+		Notions:    reader.vocabulary.notions,
+		People:     reader.vocabulary.people,
+		associates: reader.vocabulary.associates,
+		Language:   reader.language,
+		WordCount:  reader.vocabulary.wordCount,
 	}
 }
 

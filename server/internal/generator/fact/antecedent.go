@@ -68,7 +68,7 @@ func resolvePronoun(clause grammar.Clause, previous statement) (string, bool) {
 	isSubjectCompatible := hasTopic && agreement.GetPronoun() == clause.Subject
 	if person, isFound := findSolePerson(previous); isFound &&
 		(grammar.Agreement{Gender: person.Gender}).GetPronoun() == clause.Subject {
-		return person.Name, !isSubjectCompatible || strings.HasSuffix(subject, person.Name)
+		return person.Name, (!isSubjectCompatible || strings.HasSuffix(subject, person.Name)) && !namesSomeoneElse(previous.text[person.End:])
 	}
 	if !isSubjectCompatible || clause.Subject == "il" && len(grammar.FindPeople(previous.text)) > 0 {
 		return "", false
@@ -85,6 +85,21 @@ func resolvePronoun(clause grammar.Clause, previous statement) (string, bool) {
 	}
 	return subject, true
 }
+
+// namesSomeoneElse reports a person, or a name that no preposition or article marks as a place, in text.
+func namesSomeoneElse(text string) bool {
+	tokens := grammar.Tokenize(text)
+	for index, token := range tokens {
+		previous := grammar.GetToken(tokens, index-1)
+		isName := token.IsCapitalized() && !previous.IsCapitalized() && !previous.IsDeterminer() && !placePrepositions[previous.Lower]
+		if isName && previous.IsWord() || grammar.PersonNouns[token.Lower] && previous.IsDeterminer() {
+			return true
+		}
+	}
+	return false
+}
+
+var placePrepositions = grammar.NewWordSet("à en de d' dans vers sur")
 
 // summaryNouns can stand for any notion: "ce phénomène".
 var summaryNouns = grammar.NewWordSet("phénomène processus mouvement courant principe doctrine régime système procédé")

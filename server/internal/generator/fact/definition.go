@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/outline"
 )
@@ -143,7 +144,7 @@ var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|g
 
 func (reader *extractor) cutDirectDefinition(current statement) (term, meaning string, isFound bool) {
 	if match := restatementPattern.FindStringSubmatch(current.text); match != nil {
-		return grammar.Decapitalize(match[1]), match[2], true
+		return grammar.Decapitalize(match[1]), match[2], !grammar.IsParticiple(grammar.GetFirstToken(match[1]))
 	}
 	if meaning, isRestated := strings.CutPrefix(current.text, "C'est "); isRestated && current.previousTopic != "" {
 		return current.previousTopic, meaning, strings.HasPrefix(meaning, "un") &&
@@ -242,6 +243,9 @@ func (current Fact) AskForTerm() (string, bool) {
 		(len(grammar.ListStems(current.Answer)) >= minStemCount || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
 	if current.Kind != Definition || !isTelling || len(current.Answer) > maxGapSentenceLength || current.RevealsTerm() {
 		return "", false
+	}
+	if current.IsMeaningSentence() && current.ListedTerm.Kind != curriculum.Idea && current.ListedTerm.IsListed() {
+		return "", false // A sentence about a people or an event tells of it, and does not identify it.
 	}
 	quotedMeaning := grammar.Quote(grammar.FormatSentence(current.Answer))
 	switch {

@@ -141,6 +141,8 @@ var announcementPattern = regexp.MustCompile(`(?:^| )une? \pL+ : `)
 
 // removeDate returns the main clause without date, provided that date belongs to the main verb.
 func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
+	// A longer clause reads better unchanged, with a blank.
+	const maxQuestionWordCount = 18
 	clause := current.clause
 	isUnfitRange := date.Precision == grammar.RangePrecision && !durativeVerbPattern.MatchString(clause.GetPredicate())
 	if !current.hasClause || clause.HasPronounSubject() || isUnfitRange || indefiniteSubjectPattern.MatchString(clause.Subject) ||
@@ -153,6 +155,9 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		return clause, false
 	}
 	clause.Complement, _, _ = strings.Cut(clause.CutComplement(), " lorsqu")
+	if hasSubordinateClause(clause.Complement) || grammar.CountWords(clause.FormatStatement()) > maxQuestionWordCount {
+		return clause, false
+	}
 	complementDates := grammar.FindDates(clause.Complement)
 	if leadDate, isDate := grammar.ParseDate(strings.Split(clause.Lead, ", ")[0]); isDate && leadDate.Text == date.Text {
 		return clause, len(complementDates) == 0 && isSpecificAction(clause)
@@ -170,7 +175,7 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		}
 	}
 	clause.Complement = strings.Join(strings.Fields(strings.Trim(before, ", ")+" "+strings.TrimLeft(after, ", ")), " ")
-	return clause, !strings.HasPrefix(after, " et ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before) && !otherEventPattern.MatchString(before)
+	return clause, !strings.HasPrefix(after, " et ") && !strings.HasPrefix(after, " puis ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before) && !otherEventPattern.MatchString(before)
 }
 
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.

@@ -114,6 +114,13 @@ type Analysis struct {
 	// Language is the French name of the language taught ("anglais"), or empty.
 	Language  string
 	WordCount int
+
+	associates map[[2]string]bool
+}
+
+// AreAssociated reports whether a sentence names one person next to the other, so that both may deserve the same credit.
+func (analysis Analysis) AreAssociated(left, right grammar.Person) bool {
+	return analysis.associates[[2]string{left.Surname, right.Surname}] || analysis.associates[[2]string{right.Surname, left.Surname}]
 }
 
 // FilterByKind returns the facts of the given kinds, in the order of the lesson.

@@ -104,7 +104,7 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 	}
 	isCompound := grammar.CountWords(core) > 1
 	// A name or the complement of a noun is often only the setting of its sentence.
-	isSetting := cited.isNounComplement(current.text) || cited.phrase.IsProper && !isSubject
+	isSetting := cited.isNounComplement(current.text) || cited.phrase.Article == "" && !isCompound || cited.phrase.IsProper && !isSubject
 	if cited.isNotion() && !isSetting && (isCompound || !grammar.IsFrequentNoun(strings.ToLower(core))) {
 		return LowPriority, true
 	}

@@ -47,7 +47,7 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	if marker == " : " && (!grammar.HasFiniteVerb(text[:current.start]) || grammar.IsSentence(remainder[len(marker):])) {
 		return Fact{}, false
 	}
-	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && !isIntroduced {
+	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && (!isIntroduced || !current.isNamed() && !isTechnicalCompound(current.phrase.Core)) {
 		return Fact{}, false
 	}
 	if marker == " : " && strings.HasPrefix(meaning, "ce qu") {
@@ -72,8 +72,12 @@ func getGovernor(text string, current mention) string {
 	return words[len(words)-1]
 }
 
+// earlyPossessivePattern matches a possessive that only the defined noun precedes, and so has no owner: "le prestige lié à sa présence".
+var earlyPossessivePattern = regexp.MustCompile(`^(?:l[ea]s? |l'|une? |des )\pL+ (?:\pL+(?:é|ée|és|ées) )?(?:à|de|par|dans) (?:son|sa|ses|leurs?) `)
+
 func (reader *extractor) isMeaningComplete(meaning string) bool {
-	return grammar.CountWords(meaning) >= minMeaningWordCount && reader.isSelfContained("On a "+meaning) && grammar.IsBalanced(meaning)
+	return grammar.CountWords(meaning) >= minMeaningWordCount && reader.isSelfContained("On a "+meaning) && grammar.IsBalanced(meaning) &&
+		!earlyPossessivePattern.MatchString(meaning)
 }
 
 // canOpenApposition tells an apposition from the next item of a list, and from the subject after an opening phrase.
@@ -115,6 +119,9 @@ func (reader *extractor) describes(meaning string, current mention) bool {
 	if current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(current.phrase.Core)) || len(grammar.FindPeople(current.phrase.Core)) > 0 && !current.isNotion()) {
 		return false
 	}
+	if isNextPhrase(meaning, current) {
+		return false
+	}
 	opening, _ := reader.findLeadingMention(meaning)
 	agreesInNumber := grammar.IsPluralNoun(head) == current.phrase.Agreement.IsPlural || collectiveNouns[head]
 	// An unlisted phrase needs a long description, which an item of a list seldom is.
@@ -122,6 +129,19 @@ func (reader *extractor) describes(meaning string, current mention) bool {
 		(current.isTechnical() || !current.phrase.IsProper && cutAtRelativeClause(meaning) != meaning || current.phrase.IsProper && grammar.CategoryNouns.HasNoun(head))
 	return isTechnical && agreesInNumber && descriptionPattern.MatchString(meaning) && !opening.term.IsSiblingOf(current.term) &&
 		(!current.term.IsEveryday || grammar.CategoryNouns.HasNoun(head) || current.start == 0) && (!isClassroomLabel(head) || strings.HasPrefix(head, "sorte"))
+}
+
+// trailingItemsPattern matches two more items of a list: ", un géant, des fées".
+var trailingItemsPattern = regexp.MustCompile(`(?:, (?:l[ea]s? |l'|une? |des )[^,]+){2}$`)
+
+// isNextPhrase reports a meaning that is rather the name of current, a participle, or the rest of a list.
+func isNextPhrase(meaning string, current mention) bool {
+	const minOpeningWordCount = 3
+	first := grammar.GetFirstToken(meaning)
+	opening, _, _ := strings.Cut(grammar.RemoveAsides(meaning), ", ")
+	isName := grammar.CountWords(opening) < minOpeningWordCount || isNamePhrase(meaning) ||
+		indefiniteArticles[current.phrase.Article] && definiteOpeningPattern.MatchString(grammar.Capitalize(meaning))
+	return isName || agreesAsParticiple(first, current.phrase.Agreement) || trailingItemsPattern.MatchString(meaning)
 }
 
 // technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".

@@ -20,8 +20,12 @@ func (reader *extractor) readTrailingDefinition(current statement) (Fact, bool) 
 	}
 	opening := grammar.RemoveAsides(current.previous)
 	named, isFound := findTrailingMention(opening, reader.listMentions(opening), len(opening))
-	return reader.newDefinition(named.name, meaning), isFound && !named.isNounComplement(opening) && !named.isPerson &&
-		(named.isNotion() && named.phrase.Agreement.IsPlural || indefiniteArticles[named.phrase.Article] && cutAtRelativeClause(meaning) != meaning) && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
+	if !isFound || named.isPerson || !named.isNamed() && !named.isTechnical() || named.isNounComplement(opening) {
+		return Fact{}, false
+	}
+	isIntroduced := named.isNotion() && named.phrase.Agreement.IsPlural ||
+		indefiniteArticles[named.phrase.Article] && cutAtRelativeClause(meaning) != meaning
+	return reader.newDefinition(named.name, meaning), isIntroduced && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
 }
 
 // qualificationPattern captures a clause that ends with a technical adjective, then what the adjective means.

@@ -53,6 +53,10 @@ func restateModifier(text string, current mention) (string, bool) {
 		!current.isNotion() && !current.term.IsListed() && !strings.HasPrefix(current.phrase.Article, "l") {
 		return "", false
 	}
+	// "Une métropole attractive" is one instance, of which the modifier says nothing general.
+	if indefiniteArticles[current.phrase.Article] && current.end > current.phrase.End {
+		return "", false
+	}
 	if match := subjectRelativePattern.FindStringSubmatch(remainder); match != nil {
 		sentence := name + strings.TrimPrefix(cutModifier("qui"+match[1]), "qui")
 		clause, isParsed := grammar.ParseClause(sentence)

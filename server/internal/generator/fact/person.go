@@ -36,22 +36,19 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || grammar.IsPluralVerb(clause.Verb) || clause.IsNegative() || reportingPattern.MatchString(clause.GetPredicate()) ||
-		namesPerson(reader.title, person) || isDebateMove(clause) || clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) {
+	if !current.hasClause || !isPerson || !reader.isDeed(clause, person) || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}
 	clause.Complement = clause.CutComplement()
-	if strings.Contains(clause.Complement, "c'est") {
-		return Fact{}, false // The cut fell inside "c'est … que".
-	}
 	predicate := clause.GetPredicate()
 	if clause.Lead != "" {
 		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
 	}
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
-	isCutShort := !isCompleteClause(clause) || current.label != "" && strings.Contains(predicate, " même") || unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement)) || strings.Contains(predicate, "par exemple")
-	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort ||
-		!grammar.IsSelfContained(clause.Lead) || reader.hasAnaphoricNoun(question) || strings.ContainsAny(clause.Lead, "-:") || grammar.Mentions(question, person.Surname) || strings.HasSuffix(current.source, ":") {
+	isCutShort := !isCompleteClause(clause) || unfinishedPredicatePattern.MatchString(predicate) ||
+		unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement))
+	refersBack := !grammar.IsSelfContained(clause.Lead) || reader.hasAnaphoricNoun(question) || current.label != "" && strings.Contains(predicate, " même")
+	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort || refersBack || grammar.Mentions(question, person.Surname) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Actor, Person: person, Question: question, Answer: person.Name, Priority: HighPriority}
@@ -60,6 +57,22 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
 	}
 	return found, true
+}
+
+// unfinishedPredicatePattern matches a predicate cut inside "c'est … que", that only gives an example, or that holds a heading.
+var unfinishedPredicatePattern = regexp.MustCompile(`c'est|par exemple| - `)
+
+// isDeed reports whether clause says what person, and nobody else, does.
+func (reader *extractor) isDeed(clause grammar.Clause, person grammar.Person) bool {
+	isDescription := clause.HasCopula() && indefiniteOpeningPattern.MatchString(clause.Complement) || clause.Verb == "a" && grammar.GetFirstToken(clause.Complement).IsDeterminer()
+	isView := reportingPattern.MatchString(clause.GetPredicate()) || isDebateMove(clause)
+	return !isDescription && !isView && !grammar.IsPluralVerb(clause.Verb) && !clause.IsNegative() &&
+		!namesPerson(reader.title, person) && !reader.isCitedAsExample(clause, person)
+}
+
+// isCitedAsExample reports someone whose habits, outside history, only illustrate an author's argument.
+func (reader *extractor) isCitedAsExample(clause grammar.Clause, person grammar.Person) bool {
+	return !reader.isHistory && isImperfect(clause.Verb) && !person.IsAuthor()
 }
 
 var (
@@ -194,7 +207,7 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	}
 	person := people[0]
 	isSubject := strings.HasSuffix(current.clause.Subject, person.Name)
-	if isSubject && grammar.IsPluralVerb(current.clause.Verb) || !isCredited(current, person) && !agentOpeningPattern.MatchString(current.text[:person.Start]) {
+	if isSubject && (grammar.IsPluralVerb(current.clause.Verb) || reader.isCitedAsExample(current.clause, person)) || !isCredited(current, person) && !agentOpeningPattern.MatchString(current.text[:person.Start]) {
 		return Fact{}, false
 	}
 	if !strings.Contains(current.source, person.Name) {

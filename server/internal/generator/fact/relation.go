@@ -194,10 +194,20 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 		found.IndirectQuestion = formatIndirectQuestion(found.Question)
 	}
 	found.Question = prependLead(clause.Lead, found.Question)
-	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject))
+	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject)) ||
+		!reader.isQuantitative && (reader.isExampleSubject(current) || sequelPattern.MatchString(cutAtClause(current.source)))
 	isPrecise := reader.isQuantitative || reader.isPreciseSubject(current)
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && isPrecise && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
+}
+
+// sequelPattern matches a sentence that gives one more of the answers to its question.
+var sequelPattern = regexp.MustCompile(`\pL (?:ensuite|aussi|également|encore|enfin) `)
+
+// isExampleSubject reports an indefinite subject that is no term: "un BTS".
+func (reader *extractor) isExampleSubject(current statement) bool {
+	subject, _ := reader.findLeadingMention(current.clause.Subject)
+	return indefiniteArticles[subject.phrase.Article] && !subject.isNamed() && !subject.isTechnical() && len(grammar.ListStems(current.clause.Subject)) == 1
 }
 
 // isPreciseSubject tells a subject that names one thing throughout its lesson from "le compromis" or "l'effet net".

@@ -38,7 +38,7 @@ func (tracker *viewTracker) attribute(current statement, facts []Fact) {
 	}
 	tracker.remainingCount--
 	for index := range facts {
-		if facts[index].Kind != Actor && facts[index].Kind != Event {
+		if facts[index].Kind != Actor && facts[index].Kind != Event && !isDoctrine(facts[index]) {
 			facts[index].Context = formatViewContext(tracker.author)
 		}
 	}
@@ -54,8 +54,11 @@ var namingVerbPattern = regexp.MustCompile(`^ (?:appelle|nomme) `)
 func withAuthor(found Fact, current statement) Fact {
 	person, isCredited := findSolePerson(current)
 	isCredited = isCredited || person.Name != "" && namingVerbPattern.MatchString(current.text[person.End:])
-	if isCredited && person.IsAuthor() && found.Kind == Definition && !found.ListedTerm.IsProperName() {
+	if isCredited && person.IsAuthor() && found.Kind == Definition && !found.ListedTerm.IsProperName() && !isDoctrine(found) {
 		found.Context = formatViewContext(person.Name)
 	}
 	return found
 }
+
+// isDoctrine reports a fact about a school of thought, which the author at hand may well reject.
+func isDoctrine(found Fact) bool { return schoolOfThoughtPattern.MatchString(found.ListedTerm.Core) }

@@ -22,6 +22,8 @@ type vocabulary struct {
 	notions     []curriculum.Term
 	people      []grammar.Person
 	surnames    map[string]bool
+	// associates holds the pairs of surnames that follow each other in a sentence.
+	associates map[[2]string]bool
 	// properNouns are the words that the lesson capitalises inside a sentence, or introduces as names.
 	properNouns grammar.WordSet
 	wordCount   int
@@ -41,7 +43,7 @@ func indexVocabulary(sections []outline.Section, glossary curriculum.Glossary) *
 	index := &vocabulary{
 		glossary: glossary, phrases: map[string]grammar.NounPhrase{},
 		occurrenceCounts: map[string]int{}, headingKeys: map[string]bool{},
-		surnames: map[string]bool{}, properNouns: grammar.WordSet{},
+		surnames: map[string]bool{}, associates: map[[2]string]bool{}, properNouns: grammar.WordSet{},
 	}
 	for _, section := range sections {
 		for _, block := range section.Blocks {
@@ -78,10 +80,20 @@ func (index *vocabulary) addText(text string) {
 			index.notions = append(index.notions, match.Term)
 		}
 	}
-	for _, person := range grammar.FindPeople(text) {
+	for _, sentence := range grammar.SplitSentences(text) {
+		index.addPeople(grammar.FindPeople(sentence))
+	}
+}
+
+// addPeople records the people whom one sentence names.
+func (index *vocabulary) addPeople(people []grammar.Person) {
+	for personIndex, person := range people {
 		if !index.surnames[person.Surname] {
 			index.surnames[person.Surname] = true
 			index.people = append(index.people, person)
+		}
+		if personIndex > 0 {
+			index.associates[[2]string{people[personIndex-1].Surname, person.Surname}] = true
 		}
 	}
 }

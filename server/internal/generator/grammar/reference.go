@@ -25,9 +25,11 @@ var (
 	// genericPhrasePattern matches an anaphoric word that stands for anyone, or for a phrase that follows.
 	genericPhrasePattern = regexp.MustCompile(`^(?i:chacun (?:de nous|contre|doit|peut)|(?:les |aux |d')?autres(?:$|[,.])|(?:celui|celle|ceux|celles) (?:qui|que|qu')|elle seule|lui seul|autre chose|suivant l)`)
 	// cleftPattern matches the "c'est" that only stresses a phrase: "c'est la connaissance qui libère".
-	cleftPattern         = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
-	quotationPattern     = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	backReferencePattern = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
+	cleftPattern = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
+	// describedPronounPattern matches the pronoun that an opening participle describes: "Persuadé que…, il".
+	describedPronounPattern = regexp.MustCompile(`^[^,]+, (?:il|elle)s? `)
+	quotationPattern        = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
+	backReferencePattern    = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
 		`\bnos (?:deux|trois) |le premier de |l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
 		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|plus loin en |à l'avenir|tout autant|(?:lui|elle|eux|elles) aussi|` +
 		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
@@ -46,7 +48,7 @@ type referent struct {
 // demonstrative, and no pronoun or possessive ahead of every noun that it could stand for.
 func IsSelfContained(text string) bool {
 	text = quotationPattern.ReplaceAllString(text, "Citation")
-	if backReferencePattern.MatchString(text) {
+	if backReferencePattern.MatchString(text) || IsParticiple(GetFirstToken(text)) && describedPronounPattern.MatchString(text) {
 		return false
 	}
 	tokens := Tokenize(text)

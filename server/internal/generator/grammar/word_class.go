@@ -62,7 +62,7 @@ var namingVerbPattern = regexp.MustCompile(`^(?:appel|nomm|surnomm|baptis)`)
 func CanStartNoun(tokens []Token, index int) bool {
 	token, previous := tokens[index], GetToken(tokens, index-1)
 	switch {
-	case IsFiniteVerb(tokens, index):
+	case IsFiniteVerb(tokens, index), token.IsDeterminer():
 		return false
 	case previous.IsDeterminer(), previous.IsPreposition(), previous.IsNumber(), index == 0, previous.Text == "«", previous.Text == `"`,
 		namingVerbPattern.MatchString(previous.Lower), startsNounPhrase(tokens, index-1):
@@ -85,8 +85,14 @@ func AddDefiniteArticle(core string, agreement Agreement) (string, bool) {
 
 var (
 	alEndingPattern = regexp.MustCompile(`al$`)
-	massNounPattern = regexp.MustCompile(`(?:isme|ité|isation|ulation|ance|ence)$`)
+	massNounPattern = regexp.MustCompile(`(?:isme|té|isation|ulation|ition|ance|ence)$`)
 )
+
+// IsCountable reports whether core can follow "un" or "une", unlike "féodalité" or "sacré".
+func IsCountable(core string) bool {
+	head := GetFirstToken(core)
+	return !massNounPattern.MatchString(head.Lower) && !head.IsCapitalized() && (IsFrequentNoun(head.Lower) && !strings.HasSuffix(head.Lower, "é") || !IsAdjective(head.Lower))
+}
 
 // Pluralize inflects a singular noun and the adjectives after it. It reports false for a compound, a proper noun or an abstraction.
 func Pluralize(core string) (string, bool) {

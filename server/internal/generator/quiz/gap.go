@@ -29,6 +29,7 @@ func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
 	answer := current.Phrase
 	isGenderShown := laterAgreementPattern.MatchString(sentence) || earlierAgreementPattern.MatchString(sentence) ||
 		!isArticleMoved && (answer.Article != "" || !strings.HasPrefix(sentence, fact.Blank))
+	isCounted := strings.HasPrefix(answer.Article, "un") && grammar.IsCountable(answer.Core)
 	format := func(core string, agreement grammar.Agreement) string {
 		if strings.HasPrefix(sentence, fact.Blank) {
 			return grammar.Capitalize(determine(core, agreement))
@@ -46,7 +47,7 @@ func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
 			grammar.StartsWithVowelSound(core) == grammar.StartsWithVowelSound(answer.Core)
 		// "La qualité de l'emploi du travail" would stack two complements.
 		fitsComplement := !strings.Contains(core, " d") || !strings.Contains(sentence, fact.Blank+" d")
-		return format(core, agreement), isInflected && fitsGender && fitsElision && fitsComplement
+		return format(core, agreement), isInflected && fitsGender && fitsElision && fitsComplement && (!isCounted || grammar.IsCountable(core))
 	})
 	// Each place has its own preposition: "en Amazonie", "dans la Sun Belt".
 	if answer.Agreement.Gender == grammar.UnknownGender || answer.IsProper && answer.Article == "" && current.ListedTerm.Kind == curriculum.Place {

@@ -34,7 +34,8 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 		isGenderRevealed := strings.HasPrefix(prompt, "Quelle femme") || answer.Gender == grammar.Masculine
 		// An unlisted name that does nothing in the lesson may be another name of the answer.
 		isObscure := person.Field == "" && !hasRegnalNumber(person) && !actorSurnames[person.Surname] && field != ""
-		if isSamePerson || isObscure || strings.Contains(current.Source+prompt, person.Surname) ||
+		isCoauthor := answer.IsAuthor() && (writer.analysis.AreAssociated(answer, person) || isSocratic(answer) && isSocratic(person))
+		if isSamePerson || isObscure || isCoauthor || strings.Contains(current.Source+prompt, person.Surname) ||
 			isGenderRevealed && person.Gender != answer.Gender {
 			continue
 		}
@@ -61,4 +62,9 @@ func hasRegnalNumber(person grammar.Person) bool {
 // isNapoleon reports the one person of the curriculum whom lessons call by two unrelated names.
 func isNapoleon(person grammar.Person) bool {
 	return strings.Contains(person.Name, "Napoléon") || strings.Contains(person.Name, "Bonaparte")
+}
+
+// isSocratic reports Socrates or Plato, who wrote down what Socrates says.
+func isSocratic(person grammar.Person) bool {
+	return person.Surname == "Socrate" || person.Surname == "Platon"
 }
