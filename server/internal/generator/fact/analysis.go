@@ -46,7 +46,7 @@ type extractor struct {
 func Analyze(lesson generator.Lesson) Analysis {
 	sections := outline.Parse(lesson.Text)
 	match, _ := subject.NewMatcher(nil).Match(lesson.Subject)
-	glossary := curriculum.NewGlossary(match.Name, outline.NormalizeText(lesson.Text))
+	glossary := curriculum.NewGlossary(match.Name, strings.Join(listTexts(sections), "\n"))
 	reader := extractor{
 		vocabulary:     indexVocabulary(sections, glossary),
 		glossary:       glossary,

@@ -70,10 +70,13 @@ func isExplainedIn(blanked mention, text string) bool {
 		return blanked.isNotion() || isGivenName(blanked.name)
 	}
 	isQuoted := strings.HasSuffix(beforeCore, "« ") || strings.HasSuffix(beforeCore, `"`)
+	if !blanked.isNotion() && (!isQuoted || !blanked.isTechnical()) {
+		return false
+	}
 	isPresented := presentationEndPattern.MatchString(before) || presentationEndPattern.MatchString(beforeCore) ||
 		equationEndPattern.MatchString(before) && remainder == "" && strings.HasPrefix(blanked.phrase.Article, "l")
 	if isPresented && !continuedListPattern.MatchString(remainder) {
-		return blanked.isNotion() || isQuoted && blanked.isTechnical()
+		return true
 	}
 	explanation, hasColon := strings.CutPrefix(remainder, " : ")
 	isDescribed := explanationOpeningPattern.MatchString(remainder) || hasColon && grammar.IsSentence(explanation) && !presentativePattern.MatchString(explanation)
@@ -91,6 +94,9 @@ var (
 
 // rankCitedPhrase says how much of what current teaches lies in a phrase that it only cites.
 func (reader *extractor) rankCitedPhrase(cited mention, current statement) (priority Priority, isKey bool) {
+	if !cited.isNotion() && !cited.isTechnical() {
+		return 0, false
+	}
 	before, core := current.text[:cited.start], cited.phrase.Core
 	isSubject := current.hasClause && cited.start >= len(current.clause.Lead) && cited.start <= len(current.clause.Lead+", ")
 	if cited.end <= len(current.clause.Lead) || continuedListPattern.MatchString(current.text[cited.end:]) || !isSubject && exampleOpeningPattern.MatchString(before) {

@@ -72,7 +72,7 @@ func (reader *extractor) isDeed(clause grammar.Clause, person grammar.Person) bo
 
 // isCitedAsExample reports someone whose habits, outside history, only illustrate an author's argument.
 func (reader *extractor) isCitedAsExample(clause grammar.Clause, person grammar.Person) bool {
-	return !reader.isHistory && isImperfect(clause.Verb) && !person.IsAuthor()
+	return !reader.isHistory && isImperfect(clause.Verb) && (!person.IsAuthor() || reader.isPhilosophy && person.Field == grammar.ScientistField)
 }
 
 var (

@@ -245,32 +245,6 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 	return facts
 }
 
-var (
-	// classroomPattern matches instructions, examples and the teacher's remarks about the lesson.
-	classroomPattern = regexp.MustCompile(`^(?i)(?:par exemple|exemple|ex ?[.:]|soit |soient |supposons|imagin|voir |cf\b|voici|voilà|` +
-		`(?:savoir|être capable|à l'aide|à partir d[ue]s? (?:doc|tableau|texte)|d'après l|en t'aidant|en vous aidant)|` +
-		`(?:indiquer|identifier|calculer|expliquer|justifier|compléter|relever|rédiger|décrire|citer|lire|apprendre|réviser) |` +
-		`(?:indique|identifie|calcule|explique|justifie|complète|relève|rédige|décris|cite|lis|apprends|révise|observe|regarde) |` +
-		`\pL+ons\b(?:-| l| d| u| m| qu|,)|\pL{3,}ez[ ,-])`)
-	metaPattern = regexp.MustCompile(`(?i)\b(?:en classe|nous (?:allons|verrons|avons (?:vu|étudié|lu|rencontré|classé|travaillé)|étudierons|reparlerons)|on (?:va|verra|voit (?:que|sur|ici|d.abord)|étudie|introduit|plonge)|` +
-		`(?:ce|le|du|au|prochain) (?:chapitre|programme de)\b|(?:ce|notre|prochain) cours\b|(?:cette|la prochaine) leçon|(?:la|cette) (?:page|séance|séquence|vidéo)|(?:cet|l')extrait|cet extrait|le document|paragraphe|voir (?:le )?dossier|\blot [a-d]\b|(?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)|^par exemple|pour le brevet|nous intéresse|à connaître|fais (?:bien )?attention|retenez|retiens|https?:|www\.)`)
-	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|schéma|exercice|vidéo|nous en)\b[^()]*\)| ?\[\d+\]`)
-	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".
-	workedExamplePattern = regexp.MustCompile(`(?:point|droite|segment|triangle) [A-Z]{1,3}\b.*\d|\d.*point [A-Z]\b|[a-z][₁₂]\(|= -?[1-9]|\b(?:notre|nos) |«`)
-)
-
-func (reader *extractor) isLessonStatement(sentence string) bool {
-	sentence = removeReferences(sentence)
-	first := grammar.GetFirstToken(sentence)
-	isNounInOns := first.IsDeterminer() || strings.HasSuffix(first.Lower, "tions")
-	isQuestion := strings.HasSuffix(strings.TrimRight(sentence, "."), "?")
-	return !isQuestion && (isNounInOns || !classroomPattern.MatchString(sentence)) &&
-		!metaPattern.MatchString(sentence) &&
-		!strings.Contains(sentence, "|") && (!reader.isQuantitative || !workedExamplePattern.MatchString(sentence))
-}
-
-func removeReferences(text string) string { return referencePattern.ReplaceAllString(text, "") }
-
 func (reader *extractor) prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(removeReferences(sentence)))
 	text = removeBackReferringLead(resolveAttribution(cleftPattern.ReplaceAllString(text, "$1, $2"), previous))

@@ -45,12 +45,8 @@ func indexVocabulary(sections []outline.Section, glossary curriculum.Glossary) *
 		occurrenceCounts: map[string]int{}, headingKeys: map[string]bool{},
 		surnames: map[string]bool{}, associates: map[[2]string]bool{}, properNouns: grammar.WordSet{},
 	}
-	for _, section := range sections {
-		for _, block := range section.Blocks {
-			for _, text := range slices.Concat([]string{block.Paragraph}, block.Items, slices.Concat(block.Rows...)) {
-				index.addText(text)
-			}
-		}
+	for _, text := range listTexts(sections) {
+		index.addText(text)
 	}
 	for _, section := range sections {
 		index.addPhrases(section.Heading)
@@ -60,6 +56,17 @@ func indexVocabulary(sections []outline.Section, glossary curriculum.Glossary) *
 		}
 	}
 	return index
+}
+
+// listTexts returns the paragraphs, list items and table cells of sections.
+func listTexts(sections []outline.Section) []string {
+	var texts []string
+	for _, section := range sections {
+		for _, block := range section.Blocks {
+			texts = append(texts, slices.Concat([]string{block.Paragraph}, block.Items, slices.Concat(block.Rows...))...)
+		}
+	}
+	return texts
 }
 
 // maxNotionCount bounds the search for wrong options.

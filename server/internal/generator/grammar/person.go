@@ -23,8 +23,11 @@ type Person struct {
 	Start, End int
 }
 
-// PhilosopherField is the Person.Field of philosophers.
-const PhilosopherField = "philosophers"
+// Values of Person.Field.
+const (
+	PhilosopherField = "philosophers"
+	ScientistField   = "scientists"
+)
 
 var authorFields = NewWordSet(PhilosopherField + " writers economists sociologists scientists historians")
 

@@ -27,12 +27,18 @@ var (
 	// cleftPattern matches the "c'est" that only stresses a phrase: "c'est la connaissance qui libère".
 	cleftPattern = regexp.MustCompile(`^(?i:c'est|ce sont) (?:donc )?l(?:[ea]s? |')\p{Ll}+ (?:\p{Ll}+ )?qui |^[Cc]e n'est qu'en \d+ qu`)
 	// describedPronounPattern matches the pronoun that an opening participle describes: "Persuadé que…, il".
-	describedPronounPattern = regexp.MustCompile(`^[^,]+, (?:il|elle)s? `)
-	quotationPattern        = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
-	backReferencePattern    = regexp.MustCompile(`(?i)^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )|` +
-		`\bnos (?:deux|trois) |le premier de |l'année suivante|ces derni|ce dernier|cette dernière|à (?:son|leur) tour|la même année|le même jour|le lendemain|la veille|plus tard|plus tôt|` +
-		`ans après|après quelques|(?:semaines|jours|années|mois) suivante?s|l'année d'après|plus loin en |à l'avenir|tout autant|(?:lui|elle|eux|elles) aussi|` +
-		`\bl(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
+	describedPronounPattern     = regexp.MustCompile(`^[^,]+, (?:il|elle)s? `)
+	quotationPattern            = regexp.MustCompile(`«[^»]*»|"[^"]*"`)
+	backReferringOpeningPattern = regexp.MustCompile(`^(?:au-delà,? (?:[^d]|d[^eu])|tout autour|de là |d'autres |le reste |tous les deux|il en va de même|` +
+		`quant aux? |face à (?:lui|elle|eux)|à ce(?:tte)? |même |autre )`)
+	// bareOrdinalPattern matches a rank without its noun: "le second est".
+	bareOrdinalPattern   = regexp.MustCompile(`l(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
+	backReferringPhrases = []string{
+		"nos deux ", "nos trois ", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
+		"lui aussi", "elle aussi", "eux aussi", "elles aussi", "la même année", "le même jour", "le lendemain", "la veille", "plus tard", "plus tôt",
+		"ans après", "après quelques", "l'année suivante", "l'année d'après", "semaines suivantes", "années suivantes", "jours suivants",
+		"mois suivants", "plus loin en ", "à l'avenir",
+	}
 )
 
 // referent is a noun that a later pronoun may stand for.
@@ -48,7 +54,7 @@ type referent struct {
 // demonstrative, and no pronoun or possessive ahead of every noun that it could stand for.
 func IsSelfContained(text string) bool {
 	text = quotationPattern.ReplaceAllString(text, "Citation")
-	if backReferencePattern.MatchString(text) || IsParticiple(GetFirstToken(text)) && describedPronounPattern.MatchString(text) {
+	if hasBackReferringPhrase(strings.ToLower(text)) || IsParticiple(GetFirstToken(text)) && describedPronounPattern.MatchString(text) {
 		return false
 	}
 	tokens := Tokenize(text)
@@ -85,6 +91,11 @@ func IsSelfContained(text string) bool {
 		}
 	}
 	return true
+}
+
+func hasBackReferringPhrase(lowerText string) bool {
+	return backReferringOpeningPattern.MatchString(lowerText) || bareOrdinalPattern.MatchString(lowerText) ||
+		slices.ContainsFunc(backReferringPhrases, func(phrase string) bool { return strings.Contains(lowerText, phrase) })
 }
 
 // isNonReferring reports a pronoun or a demonstrative that stands for nothing earlier: "il faut", "ce qui".

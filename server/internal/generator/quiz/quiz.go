@@ -20,7 +20,9 @@ const distractorCount = generator.OptionCount - 1
 type Writer struct {
 	analysis    fact.Analysis
 	factsByKind map[fact.Kind][]fact.Fact
-	random      *rand.Rand
+	// meanings are the options that the definitions of factsByKind give.
+	meanings []meaningOption
+	random   *rand.Rand
 }
 
 // maxPeerCount bounds the facts searched for wrong options, which keeps a long lesson linear.
@@ -34,7 +36,7 @@ func NewWriter(analysis fact.Analysis, random *rand.Rand) *Writer {
 			factsByKind[current.Kind] = append(factsByKind[current.Kind], current)
 		}
 	}
-	return &Writer{analysis: analysis, factsByKind: factsByKind, random: random}
+	return &Writer{analysis: analysis, factsByKind: factsByKind, meanings: listMeaningOptions(factsByKind[fact.Definition]), random: random}
 }
 
 // draft is a question before its options are shuffled. distractors are best first.
@@ -95,11 +97,10 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 // NewQuestion shuffles answer with the first three distractors that differ from it and from each
 // other. It leaves Explanation empty, and reports false when fewer than three differ.
 func NewQuestion(prompt, answer string, distractors []string, random *rand.Rand) (generator.QuizQuestion, bool) {
-	options := []string{answer}
+	options, foldedOptions := []string{answer}, []string{foldOption(answer)}
 	for _, distractor := range distractors {
-		isRepeated := slices.ContainsFunc(options, func(option string) bool { return foldOption(option) == foldOption(distractor) })
-		if !isRepeated && len(options) < generator.OptionCount {
-			options = append(options, distractor)
+		if folded := foldOption(distractor); len(options) < generator.OptionCount && !slices.Contains(foldedOptions, folded) {
+			options, foldedOptions = append(options, distractor), append(foldedOptions, folded)
 		}
 	}
 	if len(options) < generator.OptionCount || strings.TrimSpace(prompt) == "" {

@@ -37,27 +37,46 @@ func formatBareTerm(core string, _ grammar.Agreement) (string, bool) {
 	return grammar.Capitalize(core), true
 }
 
+// meaningOption is the meaning of a definition, written as an option.
+type meaningOption struct {
+	definition fact.Fact
+	text       string
+	isSentence bool
+}
+
+// listMeaningOptions leaves out the meanings that are too long, or that name their own term.
+func listMeaningOptions(definitions []fact.Fact) []meaningOption {
+	var options []meaningOption
+	for _, definition := range definitions {
+		if text := formatMeaning(definition.Answer); len(text) <= maxMeaningLength && !grammar.Mentions(text, definition.Term) {
+			options = append(options, meaningOption{definition: definition, text: text, isSentence: definition.IsMeaningSentence()})
+		}
+	}
+	return options
+}
+
 // draftMeaningQuestion gives a term and asks for its meaning.
 func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
-	answer := formatMeaning(current.Answer)
+	answer, isSentence := formatMeaning(current.Answer), current.IsMeaningSentence()
 	if len(answer) > maxMeaningLength || current.RevealsTerm() {
 		return draft{}
 	}
 	var candidates []candidate
-	for _, other := range writer.factsByKind[fact.Definition] {
-		meaning := formatMeaning(other.Answer)
-		ratio := computeLengthRatio(answer, meaning)
-		if len(meaning) > maxMeaningLength || ratio > maxLengthRatio {
+	for _, option := range writer.meanings {
+		other, ratio := option.definition, computeLengthRatio(answer, option.text)
+		if ratio > maxLengthRatio || option.isSentence != isSentence || other.ListedTerm.IsSynonymOf(current.ListedTerm) {
 			continue
 		}
-		candidates = append(candidates, candidate{text: meaning, distance: ratio + penalize(other.Heading != current.Heading) + penalize(!isSameKind(current, other)), isSafe: func() bool {
-			isNarrowerOrBroader := grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) ||
-				grammar.Mentions(current.Answer, other.Term)
-			return !isNarrowerOrBroader && !couldBeSynonyms(current, other) && !grammar.Mentions(meaning, other.Term) &&
-				other.IsMeaningSentence() == current.IsMeaningSentence() && !other.ListedTerm.IsSynonymOf(current.ListedTerm)
+		distance := ratio + penalize(other.Heading != current.Heading) + penalize(!isSameKind(current, other))
+		candidates = append(candidates, candidate{text: option.text, distance: distance, isSafe: func() bool {
+			return !isNarrowerOrBroader(current, other) && !couldBeSynonyms(current, other)
 		}})
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}
+}
+
+func isNarrowerOrBroader(current, other fact.Fact) bool {
+	return grammar.Mentions(current.Term, other.Term) || grammar.Mentions(other.Term, current.Term) || grammar.Mentions(current.Answer, other.Term)
 }
 
 func formatMeaning(meaning string) string {
