@@ -220,7 +220,8 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	case isAnnounced:
 		return !isJudgement || isGeneric || reader.section.Rubric == outline.DefinitionRubric
 	}
-	isDescribedNotion := isListed && !term.IsEveryday && !term.IsProperName() && descriptionPattern.MatchString(attribute)
+	isDescribedNotion := isListed && !term.IsProperName() && descriptionPattern.MatchString(attribute) &&
+		(!term.IsEveryday || term.Kind == curriculum.People && grammar.PersonNouns[head])
 	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || isDescribedNotion || grammar.CategoryNouns.HasNoun(head))
 }
 
@@ -239,7 +240,7 @@ func (reader *extractor) isNameOf(attribute, subject string) bool {
 // reports false when the meaning is too short to tell, or gives the term away.
 func (current Fact) AskForTerm() (string, bool) {
 	const minWordCount, minStemCount = 4, 3
-	isTelling := grammar.CountWords(current.Answer) >= minWordCount &&
+	isTelling := (grammar.CountWords(current.Answer) >= minWordCount || current.ListedTerm.IsKey() && len(grammar.ListStems(current.Answer)) > 1) &&
 		(len(grammar.ListStems(current.Answer)) >= minStemCount || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
 	if current.Kind != Definition || !isTelling || len(current.Answer) > maxGapSentenceLength || current.RevealsTerm() {
 		return "", false

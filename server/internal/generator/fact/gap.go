@@ -58,7 +58,7 @@ var (
 	// equationEndPattern matches a colon, or a described subject and its copula, which a term may complete alone.
 	equationEndPattern = regexp.MustCompile(`: $|^L(?:[ea]s? |')(?:\S+ ){2,}(?:est|sont) $`)
 	// explanationOpeningPattern matches the words that explain the noun before them.
-	explanationOpeningPattern = regexp.MustCompile(`^, (?:qui|où|dont|c'est-à-dire|lorsqu|puisqu|soit une?|ces?|cette|celui|celle|\pL+ (?:lequel|laquelle|lesquel\pL*))\b|^ en \pL+ant `)
+	explanationOpeningPattern = regexp.MustCompile(`^, (?:qui|où|dont|c'est-à-dire|lorsqu|puisqu|soit une?|ces?|cette|celui|celle|\pL+ (?:lequel|laquelle|lesquel\pL*))\b|^ (?:en \pL+ant |lorsqu)|^, si bien qu`)
 	// continuedListPattern matches the rest of a list that a blank would cut in two.
 	continuedListPattern = regexp.MustCompile(`^(?: (?:et |ou |puis |tel)(?:sur |l[ea]s? |l'|une? |des? |d'|du |aux? |à |\p{Ll}+s\b)|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des? |d'|du )[^,]*(?:,| et | ou ))`)
 )

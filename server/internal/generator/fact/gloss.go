@@ -2,9 +2,9 @@ package fact
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -15,7 +15,7 @@ var (
 	// weakGlossMarkerPattern matches words that announce a meaning only when a description follows.
 	weakGlossMarkerPattern = regexp.MustCompile(`^(?:, soit |, qui (?:est|sont|était|étaient|correspond à) |, | : )`)
 	// descriptionPattern matches what makes a description of a noun: a relative clause or a complement.
-	descriptionPattern = regexp.MustCompile(` (?:qui|que|dont|où|lequel|laquelle|lesquel(?:le)?s|de|du|des|à|pour|par|sur|aux?|dans|entre) | (?:qu|d)'`)
+	descriptionPattern = regexp.MustCompile(` (?:qui|que|dont|où|lequel|laquelle|lesquel(?:le)?s|de|du|des|à|pour|par|sur|aux?|dans|entre|en|contre|sans) | (?:qu|d)'`)
 	// nextItemPattern matches a later item of a list, which a comma also precedes.
 	nextItemPattern = regexp.MustCompile(`(?:,| et| ou) (?:(?:de |à )?(?:l[ea]s? |l')|(?:d')?une? |des |du |aux? )`)
 	storyPattern    = regexp.MustCompile(`(?:, (?:qui |que |qu'|dont )| ou comme ).*`)
@@ -31,9 +31,9 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	if match := glossMarkerPattern.FindStringSubmatch(remainder); match != nil {
 		meaning := cutModifier(match[1] + match[2] + remainder[len(match[0]):])
 		first := grammar.GetFirstToken(meaning)
-		isNominal := first.IsDeterminer() && first.Lower != "du" && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
+		isNounPhrase := first.IsDeterminer() && first.Lower != "du" && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
 		isClear := current.isNotion() || !current.isNounComplement(text) && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(current.name))
-		return reader.newDefinition(current.name, meaning), isNominal && isClear && reader.isMeaningComplete(meaning)
+		return reader.newDefinition(current.name, meaning), isNounPhrase && isClear && reader.isMeaningComplete(meaning)
 	}
 	marker := weakGlossMarkerPattern.FindString(remainder)
 	if marker == "" || isInsideAside(text[:current.start]) {
@@ -80,55 +80,92 @@ func (reader *extractor) isMeaningComplete(meaning string) bool {
 		!earlyPossessivePattern.MatchString(meaning)
 }
 
+// addressPattern matches a verb in the first or second person plural, which the lexicon does not conjugate.
+var addressPattern = regexp.MustCompile(`^(?:Vous \pL+ez|Nous \pL+ons) `)
+
 // canOpenApposition tells an apposition from the next item of a list, and from the subject after an opening phrase.
 func canOpenApposition(text string, current mention, meaning string) bool {
 	before, first := text[:current.start], grammar.GetFirstToken(meaning)
 	segment := before[strings.LastIndexAny(before, ",:;")+1:]
-	_, rest, _ := strings.Cut(current.getRemainder(text), meaning)
-	if isSubject := strings.TrimSpace(segment) == "" && !grammar.HasFiniteVerb(before); isSubject {
-		return strings.HasPrefix(current.getRemainder(text), ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
-	}
-	if first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)) {
+	remainder := current.getRemainder(text)
+	_, rest, _ := strings.Cut(remainder, meaning)
+	switch {
+	case (strings.TrimSpace(segment) == "" || strings.HasPrefix(segment, "Seul") && grammar.CountWords(segment) == 1) && !grammar.HasFiniteVerb(before):
+		return strings.HasPrefix(remainder, ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
+	case first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)):
 		return false
-	}
-	if demonstratives[first.Lower] || first.IsContentWord() {
+	case demonstratives[first.Lower] || first.IsContentWord():
 		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
 	}
-	isListed := nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest) || strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
-	// The items of a list have articles of one kind, and a bare noun after the same article is the next item.
-	isListed = isListed && indefiniteArticles[first.Lower] == indefiniteArticles[current.phrase.Article] || first.Lower == current.phrase.Article && !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
-	isSameArticle := strings.HasPrefix(first.Lower, "l") && strings.HasPrefix(current.phrase.Article, "l")
 	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
-	return grammar.HasFiniteVerb(segment) && !isListed && !isInLead &&
-		(!isSameArticle || grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && (current.isNotion() || cutAtRelativeClause(meaning) != meaning))
+	isLastItem := strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
+	return (grammar.HasFiniteVerb(segment) || addressPattern.MatchString(segment)) && !isInLead && !isNextItem(current, meaning, rest, isLastItem)
+}
+
+// isNextItem reports whether meaning, which rest follows, and current are rather two items of a list.
+func isNextItem(current mention, meaning, rest string, isLastItem bool) bool {
+	article := grammar.GetFirstToken(meaning).Lower
+	hasOtherItems := isLastItem || nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest)
+	isBareNoun := !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
+	// The items of a list have articles of one kind.
+	if hasOtherItems && indefiniteArticles[article] == indefiniteArticles[current.phrase.Article] || article == current.phrase.Article && isBareNoun {
+		return true
+	}
+	isDefinition := current.term.Kind == curriculum.Text ||
+		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && (current.isNotion() || cutAtRelativeClause(meaning) != meaning)
+	return strings.HasPrefix(article, "l") && strings.HasPrefix(current.phrase.Article, "l") && !isDefinition
 }
 
 // describes reports whether meaning is a described noun that can say what current is.
 func (reader *extractor) describes(meaning string, current mention) bool {
-	const minDescriptionWordCount, minUnlistedWordCount = 3, 5
-	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
-	isNominal := (first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) || first.IsContentWord()) &&
-		(grammar.IsNoun(head) || first.IsDeterminer()) && !grammar.IsSentence(meaning) && !first.IsCapitalized() && (!first.IsContentWord() || !grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
-	if !isNominal || grammar.CountWords(meaning) < minDescriptionWordCount || nonDefiningPattern.MatchString(meaning) ||
-		grammar.EvaluationNouns.HasNoun(head) || superlativePattern.MatchString(meaning+" ") {
+	head := grammar.GetHeadNoun(meaning)
+	// A relative clause makes even "une situation" or "un obstacle" precise enough to define a notion.
+	isRestricted := current.term.IsKey() && indefiniteOpeningPattern.MatchString(meaning) && restrictedNounPattern.MatchString(meaning)
+	isJudgement := grammar.EvaluationNouns.HasNoun(head) && !isRestricted || superlativePattern.MatchString(meaning+" ")
+	if !isNominal(meaning, current) || grammar.CountWords(meaning) < minMeaningWordCount || nonDefiningPattern.MatchString(meaning) || isJudgement {
 		return false
 	}
 	if current.isPerson || current.isBareName {
-		return grammar.PersonNouns[head] || current.isBareName && first.IsDeterminer() && siteNouns[head] && descriptionPattern.MatchString(meaning)
-	}
-	if current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(current.phrase.Core)) || len(grammar.FindPeople(current.phrase.Core)) > 0 && !current.isNotion()) {
-		return false
-	}
-	if isNextPhrase(meaning, current) {
-		return false
+		isSite := current.isBareName && grammar.GetFirstToken(meaning).IsDeterminer() && siteNouns[head] && descriptionPattern.MatchString(meaning)
+		return grammar.PersonNouns[head] || isSite
 	}
 	opening, _ := reader.findLeadingMention(meaning)
 	agreesInNumber := grammar.IsPluralNoun(head) == current.phrase.Agreement.IsPlural || collectiveNouns[head]
-	// An unlisted phrase needs a long description, which an item of a list seldom is.
-	isTechnical := current.isNamed() || current.isDescribable() && grammar.CountWords(meaning) >= minUnlistedWordCount &&
-		(current.isTechnical() || !current.phrase.IsProper && cutAtRelativeClause(meaning) != meaning || current.phrase.IsProper && grammar.CategoryNouns.HasNoun(head))
-	return isTechnical && agreesInNumber && descriptionPattern.MatchString(meaning) && !opening.term.IsSiblingOf(current.term) &&
-		(!current.term.IsEveryday || grammar.CategoryNouns.HasNoun(head) || current.start == 0) && (!isClassroomLabel(head) || strings.HasPrefix(head, "sorte"))
+	isHeadPrecise := isRestricted || strings.HasPrefix(head, "sorte") || !isClassroomLabel(head)
+	return isGlossable(current, meaning) && agreesInNumber && isHeadPrecise && descriptionPattern.MatchString(meaning) &&
+		!isNextPhrase(meaning, current) && !opening.term.IsSiblingOf(current.term)
+}
+
+// restrictedNounPattern matches a noun that a relative clause follows at once.
+var restrictedNounPattern = regexp.MustCompile(`^\S+ \S+ (?:qui|où|dans l(?:e|a|es)quel\pL*) `)
+
+// isNominal reports whether meaning is a noun phrase. Only a name's description may start with an adjective.
+func isNominal(meaning string, current mention) bool {
+	first, head := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning)
+	switch {
+	case first.IsCapitalized() || grammar.IsSentence(meaning):
+		return false
+	case first.IsContentWord():
+		return grammar.IsNoun(head) && (!grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
+	}
+	return first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) && grammar.IsNoun(head)
+}
+
+// isGlossable reports whether current is a term that meaning may gloss. An unlisted phrase needs a
+// long description, which an item of a list seldom is.
+func isGlossable(current mention, meaning string) bool {
+	const minUnlistedWordCount = 5
+	core, isCategory := current.phrase.Core, grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning))
+	switch {
+	case current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(core)) || len(grammar.FindPeople(core)) > 0 && !current.isNotion()):
+		return false
+	case current.term.IsEveryday:
+		return isCategory || current.start == 0
+	case current.isNamed():
+		return true
+	}
+	isSpecific := current.isTechnical() || current.phrase.IsProper && isCategory || !current.phrase.IsProper && cutAtRelativeClause(meaning) != meaning
+	return isSpecific && current.isDescribable() && grammar.CountWords(meaning) >= minUnlistedWordCount
 }
 
 // trailingItemsPattern matches two more items of a list: ", un géant, des fées".
@@ -142,15 +179,6 @@ func isNextPhrase(meaning string, current mention) bool {
 	isName := grammar.CountWords(opening) < minOpeningWordCount || isNamePhrase(meaning) ||
 		indefiniteArticles[current.phrase.Article] && definiteOpeningPattern.MatchString(grammar.Capitalize(meaning))
 	return isName || agreesAsParticiple(first, current.phrase.Agreement) || trailingItemsPattern.MatchString(meaning)
-}
-
-// technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".
-var technicalCompoundPattern = regexp.MustCompile(`^\S+ (?:\S+(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?|ieuse|icole)s?|d(?:e |')\p{Ll}+)$`)
-
-func isTechnicalCompound(core string) bool {
-	head := grammar.GetFirstToken(core).Lower
-	return technicalCompoundPattern.MatchString(core) && grammar.GetHeadNoun(core) == head &&
-		!grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head)
 }
 
 var (
@@ -167,54 +195,6 @@ func replaceDemonstrative(phrase string) string {
 		return phrase
 	}
 	return grammar.PrependWord(article, rest)
-}
-
-var (
-	// introductionPattern matches the words between a description and the name that it is given.
-	introductionPattern = regexp.MustCompile(`(?:,? (?:qu'on|que l'on|que les \pL+) (?:appellen?t?|nommen?t?|qualifien?t? d[e'])|,? (?:aussi )?(?:appel|surnomm|nomm)ée?s?(?: aussi)?|, ou) ?(?:« |")?$`)
-	indefiniteArticles  = grammar.NewWordSet("un une des")
-)
-
-// readIntroducedDefinition defines a mention by the phrase before it: "des journées de travail gratuit, les corvées".
-func (reader *extractor) readIntroducedDefinition(text string, current mention) (Fact, bool) {
-	const minDescriptionStemCount = 2
-	before, remainder := text[:current.start], current.getRemainder(text)
-	introduction := introductionPattern.FindString(before)
-	isSetOff := remainder == "" || strings.HasPrefix(remainder, ",")
-	isApposition := introduction == "" && strings.HasSuffix(before, ", ") && strings.HasPrefix(current.phrase.Article, "l")
-	if isApposition {
-		introduction = ", "
-	}
-	isExplicit := !isApposition && !strings.HasPrefix(introduction, ", ou")
-	if introduction == "" || current.isPerson || !isExplicit && (!current.isNotion() || !isSetOff) {
-		return Fact{}, false
-	}
-	description := findTrailingDescription(strings.TrimSuffix(before, introduction))
-	opening, _ := reader.findLeadingMention(description)
-	isPrecise := descriptionPattern.MatchString(description) || isTechnicalCompound(opening.phrase.Core) || opening.start == 0 && strings.HasPrefix(before, description)
-	isDescription := isPrecise && len(grammar.ListStems(description)) >= minDescriptionStemCount && !opening.term.IsSiblingOf(current.term) &&
-		grammar.IsPluralNoun(grammar.GetHeadNoun(description)) == current.phrase.Agreement.IsPlural &&
-		(!isApposition || indefiniteArticles[grammar.GetFirstToken(description).Lower] && !nextItemPattern.MatchString(remainder))
-	description = replaceDemonstrative(grammar.Decapitalize(description))
-	return reader.newDefinition(current.name, description), isDescription && reader.isMeaningComplete(description) && isGivenName(current.name)
-}
-
-// findTrailingDescription returns the subject that is all of text, or else the indefinite phrase that ends it.
-func findTrailingDescription(text string) string {
-	if grammar.GetFirstToken(text).IsDeterminer() && grammar.IsNounPhrase(text) {
-		return text
-	}
-	tokens := grammar.Tokenize(text)
-	for index, token := range slices.Backward(tokens) {
-		isComplement := token.Lower == "des" && grammar.IsNoun(grammar.GetToken(tokens, index-1).Lower) && !grammar.IsFiniteVerb(tokens, index-1)
-		if indefiniteArticles[token.Lower] && !isComplement {
-			if grammar.IsNounPhrase(text[token.Start:]) {
-				return text[token.Start:]
-			}
-			break
-		}
-	}
-	return ""
 }
 
 var relativeClausePattern = regexp.MustCompile(` (?:qui |que |qu'|dont |où |\pL+ (?:lequel|laquelle|lesquel)).*`)

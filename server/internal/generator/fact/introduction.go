@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -39,4 +40,52 @@ func (*extractor) extractQualification(current statement) (Fact, bool) {
 	}
 	question := "Que veut dire " + grammar.Quote(grammar.Decapitalize(match[1])) + " ?"
 	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, grammar.IsSelfContained(current.text)
+}
+
+var (
+	// introductionPattern matches the words between a description and the name that it is given.
+	introductionPattern = regexp.MustCompile(`(?:,? (?:qu'on|que l'on|que les \pL+) (?:appellen?t?|nommen?t?|qualifien?t? d[e'])|,? (?:aussi )?(?:appel|surnomm|nomm)ée?s?(?: aussi)?|, ou) ?(?:« |")?$`)
+	indefiniteArticles  = grammar.NewWordSet("un une des")
+)
+
+// readIntroducedDefinition defines a mention by the phrase before it: "des journées de travail gratuit, les corvées".
+func (reader *extractor) readIntroducedDefinition(text string, current mention) (Fact, bool) {
+	const minDescriptionStemCount = 2
+	before, remainder := text[:current.start], current.getRemainder(text)
+	introduction := introductionPattern.FindString(before)
+	isSetOff := remainder == "" || strings.HasPrefix(remainder, ",")
+	isApposition := introduction == "" && strings.HasSuffix(before, ", ") && strings.HasPrefix(current.phrase.Article, "l")
+	if isApposition {
+		introduction = ", "
+	}
+	isExplicit := !isApposition && !strings.HasPrefix(introduction, ", ou")
+	if introduction == "" || current.isPerson || !isExplicit && (!current.isNotion() || !isSetOff) {
+		return Fact{}, false
+	}
+	description := findTrailingDescription(strings.TrimSuffix(before, introduction))
+	opening, _ := reader.findLeadingMention(description)
+	isPrecise := descriptionPattern.MatchString(description) || isTechnicalCompound(opening.phrase.Core) || opening.start == 0 && strings.HasPrefix(before, description)
+	isDescription := isPrecise && len(grammar.ListStems(description)) >= minDescriptionStemCount && !opening.term.IsSiblingOf(current.term) &&
+		grammar.IsPluralNoun(grammar.GetHeadNoun(description)) == current.phrase.Agreement.IsPlural &&
+		(!isApposition || indefiniteArticles[grammar.GetFirstToken(description).Lower] && !nextItemPattern.MatchString(remainder))
+	description = replaceDemonstrative(grammar.Decapitalize(description))
+	return reader.newDefinition(current.name, description), isDescription && reader.isMeaningComplete(description) && isGivenName(current.name)
+}
+
+// findTrailingDescription returns the subject that is all of text, or else the indefinite phrase that ends it.
+func findTrailingDescription(text string) string {
+	if grammar.GetFirstToken(text).IsDeterminer() && grammar.IsNounPhrase(text) {
+		return text
+	}
+	tokens := grammar.Tokenize(text)
+	for index, token := range slices.Backward(tokens) {
+		isComplement := token.Lower == "des" && grammar.IsNoun(grammar.GetToken(tokens, index-1).Lower) && !grammar.IsFiniteVerb(tokens, index-1)
+		if indefiniteArticles[token.Lower] && !isComplement {
+			if grammar.IsNounPhrase(text[token.Start:]) {
+				return text[token.Start:]
+			}
+			break
+		}
+	}
+	return ""
 }

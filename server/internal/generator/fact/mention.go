@@ -261,3 +261,12 @@ func (reader *extractor) findLeadingMention(text string) (mention, bool) {
 	}
 	return mentions[0], true
 }
+
+// technicalCompoundPattern tells a term such as "exode rural" from a description such as "séparation nette".
+var technicalCompoundPattern = regexp.MustCompile(`^\S+ (?:\S+(?:ique|ale?|aux|el|elle|i[fv]e?|aire|ien|ienne|iste|aine?|oire|trice|ière?|ieuse|icole)s?|d(?:e |')\p{Ll}+)$`)
+
+func isTechnicalCompound(core string) bool {
+	head := grammar.GetFirstToken(core).Lower
+	return technicalCompoundPattern.MatchString(core) && grammar.GetHeadNoun(core) == head &&
+		!grammar.VagueNouns.HasNoun(head) && !grammar.EvaluationNouns.HasNoun(head)
+}

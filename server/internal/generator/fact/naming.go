@@ -28,7 +28,7 @@ var (
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:` + namingExpression + `) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?|porten?t? le nom d[e']) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?)(?: :|,) (?:` + presentativeExpression + `) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
-		regexp.MustCompile(`^((?:Une?|Des|Les) [^,:]+ (?:qui|où|dont) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
+		regexp.MustCompile(`^((?:Une?|Des|Les) (?:[^,:]+ (?:qui|où|dont)|\pL+ \pL+ée?s? (?:par|à|de)) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
 	backReferencePattern = regexp.MustCompile(`^(?:(?i:` + namingExpression + `) ?|(?:C'est|Ce sont|C'était) (l[ea]s? |l'))` + namedTermExpression)
@@ -36,6 +36,7 @@ var (
 	nameFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(?:[^,]+, )?[Oo]n (?:appelle|nomme|désigne par|entend par) ((?:l[ea]s? |l')?.+?),? (` + meaningOpeningExpression + `.+)$`),
 		regexp.MustCompile(`^(?:[^,]+, )?(?:(?:[Oo]n parle|[Ll]es \pL+ parlent|[Oo]n est en situation) d[e']|[Ii]l y a) ?(.+?),? ((?:lorsqu|quand |si |s'il|chaque fois qu|dès qu|pour (?:désigner|souligner|dire) ).+)$`),
+		regexp.MustCompile(`^On donne le nom d[e'] ?(.+?) à (` + meaningOpeningExpression + `.+)$`),
 		regexp.MustCompile(`^On définit (.+?) comme (.+)$`),
 		regexp.MustCompile(`^Par ([^,]+), (?:il faut entendre|on entend|on désigne) (.+)$`),
 		regexp.MustCompile(`^(?:Nous entendons|Entendons|Il faut entendre) par (.+?),? (` + meaningOpeningExpression + `.+)$`),

@@ -247,7 +247,7 @@ func (reader *extractor) applySentenceRules(current statement) []Fact {
 
 func (reader *extractor) prepareStatement(sentence string, previous statement) statement {
 	text := grammar.TrimPunctuation(grammar.RemoveConnectors(removeReferences(sentence)))
-	text = removeBackReferringLead(resolveAttribution(cleftPattern.ReplaceAllString(text, "$1, $2"), previous))
+	text = removeBackReferringLead(resolveAttribution(removeCleft(text), previous))
 	current := statement{source: sentence, text: text, previous: previous.text}
 	current.antecedent = previous.formatAsAntecedent()
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
@@ -268,8 +268,22 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	return current
 }
 
-// cleftPattern captures the date and the clause of "C'est en 1789 que la Révolution éclate".
-var cleftPattern = regexp.MustCompile(`^C'est ((?:en|vers|le|au|à partir d[eu]) [^,]*?(?:\d|siècle|J\.-C\.)) qu(?:e |')((?:l[ea]s? |l'|\p{Lu}).+)$`)
+var (
+	// datedCleftPattern captures the date and the clause of "C'est en 1789 que la Révolution éclate".
+	datedCleftPattern = regexp.MustCompile(`^C'est ((?:en|vers|le|au|à partir d[eu]) [^,]*?(?:\d|siècle|J\.-C\.)) qu(?:e |')((?:l[ea]s? |l'|\p{Lu}).+)$`)
+	// subjectCleftPattern captures the subject and the predicate of "C'est Colbert qui dirige les finances".
+	subjectCleftPattern = regexp.MustCompile(`^C'est ([^,]+?) qui (.+)$`)
+)
+
+// removeCleft rewrites without "c'est… que" a sentence that stresses a date or a person.
+func removeCleft(text string) string {
+	if match := subjectCleftPattern.FindStringSubmatch(text); match != nil {
+		if _, isPerson := matchSubjectPerson(match[1]); isPerson && !strings.Contains(match[2], "et qui ") {
+			return grammar.Capitalize(match[1] + " " + match[2])
+		}
+	}
+	return datedCleftPattern.ReplaceAllString(text, "$1, $2")
+}
 
 // circumstancePattern matches an opening phrase without which its sentence stays true.
 var circumstancePattern = regexp.MustCompile(`^(?:Face (?:à|aux?)|Après|Malgré|Suite à|Grâce à|Devant) (?:ce|cet|cette|ces|son|sa|ses|leurs?) [^,\d]+, `)

@@ -27,11 +27,11 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 	clause := part.clause
 	// What a second clause says of another subject tells nothing about the first.
 	stemCount := len(grammar.ListStems(splitCoordination(part.text)[0]))
-	if !part.hasClause || strings.Contains(clause.Apposition, " ce") || commentPattern.MatchString(clause.GetPredicate()) || evaluationPattern.MatchString(clause.GetPredicate()) {
+	if !part.hasClause && (clause.Lead == "" || !grammar.IsSentence(part.text)) || strings.Contains(clause.Apposition, " ce") || commentPattern.MatchString(clause.GetPredicate()) || evaluationPattern.MatchString(clause.GetPredicate()) {
 		return mention{}, false
 	}
 	for _, candidate := range part.mentions {
-		isSubject := getPhraseKey(clause.Subject) == getPhraseKey(quotationMarkRemover.Replace(part.text[candidate.start:candidate.end])) &&
+		isSubject := part.hasClause && getPhraseKey(clause.Subject) == getPhraseKey(quotationMarkRemover.Replace(part.text[candidate.start:candidate.end])) &&
 			candidate.start >= len(clause.Lead) && candidate.start <= len(clause.Lead+", ") && candidate.phrase.Article != "des" && !candidate.isPerson
 		isMeans := candidate.end == len(clause.Lead) && meansLeadPattern.MatchString(part.text[:candidate.start]) &&
 			(part.isRestated || candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject ||

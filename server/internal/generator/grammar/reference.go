@@ -70,7 +70,8 @@ func IsSelfContained(text string) bool {
 			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
 			// An apposition says what it points at.
 			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)
-			if !isRepeated && !isApposition {
+			isAnnouncement := hasSeenVerb && GetToken(tokens, index+2).Text == ":"
+			if !isRepeated && !isApposition && !isAnnouncement {
 				return false
 			}
 		case deicticWords[token.Lower], demonstrativePronouns[token.Lower], isNounOmitted(tokens, index):

@@ -201,7 +201,7 @@ func IsInfinitive(token Token) bool {
 var (
 	participleEndingPattern = regexp.MustCompile(`^(.+)(?:ée?s?|ant)$|^(.+i)e?s?$`)
 	irregularParticiples    = regexp.MustCompile(
-		`^(?:.*(?:mis|pris|duit|struit|crit|venu|tenu|connu|paru|perdu|vendu|rendu|battu|couvert|ouvert)|fait|dit|élu|né|issu|dû|du|vu|reçu|conçu|perçu|vaincu|détruit|ayant)e?s?$`)
+		`^(?:.*(?:mis|pris|duit|struit|crit|venu|tenu|connu|paru|perdu|vendu|rendu|battu|prévu|couvert|ouvert)|fait|dit|élu|né|issu|dû|du|vu|reçu|conçu|perçu|vaincu|détruit|ayant)e?s?$`)
 )
 
 // IsParticiple reports whether token is a past or present participle.
