@@ -14,6 +14,7 @@ import (
 var (
 	languageSubjects     = []string{"Anglais", "Espagnol", "Allemand", "Italien", "Latin"}
 	humanitiesSubjects   = []string{"Histoire-Géographie", "HGGSP", "EMC", "Français", "Philosophie"}
+	arguedSubjects       = []string{"Philosophie", "HLP", "Français", "SES"}
 	quantitativeSubjects = []string{"Mathématiques", "Physique-Chimie", "NSI", "SNT", "Technologie"}
 )
 
@@ -38,6 +39,8 @@ type extractor struct {
 	mentionCounts map[string]int
 	// hypothesis is the last "Soit f…" sentence, which names the symbols of the properties after it.
 	hypothesis string
+	// isArgued reports a subject whose lessons go from one author to the next.
+	isArgued bool
 	// isPhilosophy reports a subject whose sentences often state an author's view.
 	isPhilosophy bool
 }
@@ -53,6 +56,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 		title:          outline.NormalizeText(lesson.Title),
 		isQuantitative: slices.Contains(quantitativeSubjects, match.Name),
 		isPhilosophy:   match.Name == "Philosophie" || match.Name == "",
+		isArgued:       slices.Contains(arguedSubjects, match.Name),
 		mentionCounts:  map[string]int{},
 		isHistory:      match.Name == "Histoire-Géographie" || match.Name == "HGGSP",
 		isHumanities:   slices.Contains(humanitiesSubjects, match.Name),

@@ -20,7 +20,7 @@ var (
 		` en classe`, `nous (?:allons|verrons|avons (?:vu|étudié|lu|rencontré|classé|travaillé)|étudierons|reparlerons|intéresse)`,
 		` (?:l'|qu')?on (?:va|verra|voit (?:que|sur|ici|d.abord)|étudie|introduit|plonge)`, ` (?:ce|le|du|au|prochain) (?:chapitre|programme de)\b`,
 		` (?:ce|notre|prochain) cours\b`, ` (?:cette|la prochaine) leçon`, ` (?:la|cette) (?:page|séance|séquence|vidéo)`, ` (?:cet |l')extrait`,
-		` le document`, `paragraphe`, `voir (?:le )?dossier`, ` lot [a-d]\b`, `pour le brevet`, `à connaître`, `fais (?:bien )?attention`,
+		` le document`, `paragraphe`, `voir (?:le )?dossier`, ` lot [a-d]\b`, `pour le brevet`, `à connaître`, `faut retenir`, `notre (?:lecture|étude)`, `fais (?:bien )?attention`,
 		` (?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)`,
 		`retenez`, `retiens`, `https?:`, `www\.`,
 	)

@@ -31,7 +31,9 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 		return "", 0, false
 	}
 	opening, phrase, count := introduction[:match[0]], introduction[match[2]:], introduction[match[4]:match[5]]
-	introduction = strings.Replace(introduction, " les "+phrase, " "+phrase, 1)
+	if !strings.Contains(opening, "nomme") && !strings.Contains(opening, "appelle") {
+		introduction = strings.Replace(introduction, " les "+phrase, " "+phrase, 1)
+	}
 	phrase = strings.TrimPrefix(phrase, "plusieurs ")
 	which := grammar.Agreement{Gender: grammar.GetAgreement("les " + phrase).Gender, IsPlural: true}
 	switch {

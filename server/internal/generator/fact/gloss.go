@@ -22,7 +22,7 @@ var (
 	siteNouns       = grammar.NewWordSet("ville village port station île église temple palais château quartier région sanctuaire")
 	collectiveNouns = grammar.NewWordSet("ensemble groupe totalité somme série")
 	// nonDefiningPattern matches an apposition that rates its noun, or that is about the whole clause.
-	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |ce qu|ce dont|(?:\S+ ){1,3}(?:étant|ayant) )`)
+	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] seule? |l[ea]s? plus \pL+ d(?:u|e|es) |ce qu|ce dont|(?:\S+ ){1,3}(?:étant|ayant) )`)
 )
 
 // readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".
@@ -146,7 +146,10 @@ func isNominal(meaning string, current mention) bool {
 	case first.IsCapitalized() || grammar.IsSentence(meaning):
 		return false
 	case first.IsContentWord():
-		return grammar.IsNoun(head) && (!grammar.IsAdjective(first.Lower) || current.isPerson || current.isBareName)
+		// An article after the first word makes a verb of it: "marque le début".
+		isVerb := definiteOpeningPattern.MatchString(grammar.Capitalize(strings.TrimSpace(meaning[first.End:])))
+		isComment := current.term.Kind == curriculum.People && current.phrase.Agreement.IsPlural || grammar.IsAdjective(first.Lower)
+		return grammar.IsNoun(head) && !isVerb && (!isComment || current.isPerson || current.isBareName)
 	}
 	return first.IsDeterminer() && !first.IsPreposition() || first.Lower == "de" && grammar.IsPluralNoun(head) && grammar.IsNoun(head)
 }
@@ -159,6 +162,8 @@ func isGlossable(current mention, meaning string) bool {
 	switch {
 	case current.phrase.IsProper && (grammar.IsAdjective(strings.ToLower(core)) || len(grammar.FindPeople(core)) > 0 && !current.isNotion()):
 		return false
+	case current.term.Kind == curriculum.Idea && len(grammar.FindDates(meaning)) > 0:
+		return false // What happens to an idea on one date does not say what it is.
 	case current.term.IsEveryday:
 		return isCategory || current.start == 0
 	case current.isNamed():

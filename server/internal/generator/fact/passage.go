@@ -76,8 +76,10 @@ func (reader *extractor) isSelfContained(text string) bool {
 
 // isSelfContainedPart reports whether the opening part of a statement stands alone.
 func (reader *extractor) isSelfContainedPart(current statement, part string) bool {
+	opening := current
+	opening.text = part
 	return current.isSelfContained || reader.isSelfContained(part) && grammar.IsBalanced(part) &&
-		current.hasClause && reader.hasPreciseArguments(current.clause)
+		current.hasClause && reader.hasPreciseArguments(current.clause) && (!current.isDoubtful || !mayReferBack(opening))
 }
 
 // withSentence shows the whole sentence under the answer when the card leaves part of it out.

@@ -21,7 +21,7 @@ func matchSubjectPerson(subject string) (grammar.Person, bool) {
 }
 
 // debatePattern matches a move in a discussion, which means nothing without the moves around it.
-var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|commence|conclut|renverse|(?:va|ira) plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
+var debatePattern = regexp.MustCompile(`^(?:répond|réplique|maintient|ajoute|précise|poursuit|prolonge|reprend|retient|commence|conclut|renverse|(?:va|ira) plus loin)|^oppose une? |l'exemple|(?:thèse|position) (?:inverse|plus )|(?:second|deuxième|troisième)e? (?:voie|solution|thèse|réponse|argument)|\bautres?\b`)
 
 func isDebateMove(clause grammar.Clause) bool {
 	clause.Complement = clause.CutComplement()
@@ -29,7 +29,7 @@ func isDebateMove(clause grammar.Clause) bool {
 }
 
 // unfinishedRestPattern matches the rest of a sentence that its main verb still governs.
-var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu')`)
+var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien )`)
 
 // extractActor asks who does what a sentence says of a person.
 func (reader *extractor) extractActor(current statement) (Fact, bool) {
@@ -45,9 +45,9 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
 	}
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
-	isCutShort := !isCompleteClause(clause) || unfinishedPredicatePattern.MatchString(predicate) ||
-		unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement))
-	refersBack := !grammar.IsSelfContained(clause.Lead) || reader.hasAnaphoricNoun(question) || current.label != "" && strings.Contains(predicate, " même")
+	isCutShort := !isCompleteClause(clause) || unfinishedPredicatePattern.MatchString(predicate) || !reader.isIdentifying(predicate) ||
+		unfinishedRestPattern.MatchString(strings.TrimPrefix(strings.TrimPrefix(current.clause.Complement, ", "), clause.Complement))
+	refersBack := !reader.isSelfContainedPart(current, formatSentenceText(clause)) || reader.hasAnaphoricNoun(question) || current.label != "" && strings.Contains(predicate, " même")
 	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort || refersBack || grammar.Mentions(question, person.Surname) {
 		return Fact{}, false
 	}
@@ -61,6 +61,16 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 
 // unfinishedPredicatePattern matches a predicate cut inside "c'est … que", that only gives an example, or that holds a heading.
 var unfinishedPredicatePattern = regexp.MustCompile(`c'est|par exemple| - `)
+
+// assertionPattern matches a verb with which an author states an idea.
+var assertionPattern = regexp.MustCompile(`(?:^|, )(?:a |avait )?(?:défini|distingu|appel|nomm|compar|montr|affirm|sout[ie]|voit |voyait |dénon[cç]|critiqu|imagin|décri|` +
+	`expliqu|fond|écri|publi|invent|défend|consid|forg|analys|di[st]|fait d|théoris|observ|identifi|(?:\S+ ){1,4}qu[e'])`)
+
+// isIdentifying reports whether predicate fits one person only. Outside history, it must state an idea or name something.
+func (reader *extractor) isIdentifying(predicate string) bool {
+	named := statement{text: predicate, mentions: reader.listMentions(predicate)}
+	return reader.isHistory || !reader.isArgued || assertionPattern.MatchString(predicate) || named.hasAnchor() || strings.Contains(predicate, "«")
+}
 
 // isDeed reports whether clause says what person, and nobody else, does.
 func (reader *extractor) isDeed(clause grammar.Clause, person grammar.Person) bool {
@@ -109,7 +119,9 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	}
 	person, isPerson := matchSubjectPerson(author)
 	const minClaimStemCount = 3
-	if !isPerson || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
+	// What happens "chez" a writer is a detail of a work, and not an idea.
+	isDetail := person.Field == grammar.WriterField && strings.HasPrefix(current.text, "Chez ")
+	if !isPerson || isDetail || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
@@ -219,7 +231,8 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 		Kind: Actor, Person: person, Answer: person.Name, GapSentence: sentence, Priority: MediumPriority,
 		Question: CompletionVerb + " avec le bon nom : " + grammar.Quote(sentence),
 	}
-	isMove := current.hasClause && debatePattern.MatchString(current.clause.GetPredicate()) && !strings.Contains(text, " : ")
+	isMove := current.hasClause && !strings.Contains(text, " : ") &&
+		(debatePattern.MatchString(current.clause.GetPredicate()) || isSubject && !reader.isIdentifying(current.clause.GetPredicate()))
 	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
 		!grammar.Mentions(sentence, person.Surname)
 }

@@ -33,7 +33,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount, minEffectStemCount = 4, 2
 	clause := current.clause
 	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || !reader.hasPreciseArguments(clause) ||
-		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() {
+		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() || current.isDoubtful {
 		return Fact{}, false
 	}
 	complement := " " + cutAtClause(clause.Complement)
@@ -45,6 +45,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 		reason := complement[match[2]:]
 		if !strings.HasPrefix(marker.interrogative, "Pourquoi") {
 			reason, _, _ = strings.Cut(cutSecondClause(grammar.Clause{Complement: reason}), ", ce qui ")
+			reason, _, _ = strings.Cut(reason, ", ou d")
 		}
 		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
 		isAim := !strings.HasPrefix(marker.interrogative, "Pourquoi")

@@ -73,7 +73,9 @@ func splitCoordination(text string) []string {
 var (
 	commaSeparator = grammar.NewWordSet(",")
 	// resumptionPattern matches the words with which a sentence goes on after an aside between commas.
-	resumptionPattern = regexp.MustCompile(`^(?:mais|car|puis|or|tandis|alors|puisqu|parce|si bien|de sorte|ce qu|c'est|ce sont|afin|soit|même si|bien qu|ne |n'|se |s'|y |à l'image)`)
+	resumptionPattern = regexp.MustCompile(`^(?:mais|car|puis|or|tandis|alors|puisqu|parce|si bien|de sorte|ce qu|c'est|ce sont|afin|soit|même si|bien qu|ne |n'|se |s'|y |à l'image|en (?:s'|se )?\pL+ant )`)
+	// contrastedModifierPattern matches a second modifier, which the first is wrong without.
+	contrastedModifierPattern = regexp.MustCompile(`^mais (?:dont|qui|où|sans) `)
 )
 
 // cutModifier returns the start of text, which describes the noun before it, up to where the sentence resumes.
@@ -86,7 +88,7 @@ func cutModifier(text string) string {
 		// A relative pronoun waits for its verb: "qui, d'après la légende, était esclave".
 		isVerbAwaited := partCount > 1 && strings.HasSuffix(parts[partCount-2], "qui") && !grammar.HasFiniteVerb(previous)
 		rest, isCoordinated := strings.CutPrefix(part, "et ")
-		resumes := resumptionPattern.MatchString(part) || isCoordinated && !grammar.IsParticiple(grammar.GetFirstToken(rest)) ||
+		resumes := resumptionPattern.MatchString(part) && !contrastedModifierPattern.MatchString(part) || isCoordinated && !grammar.IsParticiple(grammar.GetFirstToken(rest)) ||
 			grammar.IsVerbForm(first) && first.IsContentWord() && (!grammar.IsNoun(first.Lower) || grammar.HasMainVerb("il "+part) && partCount == len(parts)-1) ||
 			grammar.HasMainVerb(part)
 		// A second relative clause, after another noun, shows that the sentence has moved on to that noun.

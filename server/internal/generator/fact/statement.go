@@ -29,6 +29,8 @@ type statement struct {
 	clause          grammar.Clause
 	hasClause       bool
 	isSelfContained bool
+	// isDoubtful reports a text that mayReferBack to the sentence before it.
+	isDoubtful bool
 	// isRestated reports a text made of a term and of the modifier that follows it in source.
 	isRestated bool
 	mentions   []mention
@@ -206,6 +208,7 @@ func (reader *extractor) listParts(current statement) []statement {
 	for _, sentence := range restateModifiers(current.text, current.mentions) {
 		part := reader.prepareStatement(sentence, statement{})
 		part.source, part.isRestated = current.source, true
+		part.isSelfContained = part.isSelfContained && !mayReferBack(part)
 		parts = append(parts, part)
 	}
 	return parts
@@ -265,6 +268,8 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	current.mentions = reader.listMentions(current.text)
 	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
 		(!current.hasClause || reader.hasPreciseArguments(current.clause))
+	current.isDoubtful = previous.text != "" && !reader.isQuantitative && mayReferBack(current)
+	current.isSelfContained = current.isSelfContained && !current.isDoubtful
 	return current
 }
 

@@ -65,7 +65,7 @@ var (
 
 // anaphoricNouns, without a modifier, stand for something named earlier: "l'île" for Cuba.
 var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
-	phénomène affaire opération argument objection dispositif mesure réforme épisode incident`)
+	phénomène affaire opération argument objection dispositif mesure réforme épisode incident impasse difficulté paradoxe problème débat`)
 
 // hasAnaphoricNoun reports a phrase of text such as "le système" or "le même mot" that neither text nor the title explains.
 func (reader *extractor) hasAnaphoricNoun(text string) bool {

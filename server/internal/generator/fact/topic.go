@@ -55,7 +55,8 @@ func (reader *extractor) isIntroducedBy(part statement, subject mention) bool {
 	isTitle := len(grammar.FindPeople(part.text[subject.phrase.End:subject.end])) > 0
 	// After its first mentions, a name is one actor among others.
 	isKnown := subject.phrase.IsProper && reader.mentionCounts[getPhraseKey(subject.phrase.Core)] > maxEarlierMentionCount
-	return !isOccurrence && !isActor && !isTitle && !isKnown && grammar.CountWords(part.text[subject.phrase.End:subject.end]) <= maxModifierWordCount
+	isDenial := part.clause.IsNegative() && subject.phrase.IsProper
+	return !isOccurrence && !isDenial && !isActor && !isTitle && !isKnown && grammar.CountWords(part.text[subject.phrase.End:subject.end]) <= maxModifierWordCount
 }
 
 // isContrasted reports a clause that follows one about another notion: "…, alors que les serfs…".
@@ -89,7 +90,10 @@ func (reader *extractor) proposeTopicFacts(topic mention, part, sentence stateme
 	if !part.isSelfContained && len(clauses) > 0 {
 		part = clauses[0]
 	}
+	const minPlaceClueCount = 6
 	gap, hasGap := newGap(part.text, topic)
+	// A short fact about a place is often true of another.
+	hasGap = hasGap && (topic.term.Kind != curriculum.Place || len(grammar.ListStems(gap.GapSentence)) >= minPlaceClueCount)
 	if grammar.Mentions(reader.title, topic.phrase.Core) || !hasGap || !part.isSelfContained || topic.end > topic.phrase.End || part.clause.IsNegative() && !part.isRestated {
 		return []Fact{card}
 	}

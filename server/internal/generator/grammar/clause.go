@@ -2,6 +2,7 @@ package grammar
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -147,6 +148,8 @@ func isName(subject string) bool {
 
 var feminineParticiplePattern = regexp.MustCompile(`^\pL+(?:ée|ie|ue|ise|ite)s?$`)
 
+var quantityNouns = NewWordSet("million milliard millier centaine dizaine plupart")
+
 // GetSubjectAgreement returns the gender and number of the subject, which the verb helps to tell.
 func (clause Clause) GetSubjectAgreement() Agreement {
 	agreement := GetAgreement(clause.Subject)
@@ -155,6 +158,9 @@ func (clause Clause) GetSubjectAgreement() Agreement {
 		agreement.Gender = UnknownGender // A later noun of the subject may be masculine.
 	}
 	agreement.IsPlural = isPlural
+	if quantityNouns.HasNoun(GetHeadNoun(clause.Subject)) {
+		agreement.Gender = UnknownGender // The pronoun agrees with what is counted.
+	}
 	participle := GetFirstToken(clause.Complement)
 	// "Les" leaves the gender to a guess, which a participle corrects.
 	isGuessed := strings.HasPrefix(clause.Subject, "les ") && strings.HasSuffix(participle.Lower, "és")
@@ -243,7 +249,8 @@ func endsMainClause(tokens []Token, index int) bool {
 		}
 		return opensVerb || commentOpeners[next.Lower] || next.IsSubordinator() || IsParticiple(next) || startsClause(tokens, index+1)
 	case "et", "puis":
-		return opensVerb || next.Text == "," || startsClause(tokens, index+1)
+		// After a subordinate clause, a second verb is that clause's.
+		return opensVerb && !slices.ContainsFunc(tokens[:index], isRelativePronoun) || next.Text == "," || !opensVerb && startsClause(tokens, index+1)
 	}
 	return false
 }
@@ -257,3 +264,5 @@ func startsClause(tokens []Token, index int) bool {
 	}
 	return false
 }
+
+func isRelativePronoun(token Token) bool { return token.Lower == "qui" }

@@ -26,10 +26,11 @@ type Person struct {
 // Values of Person.Field.
 const (
 	PhilosopherField = "philosophers"
+	WriterField      = "writers"
 	ScientistField   = "scientists"
 )
 
-var authorFields = NewWordSet(PhilosopherField + " writers economists sociologists scientists historians")
+var authorFields = NewWordSet("philosophers writers economists sociologists scientists historians")
 
 // IsAuthor reports a listed person who is known for writing.
 func (person Person) IsAuthor() bool { return authorFields[person.Field] }

@@ -70,7 +70,7 @@ func IsSelfContained(text string) bool {
 			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
 			// An apposition says what it points at.
 			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)
-			isAnnouncement := hasSeenVerb && GetToken(tokens, index+2).Text == ":"
+			isAnnouncement := hasSeenVerb && GetToken(tokens, index+2).Text == ":" && GetToken(tokens, index-1).Lower != "de"
 			if !isRepeated && !isApposition && !isAnnouncement {
 				return false
 			}

@@ -65,9 +65,11 @@ func Quote(text string) string {
 var nestedQuoteReplacer = strings.NewReplacer("« ", "“", " »", "”", "«", "“", "»", "”")
 
 var (
-	asidePattern     = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\pL\d ,.°-]{4,}\)`)
-	vowelPattern     = regexp.MustCompile(`^[aeiouh]`)
-	aspirateHPattern = regexp.MustCompile(`^(?:haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
+	asidePattern = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\pL\d ,.°-]{4,}\)`)
+	vowelPattern = regexp.MustCompile(`^[aeiouh]`)
+	// spokenConsonantPattern matches a numeral or an acronym that is spelt with a vowel but said without one: "IVe", "HCR".
+	spokenConsonantPattern = regexp.MustCompile(`^(?:I[IVX]*(?:e|er|re|ème)?|H\p{Lu}+|onz\pL+)(?: |$)`)
+	aspirateHPattern       = regexp.MustCompile(`^(?:haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
 
 // RemoveAsides removes parenthesised words and dates, and keeps the parentheses of a formula.
@@ -75,6 +77,9 @@ func RemoveAsides(text string) string { return asidePattern.ReplaceAllString(tex
 
 // StartsWithVowelSound reports whether a word before text elides.
 func StartsWithVowelSound(text string) bool {
+	if spokenConsonantPattern.MatchString(text) {
+		return false
+	}
 	word := frenchtext.Fold(GetFirstToken(text).Text)
 	return vowelPattern.MatchString(word) && !aspirateHPattern.MatchString(word)
 }

@@ -65,7 +65,8 @@ func CanStartNoun(tokens []Token, index int) bool {
 	case IsFiniteVerb(tokens, index), token.IsDeterminer():
 		return false
 	case previous.IsDeterminer(), previous.IsPreposition(), previous.IsNumber(), index == 0, previous.Text == "«", previous.Text == `"`,
-		namingVerbPattern.MatchString(previous.Lower), startsNounPhrase(tokens, index-1):
+		namingVerbPattern.MatchString(previous.Lower), startsNounPhrase(tokens, index-1),
+		IsAdjective(previous.Lower) && !IsNoun(previous.Lower) && GetToken(tokens, index-2).IsDeterminer():
 		return true
 	}
 	return !previous.IsContentWord() && !previous.IsAdverb() && !IsAdjective(token.Lower)

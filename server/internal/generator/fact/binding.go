@@ -1,0 +1,70 @@
+package fact
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"buvard/server/internal/generator/grammar"
+)
+
+var (
+	// comparingPattern matches words that compare with something said before.
+	comparingPattern = regexp.MustCompile(`^(?:Depuis|Avant|Après|Ailleurs|Là|Plus \pL+),|^L(?:es une?s|'une?) [^d]|` +
+		`mêmes? (?:époque|période|façon|manière|raison|logique|idée|esprit|sens|voie|chemin|sort|question|conclusion|phénomène|problème)|` +
+		`\b(?:semblables?|pareil(?:le)?s?|analogues?|plus loin|à nouveau|justement|inverse)(?: |,|$)`)
+	// comparisonTermPattern matches what a comparison is completed with, which makes it explicit.
+	comparisonTermPattern = regexp.MustCompile(`mêmes? [^,]*qu[e']|(?:semblables?|pareil(?:le)?s?|analogues?) (?:à|aux?) `)
+
+	stressedPronouns    = grammar.NewWordSet("lui elle eux elles")
+	subjectPronouns     = grammar.NewWordSet("il elle ils elles")
+	singularPossessives = grammar.NewWordSet("son sa ses")
+	pluralPossessives   = grammar.NewWordSet("leur leurs")
+)
+
+// mayReferBack reports a word that a noun of the sentence could explain, but that the sentence
+// before explains as often. Only a word that agrees with the subject is taken to be bound.
+func mayReferBack(current statement) bool {
+	current.text = quotationPattern.ReplaceAllString(grammar.RemoveAsides(current.text), "x")
+	if comparingPattern.MatchString(current.text) && !comparisonTermPattern.MatchString(current.text) {
+		return true
+	}
+	tokens := grammar.Tokenize(current.text)
+	for index := range tokens {
+		if isLooselyBound(tokens, index, current) {
+			return true
+		}
+	}
+	return false
+}
+
+// isLooselyBound reports a pronoun or a possessive, at index, that the subject of current does not explain.
+func isLooselyBound(tokens []grammar.Token, index int, current statement) bool {
+	word, previous := tokens[index].Lower, grammar.GetToken(tokens, index-1)
+	// Past a relative pronoun or a colon, the word may belong to a clause with a subject of its own.
+	isInMainClause := !hasSubordinateClause(current.text[:tokens[index].Start]) && !strings.Contains(current.text, ":")
+	isSubjectPlural := grammar.IsPluralVerb(current.clause.Verb)
+	switch {
+	case word == "y":
+		return previous.Lower != "il" && previous.Lower != "n'" && isInMainClause && !current.isRestated && !opensWithPlace(current)
+	case stressedPronouns[word] && previous.IsPreposition():
+		return current.isRestated || word != "eux" && current.clause.GetSubjectAgreement().GetPronoun() != strings.Replace(word, "lui", "il", 1)
+	case subjectPronouns[word]:
+		disagrees := current.hasClause && previous.Lower == "qu'" && strings.HasSuffix(word, "s") != isSubjectPlural
+		return (current.isRestated || disagrees) && !impersonalPredicatePattern.MatchString(strings.TrimSpace(current.text[tokens[index].End:]))
+	case singularPossessives[word]:
+		return current.hasClause && isInMainClause && (isSubjectPlural || current.isRestated && previous.IsPreposition())
+	case pluralPossessives[word]:
+		return current.hasClause && isInMainClause && !isSubjectPlural && !hasPluralNoun(tokens[:index])
+	}
+	return false
+}
+
+// opensWithPlace reports an opening phrase that "y" can stand for: "Dans les villes,".
+func opensWithPlace(current statement) bool {
+	return placePrepositions[grammar.GetFirstToken(current.clause.Lead).Lower] && len(grammar.FindDates(current.clause.Lead)) == 0
+}
+
+func hasPluralNoun(tokens []grammar.Token) bool {
+	return slices.ContainsFunc(tokens, func(token grammar.Token) bool { return token.IsContentWord() && grammar.IsPluralNoun(token.Lower) })
+}
