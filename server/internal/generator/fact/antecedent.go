@@ -70,7 +70,7 @@ func resolvePronoun(clause grammar.Clause, previous statement) (string, bool) {
 		(grammar.Agreement{Gender: person.Gender}).GetPronoun() == clause.Subject {
 		return person.Name, (!isSubjectCompatible || strings.HasSuffix(subject, person.Name)) && !namesSomeoneElse(previous.text[person.End:])
 	}
-	if !isSubjectCompatible || clause.Subject == "il" && len(grammar.FindPeople(previous.text)) > 0 {
+	if !isSubjectCompatible || clause.Subject == "il" && previous.hasNamedPerson {
 		return "", false
 	}
 	// The nouns of a description do not compete with what they describe.

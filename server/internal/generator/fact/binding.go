@@ -10,7 +10,7 @@ import (
 
 var (
 	// comparingPattern matches words that compare with something said before.
-	comparingPattern = regexp.MustCompile(`^(?:Depuis|Avant|Après|Ailleurs|Là|Plus \pL+),|^L(?:es une?s|'une?) [^d]|` +
+	comparingPattern = regexp.MustCompile(`^(?:Depuis|Avant|Après|Ailleurs|Là|Plus \pL+),|^L(?:es une?s|'une?) [^d]|, \pL+(?:-t)?-(?:il|elle)s?,|` +
 		`mêmes? (?:époque|période|façon|manière|raison|logique|idée|esprit|sens|voie|chemin|sort|question|conclusion|phénomène|problème)|` +
 		`\b(?:semblables?|pareil(?:le)?s?|analogues?|plus loin|à nouveau|justement|inverse)(?: |,|$)`)
 	// comparisonTermPattern matches what a comparison is completed with, which makes it explicit.
@@ -28,6 +28,9 @@ func mayReferBack(current statement) bool {
 	current.text = quotationPattern.ReplaceAllString(grammar.RemoveAsides(current.text), "x")
 	if comparingPattern.MatchString(current.text) && !comparisonTermPattern.MatchString(current.text) {
 		return true
+	}
+	if current.previous == "" && !current.isRestated {
+		return false
 	}
 	tokens := grammar.Tokenize(current.text)
 	for index := range tokens {
@@ -67,4 +70,20 @@ func opensWithPlace(current statement) bool {
 
 func hasPluralNoun(tokens []grammar.Token) bool {
 	return slices.ContainsFunc(tokens, func(token grammar.Token) bool { return token.IsContentWord() && grammar.IsPluralNoun(token.Lower) })
+}
+
+// hasUnboundPronoun reports the subject pronoun of a relative clause in meaning that no person and no
+// indefinite noun comes before: "l'aspect du sujet qu'il traite".
+func hasUnboundPronoun(meaning string) bool {
+	tokens := grammar.Tokenize(meaning)
+	for index, token := range tokens {
+		switch {
+		case grammar.PersonNouns.HasNoun(token.Lower), token.IsCapitalized() && index > 0, indefiniteArticles[token.Lower], token.Lower == "chaque", token.Lower == "chacun":
+			return false
+		case subjectPronouns[token.Lower] && !impersonalPredicatePattern.MatchString(strings.TrimSpace(meaning[token.End:])):
+			previous := grammar.GetToken(tokens, index-1).Lower
+			return previous == "dont" || previous == "où" || strings.Contains(previous, "quel") || previous == "qu'" && grammar.GetToken(tokens, index-2).IsContentWord()
+		}
+	}
+	return false
 }

@@ -241,7 +241,7 @@ func (reader *extractor) isNameOf(attribute, subject string) bool {
 func (current Fact) AskForTerm() (string, bool) {
 	const minWordCount, minStemCount = 4, 3
 	isTelling := (grammar.CountWords(current.Answer) >= minWordCount || current.ListedTerm.IsKey() && current.Answer[1:] == strings.ToLower(current.Answer[1:]) && len(grammar.ListStems(current.Answer)) > 1) &&
-		(len(grammar.ListStems(current.Answer)) >= minStemCount || !strings.HasPrefix(strings.ToLower(current.Answer), "un"))
+		(len(grammar.ListStems(current.Answer)) >= minStemCount || !judgementPattern.MatchString(current.Answer))
 	if current.Kind != Definition || !isTelling || len(current.Answer) > maxGapSentenceLength || current.RevealsTerm() {
 		return "", false
 	}

@@ -116,7 +116,9 @@ func (reader *extractor) findFirstDate(current statement) (text string, date gra
 		text = formatMainClause(current.clause)
 	}
 	dates := grammar.FindDates(text)
-	if len(dates) == 0 {
+	// In literature, a later year is that of a story.
+	const maxLiteraryYear = 2030
+	if len(dates) == 0 || reader.isArgued && dates[0].Year > maxLiteraryYear {
 		return "", grammar.Date{}, false
 	}
 	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && reader.isSelfContainedPart(current, text)

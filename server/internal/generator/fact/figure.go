@@ -8,7 +8,7 @@ import (
 )
 
 // rangeOpeningPattern matches the first bound of a range, whose second bound is no answer alone.
-var rangeOpeningPattern = regexp.MustCompile(`\d (?:(?:à|et|ou|-) )?$|[IVX]e (?:et )?$`)
+var rangeOpeningPattern = regexp.MustCompile(`\d (?:(?:à|et|ou|-) )?$| \d{1,2}, $|[IVX]e (?:et )?$`)
 
 // figurePattern captures a quantity: a number, then the unit that makes it one.
 var figurePattern = regexp.MustCompile(

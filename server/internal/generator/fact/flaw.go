@@ -22,7 +22,8 @@ var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
 func (reader *extractor) isFlawed(current Fact) bool {
 	return len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
 		!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
-		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.hasFalseTerm(current) || reader.isIllFormed(current)
+		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.hasFalseTerm(current) || reader.hasFaultyMeaning(current) ||
+		reader.title != "" && getPhraseKey(current.Source) == getPhraseKey(reader.title) || reader.isIllFormed(current)
 }
 
 // isIllFormed reports shorthand where prose is expected, and a sentence with a grammar mistake.
@@ -65,12 +66,27 @@ var (
 	numeralPattern = regexp.MustCompile(`^[IVX]+$`)
 )
 
-// hasFalseTerm reports a definition of a section number, of a part of the page, or of "le mot".
+// hasFalseTerm reports a definition of a section number, of a part of the page, of a verb with its object, or of "le mot".
 func (reader *extractor) hasFalseTerm(current Fact) bool {
+	const maxVerbWordCount = 5
 	_, core := grammar.SplitArticle(current.Term)
+	first := grammar.GetFirstToken(core)
+	isVerbPhrase := grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower) && !current.ListedTerm.IsListed() && !reader.isQuantitative &&
+		(core != current.Term || grammar.CountWords(core) > maxVerbWordCount)
 	isPageLabel := pageLabelPattern.MatchString(core) || numeralPattern.MatchString(core)
-	return (current.Kind == Definition || current.Kind == Note) && (isPageLabel || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term))
+	return (current.Kind == Definition || current.Kind == Note) && (isPageLabel || isVerbPhrase || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term))
 }
+
+// hasFaultyMeaning reports a definition that stops inside a clause, or whose pronoun stands for nothing in it.
+func (reader *extractor) hasFaultyMeaning(current Fact) bool {
+	if current.Kind != Definition || reader.isQuantitative || reader.language != "" || grammar.IsSentence(current.Answer) {
+		return false
+	}
+	isCut := cutRelativeClausePattern.MatchString(current.Answer) && grammar.HasUnfinishedClause(current.Answer) && !strings.Contains(current.Source, current.Answer+".")
+	return isCut || hasUnboundPronoun(cutAtClause(current.Answer))
+}
+
+var cutRelativeClausePattern = regexp.MustCompile(` (?:l(?:e|a|es)quel\pL*|où|dont|que) [^,]+, `)
 
 var pageLabelPattern = regexp.MustCompile(`^(?:texte|extrait|citation|document) d(?:e |')\p{Lu}| (?:exemple|leçon)$`)
 

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -80,7 +81,7 @@ func isExplainedIn(blanked mention, text string) bool {
 	}
 	explanation, hasColon := strings.CutPrefix(remainder, " : ")
 	isDescribed := explanationOpeningPattern.MatchString(remainder) || hasColon && grammar.IsSentence(explanation) && !presentativePattern.MatchString(explanation)
-	return isDescribed && blanked.term.IsKey() && !blanked.isNounComplement(text)
+	return isDescribed && blanked.term.IsKey() && !blanked.isNounComplement(text) && !isOneInstance(blanked)
 }
 
 var (
@@ -92,9 +93,15 @@ var (
 	suppositionPattern = regexp.MustCompile(`^(?:Si |S'il)|\pL{2}(?:[ei]|ur|dr|vr)r(?:ait|aient|ions)\b|par exemple`)
 )
 
+// isOneInstance reports a single indefinite noun, which tells of a thing rather than teaches a term: "une charrue".
+func isOneInstance(named mention) bool {
+	isOrdinary := grammar.IsFrequentNoun(named.phrase.Core) || named.term.Kind == curriculum.Object
+	return isOrdinary && strings.HasPrefix(named.phrase.Article, "un") && !strings.Contains(named.phrase.Core, " ")
+}
+
 // rankCitedPhrase says how much of what current teaches lies in a phrase that it only cites.
 func (reader *extractor) rankCitedPhrase(cited mention, current statement) (priority Priority, isKey bool) {
-	if !cited.isNotion() && !cited.isTechnical() {
+	if !cited.isNotion() && !cited.isTechnical() || isOneInstance(cited) && !reader.isQuantitative {
 		return 0, false
 	}
 	before, core := current.text[:cited.start], cited.phrase.Core
@@ -105,7 +112,7 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 	if reader.isQuantitative {
 		return LowPriority, cited.isNotion()
 	}
-	if denialPattern.MatchString(before) || suppositionPattern.MatchString(current.text) || commentPattern.MatchString(current.clause.GetPredicate()) {
+	if denialPattern.MatchString(before) || isSubject && current.clause.IsNegative() || suppositionPattern.MatchString(current.text) || commentPattern.MatchString(current.clause.GetPredicate()) {
 		return 0, false
 	}
 	isCompound := grammar.CountWords(core) > 1

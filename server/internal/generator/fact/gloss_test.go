@@ -47,3 +47,21 @@ func TestWordsThatOnlyFollowATermDoNotDefineIt(t *testing.T) {
 		assert.Empty(t, fact.Analyze(generator.Lesson{Subject: "SES", Text: text}).FilterByKind(fact.Definition), name)
 	}
 }
+
+func TestSentenceWhosePronounMayReferBackIsShownAfterThePreviousOne(t *testing.T) {
+	const text = "La banque centrale prête aux banques. Les taux directeurs fixent le coût de la monnaie empruntée auprès d'elle."
+
+	assert.Equal(t, text, listTopics("SES", text)[0].FormatAnswer())
+}
+
+func TestPronounAfterANamedAuthorDoesNotStandForAThing(t *testing.T) {
+	cards := listCards("Philosophie", "Aristote étudie la parole. Le logos convainc. Il suppose trois genres de discours.")
+
+	assert.NotContains(t, cards, "Que suppose le logos ?")
+}
+
+func TestMeaningKeepsItsContrastedModifier(t *testing.T) {
+	cards := listCards("Français", "Corneille écrit une tragi-comédie, c'est-à-dire une pièce au sujet grave, mais dont la fin est heureuse.")
+
+	assert.Equal(t, "une pièce au sujet grave, mais dont la fin est heureuse", cards["Qu'est-ce qu'une tragi-comédie ?"])
+}

@@ -75,7 +75,7 @@ func restateModifier(text string, current mention) (string, bool) {
 	}
 	// A subject's modifier that reaches the end of its clause has taken in the main verb.
 	hasMainVerb := current.start == 0 && cutAtClause(remainder) == ", "+modifier
-	return sentence, hasComma && !hasMainVerb && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
+	return sentence, hasComma && !hasMainVerb && !strings.Contains(modifier, ", d") && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
 		!grammar.IsFrequentNoun(participle.Lower) && isClause(sentence)
 }
 

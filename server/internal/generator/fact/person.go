@@ -46,7 +46,7 @@ func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	}
 	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
 	isCutShort := !isCompleteClause(clause) || unfinishedPredicatePattern.MatchString(predicate) || !reader.isIdentifying(predicate) ||
-		unfinishedRestPattern.MatchString(strings.TrimPrefix(strings.TrimPrefix(current.clause.Complement, ", "), clause.Complement))
+		unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement))
 	refersBack := !reader.isSelfContainedPart(current, formatSentenceText(clause)) || reader.hasAnaphoricNoun(question) || current.label != "" && strings.Contains(predicate, " même")
 	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort || refersBack || grammar.Mentions(question, person.Surname) {
 		return Fact{}, false

@@ -24,7 +24,7 @@ func (reader *extractor) extractRecord(current statement) (Fact, bool) {
 		isHolderPrecise = definiteOpeningPattern.MatchString(grammar.Capitalize(holder)) || holder != strings.ToLower(holder)
 	}
 	match := rankedPhrasePattern.FindStringSubmatch(rank)
-	if match == nil || !isHolderPrecise || !grammar.IsNounPhrase(holder) || grammar.CountWords(holder) > maxHolderWordCount {
+	if match == nil || !isHolderPrecise || strings.Contains(rank, " et ") || current.isRestated || !grammar.IsNounPhrase(holder) || grammar.CountWords(holder) > maxHolderWordCount {
 		return Fact{}, false
 	}
 	noun := match[1] + match[2]

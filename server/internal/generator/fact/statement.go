@@ -29,6 +29,8 @@ type statement struct {
 	clause          grammar.Clause
 	hasClause       bool
 	isSelfContained bool
+	// hasNamedPerson reports a paragraph that has named someone so far, for whom a later "il" may stand.
+	hasNamedPerson bool
 	// isDoubtful reports a text that mayReferBack to the sentence before it.
 	isDoubtful bool
 	// isRestated reports a text made of a term and of the modifier that follows it in source.
@@ -112,7 +114,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 		if current.hasClause && reader.isUnknownName(current.clause.Subject) {
 			current.hasClause, current.isSelfContained = false, false
 		}
-		if index+1 < len(sentences) && reader.isLessonStatement(sentences[index+1]) {
+		if index+1 < len(sentences) && reader.isLessonStatement(sentences[index+1]) && (!current.hasNamedPerson || !strings.HasPrefix(sentences[index+1], "Il ")) {
 			current.next = sentences[index+1]
 		}
 		sentenceFacts := reader.applyRules(current)
@@ -253,6 +255,7 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	text = removeBackReferringLead(resolveAttribution(removeCleft(text), previous))
 	current := statement{source: sentence, text: text, previous: previous.text}
 	current.antecedent = previous.formatAsAntecedent()
+	current.hasNamedPerson = previous.hasNamedPerson || len(grammar.FindPeople(text)) > 0
 	if topic, hasTopic := getTopic(previous); hasTopic && previous.clause.HasCopula() &&
 		grammar.GetFirstToken(previous.clause.Complement).IsDeterminer() {
 		current.previousTopic = topic
@@ -268,7 +271,7 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 	current.mentions = reader.listMentions(current.text)
 	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
 		(!current.hasClause || reader.hasPreciseArguments(current.clause))
-	current.isDoubtful = previous.text != "" && !reader.isQuantitative && mayReferBack(current)
+	current.isDoubtful = !reader.isQuantitative && mayReferBack(current)
 	current.isSelfContained = current.isSelfContained && !current.isDoubtful
 	return current
 }

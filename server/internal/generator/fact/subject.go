@@ -67,11 +67,14 @@ var (
 var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
 	phénomène affaire opération argument objection dispositif mesure réforme épisode incident impasse difficulté paradoxe problème débat`)
 
-// hasAnaphoricNoun reports a phrase of text such as "le système" or "le même mot" that neither text nor the title explains.
+// hasAnaphoricNoun reports a phrase of text such as "le système" or "les deux couronnes" that neither text nor the title explains.
 func (reader *extractor) hasAnaphoricNoun(text string) bool {
-	tokens := grammar.Tokenize(strings.ReplaceAll(text, " même ", " "))
+	text = strings.ReplaceAll(text, " même ", " ")
+	tokens := grammar.Tokenize(text)
 	for index, token := range tokens {
-		if !anaphoricNouns[token.Lower] || !singularDefiniteArticles[grammar.GetToken(tokens, index-1).Lower] || isModifier(tokens, index+1) {
+		previous := grammar.GetToken(tokens, index-1).Lower
+		isPair := previous == "deux" && grammar.GetToken(tokens, index-2).Lower == "les" && grammar.IsFrequentNoun(token.Lower) && !strings.Contains(text[:token.Start], " et ")
+		if !isPair && (!anaphoricNouns[token.Lower] || !singularDefiniteArticles[previous]) || isModifier(tokens, index+1) {
 			continue
 		}
 		isIntroduced := slices.ContainsFunc(tokens[:index], func(earlier grammar.Token) bool { return earlier.Lower == token.Lower })

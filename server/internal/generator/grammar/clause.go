@@ -224,7 +224,7 @@ func (clause Clause) CutComplement() string {
 	for index, token := range tokens {
 		tracker.advance(token)
 		if !tracker.isNested() && endsMainClause(tokens, index) {
-			return strings.Trim(complement[:token.Start], " ,")
+			return strings.TrimSpace(strings.TrimRight(complement[:token.Start], " ,"))
 		}
 	}
 	return strings.TrimSpace(complement)

@@ -112,7 +112,8 @@ var (
 		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|en outre|certes|à (?:son|leur) tour|à l'inverse|de (?:son|leur) côté|pour (?:sa|leur) part|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
 		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre|toutefois|pourtant|néanmoins|enfin|donc|par exemple),`)
-	comparisonPattern = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)
+	contrastMarkerPattern = regexp.MustCompile(` quant à (?:lui|elles?|eux)([ ,])`)
+	comparisonPattern     = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)
 )
 
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
@@ -127,7 +128,7 @@ func RemoveConnectors(sentence string) string {
 		GetFirstToken(sentence).IsPreposition() && !strings.Contains(sentence[:match[0]], ",") {
 		separator = ","
 	}
-	sentence = parentheticalConnectorPattern.ReplaceAllString(sentence, separator)
+	sentence = contrastMarkerPattern.ReplaceAllString(parentheticalConnectorPattern.ReplaceAllString(sentence, separator), "$1")
 	tokens := Tokenize(sentence)
 	for index, token := range tokens[:max(0, len(tokens)-1)] {
 		if IsFiniteVerb(tokens, index) {

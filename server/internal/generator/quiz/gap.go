@@ -38,7 +38,8 @@ func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
 	}
 	distractors := writer.listWrongTerms(current, current.GapSentence, func(core string, agreement grammar.Agreement) (string, bool) {
 		isInflected := agreement.IsPlural == answer.Agreement.IsPlural
-		if answer.Agreement.IsPlural && !agreement.IsPlural {
+		// The siblings of a term that is listed in the plural may have no plural: "hydrocarbures", "uranium".
+		if answer.Agreement.IsPlural && !agreement.IsPlural && !current.ListedTerm.Agreement.IsPlural {
 			core, isInflected = grammar.Pluralize(core)
 			agreement.IsPlural = true
 		}
