@@ -14,7 +14,7 @@ var (
 		`mêmes? (?:époque|période|façon|manière|raison|logique|idée|esprit|sens|voie|chemin|sort|question|conclusion|phénomène|problème)|` +
 		`\b(?:semblables?|pareil(?:le)?s?|analogues?|plus loin|à nouveau|justement|inverse)(?: |,|$)`)
 	// comparisonTermPattern matches what a comparison is completed with, which makes it explicit.
-	comparisonTermPattern = regexp.MustCompile(`mêmes? [^,]*qu[e']|(?:semblables?|pareil(?:le)?s?|analogues?) (?:à|aux?) `)
+	comparisonTermPattern = regexp.MustCompile(`mêmes? [^,]* qu[e']|(?:semblables?|pareil(?:le)?s?|analogues?) (?:à|aux?) `)
 
 	stressedPronouns    = grammar.NewWordSet("lui elle eux elles")
 	subjectPronouns     = grammar.NewWordSet("il elle ils elles")
@@ -50,7 +50,7 @@ func isLooselyBound(tokens []grammar.Token, index int, current statement) bool {
 	switch {
 	case word == "y":
 		return previous.Lower != "il" && previous.Lower != "n'" && isInMainClause && !current.isRestated && !opensWithPlace(current)
-	case stressedPronouns[word] && previous.IsPreposition():
+	case stressedPronouns[word] && (previous.IsPreposition() || previous.Lower == "d'"):
 		return current.isRestated || word != "eux" && current.clause.GetSubjectAgreement().GetPronoun() != strings.Replace(word, "lui", "il", 1)
 	case subjectPronouns[word]:
 		disagrees := current.hasClause && previous.Lower == "qu'" && strings.HasSuffix(word, "s") != isSubjectPlural
@@ -69,7 +69,9 @@ func opensWithPlace(current statement) bool {
 }
 
 func hasPluralNoun(tokens []grammar.Token) bool {
-	return slices.ContainsFunc(tokens, func(token grammar.Token) bool { return token.IsContentWord() && grammar.IsPluralNoun(token.Lower) })
+	return slices.ContainsFunc(tokens, func(token grammar.Token) bool {
+		return token.IsContentWord() && grammar.IsPluralNoun(token.Lower)
+	})
 }
 
 // hasUnboundPronoun reports the subject pronoun of a relative clause in meaning that no person and no

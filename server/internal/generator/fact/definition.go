@@ -117,8 +117,11 @@ var (
 // extractDirectDefinition reads a sentence whose subject is the term: "Une norme est une règle…".
 func (reader *extractor) extractDirectDefinition(current statement) (Fact, bool) {
 	term, meaning, isFound := reader.cutDirectDefinition(current)
+	// "Percevoir, c'est habiter le monde" is a thesis, too terse for a meaning.
+	const minVerbMeaningStemCount = 3
+	isMaxim := grammar.IsInfinitive(grammar.GetFirstToken(meaning)) && len(grammar.ListStems(meaning)) < minVerbMeaningStemCount
 	isAddition := !reader.isQuantitative && additionPattern.MatchString(cutAtRelativeClause(current.source))
-	if !isFound || isAddition || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative ||
+	if !isFound || isAddition || isMaxim && reader.isPhilosophy || !isTerm(term) || grammar.CountWords(meaning) < minMeaningWordCount && !reader.isQuantitative ||
 		!grammar.IsSelfContained(term+" est "+cutAtClause(meaning)) {
 		return Fact{}, false
 	}

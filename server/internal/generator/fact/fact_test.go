@@ -204,7 +204,7 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 		"unnamed subject":        "En 2018, l'entreprise inaugure une usine à Toulouse.",
 		"dialogue":               "Claude Lévi-Strauss - On a longtemps pensé que l'outil faisait l'homme.",
 		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
-		"comparison":             "Richelieu, à la même époque, fait cesser les duels de la noblesse.",
+		"comparison":             "À la même époque, Richelieu fait cesser les duels de la noblesse.",
 		"unnamed pair":           "En 1494, les deux couronnes signent une paix durable.",
 		"anaphoric noun":         "Kennedy isole l'île avec une flotte de guerre.",
 		"imperfect":              "Vers 1750, les familles vivaient dans de petites fermes.",

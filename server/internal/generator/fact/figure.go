@@ -18,7 +18,7 @@ var figurePattern = regexp.MustCompile(
 var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
 // numericExamplePattern matches a sentence whose figures are made up for an example.
-var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €`)
+var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €|par exemple|(?:^| )\d{1,2}(?:,\d+)? euros`)
 
 // extractFigure leaves a quantity out of its sentence.
 func (reader *extractor) extractFigure(current statement) (Fact, bool) {

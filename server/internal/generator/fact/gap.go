@@ -112,7 +112,7 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 	if reader.isQuantitative {
 		return LowPriority, cited.isNotion()
 	}
-	if denialPattern.MatchString(before) || isSubject && current.clause.IsNegative() || suppositionPattern.MatchString(current.text) || commentPattern.MatchString(current.clause.GetPredicate()) {
+	if denialPattern.MatchString(before) || isSubject && current.clause.IsNegative() || suppositionPattern.MatchString(current.text) || isComment(current.clause) {
 		return 0, false
 	}
 	isCompound := grammar.CountWords(core) > 1

@@ -47,7 +47,7 @@ func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	if marker == " : " && (!grammar.HasFiniteVerb(text[:current.start]) || grammar.IsSentence(remainder[len(marker):])) {
 		return Fact{}, false
 	}
-	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && (!isIntroduced || !current.isNamed() && !isTechnicalCompound(current.phrase.Core)) {
+	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && (!isIntroduced || !current.isNotion() && !isTechnicalCompound(current.phrase.Core) && !current.phrase.Agreement.IsPlural) {
 		return Fact{}, false
 	}
 	if marker == " : " && strings.HasPrefix(meaning, "ce qu") {
@@ -196,7 +196,9 @@ var (
 func replaceDemonstrative(phrase string) string {
 	determiner, rest, _ := strings.Cut(phrase, " ")
 	article, isDemonstrative := demonstrativeArticles[strings.ToLower(determiner)]
-	if !isDemonstrative || relativePronounPattern.MatchString(rest) {
+	// "Cette façon de se déplacer" leaves to the previous sentence which one it is.
+	const minStemCount = 3
+	if !isDemonstrative || relativePronounPattern.MatchString(rest) || len(grammar.ListStems(rest)) < minStemCount {
 		return phrase
 	}
 	return grammar.PrependWord(article, rest)

@@ -49,7 +49,7 @@ func TestWordsThatOnlyFollowATermDoNotDefineIt(t *testing.T) {
 }
 
 func TestSentenceWhosePronounMayReferBackIsShownAfterThePreviousOne(t *testing.T) {
-	const text = "La banque centrale prête aux banques. Les taux directeurs fixent le coût de la monnaie empruntée auprès d'elle."
+	const text = "La banque centrale finance les banques. Les taux directeurs déterminent le coût de la monnaie empruntée auprès d'elle."
 
 	assert.Equal(t, text, listTopics("SES", text)[0].FormatAnswer())
 }

@@ -212,14 +212,6 @@ func (current mention) isDescribable() bool {
 		(grammar.CountWords(core) > 1 || !grammar.CategoryNouns.HasNoun(head))
 }
 
-// isPeopleName reports the name of a people that is no usual nationality: "les Inuits".
-func (current mention) isPeopleName() bool {
-	word := grammar.GetFirstToken(current.phrase.Core)
-	_, isPlace := grammar.FindPlaceAgreement(word.Text)
-	return current.phrase.Article == "les" && word.Text == current.phrase.Core && word.IsCapitalized() && word.Text != strings.ToUpper(word.Text) &&
-		!current.term.IsListed() && !isPlace && !grammar.IsAdjective(word.Lower) && !grammar.IsNoun(word.Lower)
-}
-
 // isNamed reports a listed term, a notion or a person: a mention whose limits are certain.
 func (current mention) isNamed() bool {
 	return current.term.IsListed() || current.isPerson || current.isNotion()

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -53,8 +54,8 @@ func restateModifier(text string, current mention) (string, bool) {
 		!current.isNotion() && !current.term.IsListed() && !strings.HasPrefix(current.phrase.Article, "l") {
 		return "", false
 	}
-	// "Une métropole attractive" is one instance, of which the modifier says nothing general.
-	if indefiniteArticles[current.phrase.Article] && current.end > current.phrase.End {
+	// "Une métropole attractive" or "cet australopithèque" is one instance, of which the modifier says nothing general.
+	if indefiniteArticles[current.phrase.Article] && current.end > current.phrase.End || demonstratives[current.phrase.Article] && current.term.Kind != curriculum.Idea {
 		return "", false
 	}
 	if match := subjectRelativePattern.FindStringSubmatch(remainder); match != nil {

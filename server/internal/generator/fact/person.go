@@ -113,6 +113,9 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 		!grammar.HasFiniteVerb(title) {
 		claim = rest
 	}
+	if relative, rest, hasComma := strings.Cut(claim, ", "); hasComma && grammar.GetFirstToken(relative).Lower == "qui" {
+		claim = rest
+	}
 	claim = wholeQuotationPattern.ReplaceAllString(secondClaimPattern.ReplaceAllString(claim, ""), "$1")
 	if len(claim) > maxClaimLength || !reader.isSelfContained(claim) {
 		claim = cutAtClause(claim)

@@ -33,7 +33,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount, minEffectStemCount = 4, 2
 	clause := current.clause
 	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || !reader.hasPreciseArguments(clause) ||
-		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() || current.isDoubtful {
+		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() || current.isDoubtful || strings.HasPrefix(clause.Complement, "ensuite") {
 		return Fact{}, false
 	}
 	complement := " " + cutAtClause(clause.Complement)

@@ -28,7 +28,7 @@ func isVagueSubject(subject string) bool {
 
 // situationalNouns have one referent in any lesson that uses them: "le roi", unlike "la ville" or "le programme".
 var situationalNouns = grammar.NewWordSet(`homme roi reine empereur pape président peuple population gouvernement parlement armée guerre paix
-	monarchie république régime opinion presse police justice école famille société économie industrie agriculture commerce droite gauche
+	monarchie république régime opinion presse police justice école société économie industrie agriculture commerce droite gauche
 	climat température eau mer terre soleil lecteur spectateur narrateur héros poète chômage consommateur producteur employeur salarié
 	électeur citoyen individu enfant sociologue`)
 
@@ -65,7 +65,7 @@ var (
 
 // anaphoricNouns, without a modifier, stand for something named earlier: "l'île" for Cuba.
 var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
-	phénomène affaire opération argument objection dispositif mesure réforme épisode incident impasse difficulté paradoxe problème débat`)
+	phénomène affaire opération argument objection dispositif mesure réforme épisode incident doctrine théorie impasse difficulté paradoxe problème débat`)
 
 // hasAnaphoricNoun reports a phrase of text such as "le système" or "les deux couronnes" that neither text nor the title explains.
 func (reader *extractor) hasAnaphoricNoun(text string) bool {

@@ -12,7 +12,9 @@ import (
 var (
 	// meansLeadPattern matches an opening that makes its noun the topic of the sentence: "Grâce au point de vue interne,".
 	meansLeadPattern = regexp.MustCompile(`^(?:Par|Grâce(?: à)?|Avec|Dans|Pendant|Selon(?: la théorie(?: de)?)?|(?:À l'intérieur|Au sein|Au cours|Lors)(?: de)?) $`)
-	futurePattern    = regexp.MustCompile(`r(?:a|ont)$`)
+	// imagePattern matches a predicate that only compares its subject with something familiar.
+	imagePattern  = regexp.MustCompile(`^(?:f(?:ait|ont) penser|ressemblen?t? |rappellen?t? )`)
+	futurePattern = regexp.MustCompile(`r(?:a|ont)$`)
 	// approachNouns name one of several ways to think or to act.
 	approachNouns = grammar.NewWordSet("approche modèle conception système régime logique méthode théorie")
 	// commentPattern matches a predicate that comments on its subject, or supposes, and states no fact about it.
@@ -21,13 +23,18 @@ var (
 	evaluationPattern = regexp.MustCompile(`^[^:(,]*\b(?:majeure?s?|importante?s?|similaires?|profonde?s?|complexes?|plusieurs|différente?s)\b[^:(]*$`)
 )
 
+// isComment reports a clause that states no fact about its subject.
+func isComment(clause grammar.Clause) bool {
+	return commentPattern.MatchString(clause.GetPredicate()) || imagePattern.MatchString(clause.GetPredicate())
+}
+
 // findTopic returns the notion that part is about: its subject, or the means that opens it.
 func (reader *extractor) findTopic(part statement) (mention, bool) {
 	const minStemCount, minRestatedStemCount = 3, 2
 	clause := part.clause
 	// What a second clause says of another subject tells nothing about the first.
 	stemCount := len(grammar.ListStems(splitCoordination(part.text)[0]))
-	if !part.hasClause && (clause.Lead == "" || !grammar.IsSentence(part.text)) || strings.Contains(clause.Apposition, " ce") || commentPattern.MatchString(clause.GetPredicate()) || evaluationPattern.MatchString(clause.GetPredicate()) {
+	if !part.hasClause && (clause.Lead == "" || !grammar.IsSentence(part.text)) || strings.Contains(clause.Apposition, " ce") || isComment(clause) || evaluationPattern.MatchString(clause.GetPredicate()) {
 		return mention{}, false
 	}
 	for _, candidate := range part.mentions {
@@ -37,7 +44,7 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 			(part.isRestated || candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject ||
 				candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)])
 		isExplained := part.isRestated || isMeans
-		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed() && strings.Contains(candidate.phrase.Core, " ")) || candidate.isPeopleName()
+		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed() && strings.Contains(candidate.phrase.Core, " "))
 		if !isTopic || !isMeans && (!isSubject || !part.isRestated && !reader.isIntroducedBy(part, candidate)) {
 			continue
 		}

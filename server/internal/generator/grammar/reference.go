@@ -34,7 +34,7 @@ var (
 	// bareOrdinalPattern matches a rank without its noun: "le second est".
 	bareOrdinalPattern   = regexp.MustCompile(`l(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 	backReferringPhrases = []string{
-		"nos deux ", "nos trois ", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
+		"nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ", "encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
 		"lui aussi", "elle aussi", "eux aussi", "elles aussi", "la même année", "le même jour", "le lendemain", "la veille", "plus tard", "plus tôt",
 		"ans après", "après quelques", "l'année suivante", "l'année d'après", "semaines suivantes", "années suivantes", "jours suivants",
 		"mois suivants", "plus loin en ", "à l'avenir",
@@ -87,7 +87,7 @@ func IsSelfContained(text string) bool {
 			hasSeenVerb = true
 		case token.Text == ":":
 			hasSeenVerb = len(referents) > 0
-		case token.IsContentWord() && (!IsInfinitive(token) || GetToken(tokens, index-1).IsDeterminer()) && !slices.Contains(monthNames, token.Lower):
+		case token.IsContentWord() && (!IsInfinitive(token) || GetToken(tokens, index-1).IsDeterminer()) && !isTimeOrMeasure(token.Lower):
 			referents, isSubjectOnlyNoun = appendReferent(referents, tokens, index), false
 		}
 	}
@@ -97,6 +97,13 @@ func IsSelfContained(text string) bool {
 func hasBackReferringPhrase(lowerText string) bool {
 	return backReferringOpeningPattern.MatchString(lowerText) || bareOrdinalPattern.MatchString(lowerText) ||
 		slices.ContainsFunc(backReferringPhrases, func(phrase string) bool { return strings.Contains(lowerText, phrase) })
+}
+
+var measureNouns = NewWordSet("ans années siècles mois jours millions milliards kilomètres mètres")
+
+// isTimeOrMeasure reports a word that no pronoun stands for.
+func isTimeOrMeasure(word string) bool {
+	return measureNouns[word] || slices.Contains(monthNames, word)
 }
 
 // isNonReferring reports a pronoun or a demonstrative that stands for nothing earlier: "il faut", "ce qui".

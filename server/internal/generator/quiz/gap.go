@@ -13,7 +13,7 @@ var (
 	// blankDeterminerPattern captures the article before a blank, with the preposition that it contracts with.
 	blankDeterminerPattern = regexp.MustCompile(`(?i)(?:^|[ (])((?:(de |à )?(?:l[ea]s? |l')|(du |des )|(aux? )|(de |d')?(une? )|(de |d'))?` + fact.Blank + `)`)
 	// laterAgreementPattern matches the words after a blank that may show its gender.
-	laterAgreementPattern = regexp.MustCompile(fact.Blank + `(?:,| \p{Ll}{4,} | (?:\S+ )?(?:est|sont|était|étaient|été|reste|devient) |.* (?:ils?|elles?|lequel|laquelle)\b)`)
+	laterAgreementPattern = regexp.MustCompile(fact.Blank + `(?:,| \p{Ll}{4,} | (?:\S+ )?(?:est|sont|était|étaient|été|reste|devient) | qu[e'] ?(?:\S+ ){1,2}(?:a|ont|avons|avait) |.* (?:ils?|elles?|lequel|laquelle)\b)`)
 	// earlierAgreementPattern matches a determiner, an adjective or a participle that agrees with a blank.
 	earlierAgreementPattern = regexp.MustCompile(`^\pL+(?:ée?|ie?|ue?|ise?|ite?)s? [^,]*, [^,]*` + fact.Blank)
 )
