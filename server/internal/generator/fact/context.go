@@ -25,6 +25,9 @@ func (reader *extractor) getContextTopic(heading string) string {
 	topic := subtitlePattern.ReplaceAllString(titleOpeningPattern.ReplaceAllString(heading, ""), "")
 	if strings.Contains(topic, "?") || grammar.CountWords(topic) > maxContextWordCount {
 		mentions := reader.listMentions(topic)
+		if person, isPerson := grammar.MatchLeadingPerson(topic); isPerson {
+			return person.Name
+		}
 		index := slices.IndexFunc(mentions, mention.isNotion)
 		if index < 0 {
 			index = slices.IndexFunc(mentions, func(named mention) bool {

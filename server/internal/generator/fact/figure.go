@@ -18,14 +18,20 @@ var figurePattern = regexp.MustCompile(
 var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
 // numericExamplePattern matches a sentence whose figures are made up for an example.
-var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €|par exemple|(?:^| )\d{1,2}(?:,\d+)? euros`)
+var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €|par exemple`)
+
+// isNumericExample reports made-up figures. A real sum of money comes with a name or a year.
+func (reader *extractor) isNumericExample(text string) bool {
+	isBareSum := strings.Contains(text, " euros") && !anchorPattern.MatchString(text)
+	return !reader.isHistory && (isBareSum || numericExamplePattern.MatchString(text))
+}
 
 // extractFigure leaves a quantity out of its sentence.
 func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 	text, isUsable := reader.selectGapSentence(current)
 	match := figurePattern.FindStringSubmatchIndex(text)
 	if !isUsable || match == nil || reader.isQuantitative || unanchoredPattern.MatchString(text) ||
-		commentPattern.MatchString(current.clause.GetPredicate()) || !reader.isHistory && numericExamplePattern.MatchString(text) {
+		commentPattern.MatchString(current.clause.GetPredicate()) || reader.isNumericExample(text) {
 		return Fact{}, false
 	}
 	start, end := match[2], match[3]

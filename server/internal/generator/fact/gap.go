@@ -96,7 +96,7 @@ var (
 // isOneInstance reports a single indefinite noun, which tells of a thing rather than teaches a term: "une charrue".
 func isOneInstance(named mention) bool {
 	isOrdinary := grammar.IsFrequentNoun(named.phrase.Core) || named.term.Kind == curriculum.Object
-	return isOrdinary && strings.HasPrefix(named.phrase.Article, "un") && !strings.Contains(named.phrase.Core, " ")
+	return isOrdinary && indefiniteArticles[named.phrase.Article] && !strings.Contains(named.phrase.Core, " ")
 }
 
 // rankCitedPhrase says how much of what current teaches lies in a phrase that it only cites.
@@ -123,7 +123,7 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 	}
 	isRecurrent := reader.vocabulary.occurrenceCounts[getPhraseKey(core)] > 1
 	isDefinite := strings.HasPrefix(cited.phrase.Article, "l") || cited.phrase.Article == "du" || cited.phrase.Article == "au"
-	isPrecise := cited.isNotion() && !isSetting || cited.isTechnical() && isCompound && isDefinite && (isRecurrent || isSubject || cited.term.IsListed())
+	isPrecise := cited.isNotion() && !isSetting || cited.isTechnical() && isCompound && isDefinite && (isRecurrent || cited.term.IsListed() || isSubject && !cited.phrase.Agreement.IsPlural)
 	return ReservePriority, isPrecise && !secondModifierPattern.MatchString(current.text[cited.end:])
 }
 

@@ -189,7 +189,7 @@ func isNextPhrase(meaning string, current mention) bool {
 var (
 	demonstratives         = grammar.NewWordSet("ce cet cette ces")
 	demonstrativeArticles  = map[string]string{"ce": "le", "cet": "le", "cette": "la", "ces": "des"}
-	relativePronounPattern = regexp.MustCompile(`^(?:qui|que|dont) |^qu'`)
+	relativePronounPattern = regexp.MustCompile(`^(?:qui|que|dont)[ ,]|^qu'`)
 )
 
 // replaceDemonstrative turns "cette façon de se mentir" into "la façon de se mentir".

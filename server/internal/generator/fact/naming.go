@@ -162,7 +162,7 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 	}
 	clause, isParsed := grammar.ParseClause(description)
 	isSentence := isParsed || grammar.HasMainVerb(description) || grammar.IsSentence(description)
-	if isParsed && strings.HasPrefix(clause.Subject, "ces ") {
+	if isParsed && strings.HasPrefix(clause.Subject, "ces ") && len(grammar.ListStems(clause.Subject)) > 1 {
 		description = replaceDemonstrative(clause.FormatStatement())
 	} else if !isSentence && descriptionPattern.MatchString(description) {
 		description = replaceDemonstrative(description)

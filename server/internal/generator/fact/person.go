@@ -29,7 +29,7 @@ func isDebateMove(clause grammar.Clause) bool {
 }
 
 // unfinishedRestPattern matches the rest of a sentence that its main verb still governs.
-var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien )`)
+var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien |[^,:;]+, (?:l[ea]s? |l'|une? |des )[^:;]*$)`)
 
 // extractActor asks who does what a sentence says of a person.
 func (reader *extractor) extractActor(current statement) (Fact, bool) {
@@ -124,7 +124,7 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	const minClaimStemCount = 3
 	// What happens "chez" a writer is a detail of a work, and not an idea.
 	isDetail := person.Field == grammar.WriterField && strings.HasPrefix(current.text, "Chez ")
-	if !isPerson || isDetail || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
+	if !isPerson || isDetail || strings.Contains(claim, ", qu'il ") || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}

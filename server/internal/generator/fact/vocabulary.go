@@ -163,7 +163,8 @@ func getNounAgreement(phrase string) grammar.Agreement {
 	return grammar.Agreement{Gender: grammar.GuessGender(head), IsPlural: grammar.IsPluralNoun(head)}
 }
 
+// lowerFirstWord keeps the capital of a compound's second part: "cité-État".
 func lowerFirstWord(text string) string {
-	first := grammar.GetFirstToken(text)
-	return first.Lower + text[first.End:]
+	word, _, _ := strings.Cut(grammar.GetFirstToken(text).Text, "-")
+	return strings.Replace(text, word, strings.ToLower(word), 1)
 }
