@@ -223,9 +223,11 @@ func (reader *extractor) isDefiningAttribute(subject, attribute string) bool {
 	case isAnnounced:
 		return !isJudgement || isGeneric || reader.section.Rubric == outline.DefinitionRubric
 	}
+	isOccupation := subjectArticle == "les" && !strings.Contains(subjectCore, " ") && subjectCore == strings.ToLower(subjectCore) &&
+		grammar.PersonNouns.HasNoun(head) && restrictedNounPattern.MatchString(attribute)
 	isDescribedNotion := isListed && !term.IsProperName() && descriptionPattern.MatchString(attribute) &&
 		(!term.IsEveryday || term.Kind == curriculum.People && grammar.PersonNouns[head])
-	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || isDescribedNotion || grammar.CategoryNouns.HasNoun(head))
+	return !isJudgement && grammar.CountWords(attribute) >= minAttributeWordCount && (isGeneric || isDescribedNotion || isOccupation || grammar.CategoryNouns.HasNoun(head))
 }
 
 var placeNouns = grammar.NewWordSet("pays état puissance ville région territoire espace république démocratie monarchie dictature")

@@ -38,7 +38,8 @@ func (reader *extractor) readDescription(term, content string, isGlossary bool) 
 	// A sentence that repeats its label comments on it.
 	isComment := grammar.Mentions(meaning, term) && grammar.GetHeadNoun(meaning) != grammar.GetHeadNoun(term) && grammar.HasFiniteVerb(meaning)
 	isSentence = isSentence || !first.IsContentWord() && (isComment || grammar.HasMainVerb(meaning))
-	isComplete := reader.isSelfContained(term + " est " + cutAtClause(labelReferencePattern.ReplaceAllString(meaning, "${1}la ")))
+	// The "qui" that opens the meaning of an adjective binds the pronouns after it.
+	isComplete := first.Lower == "qui" || reader.isSelfContained(term+" est "+cutAtClause(labelReferencePattern.ReplaceAllString(meaning, "${1}la ")))
 	switch {
 	case !isComplete && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
 		return Fact{}, false
@@ -84,6 +85,8 @@ func (reader *extractor) defines(meaning, term string) bool {
 	switch {
 	case strings.HasPrefix(meaning, "ce qu"):
 		return true
+	case first.Lower == "qui":
+		return grammar.CountWords(term) == 1 && !grammar.IsNoun(strings.ToLower(term))
 	case grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower):
 		return isVerb || abstractNounPattern.MatchString(termHead)
 	case isNamePhrase(meaning), inhabitantNouns.HasNoun(head) && listed.Kind == curriculum.Place,

@@ -60,7 +60,7 @@ func givesAnswerAway(current Fact) bool {
 }
 
 var (
-	echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire |qui |quelque chose de )`)
+	echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire |quelque chose de )`)
 	// openingWords cannot end a phrase.
 	openingWords   = grammar.NewWordSet("à de d' du des que qu' qui dont par pour dans sur et ou le la les l' une aux au")
 	numeralPattern = regexp.MustCompile(`^[IVX]+$`)
@@ -95,5 +95,7 @@ func isAnswerIncomplete(current Fact) bool {
 	tokens := grammar.Tokenize(current.Answer)
 	last := grammar.GetToken(tokens, len(tokens)-1)
 	isCut := len(tokens) > 1 && openingWords[last.Text]
-	return current.Kind != Translation && current.Kind != Enumeration && (isCut || echoPattern.MatchString(current.Answer))
+	// A relative clause alone can only define an adjective.
+	isDangling := grammar.GetToken(tokens, 0).Lower == "qui" && current.Kind != Definition
+	return current.Kind != Translation && current.Kind != Enumeration && (isCut || isDangling || echoPattern.MatchString(current.Answer))
 }

@@ -54,7 +54,7 @@ var (
 	// introductionEndPattern matches the words that give any phrase as a name.
 	introductionEndPattern = regexp.MustCompile(`(?:appel(?:ée?s?|le|lent|ons)|qu'on nomme|le (?:nom|titre) de)(?: aussi)? (?:« |")?$`)
 	// presentationEndPattern matches the words that present a term as the name of what precedes.
-	presentationEndPattern = regexp.MustCompile(`(?:nomm\pL+|formen?t?|utilise|obtient|relèven?t?(?: de)?|(?:parler?|qualifie\pL*)(?: alors)? d[e']|il s'agit d[e']|` +
+	presentationEndPattern = regexp.MustCompile(`(?:nomm\pL+|formen?t?|constituen?t?|utilise|obtient|relèven?t?(?: de)?|(?:parler?|qualifie\pL*)(?: alors)? d[e']|il s'agit d[e']|` +
 		`(?:[:,] |^)(?:[Cc]'est|[Cc]e sont|[Cc]'était)(?: le début(?: de)?| la naissance(?: de)?)?|[«"]) ?$`)
 	// equationEndPattern matches a colon, or a described subject and its copula, which a term may complete alone.
 	equationEndPattern = regexp.MustCompile(`: $|^L(?:[ea]s? |')(?:\S+ ){2,}(?:est|sont) $`)

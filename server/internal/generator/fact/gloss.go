@@ -10,7 +10,7 @@ import (
 
 var (
 	// glossMarkerPattern matches the words that announce a meaning, and the preposition that they may repeat.
-	glossMarkerPattern = regexp.MustCompile(`^(?:,? (?:c'est-à-dire|autrement dit),? (?:(?:de|par|dans|sur|à|avec) (l[ea]s? |l'|une? |des )|d'(une? ))?|` +
+	glossMarkerPattern = regexp.MustCompile(`^(?:,? (?:c'est-à-dire|autrement dit),? (?:(?:de|par|dans|sur|à|avec) (l[ea]s? |l'|une? |des |tout )|d'(une? ))?|` +
 		`, (?:entendu|défini|compris)e?s? comme |,? qui (?:désigne|désignent) )`)
 	// weakGlossMarkerPattern matches words that announce a meaning only when a description follows.
 	weakGlossMarkerPattern = regexp.MustCompile(`^(?:, soit |, qui (?:est|sont|était|étaient|correspond à) |, | : )`)
@@ -120,7 +120,7 @@ func isNextItem(current mention, meaning, rest string, isLastItem bool) bool {
 func (reader *extractor) describes(meaning string, current mention) bool {
 	head := grammar.GetHeadNoun(meaning)
 	// A relative clause makes even "une situation" or "un obstacle" precise enough to define a notion.
-	isRestricted := current.term.IsKey() && indefiniteOpeningPattern.MatchString(meaning) && restrictedNounPattern.MatchString(meaning)
+	isRestricted := current.term.IsKey() && restrictedNounPattern.MatchString(meaning)
 	isJudgement := grammar.EvaluationNouns.HasNoun(head) && !isRestricted || superlativePattern.MatchString(meaning+" ")
 	if !isNominal(meaning, current) || grammar.CountWords(meaning) < minMeaningWordCount || nonDefiningPattern.MatchString(meaning) || isJudgement {
 		return false
@@ -136,8 +136,8 @@ func (reader *extractor) describes(meaning string, current mention) bool {
 		!isNextPhrase(meaning, current) && !opening.term.IsSiblingOf(current.term)
 }
 
-// restrictedNounPattern matches a noun that a relative clause follows at once.
-var restrictedNounPattern = regexp.MustCompile(`^\S+ \S+ (?:qui|où|dans l(?:e|a|es)quel\pL*) `)
+// restrictedNounPattern matches a noun that a relative clause soon follows.
+var restrictedNounPattern = regexp.MustCompile(`^(?:une? |des )?\p{Ll}{4,} (?:\p{Ll}+ |des \p{Ll}+ )?(?:qui |que |qu'|où |dans l(?:e|a|es)quel)`)
 
 // isNominal reports whether meaning is a noun phrase. Only a name's description may start with an adjective.
 func isNominal(meaning string, current mention) bool {
@@ -165,7 +165,7 @@ func isGlossable(current mention, meaning string) bool {
 	case current.term.Kind == curriculum.Idea && len(grammar.FindDates(meaning)) > 0:
 		return false // What happens to an idea on one date does not say what it is.
 	case current.term.IsEveryday:
-		return isCategory || current.start == 0
+		return isCategory || collectiveNouns[grammar.GetHeadNoun(meaning)] || current.start == 0
 	case current.isNamed():
 		return true
 	}

@@ -21,6 +21,7 @@ func TestNotionIsDefinedInPassing(t *testing.T) {
 		"name after its description": {
 			"La hausse durable des prix porte le nom d'inflation.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix",
 		},
+		"adjective": {"Solvable : qui peut rembourser ses dettes.", "Que désigne le terme « Solvable » ?", "qui peut rembourser ses dettes"},
 		"second verb": {
 			"Le chômage est la situation des actifs sans emploi et ne touche pas tous les âges.",
 			"Qu'est-ce que le chômage ?", "la situation des actifs sans emploi",

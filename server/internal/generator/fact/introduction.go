@@ -30,7 +30,7 @@ func (reader *extractor) readTrailingDefinition(current statement) (Fact, bool) 
 }
 
 // qualificationPattern captures a clause that ends with a technical adjective, then what the adjective means.
-var qualificationPattern = regexp.MustCompile(`^([^,:]+ (?:est|sont|devient|deviennent) \p{Ll}+(?:iste|aire|ade)s?)(?: : |, c'est-à-dire qu')((?:ils?|elles?) .+)$`)
+var qualificationPattern = regexp.MustCompile(`^([^,:]+ (?:est|sont|était|étaient|devient|deviennent) \p{Ll}+(?:iste|aire|ade)s?)(?: : |, c'est-à-dire qu')((?:ils?|elles?) .+)$`)
 
 // extractQualification reads "Les Égyptiens sont polythéistes : ils croient en plusieurs dieux".
 func (*extractor) extractQualification(current statement) (Fact, bool) {

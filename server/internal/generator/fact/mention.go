@@ -218,7 +218,7 @@ func (current mention) isNamed() bool {
 }
 
 // transparentNouns only introduce their complement: "le principe de la séparation des pouvoirs".
-var transparentNouns = grammar.NewWordSet("principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre théorie")
+var transparentNouns = grammar.NewWordSet("principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre théorie besoin critère schéma intérieur")
 
 // isNounComplement reports whether the mention completes an earlier noun of text, as in "la hausse
 // des prix". What follows it may then be about either noun.

@@ -197,13 +197,18 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	found.Question = prependLead(clause.Lead, found.Question)
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject)) ||
 		!reader.isQuantitative && (reader.isExampleSubject(current) || sequelPattern.MatchString(cutAtClause(current.source)))
-	isPrecise := reader.isQuantitative || reader.isPreciseSubject(current)
+	isPrecise := reader.isQuantitative || strings.HasPrefix(clause.Verb, "consiste") && reader.isListedSubject(clause) || reader.isPreciseSubject(current)
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && isPrecise && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
 }
 
 // sequelPattern matches a sentence that gives one more of the answers to its question.
 var sequelPattern = regexp.MustCompile(`\pL (?:ensuite|aussi|également|encore|enfin) `)
+
+func (reader *extractor) isListedSubject(clause grammar.Clause) bool {
+	_, isListed := reader.glossary.FindTerm(clause.Subject)
+	return isListed
+}
 
 // isExampleSubject reports an indefinite subject that is no term: "un BTS".
 func (reader *extractor) isExampleSubject(current statement) bool {

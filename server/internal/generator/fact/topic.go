@@ -43,6 +43,9 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 		isMeans := candidate.end == len(clause.Lead) && meansLeadPattern.MatchString(part.text[:candidate.start]) &&
 			(part.isRestated || candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject ||
 				candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)])
+		// "Au discours direct," and "Pour l'empirisme," set the frame of what follows.
+		isMeans = isMeans || candidate.end == len(clause.Lead) && candidate.term.IsKey() && candidate.term.Kind == curriculum.Idea && !reader.isHistory &&
+			(strings.HasPrefix(part.text, "Au ") && candidate.start == 0 || part.text[:candidate.start] == "Pour " && schoolOfThoughtPattern.MatchString(candidate.phrase.Core))
 		isExplained := part.isRestated || isMeans
 		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed() && strings.Contains(candidate.phrase.Core, " "))
 		if !isTopic || !isMeans && (!isSubject || !part.isRestated && !reader.isIntroducedBy(part, candidate)) {
