@@ -109,7 +109,7 @@ func newDateGap(blankedText string, date grammar.Date) Fact {
 // findFirstDate returns the part of a statement that stands alone, and its first date.
 func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
 	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
-	if announcementPattern.MatchString(current.text) {
+	if announcementPattern.MatchString(current.text) || strings.HasPrefix(current.text[len(cutAtClause(current.text)):], " : «") {
 		text = grammar.RemoveAsides(current.text)
 	}
 	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {

@@ -18,7 +18,7 @@ var figurePattern = regexp.MustCompile(
 var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
 // numericExamplePattern matches a sentence whose figures are made up for an example.
-var numericExamplePattern = regexp.MustCompile(`^(?:Une?|Si|Quand|Lorsqu) ?.*(?:€|euros| ans)|\d €|par exemple`)
+var numericExamplePattern = regexp.MustCompile(`^(?:Si |Quand |Lorsqu)|^Une? .*(?:€|euros| ans)|\d €|par exemple`)
 
 // isNumericExample reports made-up figures. A real sum of money comes with a name or a year.
 func (reader *extractor) isNumericExample(text string) bool {
@@ -39,7 +39,8 @@ func (reader *extractor) extractFigure(current statement) (Fact, bool) {
 		end = match[5]
 	}
 	const minFigureClueCount = 3
-	if len(grammar.ListStems(text[:start]+text[end:])) < minFigureClueCount ||
+	isUnitOmitted := strings.Contains(text[start:end], " milli") && !strings.HasPrefix(text[end:], " d")
+	if isUnitOmitted || len(grammar.ListStems(text[:start]+text[end:])) < minFigureClueCount ||
 		isInsideAside(text[:start]) && !strings.HasPrefix(text[end-1:], "% d") ||
 		rangeOpeningPattern.MatchString(text[:start]) || strings.HasSuffix(text[:start], "depuis ") ||
 		strings.HasSuffix(text[:start], " de ") && strings.HasPrefix(text[end:], " ans") && len(grammar.FindPeople(text)) > 0 {

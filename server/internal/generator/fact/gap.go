@@ -130,6 +130,8 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 var (
 	// secondModifierPattern matches the end of "la domination économique et symbolique".
 	secondModifierPattern = regexp.MustCompile(`^ (?:et|ou) \p{Ll}+(?:$|[ ,])`)
+	// bareNamingPattern matches a sentence that ends on a name without saying what it names.
+	bareNamingPattern = regexp.MustCompile(`(?:expression|terme|mot) (?:de )?[«"] ?` + Blank)
 	// revealingBlankPattern matches a blank that its acronym follows, or that only opens a title or a citation.
 	revealingBlankPattern = regexp.MustCompile(Blank + ` \(\p{Lu}{2,6}\)|(?:« |")` + Blank + ` \pL`)
 )
@@ -146,6 +148,10 @@ func newGap(passage string, blanked mention) (Fact, bool) {
 	found := Fact{
 		Kind: Gap, Phrase: blanked.phrase, ListedTerm: blanked.term, Term: blanked.getGenericName(), Answer: core,
 		GapSentence: sentence, Question: FormatCompletion(sentence),
+	}
+	const minQuotedClueCount = 6
+	if bareNamingPattern.MatchString(sentence) && len(grammar.ListStems(sentence)) < minQuotedClueCount {
+		return Fact{}, false
 	}
 	isGivenAway := grammar.Mentions(sentence, core[strings.LastIndexAny(core, " '")+1:]) || revealingBlankPattern.MatchString(sentence)
 	return found, len(grammar.ListStems(sentence)) >= minClueCount && !isInsideQuotation(passage[:start]) && !isGivenAway

@@ -22,7 +22,7 @@ var (
 	siteNouns       = grammar.NewWordSet("ville village port station île église temple palais château quartier région sanctuaire")
 	collectiveNouns = grammar.NewWordSet("ensemble groupe totalité somme série")
 	// nonDefiningPattern matches an apposition that rates its noun, or that is about the whole clause.
-	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] (?:premier|première) (?:\S+ ){0,2}d(?:u|es?) |l[ea] seule? |l[ea]s? plus \pL+ d(?:u|e|es) |ce qu|ce dont|(?:\S+ ){1,3}(?:étant|ayant) )`)
+	nonDefiningPattern = regexp.MustCompile(`^(?:l[ea] (?:premier|première) (?:\S+ ){0,2}d(?:u|es?) |l[ea] seule? |l[ea]s? plus \pL+ d(?:u|e|es) |ce qu|ce dont|chaque |(?:\S+ ){1,3}(?:étant|ayant) )| et donc `)
 )
 
 // readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".

@@ -166,7 +166,9 @@ func (current mention) getGenericName() string {
 
 var (
 	schoolOfThoughtPattern = regexp.MustCompile(`^\p{Ll}{4,}isme$`)
-	institutionNouns       = grammar.NewWordSet(`conseil comité conservatoire organisation union parti ligue front bureau cour agence fonds
+	// temperamentNouns end like a doctrine without being one.
+	temperamentNouns = grammar.NewWordSet("optimisme pessimisme dynamisme gigantisme égoïsme héroïsme mécanisme organisme cynisme activisme")
+	institutionNouns = grammar.NewWordSet(`conseil comité conservatoire organisation union parti ligue front bureau cour agence fonds
 		banque commission déclaration code charte société compagnie académie institut journée nuit`)
 	// nameHeads open the name of a place or of a text: "canal de Suez".
 	nameHeads = grammar.NewWordSet("canal détroit palais salle convention ordonnance pacte plan doctrine affaire protocole sommet charte")
@@ -183,7 +185,7 @@ func (current mention) isNotion() bool {
 	_, isPlace := grammar.FindPlaceAgreement(core)
 	isCompoundName := current.phrase.IsProper && wordCount > 1 && wordCount <= maxNameWordCount && !isPlace && !current.isPerson &&
 		(head.IsCapitalized() && institutionNouns[head.Lower] || namedEventNouns.HasNoun(head.Lower) || nameHeads[head.Lower])
-	return isCompoundName || schoolOfThoughtPattern.MatchString(core) || current.isInHeading && current.isTechnical()
+	return isCompoundName || schoolOfThoughtPattern.MatchString(core) && !temperamentNouns[core] || current.isInHeading && current.isTechnical()
 }
 
 // isTechnical reports a phrase that may be a term though it is no notion: one of another subject, a compound, or a rare noun.

@@ -26,7 +26,7 @@ var (
 	// explicit enough for any name, and the others need a listed one.
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:` + namingExpression + `) ?` + namedTermExpression),
-		regexp.MustCompile(`^(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?|porten?t? le nom d[e']) ?` + namedTermExpression),
+		regexp.MustCompile(`^(?:.+, (?:et|mais) )?(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?|porten?t? le nom d[e']) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?)(?: :|,) (?:` + presentativeExpression + `) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
 		regexp.MustCompile(`^((?:Une?|Des|Les) (?:[^,:]+ (?:qui|où|dont)|\pL+ \pL+ée?s? (?:par|à|de)) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
 	}

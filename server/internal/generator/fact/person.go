@@ -29,7 +29,7 @@ func isDebateMove(clause grammar.Clause) bool {
 }
 
 // unfinishedRestPattern matches the rest of a sentence that its main verb still governs.
-var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien |[^,:;]+, (?:l[ea]s? |l'|une? |des )[^:;]*$)`)
+var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien |[^,:;]+, (?:et )?(?:l[ea]s? |l'|une? |des )[^:;]*$)`)
 
 // extractActor asks who does what a sentence says of a person.
 func (reader *extractor) extractActor(current statement) (Fact, bool) {
@@ -117,6 +117,9 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 		claim = rest
 	}
 	claim = wholeQuotationPattern.ReplaceAllString(secondClaimPattern.ReplaceAllString(claim, ""), "$1")
+	if strings.Contains(claim, " ainsi ") {
+		claim = grammar.Decapitalize(grammar.RemoveConnectors(claim))
+	}
 	if len(claim) > maxClaimLength || !reader.isSelfContained(claim) {
 		claim = cutAtClause(claim)
 	}
@@ -213,6 +216,9 @@ func isCredited(current statement, person grammar.Person) bool {
 // agentOpeningPattern matches the words before the name of someone who acts without being the subject.
 var agentOpeningPattern = regexp.MustCompile(`\pL(?:ée?|ie?|ue?|ite?)s? par (?:l[ea'] ?\pL+ (?:\p{Ll}+ )?)?$`)
 
+// initialPattern matches the initial of a first name before a blank.
+var initialPattern = regexp.MustCompile(` \p{Lu}\. ` + Blank)
+
 // extractNameGap leaves out of a sentence the one person whose view, work or deed it reports.
 func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	const minClueCount = 6
@@ -236,7 +242,7 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	}
 	isMove := current.hasClause && !strings.Contains(text, " : ") &&
 		(debatePattern.MatchString(current.clause.GetPredicate()) || isSubject && !reader.isIdentifying(current.clause.GetPredicate()))
-	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) &&
+	return found, isFound && !isMove && len(grammar.ListStems(sentence)) >= minClueCount && !strings.Contains(sentence, "'"+Blank) && !initialPattern.MatchString(sentence) &&
 		!grammar.Mentions(sentence, person.Surname)
 }
 

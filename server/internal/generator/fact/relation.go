@@ -54,7 +54,7 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 			!reader.hasPreciseArguments(clause) || vagueComplementPattern.MatchString(clause.Complement) ||
 			isAim && (processNounPattern.MatchString(grammar.GetHeadNoun(clause.Subject)) || clause.Verb == "a" || clause.Verb == "ont" || strings.Contains(clause.Complement, ",") || degreePattern.MatchString(clause.GetPredicate()) ||
 				clause.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(clause.Complement)) ||
-				strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
+				strings.HasPrefix(reason, "pour être ") || strings.HasPrefix(reason, "pour ") && !startsWithInfinitive(reason)) {
 			return Fact{}, false
 		}
 		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
@@ -222,6 +222,11 @@ func (reader *extractor) isPreciseSubject(current statement) bool {
 	subject := current.clause.Subject
 	named, _ := reader.findLeadingMention(subject)
 	stemCount := len(grammar.ListStems(subject))
+	// A country does many things, and only a date tells which one is asked for.
+	_, core := grammar.SplitArticle(subject)
+	if _, isPlace := grammar.FindPlaceAgreement(core); isPlace && len(grammar.FindDates(current.clause.Lead)) == 0 && !strings.HasPrefix(current.clause.Clitics, "s") {
+		return false
+	}
 	isEvent := strings.HasPrefix(subject, "un") && reader.isHistory && !named.isNotion()
 	isNamed := named.isNotion() || named.phrase.IsProper || grammar.GetFirstToken(subject).IsCapitalized() ||
 		!reader.isHistory && (named.term.IsListed() && named.term.Kind != curriculum.People || current.isRestated) ||

@@ -9,7 +9,7 @@ import (
 )
 
 // ellipsisPattern matches a subject whose noun is in an earlier sentence: "l'une des plus connues".
-var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:e|a|es) (?:plus|moins) \pL+(?:ant|u)e?s?$`)
+var ellipsisPattern = regexp.MustCompile(`^(?:l'une?|une?) d(?:es|'entre) |^l(?:e|a|es) (?:plus|moins) \pL+$`)
 
 // isVagueSubject reports a subject such as "le problème", which only its context identifies.
 func isVagueSubject(subject string) bool {
@@ -65,7 +65,7 @@ var (
 
 // anaphoricNouns, without a modifier, stand for something named earlier: "l'île" for Cuba.
 var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
-	phénomène affaire opération argument objection dispositif mesure réforme épisode incident doctrine théorie impasse difficulté paradoxe problème débat`)
+	phénomène affaire opération argument objection dispositif mesure réforme épisode incident recette doctrine théorie impasse difficulté paradoxe problème débat`)
 
 // hasAnaphoricNoun reports a phrase of text such as "le système" or "les deux couronnes" that neither text nor the title explains.
 func (reader *extractor) hasAnaphoricNoun(text string) bool {
@@ -74,7 +74,8 @@ func (reader *extractor) hasAnaphoricNoun(text string) bool {
 	for index, token := range tokens {
 		previous := grammar.GetToken(tokens, index-1).Lower
 		isPair := previous == "deux" && grammar.GetToken(tokens, index-2).Lower == "les" && grammar.IsFrequentNoun(token.Lower) && !strings.Contains(text[:token.Start], " et ")
-		if !isPair && (!anaphoricNouns[token.Lower] || !singularDefiniteArticles[previous]) || isModifier(tokens, index+1) {
+		isSuccessor := (previous == "nouveau" || previous == "nouvelle" || previous == "ancienne") && singularDefiniteArticles[grammar.GetToken(tokens, index-2).Lower] && !token.IsCapitalized()
+		if !isPair && !isSuccessor && (!anaphoricNouns[token.Lower] || !singularDefiniteArticles[previous]) || isModifier(tokens, index+1) {
 			continue
 		}
 		isIntroduced := slices.ContainsFunc(tokens[:index], func(earlier grammar.Token) bool { return earlier.Lower == token.Lower })

@@ -33,7 +33,7 @@ func TestTextThatStopsInsideAClauseIsUnfinished(t *testing.T) {
 }
 
 func TestPronounNeedsAnAntecedentThatAgrees(t *testing.T) {
-	for _, sentence := range []string{"Perrault publie les siens", "Durkheim cherche leur origine", "L'État peut les recapitaliser"} {
+	for _, sentence := range []string{"Perrault publie les siens", "Durkheim cherche leur origine", "L'État peut les recapitaliser", "La république qui lui succède tombe", "En les ajoutant, on obtient le revenu"} {
 		assert.False(t, grammar.IsSelfContained(sentence), sentence)
 	}
 }

@@ -34,7 +34,7 @@ var (
 	// bareOrdinalPattern matches a rank without its noun: "le second est".
 	bareOrdinalPattern   = regexp.MustCompile(`l(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 	backReferringPhrases = []string{
-		"nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ", "encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
+		"nos amis", "notre ami", "notre exemple", "nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ", "encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
 		"lui aussi", "elle aussi", "eux aussi", "elles aussi", "la même année", "le même jour", "le lendemain", "la veille", "plus tard", "plus tôt",
 		"ans après", "après quelques", "l'année suivante", "l'année d'après", "semaines suivantes", "années suivantes", "jours suivants",
 		"mois suivants", "plus loin en ", "à l'avenir",
@@ -142,7 +142,7 @@ func appendReferent(referents []referent, tokens []Token, index int) []referent 
 
 var pronounAgreements = map[string]Agreement{
 	"il": {Gender: Masculine}, "elle": {Gender: Feminine}, "ils": {IsPlural: true}, "elles": {Gender: Feminine, IsPlural: true},
-	"eux": {IsPlural: true}, "le": {Gender: Masculine}, "la": {Gender: Feminine}, "les": {IsPlural: true}, "leur": {IsPlural: true}, "leurs": {IsPlural: true},
+	"eux": {IsPlural: true}, "lui": {}, "le": {Gender: Masculine}, "la": {Gender: Feminine}, "les": {IsPlural: true}, "leur": {IsPlural: true}, "leurs": {IsPlural: true},
 }
 
 // hasAntecedent reports whether one of referents agrees with the anaphoric word at index. The noun
@@ -203,7 +203,8 @@ func isUnboundBeforeVerb(tokens []Token, index int) bool {
 func isObjectPronoun(tokens []Token, index int) bool {
 	token, next := tokens[index], GetToken(tokens, index+1)
 	isUnlistedInfinitive := modalVerbs[GetToken(tokens, index-1).Lower] && strings.HasSuffix(next.Lower, "iser")
-	return objectArticles[token.Lower] && (IsFiniteVerb(tokens, index+1) || isUnlistedInfinitive || IsInfinitive(next) && !IsFrequentNoun(next.Lower))
+	isGerund := GetToken(tokens, index-1).Lower == "en" && isPresentParticiple(next.Lower)
+	return objectArticles[token.Lower] && (IsFiniteVerb(tokens, index+1) || isUnlistedInfinitive || isGerund || IsInfinitive(next) && !IsFrequentNoun(next.Lower))
 }
 
 // isNounOmitted reports the "deux" of "entre les deux".

@@ -112,8 +112,10 @@ var (
 		`toutefois|néanmoins|d'abord|d'ailleurs|en effet|en revanche|au contraire|finalement|par ailleurs|en outre|certes|à (?:son|leur) tour|à l'inverse|de (?:son|leur) côté|pour (?:sa|leur) part|quant à (?:lui|elle|eux|elles)) `)
 	parentheticalConnectorPattern = regexp.MustCompile(
 		`, (?:quant à (?:lui|elle|eux|elles)|de (?:son|leur) côté|lui|elle|eux|en revanche|au contraire|cependant|en effet|par contre|toutefois|pourtant|néanmoins|enfin|donc|par exemple),`)
-	contrastMarkerPattern = regexp.MustCompile(` quant à (?:lui|elles?|eux)([ ,])`)
-	comparisonPattern     = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)
+	// reportedConsequencePattern captures a reporting verb whose "ainsi que" compares nothing.
+	reportedConsequencePattern = regexp.MustCompile(`(soutient|montre|affirme|explique|estime|observe|conclut|écrit) ainsi qu`)
+	contrastMarkerPattern      = regexp.MustCompile(` quant à (?:lui|elles?|eux)([ ,])`)
+	comparisonPattern          = regexp.MustCompile(`^(?:aussi \S+ qu|ainsi qu|alors qu|aussi bien)`)
 )
 
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
@@ -128,6 +130,7 @@ func RemoveConnectors(sentence string) string {
 		GetFirstToken(sentence).IsPreposition() && !strings.Contains(sentence[:match[0]], ",") {
 		separator = ","
 	}
+	sentence = reportedConsequencePattern.ReplaceAllString(sentence, "$1 qu")
 	sentence = contrastMarkerPattern.ReplaceAllString(parentheticalConnectorPattern.ReplaceAllString(sentence, separator), "$1")
 	tokens := Tokenize(sentence)
 	for index, token := range tokens[:max(0, len(tokens)-1)] {

@@ -69,7 +69,7 @@ var (
 	vowelPattern = regexp.MustCompile(`^[aeiouh]`)
 	// spokenConsonantPattern matches a numeral or an acronym that is spelt with a vowel but said without one: "IVe", "HCR".
 	spokenConsonantPattern = regexp.MustCompile(`^(?:I[IVX]*(?:e|er|re|ème)?|H\p{Lu}+|onz\pL+)(?: |$)`)
-	aspirateHPattern       = regexp.MustCompile(`^(?:haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
+	aspirateHPattern       = regexp.MustCompile(`^(?:hard|high|haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
 
 // RemoveAsides removes parenthesised words and dates, and keeps the parentheses of a formula.

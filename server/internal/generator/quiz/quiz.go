@@ -110,11 +110,14 @@ func NewQuestion(prompt, answer string, distractors []string, random *rand.Rand)
 	return generator.QuizQuestion{Prompt: prompt, Options: options, CorrectIndex: slices.Index(options, answer)}, true
 }
 
-var pluralMarkPattern = regexp.MustCompile(`(\pL{3})s\b`)
+var (
+	pluralMarkPattern  = regexp.MustCompile(`(\pL{3})s\b`)
+	innerHyphenPattern = regexp.MustCompile(`(\pL{2})-(\pL{2})`)
+)
 
-// foldOption makes options that differ only by case or number compare equal.
+// foldOption makes options that differ only by case, number or hyphens compare equal.
 func foldOption(option string) string {
-	return pluralMarkPattern.ReplaceAllString(strings.ToLower(option), "$1")
+	return pluralMarkPattern.ReplaceAllString(innerHyphenPattern.ReplaceAllString(strings.ToLower(option), "$1$2"), "$1")
 }
 
 // candidate is a wrong option and how unlike the right one it is.
