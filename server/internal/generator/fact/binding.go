@@ -11,10 +11,11 @@ import (
 var (
 	// comparingPattern matches words that compare with something said before.
 	comparingPattern = regexp.MustCompile(`^(?:Depuis|Avant|Après|Ailleurs|Là|Plus \pL+),|^L(?:es une?s|'une?) [^d]|, \pL+(?:-t)?-(?:il|elle)s?,|` +
-		`mêmes? (?:époque|période|façon|manière|raison|logique|idée|esprit|sens|voie|chemin|sort|question|conclusion|phénomène|problème)|` +
-		`\b(?:semblables?|pareil(?:le)?s?|analogues?|plus loin|à nouveau|justement|inverse)(?: |,|$)`)
+		`mêmes? (?:époque|période|façon|manière|raison|logique|idée|esprit|sens|voie|chemin|sort|rôle|effet|fonction|question|conclusion|phénomène|problème)|` +
+		`\b(?:semblables?|pareil(?:le)?s?|analogues?|plus loin|à nouveau|justement|inverse|effet voisin)(?: |,|$)|` +
+		`d'une? autre (?:nature|ordre|genre|sorte|type|façon|manière)|(?:est|sont) (?:bien|beaucoup) (?:plus|moins) `)
 	// comparisonTermPattern matches what a comparison is completed with, which makes it explicit.
-	comparisonTermPattern = regexp.MustCompile(`mêmes? [^,]* qu[e']|(?:semblables?|pareil(?:le)?s?|analogues?) (?:à|aux?) `)
+	comparisonTermPattern = regexp.MustCompile(`(?:mêmes?|autre|plus|moins) [^,]* qu[e']|(?:semblables?|pareil(?:le)?s?|analogues?) (?:à|aux?) `)
 
 	stressedPronouns    = grammar.NewWordSet("lui elle eux elles")
 	subjectPronouns     = grammar.NewWordSet("il elle ils elles")
@@ -26,7 +27,7 @@ var (
 // before explains as often. Only a word that agrees with the subject is taken to be bound.
 func mayReferBack(current statement) bool {
 	current.text = quotationPattern.ReplaceAllString(grammar.RemoveAsides(current.text), "x")
-	if comparingPattern.MatchString(current.text) && !comparisonTermPattern.MatchString(current.text) {
+	if comparesWithEarlierText(current.text) {
 		return true
 	}
 	if current.previous == "" && !current.isRestated {
@@ -39,6 +40,10 @@ func mayReferBack(current statement) bool {
 		}
 	}
 	return false
+}
+
+func comparesWithEarlierText(text string) bool {
+	return comparingPattern.MatchString(text) && !comparisonTermPattern.MatchString(strings.ReplaceAll(cutAtClause(text), "parce qu", ""))
 }
 
 // isLooselyBound reports a pronoun or a possessive, at index, that the subject of current does not explain.
@@ -74,7 +79,7 @@ func hasPluralNoun(tokens []grammar.Token) bool {
 	})
 }
 
-// hasUnboundPronoun reports the subject pronoun of a relative clause in meaning that no person and no
+// hasUnboundPronoun reports a pronoun in the relative clause of meaning that no person and no
 // indefinite noun comes before: "l'aspect du sujet qu'il traite".
 func hasUnboundPronoun(meaning string) bool {
 	tokens := grammar.Tokenize(meaning)
@@ -82,6 +87,8 @@ func hasUnboundPronoun(meaning string) bool {
 		switch {
 		case grammar.PersonNouns.HasNoun(token.Lower), token.IsCapitalized() && index > 0, indefiniteArticles[token.Lower], token.Lower == "chaque", token.Lower == "chacun":
 			return false
+		case stressedPronouns[token.Lower] && grammar.GetToken(tokens, index-1).IsPreposition():
+			return token.Lower != grammar.GetAgreement(meaning).GetPronoun()
 		case subjectPronouns[token.Lower] && !impersonalPredicatePattern.MatchString(strings.TrimSpace(meaning[token.End:])):
 			previous := grammar.GetToken(tokens, index-1).Lower
 			return previous == "dont" || previous == "où" || strings.Contains(previous, "quel") || previous == "qu'" && grammar.GetToken(tokens, index-2).IsContentWord()

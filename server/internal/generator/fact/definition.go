@@ -241,12 +241,16 @@ func (reader *extractor) isNameOf(attribute, subject string) bool {
 	return reader.isQuantitative && grammar.GetFirstToken(attribute).IsDeterminer() && (isAnnounced || hasSameHead)
 }
 
+// innerCapitalPattern matches a name, which is an example rather than a meaning.
+var innerCapitalPattern = regexp.MustCompile(`[ ']\p{Lu}`)
+
 // AskForTerm words the question that gives the meaning of a Definition and asks for its term. It
 // reports false when the meaning is too short to tell, or gives the term away.
 func (current Fact) AskForTerm() (string, bool) {
 	const minWordCount, minStemCount = 4, 3
-	isTelling := (grammar.CountWords(current.Answer) >= minWordCount || current.ListedTerm.IsKey() && current.Answer[1:] == strings.ToLower(current.Answer[1:]) && len(grammar.ListStems(current.Answer)) > 1) &&
-		(len(grammar.ListStems(current.Answer)) >= minStemCount || !judgementPattern.MatchString(current.Answer))
+	stemCount := len(grammar.ListStems(current.Answer))
+	isShortGloss := current.ListedTerm.IsKey() && stemCount > 1 && !innerCapitalPattern.MatchString(current.Answer)
+	isTelling := (grammar.CountWords(current.Answer) >= minWordCount || isShortGloss) && (stemCount >= minStemCount || !judgementPattern.MatchString(current.Answer))
 	if current.Kind != Definition || !isTelling || len(current.Answer) > maxGapSentenceLength || current.RevealsTerm() {
 		return "", false
 	}

@@ -153,7 +153,8 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		return clause, false
 	}
 	// An imperfect describes, and a clause after "que" is the object that a question cannot do without.
-	if isImperfect(clause.Verb) || announcementPattern.MatchString(clause.Complement) || unfinishedRestPattern.MatchString(strings.TrimPrefix(clause.Complement, clause.CutComplement())) {
+	if isImperfect(clause.Verb) || announcementPattern.MatchString(clause.Complement) ||
+		unfinishedRestPattern.MatchString(strings.TrimPrefix(clause.Complement, clause.CutComplement())) {
 		return clause, false
 	}
 	clause.Complement, _, _ = strings.Cut(clause.CutComplement(), " lorsqu")
@@ -177,7 +178,8 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 		}
 	}
 	clause.Complement = strings.Join(strings.Fields(strings.Trim(before, ", ")+" "+strings.TrimLeft(after, ", ")), " ")
-	return clause, !strings.HasPrefix(after, " et ") && !strings.HasPrefix(after, " puis ") && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before) && !otherEventPattern.MatchString(before)
+	isOneOfSeveral := strings.HasPrefix(after, " et ") || strings.HasPrefix(after, " puis ")
+	return clause, !isOneOfSeveral && isCompleteClause(clause) && !nounOfTimePattern.MatchString(before) && !otherEventPattern.MatchString(before)
 }
 
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.

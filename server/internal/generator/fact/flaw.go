@@ -62,7 +62,7 @@ func givesAnswerAway(current Fact) bool {
 var (
 	echoPattern = regexp.MustCompile(`^(?i:l[ea]s? mêmes? |au contraire |quelque chose de )`)
 	// openingWords cannot end a phrase.
-	openingWords   = grammar.NewWordSet("à de d' du des que qu' qui dont par pour dans sur et ou le la les l' une aux au")
+	openingWords   = grammar.NewWordSet("à de d' du des que qu' qui dont par pour dans sur et ou le la les l' une aux au ont")
 	numeralPattern = regexp.MustCompile(`^[IVX]+$`)
 )
 
@@ -83,10 +83,14 @@ func (reader *extractor) hasFaultyMeaning(current Fact) bool {
 		return false
 	}
 	isCut := cutRelativeClausePattern.MatchString(current.Answer) && grammar.HasUnfinishedClause(current.Answer) && !strings.Contains(current.Source, current.Answer+".")
-	return isCut || hasUnboundPronoun(cutAtClause(current.Answer))
+	return isCut || secondSubjectPattern.MatchString(current.Answer) || hasUnboundPronoun(cutAtClause(current.Answer))
 }
 
-var cutRelativeClausePattern = regexp.MustCompile(` (?:l(?:e|a|es)quel\pL*|où|dont|que) [^,]+, `)
+var (
+	cutRelativeClausePattern = regexp.MustCompile(` (?:l(?:e|a|es)quel\pL*|où|dont|que) [^,]+, `)
+	// secondSubjectPattern matches a second subject that shares the verb: "un flux et la dette un stock".
+	secondSubjectPattern = regexp.MustCompile(`^(?:\S+ ){2,4}et l(?:[ea]s? |')\pL+,? (?:une?|l[ea]) `)
+)
 
 var pageLabelPattern = regexp.MustCompile(`^(?:texte|extrait|citation|document) d(?:e |')\p{Lu}| (?:exemple|leçon)$`)
 

@@ -123,7 +123,8 @@ func (reader *extractor) rankCitedPhrase(cited mention, current statement) (prio
 	}
 	isRecurrent := reader.vocabulary.occurrenceCounts[getPhraseKey(core)] > 1
 	isDefinite := strings.HasPrefix(cited.phrase.Article, "l") || cited.phrase.Article == "du" || cited.phrase.Article == "au"
-	isPrecise := cited.isNotion() && !isSetting || cited.isTechnical() && isCompound && isDefinite && (isRecurrent || cited.term.IsListed() || isSubject && !cited.phrase.Agreement.IsPlural)
+	isProminent := isRecurrent || cited.term.IsListed() || isSubject && !cited.phrase.Agreement.IsPlural
+	isPrecise := cited.isNotion() && !isSetting || cited.isTechnical() && isCompound && isDefinite && isProminent
 	return ReservePriority, isPrecise && !secondModifierPattern.MatchString(current.text[cited.end:])
 }
 

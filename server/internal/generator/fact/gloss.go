@@ -28,40 +28,60 @@ var (
 // readGloss defines a mention by the words after it: "un habitus, soit un ensemble de dispositions".
 func (reader *extractor) readGloss(text string, current mention) (Fact, bool) {
 	remainder := current.getRemainder(text)
-	if match := glossMarkerPattern.FindStringSubmatch(remainder); match != nil {
-		meaning := cutModifier(match[1] + match[2] + remainder[len(match[0]):])
-		first := grammar.GetFirstToken(meaning)
-		isNounPhrase := first.IsDeterminer() && first.Lower != "du" && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
-		isClear := current.isNotion() || !current.isNounComplement(text) && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(current.name))
-		return reader.newDefinition(current.name, meaning), isNounPhrase && isClear && reader.isMeaningComplete(meaning)
+	match := glossMarkerPattern.FindStringSubmatch(remainder)
+	if match == nil {
+		return reader.readWeakGloss(text, current)
 	}
+	meaning := cutModifier(match[1] + match[2] + remainder[len(match[0]):])
+	first := grammar.GetFirstToken(meaning)
+	isNounPhrase := first.IsDeterminer() && first.Lower != "du" && !first.IsPreposition() && !grammar.HasMainVerb(meaning)
+	// In "le droit d'avoir des droits", the meaning is that of the whole phrase.
+	isInsidePhrase := current.isNounComplement(text) || current.phrase.Article == "des" && strings.HasPrefix(getGovernor(text, current), "d'")
+	isClear := current.isNotion() || !isInsidePhrase && !grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(current.name))
+	return reader.newDefinition(current.name, meaning), isNounPhrase && isClear && reader.isMeaningComplete(meaning)
+}
+
+// readWeakGloss reads the words after a comma or a colon, which only their form shows to be a meaning.
+func (reader *extractor) readWeakGloss(text string, current mention) (Fact, bool) {
+	remainder := current.getRemainder(text)
 	marker := weakGlossMarkerPattern.FindString(remainder)
-	if marker == "" || isInsideAside(text[:current.start]) {
+	rest := remainder[len(marker):]
+	if marker == "" || isInsideAside(text[:current.start]) || marker == " : " && !canColonOpenGloss(text, current, rest) {
 		return Fact{}, false
 	}
-	meaning := cutModifier(remainder[len(marker):])
-	isMarked := strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
-	// After "limiter l'immigration :" come the means, and not a meaning.
-	isIntroduced := strings.HasPrefix(meaning, "ce qu") && current.isNotion() || indefiniteArticles[current.phrase.Article] || transparentNouns[getGovernor(text, current)]
-	// extractEntry reads a label, and a sentence after a colon is an argument or an example.
-	if marker == " : " && (!grammar.HasFiniteVerb(text[:current.start]) || grammar.IsSentence(remainder[len(marker):])) {
-		return Fact{}, false
+	meaning, isRelative := cutModifier(rest), strings.HasPrefix(rest, "ce qu")
+	if marker == " : " && isRelative {
+		return reader.newDefinition(current.name, cutAtClause(rest)), reader.isMeaningComplete(cutAtClause(rest))
 	}
-	if !isMarked && !strings.HasPrefix(meaning, "ce qu") && !canOpenApposition(text, current, meaning) || marker == " : " && (!isIntroduced || !current.isNotion() && !isTechnicalCompound(current.phrase.Core) && !current.phrase.Agreement.IsPlural) {
+	isMarked := isRelative || strings.HasPrefix(marker, ", s") || strings.HasPrefix(marker, ", qui")
+	if !isMarked && !canOpenApposition(text, current, meaning) {
 		return Fact{}, false
-	}
-	if marker == " : " && strings.HasPrefix(meaning, "ce qu") {
-		meaning = cutAtClause(remainder[len(marker):])
-		return reader.newDefinition(current.name, meaning), reader.isMeaningComplete(meaning)
 	}
 	meaning = replaceDemonstrative(meaning)
 	// What follows a name's description is the story that the name is in.
 	if current.isBareName || current.isPerson {
 		meaning = storyPattern.ReplaceAllString(meaning, "")
 	}
-	return reader.newDefinition(current.name, meaning), reader.describes(meaning, current) && reader.isMeaningComplete(meaning) &&
-		(!current.isNounComplement(text) || current.isBareName && !grammar.PersonNouns[getGovernor(text, current)] || current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) &&
-			!grammar.IsNoun(getGovernor(text, current)))
+	isGloss := reader.describes(meaning, current) && reader.isMeaningComplete(meaning) && isAttached(text, current, meaning)
+	return reader.newDefinition(current.name, meaning), isGloss
+}
+
+// canColonOpenGloss rejects a label, which extractEntry reads, an argument, and the means after "limiter l'immigration :".
+func canColonOpenGloss(text string, current mention, rest string) bool {
+	isIntroduced := strings.HasPrefix(rest, "ce qu") && current.isNotion() || indefiniteArticles[current.phrase.Article] ||
+		transparentNouns[getGovernor(text, current)]
+	isSpecific := current.isNotion() || isTechnicalCompound(current.phrase.Core) || current.phrase.Agreement.IsPlural
+	return isIntroduced && isSpecific && grammar.HasFiniteVerb(text[:current.start]) && !grammar.IsSentence(rest)
+}
+
+// isAttached reports whether meaning is about current rather than about a noun that current completes.
+func isAttached(text string, current mention, meaning string) bool {
+	if !current.isNounComplement(text) {
+		return true
+	}
+	governor := getGovernor(text, current)
+	return current.isBareName && !grammar.PersonNouns[governor] ||
+		current.isNotion() && grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && !grammar.IsNoun(governor)
 }
 
 func getGovernor(text string, current mention) string {
@@ -78,42 +98,6 @@ var earlyPossessivePattern = regexp.MustCompile(`^(?:l[ea]s? |l'|une? |des )\pL+
 func (reader *extractor) isMeaningComplete(meaning string) bool {
 	return grammar.CountWords(meaning) >= minMeaningWordCount && reader.isSelfContained("On a "+meaning) && grammar.IsBalanced(meaning) &&
 		!earlyPossessivePattern.MatchString(meaning)
-}
-
-// addressPattern matches a verb in the first or second person plural, which the lexicon does not conjugate.
-var addressPattern = regexp.MustCompile(`^(?:Vous \pL+ez|Nous \pL+ons) `)
-
-// canOpenApposition tells an apposition from the next item of a list, and from the subject after an opening phrase.
-func canOpenApposition(text string, current mention, meaning string) bool {
-	before, first := text[:current.start], grammar.GetFirstToken(meaning)
-	segment := before[strings.LastIndexAny(before, ",:;")+1:]
-	remainder := current.getRemainder(text)
-	_, rest, _ := strings.Cut(remainder, meaning)
-	switch {
-	case (strings.TrimSpace(segment) == "" || strings.HasPrefix(segment, "Seul") && grammar.CountWords(segment) == 1) && !grammar.HasFiniteVerb(before):
-		return strings.HasPrefix(remainder, ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
-	case first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)):
-		return false
-	case demonstratives[first.Lower] || first.IsContentWord():
-		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
-	}
-	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
-	isLastItem := strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
-	return (grammar.HasFiniteVerb(segment) || addressPattern.MatchString(segment)) && !isInLead && !isNextItem(current, meaning, rest, isLastItem)
-}
-
-// isNextItem reports whether meaning, which rest follows, and current are rather two items of a list.
-func isNextItem(current mention, meaning, rest string, isLastItem bool) bool {
-	article := grammar.GetFirstToken(meaning).Lower
-	hasOtherItems := isLastItem || nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest)
-	isBareNoun := !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
-	// The items of a list have articles of one kind.
-	if hasOtherItems && indefiniteArticles[article] == indefiniteArticles[current.phrase.Article] || article == current.phrase.Article && isBareNoun {
-		return true
-	}
-	isDefinition := current.term.Kind == curriculum.Text ||
-		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && (current.isNotion() || cutAtRelativeClause(meaning) != meaning)
-	return strings.HasPrefix(article, "l") && strings.HasPrefix(current.phrase.Article, "l") && !isDefinition
 }
 
 // describes reports whether meaning is a described noun that can say what current is.
@@ -176,14 +160,19 @@ func isGlossable(current mention, meaning string) bool {
 // trailingItemsPattern matches two more items of a list: ", un géant, des fées".
 var trailingItemsPattern = regexp.MustCompile(`(?:, (?:l[ea]s? |l'|une? |des )[^,]+){2}$`)
 
-// isNextPhrase reports a meaning that is rather the name of current, a participle, or the rest of a list.
+// agentPattern matches a first word and the agent or the place that makes a participle of it: "écrit à Londres".
+var agentPattern = regexp.MustCompile(`^\pL+ (?:par|à|en) [\p{Lu}\d]`)
+
+// isNextPhrase reports a meaning that is rather the name of current, a participle, examples, or the rest of a list.
 func isNextPhrase(meaning string, current mention) bool {
 	const minOpeningWordCount = 3
 	first := grammar.GetFirstToken(meaning)
 	opening, _, _ := strings.Cut(grammar.RemoveAsides(meaning), ", ")
 	isName := grammar.CountWords(opening) < minOpeningWordCount || isNamePhrase(meaning) ||
 		indefiniteArticles[current.phrase.Article] && definiteOpeningPattern.MatchString(grammar.Capitalize(meaning))
-	return isName || agreesAsParticiple(first, current.phrase.Agreement) || trailingItemsPattern.MatchString(meaning)
+	isParticiple := agreesAsParticiple(first, current.phrase.Agreement) || grammar.IsParticiple(first) && agentPattern.MatchString(meaning)
+	areExamples := first.IsContentWord() && strings.Contains(meaning, " ou "+first.Text+" ")
+	return isName || isParticiple || areExamples || trailingItemsPattern.MatchString(meaning)
 }
 
 var (

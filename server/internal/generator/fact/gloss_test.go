@@ -21,7 +21,8 @@ func TestNotionIsDefinedInPassing(t *testing.T) {
 		"name after its description": {
 			"La hausse durable des prix porte le nom d'inflation.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix",
 		},
-		"adjective": {"Solvable : qui peut rembourser ses dettes.", "Que désigne le terme « Solvable » ?", "qui peut rembourser ses dettes"},
+		"past naming": {"Durkheim a nommé anomie l'affaiblissement des règles communes.", "Qu'est-ce que l'anomie ?", "l'affaiblissement des règles communes"},
+		"adjective":   {"Solvable : qui peut rembourser ses dettes.", "Que désigne le terme « Solvable » ?", "qui peut rembourser ses dettes"},
 		"second verb": {
 			"Le chômage est la situation des actifs sans emploi et ne touche pas tous les âges.",
 			"Qu'est-ce que le chômage ?", "la situation des actifs sans emploi",
@@ -42,6 +43,8 @@ func TestWordsThatOnlyFollowATermDoNotDefineIt(t *testing.T) {
 		"absolute participle": "Les prix nourrissent l'inflation, la monnaie étant une mesure de la valeur.",
 		"next item of a list": "L'État combat l'inflation, le chômage de longue durée et la pauvreté.",
 		"word about a word":   "Le mot désigne une institution chargée d'appliquer les lois.",
+		"second subject":      "Le déficit est un flux et la dette un stock.",
+		"participle":          "La Sécurité sociale, créée par Ambroise Croizat en France, protège les salariés.",
 		"section number":      "II : forme prise par les régimes de retraite.",
 		"cut meaning":         "Dumping : vente à perte pratiquée par les",
 	} {

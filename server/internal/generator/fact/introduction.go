@@ -59,7 +59,9 @@ func (reader *extractor) readIntroducedDefinition(text string, current mention) 
 		introduction = ", "
 	}
 	isExplicit := !isApposition && !strings.HasPrefix(introduction, ", ou")
-	if introduction == "" || current.isPerson || !isExplicit && (!current.isNotion() || !isSetOff) {
+	// In "Dollfus a nommé X…", the meaning comes after the name.
+	isActive := strings.HasSuffix(strings.TrimSuffix(before, introduction), " a")
+	if introduction == "" || isActive || current.isPerson || !isExplicit && (!current.isNotion() || !isSetOff) {
 		return Fact{}, false
 	}
 	description := findTrailingDescription(strings.TrimSuffix(before, introduction))

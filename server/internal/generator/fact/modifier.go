@@ -14,6 +14,8 @@ var (
 	governedRelativePattern = regexp.MustCompile(`^, (?:(par|dans|pendant|selon|pour|avec) (?:lequel|laquelle|lesquel(?:le)?s|qui)|(à l'intérieur|au sein|au cours) (?:duquel|de laquelle|desquel(?:le)?s)) (.+)$`)
 	// secondRelativePattern matches a clause that was coordinated with the restated one, and cannot follow it.
 	secondRelativePattern = regexp.MustCompile(`(?:,? et (?:qui |que |qu'|dont |où ).*)`)
+	// laterModifierPattern matches, after a participle, words that are about the noun or the verb before it.
+	laterModifierPattern  = regexp.MustCompile(`, (?:d|(?:\S+ ){0,2}\pL*quel)`)
 	pastParticiplePattern = regexp.MustCompile(`^\pL+?(?:é|i|u|is|it|ert)(e?)(s?)$`)
 )
 
@@ -76,7 +78,7 @@ func restateModifier(text string, current mention) (string, bool) {
 	}
 	// A subject's modifier that reaches the end of its clause has taken in the main verb.
 	hasMainVerb := current.start == 0 && cutAtClause(remainder) == ", "+modifier
-	return sentence, hasComma && !hasMainVerb && !strings.Contains(modifier, ", d") && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
+	return sentence, hasComma && !hasMainVerb && !laterModifierPattern.MatchString(modifier) && current.isNotion() && agreesAsParticiple(participle, current.phrase.Agreement) &&
 		!grammar.IsFrequentNoun(participle.Lower) && isClause(sentence)
 }
 

@@ -42,7 +42,7 @@ var (
 		regexp.MustCompile(`^(?:Nous entendons|Entendons|Il faut entendre) par (.+?),? (` + meaningOpeningExpression + `.+)$`),
 	}
 	// attributedNamePattern captures a name that someone gives, then its meaning: "Kant appelle autonomie la capacité…".
-	attributedNamePattern = regexp.MustCompile(`\pL{2} (?:appellen?t?|nommen?t?) ([^,:]+?) (` + meaningOpeningExpression + `.+)$`)
+	attributedNamePattern = regexp.MustCompile(`\pL{2} (?:appellen?t?|nommen?t?|a appelé|a nommé) ([^,:]+?) (` + meaningOpeningExpression + `.+)$`)
 	purposeReplacer       = strings.NewReplacer("pour désigner ", "", "pour souligner qu", "le fait qu", "pour dire qu", "le fait qu")
 )
 

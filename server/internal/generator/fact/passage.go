@@ -50,10 +50,14 @@ func (reader *extractor) selectGapSentence(current statement) (string, bool) {
 		reader.isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
 }
 
-// formatMainClause returns the clause without its trailing comments.
+// formatMainClause returns the clause without its trailing comments, unless that leaves it unfinished.
 func formatMainClause(clause grammar.Clause) string {
-	clause.Complement = clause.CutComplement()
-	return formatSentenceText(clause)
+	mainClause := clause
+	mainClause.Complement = clause.CutComplement()
+	if !isCompleteClause(mainClause) {
+		return formatSentenceText(clause)
+	}
+	return formatSentenceText(mainClause)
 }
 
 // formatSentenceText writes clause with its opening phrase and its apposition.

@@ -127,7 +127,7 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	const minClaimStemCount = 3
 	// What happens "chez" a writer is a detail of a work, and not an idea.
 	isDetail := person.Field == grammar.WriterField && strings.HasPrefix(current.text, "Chez ")
-	if !isPerson || isDetail || strings.Contains(claim, ", qu'il ") || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
+	if !isPerson || isDetail || comparesWithEarlierText(claim) || strings.Contains(claim, ", qu'il ") || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
@@ -228,7 +228,8 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	}
 	person := people[0]
 	isSubject := strings.HasSuffix(current.clause.Subject, person.Name)
-	if isSubject && (grammar.IsPluralVerb(current.clause.Verb) || reader.isCitedAsExample(current.clause, person)) || !isCredited(current, person) && !agentOpeningPattern.MatchString(current.text[:person.Start]) {
+	isAgent := isCredited(current, person) || agentOpeningPattern.MatchString(current.text[:person.Start])
+	if !isAgent || isSubject && (grammar.IsPluralVerb(current.clause.Verb) || reader.isCitedAsExample(current.clause, person)) {
 		return Fact{}, false
 	}
 	if !strings.Contains(current.source, person.Name) {

@@ -126,7 +126,8 @@ func readCondition(current statement) (Fact, bool) {
 	found := Fact{Kind: Property, Answer: condition, Priority: HighPriority}
 	found.Question = prependLead(clause.Lead, clause.FormatQuestion(interrogative))
 	const maxComplementWordCount = 8
-	return found, len(grammar.FindDates(clause.Lead)) == 0 && clause.CutComplement() == clause.Complement && grammar.CountWords(clause.Complement) <= maxComplementWordCount && !hasSubordinateClause(clause.Complement) &&
+	return found, len(grammar.FindDates(clause.Lead)) == 0 && clause.CutComplement() == clause.Complement &&
+		grammar.CountWords(clause.Complement) <= maxComplementWordCount && !hasSubordinateClause(clause.Complement) &&
 		isCompleteClause(clause) && !clause.IsNegative() && grammar.HasFiniteVerb(condition)
 }
 

@@ -123,7 +123,8 @@ func makesRedundant(card, proposal Fact) bool {
 	shown := card.Question + " " + card.Answer + " " + card.Detail
 	switch {
 	case proposal.Kind == Topic:
-		return grammar.Mentions(shown, proposal.Answer) || (card.Kind == Relation || card.Kind == Cause || card.Kind == Event && card.Term != proposal.Term) && grammar.Mentions(card.Question, proposal.Term)
+		asksAboutSubject := card.Kind == Relation || card.Kind == Cause || card.Kind == Event && card.Term != proposal.Term
+		return grammar.Mentions(shown, proposal.Answer) || asksAboutSubject && grammar.Mentions(card.Question, proposal.Term)
 	case proposal.Priority > LowPriority:
 		return grammar.Mentions(shown, proposal.Answer) && card.Kind != Event && card.Kind != Figure
 	}

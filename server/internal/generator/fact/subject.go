@@ -65,25 +65,35 @@ var (
 
 // anaphoricNouns, without a modifier, stand for something named earlier: "l'île" for Cuba.
 var anaphoricNouns = grammar.NewWordSet(`île archipel système terme mot expression formule thèse projet accord traité ouvrage recueil
-	phénomène affaire opération argument objection dispositif mesure réforme épisode incident recette doctrine théorie impasse difficulté paradoxe problème débat`)
+	phénomène affaire opération argument objection dispositif mesure réforme épisode incident
+	recette doctrine théorie impasse difficulté paradoxe problème débat`)
 
-// hasAnaphoricNoun reports a phrase of text such as "le système" or "les deux couronnes" that neither text nor the title explains.
+// hasAnaphoricNoun reports a phrase of text such as "le système" that neither text nor the title explains.
 func (reader *extractor) hasAnaphoricNoun(text string) bool {
-	text = strings.ReplaceAll(text, " même ", " ")
-	tokens := grammar.Tokenize(text)
+	tokens := grammar.Tokenize(strings.ReplaceAll(text, " même ", " "))
 	for index, token := range tokens {
-		previous := grammar.GetToken(tokens, index-1).Lower
-		isPair := previous == "deux" && grammar.GetToken(tokens, index-2).Lower == "les" && grammar.IsFrequentNoun(token.Lower) && !strings.Contains(text[:token.Start], " et ")
-		isSuccessor := (previous == "nouveau" || previous == "nouvelle" || previous == "ancienne") && singularDefiniteArticles[grammar.GetToken(tokens, index-2).Lower] && !token.IsCapitalized()
-		if !isPair && !isSuccessor && (!anaphoricNouns[token.Lower] || !singularDefiniteArticles[previous]) || isModifier(tokens, index+1) {
+		if reader.isQuantitative || !isAnaphoricNoun(tokens, index) || isModifier(tokens, index+1) {
 			continue
 		}
 		isIntroduced := slices.ContainsFunc(tokens[:index], func(earlier grammar.Token) bool { return earlier.Lower == token.Lower })
-		if !isIntroduced && !reader.isQuantitative && !grammar.Mentions(reader.title, token.Lower) {
+		if !isIntroduced && !grammar.Mentions(reader.title, token.Lower) {
 			return true
 		}
 	}
 	return false
+}
+
+// isAnaphoricNoun reports the noun of "le système", "les deux couronnes" or "le nouveau régime".
+func isAnaphoricNoun(tokens []grammar.Token, index int) bool {
+	noun, previous, article := tokens[index], grammar.GetToken(tokens, index-1).Lower, grammar.GetToken(tokens, index-2).Lower
+	switch previous {
+	case "deux":
+		namesBoth := slices.ContainsFunc(tokens[:index], func(earlier grammar.Token) bool { return earlier.Lower == "et" })
+		return article == "les" && grammar.IsFrequentNoun(noun.Lower) && !namesBoth
+	case "nouveau", "nouvelle", "ancienne":
+		return singularDefiniteArticles[article] && !noun.IsCapitalized()
+	}
+	return anaphoricNouns[noun.Lower] && singularDefiniteArticles[previous]
 }
 
 var (

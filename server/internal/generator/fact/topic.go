@@ -34,18 +34,14 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 	clause := part.clause
 	// What a second clause says of another subject tells nothing about the first.
 	stemCount := len(grammar.ListStems(splitCoordination(part.text)[0]))
-	if !part.hasClause && (clause.Lead == "" || !grammar.IsSentence(part.text)) || strings.Contains(clause.Apposition, " ce") || isComment(clause) || evaluationPattern.MatchString(clause.GetPredicate()) {
+	isParsed := part.hasClause || clause.Lead != "" && grammar.IsSentence(part.text)
+	if !isParsed || strings.Contains(clause.Apposition, " ce") || isComment(clause) || evaluationPattern.MatchString(clause.GetPredicate()) {
 		return mention{}, false
 	}
 	for _, candidate := range part.mentions {
 		isSubject := part.hasClause && getPhraseKey(clause.Subject) == getPhraseKey(quotationMarkRemover.Replace(part.text[candidate.start:candidate.end])) &&
 			candidate.start >= len(clause.Lead) && candidate.start <= len(clause.Lead+", ") && candidate.phrase.Article != "des" && !candidate.isPerson
-		isMeans := candidate.end == len(clause.Lead) && meansLeadPattern.MatchString(part.text[:candidate.start]) &&
-			(part.isRestated || candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject ||
-				candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)])
-		// "Au discours direct," and "Pour l'empirisme," set the frame of what follows.
-		isMeans = isMeans || candidate.end == len(clause.Lead) && candidate.term.IsKey() && candidate.term.Kind == curriculum.Idea && !reader.isHistory &&
-			(strings.HasPrefix(part.text, "Au ") && candidate.start == 0 || part.text[:candidate.start] == "Pour " && schoolOfThoughtPattern.MatchString(candidate.phrase.Core))
+		isMeans := reader.isFrameOf(part, candidate)
 		isExplained := part.isRestated || isMeans
 		isTopic := candidate.isNotion() || candidate.isTechnical() && (isExplained || candidate.term.IsListed() && strings.Contains(candidate.phrase.Core, " "))
 		if !isTopic || !isMeans && (!isSubject || !part.isRestated && !reader.isIntroducedBy(part, candidate)) {
@@ -57,11 +53,26 @@ func (reader *extractor) findTopic(part statement) (mention, bool) {
 	return mention{}, false
 }
 
+// isFrameOf reports an opening phrase that part is about: "Grâce au point de vue interne,", "Pour l'empirisme,".
+func (reader *extractor) isFrameOf(part statement, candidate mention) bool {
+	if candidate.end != len(part.clause.Lead) {
+		return false
+	}
+	opening, isIdea := part.text[:candidate.start], candidate.term.Kind == curriculum.Idea && !candidate.term.IsOffSubject
+	if meansLeadPattern.MatchString(opening) {
+		isApproach := candidate.isTechnical() && strings.HasPrefix(part.text, "Dans l") && approachNouns[grammar.GetHeadNoun(candidate.name)]
+		return part.isRestated || isIdea || isApproach
+	}
+	isSetting := opening == "" && strings.HasPrefix(part.text, "Au ") || opening == "Pour " && schoolOfThoughtPattern.MatchString(candidate.phrase.Core)
+	return isSetting && isIdea && candidate.term.IsKey() && !reader.isHistory
+}
+
 // isIntroducedBy tells a sentence about its subject from a story in which the subject only takes part.
 func (reader *extractor) isIntroducedBy(part statement, subject mention) bool {
 	const maxModifierWordCount, maxEarlierMentionCount = 1, 1
 	isOccurrence := futurePattern.MatchString(part.clause.Verb) || strings.HasPrefix(subject.phrase.Article, "un") && reader.isHistory && !part.clause.HasCopula()
-	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (part.label != "" && !reader.isContrasted(part) || !reader.isHistory && grammar.IsFrequentNoun(subject.phrase.Core) || grammar.PersonNouns.HasNoun(subject.phrase.Core))
+	isOrdinary := grammar.PersonNouns.HasNoun(subject.phrase.Core) || !reader.isHistory && grammar.IsFrequentNoun(subject.phrase.Core)
+	isActor := subject.term.Kind == curriculum.People && !subject.phrase.IsProper && (isOrdinary || part.label != "" && !reader.isContrasted(part))
 	isTitle := len(grammar.FindPeople(part.text[subject.phrase.End:subject.end])) > 0
 	// After its first mentions, a name is one actor among others.
 	isKnown := subject.phrase.IsProper && reader.mentionCounts[getPhraseKey(subject.phrase.Core)] > maxEarlierMentionCount

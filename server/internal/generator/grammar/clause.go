@@ -234,7 +234,8 @@ var commentOpeners = NewWordSet("mais car puis ce c' c'est-à-dire soit alors ta
 
 func endsMainClause(tokens []Token, index int) bool {
 	next := GetToken(tokens, index+1)
-	opensVerb := IsFiniteVerb(tokens, index+1) || clitics[next.Lower] && (!objectArticles[next.Lower] || IsFiniteVerb(tokens, index+2) || isVerbOnly(GetToken(tokens, index+2))) || subjectPronouns[next.Lower]
+	isClitic := clitics[next.Lower] && (!objectArticles[next.Lower] || IsFiniteVerb(tokens, index+2) || isVerbOnly(GetToken(tokens, index+2)))
+	opensVerb := IsFiniteVerb(tokens, index+1) || isClitic || subjectPronouns[next.Lower]
 	switch tokens[index].Lower {
 	case ":", ";", "mais", "car", "tandis":
 		return true

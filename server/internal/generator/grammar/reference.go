@@ -34,7 +34,9 @@ var (
 	// bareOrdinalPattern matches a rank without its noun: "le second est".
 	bareOrdinalPattern   = regexp.MustCompile(`l(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 	backReferringPhrases = []string{
-		"nos amis", "notre ami", "notre exemple", "nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ", "encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ", "ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
+		"nos amis", "notre ami", "notre exemple", "nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ",
+		"encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ",
+		"ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
 		"lui aussi", "elle aussi", "eux aussi", "elles aussi", "la même année", "le même jour", "le lendemain", "la veille", "plus tard", "plus tôt",
 		"ans après", "après quelques", "l'année suivante", "l'année d'après", "semaines suivantes", "années suivantes", "jours suivants",
 		"mois suivants", "plus loin en ", "à l'avenir",
