@@ -17,11 +17,14 @@ func canOpenApposition(text string, current mention, meaning string) bool {
 	segment := before[strings.LastIndexAny(before, ",:;")+1:]
 	remainder := current.getRemainder(text)
 	_, rest, _ := strings.Cut(remainder, meaning)
+	isCategory := grammar.CategoryNouns.HasNoun(first.Lower) || strings.HasPrefix(first.Lower, "sorte")
 	switch {
 	case (strings.TrimSpace(segment) == "" || strings.HasPrefix(segment, "Seul") && grammar.CountWords(segment) == 1) && !grammar.HasFiniteVerb(before):
 		return strings.HasPrefix(remainder, ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
 	case first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)):
 		return false
+	case first.IsContentWord() && indefiniteArticles[current.phrase.Article] && !current.isNotion() && !isCategory:
+		return false // A comment on one instance: "un chœur de paysans, souvenir de la tragédie".
 	case demonstratives[first.Lower] || first.IsContentWord():
 		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
 	}

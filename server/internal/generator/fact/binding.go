@@ -87,6 +87,8 @@ func hasUnboundPronoun(meaning string) bool {
 		switch {
 		case grammar.PersonNouns.HasNoun(token.Lower), token.IsCapitalized() && index > 0, indefiniteArticles[token.Lower], token.Lower == "chaque", token.Lower == "chacun":
 			return false
+		case singularPossessives[token.Lower] && grammar.GetToken(tokens, index-1).Lower == "que":
+			return !strings.Contains(meaning[:token.Start], "même")
 		case stressedPronouns[token.Lower] && grammar.GetToken(tokens, index-1).IsPreposition():
 			return token.Lower != grammar.GetAgreement(meaning).GetPronoun()
 		case subjectPronouns[token.Lower] && !impersonalPredicatePattern.MatchString(strings.TrimSpace(meaning[token.End:])):

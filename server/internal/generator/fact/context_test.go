@@ -69,3 +69,9 @@ func TestSchoolOfThoughtIsNotAttributedToThePhilosopherBeforeIt(t *testing.T) {
 
 	assert.NotContains(t, question, "Platon")
 }
+
+func TestViewOfOtherScholarsIsNotAttributedToThePhilosopherBeforeThem(t *testing.T) {
+	question := formatLastQuestion("", "Aristote étudie les échanges. Les économistes appellent inflation la hausse durable des prix.")
+
+	assert.Equal(t, "Qu'est-ce que l'inflation ?", question)
+}

@@ -69,3 +69,9 @@ func TestMeaningKeepsItsContrastedModifier(t *testing.T) {
 
 	assert.Equal(t, "une pièce au sujet grave, mais dont la fin est heureuse", cards["Qu'est-ce qu'une tragi-comédie ?"])
 }
+
+func TestWhatIsSaidOfAVarietyIsNotSaidOfItsKind(t *testing.T) {
+	cards := listCards("Histoire", "Les évêques méprisent le bas clergé, qui partage la misère des paysans.")
+
+	assert.NotContains(t, cards, "Que faut-il retenir sur le clergé ?")
+}

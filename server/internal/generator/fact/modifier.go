@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/curriculum"
@@ -35,6 +36,10 @@ func restateModifiers(text string, mentions []mention) []string {
 
 // restateModifier turns "…la haute mer, qui n'appartient à aucun État" into "la haute mer n'appartient à aucun État".
 func restateModifier(text string, current mention) (string, bool) {
+	// What is said of "le bas clergé" does not hold for "le clergé".
+	if words := grammar.Tokenize(text[current.start:current.phrase.Start]); slices.ContainsFunc(words, isAdjective) {
+		return "", false
+	}
 	remainder, name := current.getRemainder(text), current.getGenericName()
 	if match := governedRelativePattern.FindStringSubmatch(remainder); match != nil {
 		lead := match[1] + " " + name
@@ -98,3 +103,5 @@ func isInsideQuotation(before string) bool {
 	before = strings.TrimSuffix(strings.TrimSuffix(before, "« "), `"`)
 	return strings.Count(before, "«") > strings.Count(before, "»") || strings.Count(before, `"`)%2 == 1
 }
+
+func isAdjective(token grammar.Token) bool { return token.IsContentWord() && !token.IsNumber() }

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"strings"
 
 	"buvard/server/internal/generator/grammar"
 )
@@ -10,7 +11,7 @@ import (
 const maxViewSentenceCount = 2
 
 // otherViewPattern matches a sentence that turns to a school of thought.
-var otherViewPattern = regexp.MustCompile(`^(?:Pour|Selon|Chez) les |^L(?:e |')\pL+isme `)
+var otherViewPattern = regexp.MustCompile(`^(?:Pour|Selon|Chez) les |^L(?:e |')\pL+isme |^Les \pL+(?:istes|ogues|ophes|iens) `)
 
 // turnPattern matches the opening of a sentence that objects, or that changes the subject.
 var turnPattern = regexp.MustCompile(`^(?:Mais|Pourtant|Cependant|Toutefois|En revanche|Au contraire|À l'inverse|Or|On|En \pL+,|Quant) ?\b`)
@@ -54,7 +55,8 @@ var namingVerbPattern = regexp.MustCompile(`^ (?:appelle|nomme) `)
 func withAuthor(found Fact, current statement) Fact {
 	person, isCredited := findSolePerson(current)
 	isCredited = isCredited || person.Name != "" && namingVerbPattern.MatchString(current.text[person.End:])
-	if isCredited && person.IsAuthor() && found.Kind == Definition && !found.ListedTerm.IsProperName() && !isDoctrine(found) {
+	// "On appelle" gives a name that is in common use.
+	if isCredited && !strings.Contains(current.text, "on appelle") && person.IsAuthor() && found.Kind == Definition && !found.ListedTerm.IsProperName() && !isDoctrine(found) {
 		found.Context = formatViewContext(person.Name)
 	}
 	return found

@@ -34,7 +34,7 @@ var (
 	// bareOrdinalPattern matches a rank without its noun: "le second est".
 	bareOrdinalPattern   = regexp.MustCompile(`l(?:e|a|es) (?:premi|deuxi|troisi|second|derni)\pL*(?:,|$| (?:du|est|sont) )`)
 	backReferringPhrases = []string{
-		"nos amis", "notre ami", "notre exemple", "nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ",
+		"à ses yeux", "à leurs yeux", "nos amis", "notre ami", "notre exemple", "nos deux ", "nos trois ", "ce même ", "cette même ", "ces mêmes ",
 		"encore plus ", "plus encore", "ensuite,", "en sens inverse", "le premier de ",
 		"ces derni", "ce dernier", "cette dernière", "à son tour", "à leur tour", "tout autant",
 		"lui aussi", "elle aussi", "eux aussi", "elles aussi", "la même année", "le même jour", "le lendemain", "la veille", "plus tard", "plus tôt",

@@ -82,6 +82,7 @@ func IsFiniteVerb(tokens []Token, index int) bool {
 		return true
 	case objectArticles[previous.Lower]:
 		return verbOnlyClitic[GetToken(tokens, index-2).Lower] || isVerbAfterObjectPronoun(tokens, index) ||
+			previous.Lower == "en" && isVerbOnly(token) && IsNoun(GetToken(tokens, index-2).Lower) ||
 			previous.Lower == "en" && (next.Lower == "un" || next.Lower == "une") && !nounsAfterEn[token.Text]
 	case token.Text == "entre":
 		return next.Lower == "en" || next.Lower == "dans" || next.Lower == "à"
