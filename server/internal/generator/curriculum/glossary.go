@@ -67,6 +67,9 @@ type Glossary struct {
 // humanities. Among the subject's lists, the one that lessonText draws on most comes first.
 func NewGlossary(subjectName, lessonText string) Glossary {
 	listNames := strings.Fields(cmp.Or(listNamesBySubject[subjectName], defaultListNames))
+	if len(listNames) == 1 {
+		return Glossary{index: loadTermIndex(), listNames: listNames}
+	}
 	matchCounts := map[string]int{}
 	tokens := grammar.Tokenize(lessonText)
 	for _, listName := range listNames {

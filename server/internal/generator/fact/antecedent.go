@@ -52,7 +52,7 @@ func getTopic(previous statement) (string, bool) {
 
 // findSolePerson returns the one person whom previous names as its subject or as its author.
 func findSolePerson(previous statement) (grammar.Person, bool) {
-	people := grammar.FindPeople(previous.text)
+	people := previous.people
 	if len(people) != 1 {
 		return grammar.Person{}, false
 	}
@@ -127,7 +127,7 @@ func resolvePossessive(possessive, noun string, previous statement) (string, boo
 	owner, hasTopic := getTopic(previous)
 	_, isPerson := matchSubjectPerson(owner)
 	article := map[string]string{"son": "le", "sa": "la", "ses": "les"}[possessive]
-	isOwnerCertain := isPerson && len(grammar.FindPeople(previous.text)) == 1 ||
+	isOwnerCertain := isPerson && len(previous.people) == 1 ||
 		previous.clause.HasCopula() && !grammar.IsPluralVerb(previous.clause.Verb) &&
 			grammar.GetFirstToken(previous.clause.Complement).IsDeterminer()
 	return grammar.PrependWord(article, noun) + " " + grammar.PrependWord("de", owner), hasTopic && isOwnerCertain &&

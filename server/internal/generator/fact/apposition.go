@@ -25,7 +25,7 @@ func canOpenApposition(text string, current mention, meaning string) bool {
 		return false
 	case first.IsContentWord() && indefiniteArticles[current.phrase.Article] && !current.isNotion() && !isCategory:
 		return false // A comment on one instance: "un chœur de paysans, souvenir de la tragédie".
-	case demonstratives[first.Lower] || first.IsContentWord():
+	case first.IsDemonstrative() || first.IsContentWord():
 		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
 	}
 	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")

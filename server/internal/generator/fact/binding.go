@@ -49,23 +49,26 @@ func comparesWithEarlierText(text string) bool {
 // isLooselyBound reports a pronoun or a possessive, at index, that the subject of current does not explain.
 func isLooselyBound(tokens []grammar.Token, index int, current statement) bool {
 	word, previous := tokens[index].Lower, grammar.GetToken(tokens, index-1)
-	// Past a relative pronoun or a colon, the word may belong to a clause with a subject of its own.
-	isInMainClause := !hasSubordinateClause(current.text[:tokens[index].Start]) && !strings.Contains(current.text, ":")
 	isSubjectPlural := grammar.IsPluralVerb(current.clause.Verb)
 	switch {
 	case word == "y":
-		return previous.Lower != "il" && previous.Lower != "n'" && isInMainClause && !current.isRestated && !opensWithPlace(current)
+		return previous.Lower != "il" && previous.Lower != "n'" && isInMainClause(current.text, tokens[index]) && !current.isRestated && !opensWithPlace(current)
 	case stressedPronouns[word] && (previous.IsPreposition() || previous.Lower == "d'"):
 		return current.isRestated || word != "eux" && current.clause.GetSubjectAgreement().GetPronoun() != strings.Replace(word, "lui", "il", 1)
 	case subjectPronouns[word]:
 		disagrees := current.hasClause && previous.Lower == "qu'" && strings.HasSuffix(word, "s") != isSubjectPlural
 		return (current.isRestated || disagrees) && !impersonalPredicatePattern.MatchString(strings.TrimSpace(current.text[tokens[index].End:]))
 	case singularPossessives[word]:
-		return current.hasClause && isInMainClause && (isSubjectPlural || current.isRestated && previous.IsPreposition())
+		return current.hasClause && isInMainClause(current.text, tokens[index]) && (isSubjectPlural || current.isRestated && previous.IsPreposition())
 	case pluralPossessives[word]:
-		return current.hasClause && isInMainClause && !isSubjectPlural && !hasPluralNoun(tokens[:index])
+		return current.hasClause && isInMainClause(current.text, tokens[index]) && !isSubjectPlural && !hasPluralNoun(tokens[:index])
 	}
 	return false
+}
+
+// isInMainClause reports false past a relative pronoun or with a colon, where token may have a subject of its own.
+func isInMainClause(text string, token grammar.Token) bool {
+	return !strings.Contains(text, ":") && !hasSubordinateClause(text[:token.Start])
 }
 
 // opensWithPlace reports an opening phrase that "y" can stand for: "Dans les villes,".

@@ -69,12 +69,15 @@ var (
 // hasFalseTerm reports a definition of a section number, of a part of the page, of a verb with its object, or of "le mot".
 func (reader *extractor) hasFalseTerm(current Fact) bool {
 	const maxVerbWordCount = 5
+	if current.Kind != Definition && current.Kind != Note {
+		return false
+	}
 	_, core := grammar.SplitArticle(current.Term)
 	first := grammar.GetFirstToken(core)
 	isVerbPhrase := grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower) && !current.ListedTerm.IsListed() && !reader.isQuantitative &&
 		(core != current.Term || grammar.CountWords(core) > maxVerbWordCount)
 	isPageLabel := pageLabelPattern.MatchString(core) || numeralPattern.MatchString(core)
-	return (current.Kind == Definition || current.Kind == Note) && (isPageLabel || isVerbPhrase || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term))
+	return isPageLabel || isVerbPhrase || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term)
 }
 
 // hasFaultyMeaning reports a definition that stops inside a clause, or whose pronoun stands for nothing in it.

@@ -93,7 +93,7 @@ var (
 	suppositionPattern = regexp.MustCompile(`^(?:Si |S'il)|\pL{2}(?:[ei]|ur|dr|vr)r(?:ait|aient|ions)\b|par exemple`)
 )
 
-// isOneInstance reports a single indefinite noun, which tells of a thing rather than teaches a term: "une charrue".
+// isOneInstance reports a single indefinite noun, which names an instance rather than a term: "une charrue".
 func isOneInstance(named mention) bool {
 	isOrdinary := grammar.IsFrequentNoun(named.phrase.Core) || named.term.Kind == curriculum.Object
 	return isOrdinary && indefiniteArticles[named.phrase.Article] && !strings.Contains(named.phrase.Core, " ")

@@ -176,7 +176,6 @@ func isNextPhrase(meaning string, current mention) bool {
 }
 
 var (
-	demonstratives         = grammar.NewWordSet("ce cet cette ces")
 	demonstrativeArticles  = map[string]string{"ce": "le", "cet": "le", "cette": "la", "ces": "des"}
 	relativePronounPattern = regexp.MustCompile(`^(?:qui|que|dont)[ ,]|^qu'`)
 )

@@ -37,7 +37,7 @@ func restateModifiers(text string, mentions []mention) []string {
 // restateModifier turns "…la haute mer, qui n'appartient à aucun État" into "la haute mer n'appartient à aucun État".
 func restateModifier(text string, current mention) (string, bool) {
 	// What is said of "le bas clergé" does not hold for "le clergé".
-	if words := grammar.Tokenize(text[current.start:current.phrase.Start]); slices.ContainsFunc(words, isAdjective) {
+	if words := grammar.Tokenize(text[current.start:current.phrase.Start]); slices.ContainsFunc(words, isQualifier) {
 		return "", false
 	}
 	remainder, name := current.getRemainder(text), current.getGenericName()
@@ -62,7 +62,7 @@ func restateModifier(text string, current mention) (string, bool) {
 		return "", false
 	}
 	// "Une métropole attractive" or "cet australopithèque" is one instance, of which the modifier says nothing general.
-	if indefiniteArticles[current.phrase.Article] && current.end > current.phrase.End || demonstratives[current.phrase.Article] && current.term.Kind != curriculum.Idea {
+	if indefiniteArticles[current.phrase.Article] && current.end > current.phrase.End || grammar.GetFirstToken(current.phrase.Article).IsDemonstrative() && current.term.Kind != curriculum.Idea {
 		return "", false
 	}
 	if match := subjectRelativePattern.FindStringSubmatch(remainder); match != nil {
@@ -104,4 +104,4 @@ func isInsideQuotation(before string) bool {
 	return strings.Count(before, "«") > strings.Count(before, "»") || strings.Count(before, `"`)%2 == 1
 }
 
-func isAdjective(token grammar.Token) bool { return token.IsContentWord() && !token.IsNumber() }
+func isQualifier(token grammar.Token) bool { return token.IsContentWord() && !token.IsNumber() }

@@ -195,7 +195,7 @@ func readWork(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	title, year := grammar.Capitalize(match[1]+match[3]), match[2]+match[4]
-	people := grammar.FindPeople(current.text)
+	people := current.people
 	index := slices.IndexFunc(people, func(person grammar.Person) bool { return person.IsAuthor() && isCredited(current, person) })
 	// A name in the title may be that of the real author: "(Platon, Gorgias, 1950)".
 	if index < 0 || len(grammar.FindPeople(title)) > 0 || match[3] != "" && !strings.Contains(current.text, people[index].Name+" ("+match[3]) {
@@ -222,7 +222,7 @@ var initialPattern = regexp.MustCompile(` \p{Lu}\. ` + Blank)
 // extractNameGap leaves out of a sentence the one person whose view, work or deed it reports.
 func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	const minClueCount = 6
-	people := grammar.FindPeople(current.text)
+	people := current.people
 	if len(people) != 1 || namesPerson(reader.title, people[0]) || current.label != "" || strings.HasSuffix(current.source, ":") {
 		return Fact{}, false
 	}

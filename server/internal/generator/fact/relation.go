@@ -110,7 +110,7 @@ func (reader *extractor) isExampleSubject(current statement) bool {
 	return indefiniteArticles[subject.phrase.Article] && !subject.isNamed() && !subject.isTechnical() && len(grammar.ListStems(current.clause.Subject)) == 1
 }
 
-// isPreciseSubject tells a subject that names one thing throughout its lesson from "le compromis" or "l'effet net".
+// isPreciseSubject tells a subject that has one referent throughout its lesson from "le compromis" or "l'effet net".
 func (reader *extractor) isPreciseSubject(current statement) bool {
 	const minDescribedStemCount = 3
 	subject := current.clause.Subject

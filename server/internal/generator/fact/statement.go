@@ -36,6 +36,7 @@ type statement struct {
 	// isRestated reports a text made of a term and of the modifier that follows it in source.
 	isRestated bool
 	mentions   []mention
+	people     []grammar.Person
 }
 
 // isSentence tells a sentence from a note, which has no main verb or starts with a bare noun.
@@ -98,6 +99,10 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 	var previous statement
 	var views viewTracker
 	previousFactIndex := -1
+	isStatement := make([]bool, len(sentences))
+	for index, sentence := range sentences {
+		isStatement[index] = reader.isLessonStatement(sentence)
+	}
 	for index, sentence := range sentences {
 		if hypothesisPattern.MatchString(sentence) && !digitPattern.MatchString(sentence) {
 			reader.hypothesis = sentence
@@ -106,7 +111,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 			facts = append(facts, extractForeignGap(sentence)...)
 			continue
 		}
-		if len(sentence) > maxSentenceLength || !reader.isLessonStatement(sentence) {
+		if len(sentence) > maxSentenceLength || !isStatement[index] {
 			previous, previousFactIndex = statement{}, -1
 			continue
 		}
@@ -114,7 +119,7 @@ func (reader *extractor) extractSentences(sentences []string) []Fact {
 		if current.hasClause && reader.isUnknownName(current.clause.Subject) {
 			current.hasClause, current.isSelfContained = false, false
 		}
-		if index+1 < len(sentences) && reader.isLessonStatement(sentences[index+1]) && (!current.hasNamedPerson || !strings.HasPrefix(sentences[index+1], "Il ")) {
+		if index+1 < len(sentences) && isStatement[index+1] && (!current.hasNamedPerson || !strings.HasPrefix(sentences[index+1], "Il ")) {
 			current.next = sentences[index+1]
 		}
 		sentenceFacts := reader.applyRules(current)
@@ -268,7 +273,7 @@ func (reader *extractor) prepareStatement(sentence string, previous statement) s
 		current.clause.Subject = name
 		current.text = formatSentenceText(current.clause)
 	}
-	current.mentions = reader.listMentions(current.text)
+	current.mentions, current.people = reader.listMentions(current.text), grammar.FindPeople(current.text)
 	current.isSelfContained = reader.isSelfContained(grammar.RemoveAsides(current.text)) && grammar.IsBalanced(current.text) &&
 		(!current.hasClause || reader.hasPreciseArguments(current.clause))
 	current.isDoubtful = !reader.isQuantitative && mayReferBack(current)

@@ -24,7 +24,7 @@ type viewTracker struct {
 
 // attribute names the author in the Context of facts, which come from current, when they state a view as a truth.
 func (tracker *viewTracker) attribute(current statement, facts []Fact) {
-	if len(grammar.FindPeople(current.text)) > 0 {
+	if len(current.people) > 0 {
 		*tracker = viewTracker{}
 		if person, isFound := findSolePerson(current); isFound && person.Field == grammar.PhilosopherField {
 			*tracker = viewTracker{author: person.Name, remainingCount: maxViewSentenceCount}

@@ -251,7 +251,7 @@ func endsMainClause(tokens []Token, index int) bool {
 		return opensVerb || commentOpeners[next.Lower] || next.IsSubordinator() || IsParticiple(next) || startsClause(tokens, index+1)
 	case "et", "puis":
 		// After a subordinate clause, a second verb is that clause's.
-		return opensVerb && !slices.ContainsFunc(tokens[:index], isRelativePronoun) || next.Text == "," || !opensVerb && startsClause(tokens, index+1)
+		return opensVerb && !slices.ContainsFunc(tokens[:index], isSubjectRelativePronoun) || next.Text == "," || !opensVerb && startsClause(tokens, index+1)
 	}
 	return false
 }
@@ -266,4 +266,4 @@ func startsClause(tokens []Token, index int) bool {
 	return false
 }
 
-func isRelativePronoun(token Token) bool { return token.Lower == "qui" }
+func isSubjectRelativePronoun(token Token) bool { return token.Lower == "qui" }

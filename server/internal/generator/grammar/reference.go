@@ -17,7 +17,6 @@ var (
 		autre autres tel telle tels telles chacun chacune sien sienne siens siennes`)
 	firstPersonWords = NewWordSet("je mon ma mes")
 	modalVerbs       = NewWordSet("peut peuvent doit doivent faut veut veulent pour de")
-	demonstratives   = NewWordSet("ce cet cette ces")
 	relativePronouns = NewWordSet("qui que qu' dont")
 
 	impersonalPattern = regexp.MustCompile(`^(?i)il (?:ne |n')?(?:y (?:a|ait|avait)|peut exister|faut|fallait|existe|suffit|convient|arrive (?:même |aussi )?qu|(?:doit|peut)(?: pas)? y avoir|` +
@@ -68,7 +67,7 @@ func IsSelfContained(text string) bool {
 		next := GetToken(tokens, index+1)
 		switch {
 		case isNonReferring(text, token, next):
-		case demonstratives[token.Lower] && next.IsContentWord() && next.Lower != "sont":
+		case token.IsDemonstrative() && next.IsContentWord() && next.Lower != "sont":
 			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
 			// An apposition says what it points at.
 			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)

@@ -118,6 +118,11 @@ func (token Token) IsNumber() bool {
 // IsDeterminer reports whether the token is an article or a possessive, demonstrative or indefinite determiner.
 func (token Token) IsDeterminer() bool { return determiners[token.Lower] }
 
+var demonstratives = NewWordSet("ce cet cette ces")
+
+// IsDemonstrative reports whether the token is "ce", "cet", "cette" or "ces".
+func (token Token) IsDemonstrative() bool { return demonstratives[token.Lower] }
+
 // IsPreposition reports whether the token is a preposition, contracted or not.
 func (token Token) IsPreposition() bool {
 	return prepositions[token.Lower] || token.Lower == "au" || token.Lower == "aux" || token.Lower == "du"
