@@ -33,6 +33,7 @@ var (
 	spacedMarkPattern      = regexp.MustCompile(`([\pL)\d]) ([,.])( |$)`)
 	openingQuotePattern    = regexp.MustCompile(`« ?`)
 	closingQuotePattern    = regexp.MustCompile(` ?»`)
+	italicsPattern         = regexp.MustCompile(`(^|[ ('«"])\*([\pL«][^*]*[^ *])\*($|[ ,.;:)»"])`)
 	markdownRulePattern    = regexp.MustCompile(`^[-|:= _*]{3,}$`)
 )
 
@@ -75,6 +76,7 @@ func normalizeLine(line string) string {
 	if strings.HasPrefix(line, "|") && strings.HasSuffix(line, "|") {
 		line = strings.ReplaceAll(strings.Trim(line, "| "), "|", "\t")
 	}
+	line = italicsPattern.ReplaceAllString(line, "$1$2$3")
 	line = hashtagPattern.ReplaceAllString(speller.Replace(line), "$1$2")
 	line = centuryPattern.ReplaceAllString(line, "$1 siècle$2")
 	line = approximateYearPattern.ReplaceAllString(line, "vers $1")

@@ -92,3 +92,11 @@ func TestLabelNamesTheTermOfItsBox(t *testing.T) {
 	assert.Equal(t, "Abscisse", section.Heading)
 	assert.Equal(t, outline.DefinitionRubric, section.Rubric)
 }
+
+func TestItalicsLoseTheirAsterisks(t *testing.T) {
+	assert.Equal(t, []string{"Hobbes publie le Léviathan, et 2 * 3 * 4 vaut 24."}, listParagraphs("Hobbes publie le *Léviathan*, et 2 * 3 * 4 vaut 24."))
+}
+
+func TestLabelGluedToItsSentenceIsRemoved(t *testing.T) {
+	assert.Equal(t, []string{"Un marché est un lieu d'échange."}, listParagraphs("Définition Un marché est un lieu d'échange."))
+}

@@ -31,7 +31,7 @@ var rubricPatterns = []struct {
 	{MethodRubric, regexp.MustCompile(`^(?:methodes?|demarche|protocole)$`)},
 	{exampleRubric, regexp.MustCompile(`^(?:(?:contre-)?exemples?|ex\.?|applications?|illustration|sources?|problematiques?|consignes?(?: .*)?|questions?(?: p.*)?|methodologie|` +
 		`objectifs?(?: .*)?|competences?(?: .*)?|capacites?(?: .*)?|prerequis|je dois .*|ce que je dois .*|materiel|duree estimee|` +
-		`nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote|title|examples?|idees? recues?(?: .*)?)$`)},
+		`bilan de (?:lecture|sequence|seance)|objets? d'etude|parcours(?: associe)?|notions liees|(?:pour l[ea] |au )?(?:brevet|bac)|pour (?:lundi|mardi|mercredi|jeudi|vendredi|demain)|conseils?(?: pour .*)?|sujets?(?: .*)?|redaction|nom|prenom|classe|professeur|matiere|niveau|voir aussi|reperes du programme|analogie|cartes? mentales?|videos?|liens?|devoirs?|travail a faire|a faire|controle|le sa(?:vais-tu|viez-vous) ?\??|anecdote|title|examples?|idees? recues?(?: .*)?)$`)},
 	{ignoredRubric, regexp.MustCompile(`^(?:preuves?|demonstrations?|exercices?(?: .*)?|corrections?|corriges?|sommaire|` +
 		`plan(?: d[eu] .*)?|bibliographie|quiz(?: .*)?|entrainement|(?:auto-?)?evaluation|entraine-toi|teste-toi|` +
 		`deroule(?:ment)? .*|differenciation .*|modalites .*|references?(?: .*)?|ressources (?:complementaires|pedagogiques))$`)},
@@ -53,11 +53,13 @@ var (
 	rubricNumberPattern = regexp.MustCompile(`(?: n°)? ?\d+$`)
 	// boxLabelPattern captures a label that a dash or a question mark ends, in place of a colon.
 	boxLabelPattern = regexp.MustCompile(`^([\pL' -]{3,25}?) [-?!] `)
+	// gluedLabelPattern captures a label that nothing but a capital sets apart from its sentence.
+	gluedLabelPattern = regexp.MustCompile(`^(Définition|Propriété|Remarque|Exemple) ((?:Une?|L[ea]s?|On) |L')`)
 )
 
 // parseRubric reads a line that is a label alone, or a label, a colon and some text.
 func parseRubric(text string) rubricLine {
-	label, rest, _ := grammar.CutAtColon(boxLabelPattern.ReplaceAllString(text, "$1 : "))
+	label, rest, _ := grammar.CutAtColon(boxLabelPattern.ReplaceAllString(gluedLabelPattern.ReplaceAllString(text, "$1 : $2"), "$1 : "))
 	if len(label) > maxRubricLabelLength {
 		return rubricLine{}
 	}
