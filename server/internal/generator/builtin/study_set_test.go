@@ -56,23 +56,24 @@ func TestCardFrontDoesNotHoldItsBack(t *testing.T) {
 }
 
 func TestGapCardGivesTheInitialsOfItsAnswer(t *testing.T) {
-	lesson := generator.Lesson{Text: "1789 : Prise de la Bastille\n1804 : Sacre de Napoléon\nLes paysans cultivent une région appelée le Croissant fertile."}
+	lesson := generator.Lesson{Text: "1789 : Prise de la Bastille\n1804 : Sacre de Napoléon\nLes paysans cultivent une terre appelée la garenne humide."}
 
 	assert.Contains(t, generateStudySet(t, lesson).Flashcards, generator.Flashcard{
-		Front: "Complète : « Les paysans cultivent une région appelée le _____. »\nIndice : C… f…", Back: "Croissant fertile",
+		Front: "Complète : « Les paysans cultivent une terre appelée la _____. »\nIndice : g… h…", Back: "garenne humide",
 	})
 }
 
 func TestReserveFactGivesACardOnlyToAShortDeck(t *testing.T) {
-	const reserveSentence = "La crise alimentaire frappe chaque hiver les paysans pauvres des provinces du Nord.\n"
+	const exodusSentences = "L'exode rural vide les campagnes de leurs habitants, partis chercher du travail en ville.\n" +
+		"Les villes gagnent chaque année des habitants venus des campagnes avec l'exode rural, faute de travail.\n"
 	hasReserveCard := func(text string) bool {
 		return slices.ContainsFunc(generateStudySet(t, generator.Lesson{Text: text}).Flashcards, func(card generator.Flashcard) bool {
-			return card.Back == "crise alimentaire"
+			return card.Back == "exode rural"
 		})
 	}
 
-	assert.True(t, hasReserveCard(reserveSentence+"1789 : Prise de la Bastille\n1804 : Sacre de Napoléon"))
-	assert.False(t, hasReserveCard(reserveSentence+readLesson(t, "histoire-revolution").Text))
+	assert.True(t, hasReserveCard(exodusSentences+"1789 : Prise de la Bastille\n1804 : Sacre de Napoléon"))
+	assert.False(t, hasReserveCard(exodusSentences+readLesson(t, "histoire-revolution").Text))
 }
 
 func TestCorrectOptionTakesEveryPosition(t *testing.T) {
@@ -123,6 +124,14 @@ func TestHistoryLessonGivesAChronologyToOrder(t *testing.T) {
 
 	require.GreaterOrEqual(t, index, 0)
 	assert.Regexp(t, `^1\. Le 5 mai 1789 : .*\n2\. Le 14 juillet 1789 : `, exercises[index].Answer)
+}
+
+func TestLessonWithDefinitionsGivesAMatchingExercise(t *testing.T) {
+	exercises := generateStudySet(t, readLesson(t, "ses-socialisation")).Exercises
+
+	assert.Regexp(t, `^Associe chaque définition à l'un de ces termes : .+ ; .+\na\) `, exercises[slices.IndexFunc(exercises, func(exercise generator.Exercise) bool {
+		return strings.HasPrefix(exercise.Statement, "Associe")
+	})].Statement)
 }
 
 func TestMathsLessonGivesComputedExercisesFirst(t *testing.T) {

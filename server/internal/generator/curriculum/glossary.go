@@ -94,11 +94,17 @@ type Match struct {
 func (glossary Glossary) FindMatches(tokens []grammar.Token) []Match {
 	var matches []Match
 	for index := 0; index < len(tokens); index++ {
-		if match, isFound := glossary.matchAt(tokens, index); isFound && grammar.CanStartNoun(tokens, index) {
+		if match, isFound := glossary.matchAt(tokens, index); isFound && grammar.CanStartNoun(tokens, index) && !hasOtherGender(grammar.GetToken(tokens, index-1), match.Term) {
 			matches, index = append(matches, match), match.LastIndex
 		}
 	}
 	return matches
+}
+
+// hasOtherGender tells "la mémoire" from "les mémoires" by the determiner before it.
+func hasOtherGender(determiner grammar.Token, term Term) bool {
+	gender := grammar.GetAgreement(determiner.Lower).Gender
+	return gender != grammar.UnknownGender && gender != term.Agreement.Gender && term.Kind != People
 }
 
 // FindTerm returns the term that phrase names as a whole, with or without its article.
@@ -135,6 +141,7 @@ func (glossary Glossary) chooseTerm(terms []Term, tokens []grammar.Token) (chose
 		if rank < 0 {
 			rank, term.IsOffSubject = len(glossary.listNames), true
 		}
+		term.IsSecondary = rank > 0
 		if rank < chosenRank && (len(tokens) > 1 || isSpeltLike(tokens[0], term.Core)) {
 			chosen, chosenRank, isChosen = term, rank, true
 		}

@@ -76,15 +76,17 @@ func Analyze(lesson generator.Lesson) Analysis {
 			facts = append(facts, found)
 		}
 	}
-	facts = chooseNotionFacts(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed))
+	facts = chooseGaps(reader.addReferenceDefinitions(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed)))
 	return Analysis{
-		Title:      reader.title,
-		Facts:      reader.assignContexts(removeRepeatedFacts(facts)),
-		Notions:    reader.vocabulary.notions,
-		People:     reader.vocabulary.people,
-		associates: reader.vocabulary.associates,
-		Language:   reader.language,
-		WordCount:  reader.vocabulary.wordCount,
+		Title:          reader.title,
+		Facts:          removeRepeatedFacts(facts),
+		chapterLine:    reader.getChapterLine(),
+		Notions:        reader.vocabulary.notions,
+		People:         reader.vocabulary.people,
+		associates:     reader.vocabulary.associates,
+		IsQuantitative: reader.isQuantitative,
+		Language:       reader.language,
+		WordCount:      reader.vocabulary.wordCount,
 	}
 }
 

@@ -101,12 +101,12 @@ func namesSomeoneElse(text string) bool {
 
 var placePrepositions = grammar.NewWordSet("à en de d' dans vers sur")
 
-// summaryNouns can stand for any notion: "ce phénomène".
-var summaryNouns = grammar.NewWordSet("phénomène processus mouvement courant principe doctrine régime système procédé")
+// notionNouns can stand for any notion: "ce phénomène".
+var notionNouns = grammar.NewWordSet("phénomène processus mouvement courant principe doctrine régime système procédé")
 
 // resolveDemonstrative turns "cette guerre" into "la guerre de Cent Ans".
 func resolveDemonstrative(noun string, previous statement) (string, bool) {
-	if article, _ := grammar.SplitArticle(previous.definedTerm); summaryNouns[noun] && article != "" {
+	if article, _ := grammar.SplitArticle(previous.definedTerm); notionNouns[noun] && article != "" {
 		return previous.definedTerm, !grammar.GetAgreement(previous.definedTerm).IsPlural
 	}
 	var matches []string

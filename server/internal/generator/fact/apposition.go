@@ -8,41 +8,98 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
-// addressPattern matches a verb in the first or second person plural, which the lexicon does not conjugate.
-var addressPattern = regexp.MustCompile(`^(?:Vous \pL+ez|Nous \pL+ons) `)
-
-// canOpenApposition tells an apposition from the next item of a list, and from the subject after an opening phrase.
-func canOpenApposition(text string, current mention, meaning string) bool {
-	before, first := text[:current.start], grammar.GetFirstToken(meaning)
-	segment := before[strings.LastIndexAny(before, ",:;")+1:]
-	remainder := current.getRemainder(text)
-	_, rest, _ := strings.Cut(remainder, meaning)
-	isCategory := grammar.CategoryNouns.HasNoun(first.Lower) || strings.HasPrefix(first.Lower, "sorte")
-	switch {
-	case (strings.TrimSpace(segment) == "" || strings.HasPrefix(segment, "Seul") && grammar.CountWords(segment) == 1) && !grammar.HasFiniteVerb(before):
-		return strings.HasPrefix(remainder, ",") && strings.HasPrefix(rest, ", ") && grammar.HasMainVerb("il"+rest[1:])
-	case first.IsContentWord() && (current.phrase.Article == "" || first.Lower == "fait" || agreesAsParticiple(first, current.phrase.Agreement)):
-		return false
-	case first.IsContentWord() && indefiniteArticles[current.phrase.Article] && !current.isNotion() && !isCategory:
-		return false // A comment on one instance: "un chœur de paysans, souvenir de la tragédie".
-	case first.IsDemonstrative() || first.IsContentWord():
-		return grammar.HasFiniteVerb(before) && !grammar.HasMainVerb(meaning)
+// readApposition defines a mention by the noun phrase that a comma sets beside it: "l'habitus, ensemble de dispositions".
+func (reader *extractor) readApposition(text string, current mention) (Fact, bool) {
+	rest, hasComma := strings.CutPrefix(current.getRemainder(text), ", ")
+	if !hasComma || isInsideAside(text[:current.start]) {
+		return Fact{}, false
 	}
-	isInLead := grammar.GetFirstToken(text).IsSubordinator() && !strings.Contains(before, ",")
-	isLastItem := strings.HasSuffix(segment, " et ") || strings.HasSuffix(segment, " ou ")
-	return (grammar.HasFiniteVerb(segment) || addressPattern.MatchString(segment)) && !isInLead && !isNextItem(current, meaning, rest, isLastItem)
+	apposition := cutModifier(rest)
+	following, isPrefix := strings.CutPrefix(rest, apposition)
+	if !isPrefix || !isNominal(apposition) || isSubjectAfterLead(text[:current.start], apposition, following) || isNextItem(text, current, apposition, following) {
+		return Fact{}, false
+	}
+	meaning := replaceDemonstrative(apposition)
+	isGloss := reader.describes(meaning, current) && reader.isMeaningComplete(meaning) && isAttached(text, current, apposition)
+	found := reader.newDefinition(current.name, meaning)
+	// An apposition may only comment on its noun, and where it ends is a guess.
+	found.isPartial = true
+	return found, isGloss
 }
 
-// isNextItem reports whether meaning, which rest follows, and current are rather two items of a list.
-func isNextItem(current mention, meaning, rest string, isLastItem bool) bool {
-	article := grammar.GetFirstToken(meaning).Lower
-	hasOtherItems := isLastItem || nextItemPattern.MatchString(cutAtRelativeClause(meaning)) || nextItemPattern.MatchString(rest) && !grammar.HasFiniteVerb(rest)
-	isBareNoun := !descriptionPattern.MatchString(strings.Split(meaning, ", ")[0]) && !strings.Contains(meaning, " qui ")
-	// The items of a list have articles of one kind.
-	if hasOtherItems && indefiniteArticles[article] == indefiniteArticles[current.phrase.Article] || article == current.phrase.Article && isBareNoun {
+// isNominal reports whether phrase is a noun phrase, with or without a determiner.
+func isNominal(phrase string) bool {
+	tokens := grammar.Tokenize(phrase)
+	first, head := grammar.GetToken(tokens, 0), grammar.GetHeadNoun(phrase)
+	switch {
+	case first.IsCapitalized() || first.IsPreposition() || first.IsNumber() || grammar.IsSentence(phrase):
+		return false
+	case first.IsContentWord():
+		// An article after the first word makes a verb of it: "marque le début".
+		isVerb := definiteOpeningPattern.MatchString(grammar.Capitalize(strings.TrimSpace(phrase[first.End:])))
+		isModifier := first.Lower == head && (grammar.IsAdjective(head) || grammar.IsParticiple(first)) && !grammar.CategoryNouns.HasNoun(head) && !grammar.PersonNouns.HasNoun(head)
+		return grammar.IsNoun(head) && !isVerb && !isModifier && head != "fait" && !agentPattern.MatchString(phrase)
+	}
+	return first.IsDeterminer() && grammar.GetToken(tokens, 1).IsContentWord() && (first.IsDemonstrative() || startsWithArticle(phrase))
+}
+
+// agentPattern matches a first word and the agent or the place that makes a participle of it: "écrit à Londres".
+var agentPattern = regexp.MustCompile(`^\pL+ (?:par|à|en) [\p{Lu}\d]`)
+
+func startsWithArticle(phrase string) bool {
+	article, _ := grammar.SplitArticle(phrase)
+	return article != ""
+}
+
+// isSubjectAfterLead reports whether phrase, between before and following, is the subject of the sentence: "En Égypte, un barrage, qui…, retient".
+func isSubjectAfterLead(before, phrase, following string) bool {
+	opening := grammar.GetFirstToken(before)
+	isInLead := (opening.IsPreposition() || opening.IsSubordinator()) && (!strings.Contains(before, ",") || !grammar.IsSentence(before))
+	rest := strings.TrimPrefix(following, ", ")
+	return isInLead && grammar.GetFirstToken(phrase).IsDeterminer() && !grammar.HasMainVerb(before) && rest != "" && !isClause(rest) &&
+		!grammar.GetFirstToken(rest).IsCapitalized()
+}
+
+var (
+	// nextItemPattern matches a later item of a list, which a comma also precedes.
+	nextItemPattern = regexp.MustCompile(`(?:,| et| ou| puis) (?:(?:de |à )?(?:l[ea]s? |l')|(?:d')?une? |des |du |aux? )`)
+	// earlierItemPattern matches the end of an earlier item.
+	earlierItemPattern = regexp.MustCompile(`(?:^|[ :])(?:l[ea]s? |l'|une? |des )[^,:]*, $`)
+)
+
+// isNextItem reports whether current and phrase, which following follows, are rather two items of a list.
+func isNextItem(text string, current mention, phrase, following string) bool {
+	first := grammar.GetFirstToken(phrase)
+	if first.IsDemonstrative() {
+		return false
+	}
+	if first.IsContentWord() {
+		// The items of a list without articles have none before them either.
+		return current.phrase.Article == "" && !current.isPerson && !current.isBareName
+	}
+	hasOtherItems := earlierItemPattern.MatchString(text[:current.start]) && grammar.HasFiniteVerb(text[:current.start]) && current.phrase.Article != "" ||
+		nextItemPattern.MatchString(following) && !grammar.HasFiniteVerb(following) || nextItemPattern.MatchString(cutAtComplement(phrase))
+	isSameArticleKind := indefiniteArticles[first.Lower] == indefiniteArticles[current.phrase.Article] && current.phrase.Article != ""
+	isCategory := grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(phrase)) || grammar.PersonNouns.HasNoun(grammar.GetHeadNoun(phrase))
+	return isSameArticleKind && (hasOtherItems || !isCategory && !current.isNotion() || strings.HasPrefix(first.Lower, "l") && !isCategory)
+}
+
+// trailingComplementPattern matches the complements whose "et" joins their own parts: "entre le domicile et le travail".
+var trailingComplementPattern = regexp.MustCompile(` (?:entre|par|pour|qui|que|dont|où) .*| qu'.*`)
+
+func cutAtComplement(phrase string) string {
+	return trailingComplementPattern.ReplaceAllString(phrase, "")
+}
+
+// isAttached reports whether phrase is about current rather than about a noun that current completes.
+func isAttached(text string, current mention, phrase string) bool {
+	if !current.isNounComplement(text) {
 		return true
 	}
-	isDefinition := current.term.Kind == curriculum.Text ||
-		grammar.CategoryNouns.HasNoun(grammar.GetHeadNoun(meaning)) && (current.isNotion() || cutAtRelativeClause(meaning) != meaning)
-	return strings.HasPrefix(article, "l") && strings.HasPrefix(current.phrase.Article, "l") && !isDefinition
+	governor := getGovernor(text, current)
+	if current.isPerson || current.isBareName || current.term.Kind == curriculum.People {
+		return !grammar.PersonNouns.HasNoun(governor) && DescribesPerson(phrase)
+	}
+	isNumberDecisive := grammar.IsPluralNoun(governor) != current.phrase.Agreement.IsPlural
+	return current.isNotion() && (isNumberDecisive || current.term.Kind == curriculum.Idea && !startsWithArticle(phrase))
 }

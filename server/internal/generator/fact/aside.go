@@ -35,12 +35,8 @@ func (reader *extractor) extractAsides(current statement) []Fact {
 		}
 	}
 	for _, named := range current.mentions {
-		found, isFound := reader.readGloss(text, named)
-		if !isFound {
-			found, isFound = reader.readIntroducedDefinition(text, named)
-		}
-		if isFound && found.Priority > ReservePriority {
-			facts = append(facts, withAuthor(found, current))
+		if found, isFound := reader.explainMention(current, named); isFound {
+			facts = append(facts, found)
 		}
 	}
 	if found, isFound := reader.readTrailingDefinition(current); isFound {
@@ -50,6 +46,22 @@ func (reader *extractor) extractAsides(current statement) []Fact {
 		facts[index].Source, facts[index].Priority = current.source, cmp.Or(facts[index].Priority, HighPriority)
 	}
 	return facts
+}
+
+// mentionRules read the words next to a mention that say what it is, most explicit first.
+var mentionRules = []func(*extractor, string, mention) (Fact, bool){
+	(*extractor).readGloss,
+	(*extractor).readIntroducedDefinition,
+	(*extractor).readApposition,
+}
+
+func (reader *extractor) explainMention(current statement, named mention) (Fact, bool) {
+	for _, rule := range mentionRules {
+		if found, isFound := rule(reader, current.text, named); isFound && found.Priority > ReservePriority {
+			return reader.reverseIfPartial(withAuthor(found, current))
+		}
+	}
+	return Fact{}, false
 }
 
 // findTrailingMention returns the mention of text that ends at the byte offset end, quotation mark aside.
@@ -86,7 +98,7 @@ func (reader *extractor) readParenthesis(current statement, start int, content s
 	}
 	meaning := glossPrefixPattern.ReplaceAllString(content, "")
 	if meaning != content {
-		return reader.newDefinition(named.name, meaning), grammar.CountWords(meaning) > 1 && !grammar.GetFirstToken(meaning).IsPreposition() &&
+		return reader.newDefinition(named.name, meaning), len(grammar.ListStems(meaning)) > 1 && !grammar.GetFirstToken(meaning).IsPreposition() &&
 			!grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(named.name)) && !named.isNounComplement(text) &&
 			!strings.ContainsAny(meaning, "0123456789")
 	}
@@ -128,7 +140,7 @@ func readAsideDate(current statement, start, end int) (Fact, bool) {
 	}
 	found := newDateGap(current.text[:start]+Blank+current.text[end:], date)
 	found.Priority = LowPriority
-	return found, len(current.text) <= maxGapSentenceLength
+	return found, len(current.text) <= maxPassageLength
 }
 
 var acronymPattern = regexp.MustCompile(`^\p{Lu}{2,6}$`)

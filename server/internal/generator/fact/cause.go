@@ -12,10 +12,10 @@ var causeMarkers = []struct {
 	pattern       *regexp.Regexp
 	interrogative string
 }{
-	{regexp.MustCompile(`,? ((?:car|parce que?|parce qu'|puisque|puisqu'|en raison d|à cause d|du fait d)\b.+|à cause d.+|en raison d.+)$`), "Pourquoi"},
+	{regexp.MustCompile(`,? ((?:car|parce que?|parce qu'|en raison d|à cause d|du fait d)\b.+|à cause d.+|en raison d.+)$`), "Pourquoi"},
 	{regexp.MustCompile(`,? ((?:afin d|afin qu).+)$`), "Dans quel but"},
 	{regexp.MustCompile(`,? (pour (?:mieux |se |s'|ne pas )?\pL+(?:er|ir|re) .+)$`), "Dans quel but"},
-	{regexp.MustCompile(`,? (grâce (?:à|aux?) .+)$`), "Grâce à quoi"},
+	{regexp.MustCompile(`[^,] (grâce (?:à|aux?) .+)$`), "Grâce à quoi"},
 }
 
 // degreePattern matches a clause in which "pour" introduces a consequence rather than an aim.
@@ -31,8 +31,8 @@ var vagueComplementPattern = regexp.MustCompile(`(?:^| )(?:différente?s|plusieu
 func (reader *extractor) extractCause(current statement) (Fact, bool) {
 	const minReasonWordCount = 4
 	clause := current.clause
-	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || !reader.hasPreciseArguments(clause) ||
-		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() || current.isDoubtful || strings.HasPrefix(clause.Complement, "ensuite") {
+	if !current.hasClause || clause.HasPronounSubject() && clause.Subject != "on" || !current.isSelfContained ||
+		grammar.HasFiniteVerb(clause.Lead) || clause.IsNegative() || reader.isPhilosophy && len(current.people) == 0 || strings.HasPrefix(clause.Complement, "ensuite") {
 		return Fact{}, false
 	}
 	complement := " " + cutAtClause(clause.Complement)
@@ -46,8 +46,8 @@ func (reader *extractor) extractCause(current statement) (Fact, bool) {
 			reason, _, _ = strings.Cut(cutSecondClause(grammar.Clause{Complement: reason}), ", ce qui ")
 			reason, _, _ = strings.Cut(reason, ", ou d")
 		}
-		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(complement[:match[0]]))
-		if !reader.isAskableEffect(clause) || isAim && !isAimOf(reason, clause) {
+		clause.Complement = strings.TrimSpace(grammar.RemoveAsides(strings.TrimRight(complement[:match[2]], ", ")))
+		if !reader.isAskableEffect(clause) || isAim && !isAimOf(reason, clause) || reader.isArgued && strings.HasPrefix(reason, "pour ") {
 			return Fact{}, false
 		}
 		question := prependLead(clause.Lead, clause.FormatQuestion(marker.interrogative))
@@ -72,8 +72,9 @@ func (reader *extractor) isAskableEffect(effect grammar.Clause) bool {
 	const minStemCount = 2
 	isSimple := effect.CutComplement() == effect.Complement && !hasSubordinateClause(effect.Complement) && isCompleteClause(effect)
 	isVague := strings.HasPrefix(effect.Subject, "tou") || strings.HasPrefix(effect.Subject, "divers") || vagueComplementPattern.MatchString(effect.Complement)
-	return isSimple && !isVague && reader.hasPreciseArguments(effect) &&
-		(reader.isQuantitative || len(grammar.ListStems(effect.FormatStatement())) >= minStemCount)
+	text := effect.FormatStatement()
+	isAnchored := statement{text: text, mentions: reader.listMentions(text)}.hasAnchor() || namesSomething(text) || grammar.Mentions(reader.title, effect.Subject)
+	return isSimple && !isVague && (reader.isQuantitative || isAnchored && len(grammar.ListStems(text)) >= minStemCount)
 }
 
 // isAimOf tells the aim of action from an outcome, and from the complement of a noun or an adjective.
@@ -81,13 +82,13 @@ func isAimOf(reason string, action grammar.Clause) bool {
 	isState := action.Verb == "a" || action.Verb == "ont" || action.HasCopula() && !grammar.IsParticiple(grammar.GetFirstToken(action.Complement))
 	isOutcome := processNounPattern.MatchString(grammar.GetHeadNoun(action.Subject)) || degreePattern.MatchString(action.GetPredicate()) ||
 		strings.HasPrefix(reason, "pour être ")
-	return !isState && !isOutcome && !strings.Contains(action.Complement, ",") && (!strings.HasPrefix(reason, "pour ") || startsWithInfinitive(reason))
+	return !isState && !isOutcome && !grammar.IsSentence(reason) && action.Complement != "" && !strings.Contains(action.Complement, ",") && (!strings.HasPrefix(reason, "pour ") || startsWithInfinitive(reason))
 }
 
 var (
-	becausePattern       = regexp.MustCompile(`^(?:car |puisque |puisqu')`)
+	becausePattern       = regexp.MustCompile(`^car `)
 	aimOpeningPattern    = regexp.MustCompile(`^pour (?:mieux |se |s'|ne pas )?`)
-	danglingWordsPattern = regexp.MustCompile(`(?:^| )(?:notamment|surtout|aussi|seulement|pas|non|principalement|essentiellement|partie|et|ou|mais)$`)
+	danglingWordsPattern = regexp.MustCompile(`(?:^| )(?:notamment|surtout|aussi|seulement|pas|non|principalement|essentiellement|partie|et|ou|mais|le|un|du|au)$`)
 )
 
 func startsWithInfinitive(aim string) bool {

@@ -53,3 +53,14 @@ func compilePatterns(expressions ...string) []*regexp.Regexp {
 	}
 	return patterns
 }
+
+// remarkOpeningPattern matches a teacher's remark, in which a notion may still be explained.
+var remarkOpeningPattern = regexp.MustCompile(`^(?:Voici|Voilà|\pL+(?:ez|ons)) [^?]*$`)
+
+// extractFromRemark reads only the notions of a remark to the class: "Relevez les modalisateurs, qui…".
+func (reader *extractor) extractFromRemark(sentence string) []Fact {
+	if reader.isQuantitative || len(sentence) > maxSentenceLength || !remarkOpeningPattern.MatchString(sentence) || isMetaRemark(sentence) {
+		return nil
+	}
+	return reader.listTermUses(reader.prepareStatement(sentence, statement{}))
+}

@@ -6,7 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -74,67 +73,37 @@ func prependTopic(topic, question string) string {
 	return topic + " : " + question
 }
 
-// sentenceKinds are the facts whose question is a sentence of the lesson, reworded.
-var sentenceKinds = []Kind{Event, Actor, Cause, Relation, Enumeration, Figure, Gap, Topic}
-
-// assignContexts gives its heading, or else the title, to each question that names nothing in particular.
-func (reader *extractor) assignContexts(facts []Fact) []Fact {
-	for index, current := range facts {
-		if current.Context == "" && slices.Contains(sentenceKinds, current.Kind) && !reader.isAnchored(current) {
-			facts[index].Context = reader.chooseContext(current)
-		}
+// getChapterLine returns title without its numbering, or only its topic when it is too long for one card.
+func (reader *extractor) getChapterLine() string {
+	const maxLength = 90
+	if line := grammar.Capitalize(titleOpeningPattern.ReplaceAllString(reader.title, "")); len(line) <= maxLength {
+		return line
 	}
-	return facts
+	return reader.titleTopic
 }
 
-// chooseContext returns "" when the question already says what the heading or the title would.
-func (reader *extractor) chooseContext(current Fact) string {
-	topics := []string{reader.getHeadingTopic(current.Heading), reader.titleTopic}
-	// A notion means the same throughout its lesson.
-	if current.Kind == Topic {
-		slices.Reverse(topics)
+// situatedKinds are the facts whose question only has one answer within its chapter.
+var situatedKinds = []Kind{Description, Event, Actor, Thesis, Cause, Relation, Enumeration, Figure, Gap}
+
+// FormatPrompt returns question, which asks current for answer, under the chapter's title when it
+// needs the title and the title does not give answer away.
+func (analysis Analysis) FormatPrompt(current Fact, question, answer string) string {
+	prompt := current.PrependContext(question)
+	isSituated := slices.Contains(situatedKinds, current.Kind) || current.Kind == Definition && !current.ListedTerm.IsKey() && current.Context == ""
+	isRevealed := grammar.Mentions(analysis.chapterLine, answer) || current.Kind == Actor && namesPerson(analysis.chapterLine, current.Person)
+	if !isSituated || isRevealed || analysis.chapterLine == "" || grammar.Mentions(prompt, analysis.chapterLine) || ownContextPattern.MatchString(prompt) {
+		return prompt
 	}
-	for _, topic := range topics {
-		if topic == "" {
-			continue
-		}
-		if sharedCount, stemCount := grammar.CountSharedStems(topic, current.Question); 2*sharedCount > stemCount {
-			return ""
-		}
-		// A topic card's answer repeats its question, and is too long to be given away.
-		if current.Kind == Topic || !grammar.SharesStem(current.Answer, topic) && (current.Kind != Actor || !namesPerson(topic, current.Person)) {
-			return topic
-		}
-	}
-	return ""
+	return analysis.chapterLine + "\n" + prompt
 }
 
-// anchorPattern matches a name, a year or a naming inside a question, or the context that addContext gave it.
-var anchorPattern = regexp.MustCompile(`[\pL,][ ']\p{Lu}|\d{4}|^[^«]+ : \p{Ll}|^(?:De|À) qui | appel`)
-
-// commonNamePattern matches the names that are in every lesson.
-var commonNamePattern = regexp.MustCompile(`France|Français|Europe|États?[ ?,]|Église|Assemblée|Parlement`)
-
-// isAnchored reports whether a question names something that sets it apart from those of other lessons.
-func (reader *extractor) isAnchored(current Fact) bool {
-	const minSelfExplanatoryStemCount = 12
-	isNamedEvent := current.Kind == Event && current.GapSentence == "" && !grammar.HasFiniteVerb(current.Term)
-	if isNamedEvent || anchorPattern.MatchString(commonNamePattern.ReplaceAllString(current.Question, "")) ||
-		len(grammar.ListStems(cmp.Or(current.GapSentence, current.Question))) >= minSelfExplanatoryStemCount {
-		return true
-	}
-	return current.Kind == Relation && slices.ContainsFunc(reader.listMentions(current.Question), func(named mention) bool {
-		return named.isNotion() && named.term.Kind == curriculum.Idea
-	})
-}
+// ownContextPattern matches a question that addContext has prefixed.
+var ownContextPattern = regexp.MustCompile(`^[^«]+ : \p{Ll}`)
 
 // PrependContext returns question, which asks for the fact, after the fact's Context.
 func (current Fact) PrependContext(question string) string {
-	switch {
-	case current.Context == "":
+	if current.Context == "" {
 		return question
-	case strings.HasPrefix(question, CompletionVerb), strings.Contains(question, ". "), strings.Contains(question, "? "):
-		return current.Context + ". " + question
 	}
-	return current.Context + " : " + lowerFirstWord(question)
+	return current.Context + " " + lowerFirstWord(question)
 }

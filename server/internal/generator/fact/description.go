@@ -6,127 +6,52 @@ import (
 
 	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
-	"buvard/server/internal/generator/outline"
 )
 
-var (
-	// listPattern matches a content that opens with one word and a comma, or that is three short items.
-	listPattern = regexp.MustCompile(`^\S+, |^(?:(?:[^ ,]+ ){0,3}[^ ,]+, ){2,}(?:[^ ,]+ ?){1,4}$`)
-	// labelReferencePattern matches a demonstrative that stands for the label: "La SA : créée en 1921, cette milice…".
-	labelReferencePattern = regexp.MustCompile(`^([^,]+, )(?:ce|cet|cette|ces) `)
-	// authorSensePattern captures an author, then the meaning that the author gives a term.
-	authorSensePattern = regexp.MustCompile(`^(?i:chez|selon|pour) ([^,]+), (.+)$`)
-)
+// isPartialMeaning reports a sentence of prose that says something of its term, and perhaps not what it is:
+// "L'euro est la deuxième monnaie de réserve".
+func (reader *extractor) isPartialMeaning(found Fact) bool {
+	_, core := grammar.SplitArticle(found.Term)
+	switch {
+	case found.Kind == Note:
+		return strings.HasPrefix(found.Question, "Qui ") || strings.HasPrefix(found.Question, "Qu'est")
+	case found.isPartial:
+		return true
+	case found.Kind != Definition, reader.isQuantitative, found.IsMeaningSentence():
+		return false
+	case namesSomething(core):
+		return true
+	}
+	return rankPattern.MatchString(found.Answer)
+}
 
-// readDescription returns a definition when content defines term, and a note otherwise.
-func (reader *extractor) readDescription(term, content string, isGlossary bool) (Fact, bool) {
-	if match := authorSensePattern.FindStringSubmatch(content); match != nil && !grammar.HasMainVerb(match[2]) {
-		if _, isPerson := matchSubjectPerson(match[1]); isPerson {
-			found := reader.newDefinition(term, match[2])
-			found.Context = formatViewContext(match[1])
-			return found, true
+// reverseIfPartial turns a partial meaning into a Description, which asks for the term. However little
+// the meaning says, that answer is right. It reports false when the meaning cannot identify the term.
+func (reader *extractor) reverseIfPartial(found Fact) (Fact, bool) {
+	const minClueCount = 3
+	if !reader.isPartialMeaning(found) {
+		return found, true
+	}
+	described := Fact{
+		Kind: Description, Term: found.Term, ListedTerm: found.ListedTerm, Answer: found.Term, Clue: found.Answer,
+		Source: found.Source, Context: found.Context, Priority: HighPriority,
+	}
+	interrogative := "De quoi"
+	if found.ListedTerm.Kind == curriculum.People || DescribesPerson(found.Answer) {
+		interrogative = "De qui"
+	}
+	if person, isPerson := matchSubjectPerson(found.Term); isPerson {
+		described.Person = person
+		if namesakes := curriculum.ListPeopleNamed(person.Name); len(namesakes) == 1 {
+			described.ListedTerm = namesakes[0]
 		}
 	}
-	meaning := presentativePattern.ReplaceAllString(content, "")
-	clause, isSentence := grammar.ParseClause(meaning)
-	isAnnounced := isGlossary || reader.section.Rubric == outline.DefinitionRubric
-	if isSentence && grammar.Mentions(clause.Subject, term) && !clause.IsNegative() &&
-		(clause.HasCopula() || clause.Verb == "désigne") && isAnnounced {
-		term, meaning, isSentence = clause.Subject, clause.Complement, false
-	}
-	first := grammar.GetFirstToken(meaning)
-	// A sentence that repeats its label comments on it.
-	isComment := grammar.Mentions(meaning, term) && grammar.GetHeadNoun(meaning) != grammar.GetHeadNoun(term) && grammar.HasFiniteVerb(meaning)
-	isSentence = isSentence || !first.IsContentWord() && (isComment || grammar.HasMainVerb(meaning))
-	// The "qui" that opens the meaning of an adjective binds the pronouns after it.
-	isComplete := first.Lower == "qui" || reader.isSelfContained(term+" est "+cutAtClause(labelReferencePattern.ReplaceAllString(meaning, "${1}la ")))
-	switch {
-	case !isComplete && !isAnnounced, len(grammar.ListStems(meaning)) == 0:
-		return Fact{}, false
-	case meaning != content && first.IsPreposition():
-		return Fact{}, false // "C'est à Florence que…" stresses a place.
-	case isClassroomLabel(term) && !isGlossary, isNestedAdjective(term) && !isAnnounced:
-		return Fact{}, false
-	case isAnnounced && !isSentence, !isSentence && reader.isDefinable(term) && (meaning != content || !reader.isListingAspects && reader.defines(meaning, term)):
-		return reader.newDefinition(term, meaning), true
-	case isSentence && grammar.Mentions(content, term), reader.isWorkedExample(content):
-		return Fact{}, false
-	}
-	return reader.readNote(term, content)
+	described.Question = AskForName(interrogative, found.Answer)
+	isAlone := !grammar.MayReferBack("On a "+found.Answer) && !reader.hasUnexplainedNoun(statement{text: found.Answer}, grammar.GetHeadNoun(found.Answer)) &&
+		!strings.Contains(relativeOpeningPattern.ReplaceAllString(found.Answer, ""), ", ")
+	isName := namesSomething(found.Term) || found.ListedTerm.IsKey()
+	return described, isName && isAlone && len(grammar.ListStems(found.Answer)) >= minClueCount && !found.RevealsTerm()
 }
 
-// isDefinable tells a term from a label that only names an aspect, a place or a step: "Causes principales", "La France".
-func (reader *extractor) isDefinable(label string) bool {
-	const maxUnlistedWordCount = 4
-	named, _ := reader.findLeadingMention(label)
-	if _, isListed := reader.glossary.FindTerm(label); isListed || named.term.IsKey() && named.end == len(label) || reader.isQuantitative {
-		return true
-	}
-	article, core := grammar.SplitArticle(label)
-	// A glossary leaves out the article, which a label that a list only comments on has.
-	if strings.HasPrefix(article, "l") && grammar.CountWords(core) > 1 && core == strings.ToLower(core) && !named.isInHeading {
-		return false
-	}
-	_, isPlace := grammar.FindPlaceAgreement(core)
-	head := grammar.GetHeadNoun(label)
-	isAspect := grammar.VagueNouns.HasNoun(head) || grammar.EvaluationNouns.HasNoun(head) || attributeLabels.HasNoun(head)
-	isCoined := isAspect && grammar.CountWords(core) > 1 && !grammar.IsPluralNoun(head) && strings.Contains(core, " d")
-	return !isPlace && (!isAspect || isCoined) && grammar.CountWords(core) <= maxUnlistedWordCount && !strings.Contains(core, " et ") &&
-		!superlativePattern.MatchString(label+" ") && !digitPattern.MatchString(core) && !judgementPattern.MatchString(label) ||
-		!isPlace && !isAspect && grammar.CountWords(core) == 1
-}
-
-// defines reports whether meaning has the form of a dictionary's: "Tranchée : fossé creusé dans le sol".
-func (reader *extractor) defines(meaning, term string) bool {
-	const minOpeningWordCount = 4
-	first, head, termHead := grammar.GetFirstToken(meaning), grammar.GetHeadNoun(meaning), grammar.GetHeadNoun(term)
-	isVerb := grammar.IsInfinitive(grammar.GetFirstToken(term))
-	listed, _ := reader.glossary.FindTerm(term)
-	switch {
-	case strings.HasPrefix(meaning, "ce qu"):
-		return true
-	case first.Lower == "qui":
-		return grammar.CountWords(term) == 1 && !grammar.IsNoun(strings.ToLower(term))
-	case grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower):
-		return isVerb || abstractNounPattern.MatchString(termHead)
-	case isNamePhrase(meaning), inhabitantNouns.HasNoun(head) && listed.Kind == curriculum.Place,
-		isVerb && !grammar.IsFrequentNoun(termHead) && !grammar.CategoryNouns.HasNoun(head), first.IsPreposition(), first.IsNumber(),
-		listPattern.MatchString(grammar.RemoveAsides(meaning)), grammar.CountWords(meaning) < 2:
-		return false
-	}
-	opening := cutAtClause(strings.Split(grammar.RemoveAsides(meaning), ", ")[0])
-	isCategory := grammar.CategoryNouns.HasNoun(head) || grammar.PersonNouns.HasNoun(head)
-	agreesInNumber := grammar.IsPluralNoun(head) == grammar.IsPluralNoun(termHead) || collectiveNouns[head] || isCategory && !grammar.IsPluralNoun(head)
-	isDescribedNoun := grammar.IsNoun(head) && first.Lower == head && grammar.CountWords(opening) >= minOpeningWordCount &&
-		grammar.IsNounPhrase(cutAtRelativeClause(opening)) && !strings.HasPrefix(opening, first.Text+" et ")
-	return reader.isQuantitative && isCategory || agreesInNumber && (isCategory || isDescribedNoun)
-}
-
-// inhabitantNouns say who lives in a place, and not what it is.
-var inhabitantNouns = grammar.NewWordSet("population catégorie classe habitant")
-
-// isNamePhrase reports a phrase that names one instance: "les Jeux Pythiques".
-func isNamePhrase(phrase string) bool {
-	article, core := grammar.SplitArticle(phrase)
-	first := grammar.GetFirstToken(core)
-	return strings.HasPrefix(article, "l") && first.IsCapitalized() && first.Text != "État"
-}
-
-var adjectivePattern = regexp.MustCompile(`^\p{Ll}+(?:ique|aire|ant|al|ale|el|elle|if|eux|é|ixe)$`)
-
-// isNestedAdjective reports a label such as "circulant", which completes the noun of a list whose nesting is lost.
-func isNestedAdjective(label string) bool {
-	return adjectivePattern.MatchString(label) && !grammar.IsFrequentNoun(label) && !strings.HasSuffix(label, "té")
-}
-
-// aspectNouns are vague, yet name what a lesson's heading makes precise: "Causes", "Bilan".
-var aspectNouns = grammar.NewWordSet(`cause conséquence rôle but objectif bilan origine effet résultat avantage inconvénient limite
-	caractéristique atout contrainte enjeu défi thème`)
-
-// isClassroomLabel reports a label that organises the page rather than names a notion: "Leçon principale".
-func isClassroomLabel(label string) bool {
-	head := grammar.GetHeadNoun(label)
-	return classroomNouns.HasNoun(head) || grammar.VagueNouns.HasNoun(head) && !aspectNouns.HasNoun(head) && !grammar.CategoryNouns.HasNoun(head)
-}
-
-var classroomNouns = grammar.NewWordSet("synonyme traduction explication interprétation reformulation note consigne méthodologie formulation problématique correction feuille axe étude concept")
+// relativeOpeningPattern matches the only comma that is sure to go on with a description, and not with the sentence around it.
+var relativeOpeningPattern = regexp.MustCompile(`, (?:à )?(?:qu[ie']|dont|où)`)

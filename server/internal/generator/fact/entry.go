@@ -39,7 +39,7 @@ func (reader *extractor) extractEntry(sentences []string) (found Fact, sentenceC
 	if article, core := grammar.SplitArticle(label); article != "" && grammar.CountWords(core) == 1 && found.Kind == Definition &&
 		reader.section.Rubric == outline.PlainRubric {
 		if topic := reader.getHeadingTopic(reader.section.Heading); topic != "" && !grammar.SharesStem(found.Term, topic) {
-			found.Context = topic
+			found.Context = topic + " :"
 		}
 	}
 	if len(sentences) > 1 && found.Detail == "" && isContinuation(sentences[1]) {
@@ -72,6 +72,9 @@ func (reader *extractor) readEntry(label, content string, isGlossary bool) (Fact
 	term := strings.TrimSpace(grammar.RemoveAsides(label))
 	if !isTerm(term) || strings.Contains(term, " ou ") && grammar.CountWords(term) > 4 {
 		term = alternativesPattern.ReplaceAllString(term, "")
+		if !reader.isQuantitative && strings.Contains(label, ", qui ") {
+			return Fact{}, false // The label is the start of a sentence.
+		}
 	}
 	if !isTerm(term) && !dayPattern.MatchString(term) || len(content) < minContentLength ||
 		strings.Contains(label+content, " ?") || grammar.IsSentence(term) || strings.HasPrefix(content, "(") ||

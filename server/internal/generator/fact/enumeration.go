@@ -54,12 +54,12 @@ func askForList(introduction string) (question string, announcedCount int, isFou
 }
 
 // extractInlineEnumeration reads "Il existe trois types de X : a, b et c".
-func (*extractor) extractInlineEnumeration(current statement) (Fact, bool) {
+func (reader *extractor) extractInlineEnumeration(current statement) (Fact, bool) {
 	introduction, list, hasColon := grammar.CutAtColon(current.text)
 	if !hasColon {
 		return Fact{}, false
 	}
-	question, _, isFound := askForList(introduction)
+	question, announcedCount, isFound := askForList(introduction)
 	var items []string
 	for _, item := range grammar.SplitOutsideNesting(list, itemSeparators) {
 		if item != "" {
@@ -68,7 +68,7 @@ func (*extractor) extractInlineEnumeration(current statement) (Fact, bool) {
 	}
 	_, isClause := grammar.ParseClause(list)
 	found := Fact{Kind: Enumeration, Question: question, Answer: list, Priority: TopPriority}
-	return found, isFound && len(items) >= minItemCount && !isClause
+	return found, isFound && len(items) >= max(minItemCount, announcedCount) && !isClause && !grammar.HasMainVerb(list) && reader.prepareStatement(introduction, statement{}).isSelfContained
 }
 
 // aspectListPattern matches the introduction of a list of causes, effects or problems.
@@ -117,7 +117,7 @@ func (reader *extractor) readList(block outline.Block, introduction string, isUn
 	}
 	if question, announcedCount, isFound := askForList(introduction); isFound && strings.HasSuffix(introduction, ":") {
 		found.Question = question
-		return found, announcedCount == 0 || announcedCount == len(items)
+		return found, (announcedCount == 0 || announcedCount == len(items)) && reader.prepareStatement(introduction, statement{}).isSelfContained
 	}
 	label := heading
 	if introduction != "" || !isUnderHeading {

@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -47,11 +48,11 @@ func (reader *extractor) newLabelledEvent(label string, date grammar.Date) Fact 
 	return found
 }
 
-// extractEvent asks when the action of a dated sentence takes place.
+// extractEvent asks when the action of a simple dated sentence takes place.
 func (reader *extractor) extractEvent(current statement) (Fact, bool) {
-	_, date, isDated := reader.findFirstDate(current)
+	date, isDated := reader.findAskableDate(current)
 	clause, isRemoved := removeDate(current, date)
-	if !isDated || !isRemoved || date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) {
+	if !isDated || !isRemoved || !current.isSimple() || reader.isHistory && strings.HasPrefix(date.Preposition, "depuis") || !namesSomething(clause.FormatStatement()) && !eventNouns[grammar.GetHeadNoun(clause.Subject)] || !reader.isHistory && !namesSomething(clause.Complement) && !reader.isAboutNotion(current) {
 		return Fact{}, false
 	}
 	found := Fact{
@@ -64,29 +65,40 @@ func (reader *extractor) extractEvent(current statement) (Fact, bool) {
 	return found, true
 }
 
+// namesSomething reports a capital letter in text, which starts in lower case unless it starts with a name.
+func namesSomething(text string) bool { return text != strings.ToLower(text) }
+
 // placeLeadPattern matches an opening such as "En Italie", without which a question may have several answers.
 var placeLeadPattern = regexp.MustCompile(`^(?:En|Au|Aux|À) \p{Lu}\p{Ll}[\pL -]+$`)
 
 // extractDateGap leaves out a date that no direct question can ask for.
 func (reader *extractor) extractDateGap(current statement) (Fact, bool) {
-	text, date, isDated := reader.findFirstDate(current)
-	if _, isRemoved := removeDate(current, date); !isDated || isRemoved || date.Precision == grammar.RangePrecision ||
-		current.clause.IsNegative() || date.Start == 0 && isImperfect(current.clause.Verb) && !reader.isAboutNotion(current) ||
-		rangeOpeningPattern.MatchString(text[:date.Start]) || nextYearPattern.MatchString(text[date.End:]) ||
-		date.Precision == grammar.CenturyPrecision && !reader.isAboutNotion(current) || !grammar.IsSentence(text) ||
-		strings.HasSuffix(current.clause.Subject, "en "+date.Text) && statePattern.MatchString(current.clause.GetPredicate()) ||
-		date.Start == 0 && current.hasClause && (!isSpecificAction(current.clause) ||
-			date.Precision == grammar.CenturyPrecision && strings.HasPrefix(current.clause.Subject, "un")) {
+	date, isDated := reader.findAskableDate(current)
+	passage, isFound := selectPassage(current, date.Text)
+	if !isDated || !isFound || date.Precision == grammar.RangePrecision || strings.Count(passage, date.Text) != 1 {
 		return Fact{}, false
 	}
-	found := newDateGap(text[:date.End-len(date.Text)]+Blank+text[date.End:], date)
+	before, after, _ := strings.Cut(passage, date.Text)
+	found := newDateGap(before+Blank+after, date)
+	if clause, isRemoved := removeDate(current, date); isRemoved && current.isSelfContained {
+		found.Term = grammar.Capitalize(clause.FormatStatement())
+	}
 	// Outside history, a date that is not that of the main verb is a detail.
 	if !reader.isHistory && date.Start > 0 && !reader.isAboutNotion(current) {
-		found.Priority = ReservePriority
+		found.Priority = LowPriority
 	}
-	// A state that holds at one date holds at its neighbours too.
-	isState := date.End <= len(current.clause.Lead) && statePattern.MatchString(current.clause.GetPredicate())
-	return found, !isState || date.Preposition == "depuis" || strings.HasPrefix(date.Preposition, "à partir")
+	isBound := rangeOpeningPattern.MatchString(current.text[:date.Start]) || nextYearPattern.MatchString(after)
+	isAnchored := namesSomething(grammar.Decapitalize(before+after)) && (!reader.isArgued || len(grammar.FindPeople(passage)) > 0) || slices.ContainsFunc(current.mentions, mention.isNotion)
+	return found, !isBound && isAnchored && (current.hasClause || reader.isHistory) && !isLastingState(current, date)
+}
+
+// isLastingState reports a sentence that would be just as true of the dates around its own.
+func isLastingState(current statement, date grammar.Date) bool {
+	clause := current.clause
+	isStart := date.Preposition == "depuis" || strings.HasPrefix(date.Preposition, "à partir")
+	isOfSentence := date.End <= len(clause.Lead) || strings.HasSuffix(clause.Subject, date.Text)
+	return isOfSentence && !isStart && date.Precision != grammar.CenturyPrecision && (statePattern.MatchString(clause.GetPredicate()) || isImperfect(clause.Verb) ||
+		date.Preposition == "vers" && indefiniteOpeningPattern.MatchString(clause.Subject))
 }
 
 // nextYearPattern matches a second date that shares the preposition of the first.
@@ -106,25 +118,19 @@ func newDateGap(blankedText string, date grammar.Date) Fact {
 	}
 }
 
-// findFirstDate returns the part of a statement that stands alone, and its first date.
-func (reader *extractor) findFirstDate(current statement) (text string, date grammar.Date, isFound bool) {
-	text = concessionPattern.ReplaceAllString(grammar.RemoveAsides(cutAtClause(current.text)), "")
-	if announcementPattern.MatchString(current.text) || strings.HasPrefix(current.text[len(cutAtClause(current.text)):], " : «") {
-		text = grammar.RemoveAsides(current.text)
-	}
-	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {
-		text = formatMainClause(current.clause)
-	}
-	dates := grammar.FindDates(text)
+// findAskableDate returns the first date of current, unless it is a story's, an example's or a mere setting.
+func (reader *extractor) findAskableDate(current statement) (grammar.Date, bool) {
 	// In literature, a later year is that of a story.
 	const maxLiteraryYear = 2030
-	if len(dates) == 0 || reader.isArgued && dates[0].Year > maxLiteraryYear {
-		return "", grammar.Date{}, false
+	dates := grammar.FindDates(current.text)
+	dates = slices.DeleteFunc(dates, func(date grammar.Date) bool { return isInsideAside(current.text[:date.Start+1]) })
+	if len(dates) == 0 {
+		return grammar.Date{}, false
 	}
-	return text, dates[0], (!reader.isQuantitative || dates[0].Preposition == "en") && reader.isSelfContainedPart(current, text)
+	date := dates[0]
+	isSetting := date.Precision == grammar.CenturyPrecision && !slices.ContainsFunc(current.mentions, mention.isNotion)
+	return date, !isSetting && (!reader.isArgued || date.Year <= maxLiteraryYear) && (!reader.isQuantitative || date.Preposition == "en")
 }
-
-var concessionPattern = regexp.MustCompile(`, (?:même si|bien que|ce qui) .*`)
 
 // statePattern matches a predicate that describes a lasting state, which no single date answers.
 var statePattern = regexp.MustCompile(`^(?:ne |n'|(?:est|sont|était|étaient) (?:un|une|des|le|la|les|l'|en|très|plus|encore|déjà|souvent)\b|(?:a|ont|avait|compte|comptent|reste|restent|vit|vivent|possède|représente|représentent) (?:un|une|des|le|la|les|l'|plus|près|environ|\d))`)
@@ -185,7 +191,7 @@ func removeDate(current statement, date grammar.Date) (grammar.Clause, bool) {
 // isSpecificAction rejects a clause such as "tout change", which many dates would answer.
 func isSpecificAction(clause grammar.Clause) bool {
 	const minStemCount = 3
-	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount || clause.Subject != strings.ToLower(clause.Subject)
+	return len(grammar.ListStems(clause.FormatStatement())) >= minStemCount || namesSomething(clause.Subject)
 }
 
 func isImperfect(verb string) bool {

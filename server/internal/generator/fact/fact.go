@@ -18,12 +18,14 @@ const (
 	Definition Kind = iota
 	// Note: Answer is what the lesson says under the label Term, without defining it.
 	Note
-	// Topic: Answer is the sentence that introduces Term.
-	Topic
+	// Description: Answer is the Term that Question describes without defining it.
+	Description
 	// Event: Answer is the Date of the event Term.
 	Event
 	// Actor: Answer is the name of the Person who acts.
 	Actor
+	// Biography: Answer says who the Person is.
+	Biography
 	// Thesis: Answer is what the Person claims or is quoted as saying.
 	Thesis
 	// Cause: Answer is the reason or the aim that Question asks for.
@@ -44,6 +46,8 @@ const (
 	Gap
 	// ForeignGap: Answer is a word left out of a sentence in the language taught.
 	ForeignGap
+	// termUse: Source uses ListedTerm. Analyze turns it into a Definition or a Biography, or drops it.
+	termUse
 )
 
 // Fact is one statement to remember, with a French question that asks for it and stands alone.
@@ -62,11 +66,13 @@ type Fact struct {
 	Statement string
 	// Heading is the heading above Source.
 	Heading string
-	// Context, when set, is the topic or the author without which Question is ambiguous.
+	// Context, when set, names the topic or the author without which Question is ambiguous: "Chez Kant,".
 	Context string
 	// Priority ranks facts when a lesson has more than a study set holds.
 	Priority Priority
 
+	// Clue is the description that the Question of a Description quotes.
+	Clue string
 	// GapSentence is set when Question is a sentence to complete. It has a Blank in place of Answer.
 	GapSentence string
 	Items       []string
@@ -77,8 +83,14 @@ type Fact struct {
 	ListedTerm curriculum.Term
 	// IsExplained reports a Gap whose sentence is about the missing phrase, and so fits no other.
 	IsExplained bool
-	// isProposal marks a fact about a notion, which other facts may make redundant.
-	isProposal bool
+	// IsReference reports a fact whose Answer is the curriculum's, and not the lesson's.
+	IsReference bool
+	// isFromProse reports a fact that is cut out of a sentence, unlike an entry or a table row.
+	isFromProse bool
+	// matchCount is how many words of its term's reference definition a termUse has.
+	matchCount int
+	// isPartial reports a Definition whose wording only shows that it describes its term.
+	isPartial bool
 }
 
 // Priority is how much a fact matters. Higher values matter more.
@@ -114,8 +126,12 @@ type Analysis struct {
 	// Language is the French name of the language taught ("anglais"), or empty.
 	Language  string
 	WordCount int
+	// IsQuantitative reports a subject whose terms each have one precise sense: mathematics, physics, computing.
+	IsQuantitative bool
 
-	associates map[[2]string]bool
+	// chapterLine is the title as a question shows it, which may be empty.
+	chapterLine string
+	associates  map[[2]string]bool
 }
 
 // AreAssociated reports whether a sentence names one person next to the other, so that both may deserve the same credit.
@@ -141,6 +157,11 @@ func AskForAuthor(claim string) string {
 	return "À qui doit-on l'idée suivante ? " + grammar.Quote(grammar.FormatSentence(claim))
 }
 
+// AskForName words the question that asks, with interrogative, what description is about.
+func AskForName(interrogative, description string) string {
+	return interrogative + " s'agit-il ? " + grammar.Quote(grammar.FormatSentence(description))
+}
+
 // FormatCompletion words the instruction to fill the Blank of sentence.
 func FormatCompletion(sentence string) string {
 	return CompletionVerb + " : " + grammar.Quote(grammar.FormatSentence(sentence))
@@ -151,7 +172,7 @@ func (current Fact) FormatAnswer() string {
 	switch {
 	case current.Kind == Translation, current.GapSentence != "", strings.Contains(current.Answer, "\n"):
 		return current.Answer
-	case current.Kind == Event, current.Kind == Actor, current.Kind == Property && strings.Contains(current.Answer, " = "):
+	case current.Kind == Event, current.Kind == Actor, current.Kind == Description, current.Kind == Property && strings.Contains(current.Answer, " = "):
 		return grammar.Capitalize(current.Answer)
 	}
 	return grammar.FormatSentence(current.Answer)

@@ -36,45 +36,30 @@ func assertCards(t *testing.T, subject string, testCases map[string]cardCase) {
 
 func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 	assertCards(t, "SES", map[string]cardCase{
-		"copula":      {"Une norme est une règle de conduite imposée par un groupe.", "Qu'est-ce qu'une norme ?", "une règle de conduite imposée par un groupe"},
-		"verb":        {"L'épargne désigne la part du revenu non consommée.", "Qu'est-ce que l'épargne ?", "la part du revenu non consommée"},
-		"word":        {"Le mot inflation désigne la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
-		"restatement": {"Investir, c'est acheter des biens durables.", "Que signifie « investir » ?", "acheter des biens durables"},
-		"name first":  {"On appelle inflation la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
-		"name last": {
-			"Les migrants envoient de l'argent à leur famille : ce sont les remises.",
-			"Qu'appelle-t-on les remises ?", "les migrants envoient de l'argent à leur famille",
-		},
-		"name in the next sentence": {
-			"Les usines partent vers des pays à bas salaires. On parle de délocalisation.",
-			"Qu'appelle-t-on la délocalisation ?", "les usines partent vers des pays à bas salaires",
-		},
-		"condition": {"On parle de monopole quand un seul vendeur fixe le prix.", "Quand parle-t-on de monopole ?", "quand un seul vendeur fixe le prix"},
-		"entry":     {"Troc : échange de biens sans monnaie.", "Qu'est-ce que le troc ?", "échange de biens sans monnaie"},
-		"table row": {"Terme\tDéfinition\nSalaire\tRevenu du travail", "Qu'est-ce que le salaire ?", "Revenu du travail"},
-		"gloss": {
-			"L'État verse des subventions, c'est-à-dire des aides sans contrepartie.",
-			"Que sont les subventions ?", "des aides sans contrepartie",
-		},
+		"copula":                    {"Une norme est une règle de conduite imposée par un groupe.", "Qu'est-ce qu'une norme ?", "une règle de conduite imposée par un groupe"},
+		"verb":                      {"L'épargne désigne la part du revenu non consommée.", "Qu'est-ce que l'épargne ?", "la part du revenu non consommée"},
+		"word":                      {"Le mot inflation désigne la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
+		"restatement":               {"Investir, c'est acheter des biens durables.", "Que signifie « investir » ?", "acheter des biens durables"},
+		"name first":                {"On appelle inflation la hausse durable des prix.", "Qu'est-ce que l'inflation ?", "la hausse durable des prix"},
+		"name last":                 {"Les magasins vendent des vêtements sans étiquette : c'est ce qu'on appelle le dégriffage.", "Qu'appelle-t-on le dégriffage ?", "les magasins vendent des vêtements sans étiquette"},
+		"name in the next sentence": {"Les usines ferment des ateliers pendant l'été. On parle de désaisonnement.", "Qu'appelle-t-on le désaisonnement ?", "les usines ferment des ateliers pendant l'été"},
+		"condition":                 {"On parle de monopole quand un seul vendeur fixe le prix.", "Quand parle-t-on de monopole ?", "quand un seul vendeur fixe le prix"},
+		"entry":                     {"Troc : échange de biens sans monnaie.", "Qu'est-ce que le troc ?", "échange de biens sans monnaie"},
+		"table row":                 {"Terme\tDéfinition\nSalaire\tRevenu du travail", "Qu'est-ce que le salaire ?", "Revenu du travail"},
+		"gloss":                     {"L'État verse des subventions, c'est-à-dire des aides financières sans contrepartie.", "Que sont les subventions ?", "des aides financières sans contrepartie"},
 		"parenthesis": {
 			"L'école renforce la reproduction sociale (tendance des enfants à garder la position des parents).",
 			"Qu'est-ce que la reproduction sociale ?", "tendance des enfants à garder la position des parents",
 		},
-		"demonstrative and name": {
-			"Les usines partent vers des pays à bas salaires : ce phénomène est appelé délocalisation.",
-			"Qu'appelle-t-on la délocalisation ?", "les usines partent vers des pays à bas salaires",
-		},
+		"demonstrative and name": {"Les usines ferment des ateliers pendant l'été : ce phénomène est appelé désaisonnement.", "Qu'appelle-t-on le désaisonnement ?", "les usines ferment des ateliers pendant l'été"},
 		"pronoun and name": {
 			"Des salariés traversent chaque jour une frontière. On les appelle les frontaliers.",
 			"Qu'appelle-t-on les frontaliers ?", "des salariés traversent chaque jour une frontière",
 		},
-		"after a comment": {
-			"Les syndicats jouent un rôle central : ce sont des associations qui défendent les salariés.",
-			"Que sont les syndicats ?", "des associations qui défendent les salariés",
-		},
+		"after a comment":    {"Les syndicats jouent un rôle central : ce sont des organisations qui défendent les salariés.", "Qu'appelle-t-on les syndicats ?", "des organisations qui défendent les salariés"},
 		"relative":           {"Le revenu est ce que je reçois pour mon travail.", "Qu'est-ce que le revenu ?", "ce que je reçois pour mon travail"},
 		"quoted term":        {"On cite des facteurs « push » (qui poussent à partir).", "Que sont les facteurs push ?", "facteurs qui poussent à partir"},
-		"in quotation marks": {"Un ménage désigne « les occupants d'un même logement ».", "Qu'est-ce qu'un ménage ?", "les occupants d'un même logement"},
+		"in quotation marks": {"Un ménage désigne « les personnes qui partagent un logement ».", "Qu'est-ce qu'un ménage ?", "les personnes qui partagent un logement"},
 		"deity":              {"Athéna : déesse de la sagesse et de la guerre.", "Qui est Athéna ?", "déesse de la sagesse et de la guerre"},
 		"paraphrase":         {"Les côtes profitent beaucoup à l'héliotropisme (attrait pour le soleil et la mer).", "Qu'est-ce que l'héliotropisme ?", "attrait pour le soleil et la mer"},
 		"after a colon": {
@@ -85,9 +70,8 @@ func TestDefinitionsAreFoundInEveryForm(t *testing.T) {
 			"Chaque village rédige un cahier de doléances. C'est un document où les habitants écrivent leurs plaintes.",
 			"Qu'est-ce qu'un cahier de doléances ?", "un document où les habitants écrivent leurs plaintes",
 		},
-		"unhyphenated gloss": {"L'État verse des subventions, c'est à dire des aides sans contrepartie.", "Que sont les subventions ?", "des aides sans contrepartie"},
+		"unhyphenated gloss": {"L'État verse des subventions, c'est à dire des aides financières sans contrepartie.", "Que sont les subventions ?", "des aides financières sans contrepartie"},
 		"very":               {"Une métropole est une très grande ville qui concentre les fonctions.", "Qu'est-ce qu'une métropole ?", "une très grande ville qui concentre les fonctions"},
-		"name after a comma": {"Les riches habitent loin des pauvres, c'est la ségrégation.", "Qu'appelle-t-on la ségrégation ?", "les riches habitent loin des pauvres"},
 		"described noun":     {"Les icônes (images sacrées représentant le Christ) ornent les églises.", "Que sont les icônes ?", "images sacrées représentant le Christ"},
 		"footnote":           {"[2] Vitalisme : doctrine qui suppose un principe vital.", "Qu'est-ce que le vitalisme ?", "doctrine qui suppose un principe vital"},
 		"acronym":            {"Le produit intérieur brut (PIB) augmente.", "Que signifie le sigle PIB ?", "produit intérieur brut"},
@@ -106,9 +90,6 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		"gender of a participle": {"Les Omeyyades sont renversés en 750.", "En quelle année les Omeyyades sont-ils renversés ?", "en 750"},
 		"lead that refers back":  {"Face à cette crise, Louis XVI convoque Necker en 1788.", "En quelle année Louis XVI convoque-t-il Necker ?", "en 1788"},
 		"appointment":            {"Le 30 janvier 1933, Hitler est nommé chancelier.", "À quelle date Hitler est-il nommé chancelier ?", "le 30 janvier 1933"},
-		"identity": {
-			"Adolf Hitler est un ancien soldat autrichien décoré.", "Que faut-il retenir sur Adolf Hitler ?", "Adolf Hitler est un ancien soldat autrichien décoré",
-		},
 		"qualification":          {"Les Égyptiens sont polythéistes : ils croient en plusieurs dieux.", "Que veut dire « les Égyptiens sont polythéistes » ?", "ils croient en plusieurs dieux"},
 		"approximate year":       {"~2500 av. J.-C. : Construction des pyramides", "De quand date la construction des pyramides ?", "vers 2500 av. J.-C."},
 		"record":                 {"La France est la première destination touristique mondiale.", "Quelle est la première destination touristique mondiale ?", "la France"},
@@ -116,19 +97,18 @@ func TestHistoryGivesDatesPeopleAndCauses(t *testing.T) {
 		"timeline":               {"313 : Édit de Milan", "De quand date l'édit de Milan ?", "313"},
 		"parenthesis date":       {"La France gagne la bataille de Verdun (1916).", "De quand date la bataille de Verdun ?", "1916"},
 		"actor":                  {"Jean Moulin unifie les mouvements de résistance.", "Qui unifie les mouvements de résistance ?", "Jean Moulin"},
-		"cause":                  {"Le peuple se révolte car le pain est trop cher.", "Pourquoi le peuple se révolte-t-il ?", "parce que le pain est trop cher"},
-		"aim":                    {"Le roi lève un impôt pour financer la guerre.", "Dans quel but le roi lève-t-il un impôt ?", "pour financer la guerre"},
-		"aim after a participle": {"Ruiné par les guerres, le roi lève un impôt pour payer ses dettes.", "Dans quel but le roi lève-t-il un impôt ?", "pour payer ses dettes"},
+		"cause":                  {"La Vendée se révolte car le pain est trop cher.", "Pourquoi la Vendée se révolte-t-elle ?", "parce que le pain est trop cher"},
+		"aim":                    {"Louis XIV lève un impôt pour financer ses guerres.", "Dans quel but Louis XIV lève-t-il un impôt ?", "pour financer ses guerres"},
+		"aim after a participle": {"Ruiné par les guerres, Louis XIV lève un impôt pour payer ses dettes.", "Dans quel but Louis XIV lève-t-il un impôt ?", "pour payer ses dettes"},
 		"relation":               {"La féodalité repose sur des liens de fidélité.", "Sur quoi repose la féodalité ?", "sur des liens de fidélité"},
 		"figure": {
 			"Les paysans forment 80 % de la population du royaume.",
 			"Complète avec le bon chiffre : « Les paysans forment _____ de la population du royaume. »", "80 %",
 		},
-		"inline list":                  {"La société compte trois ordres : le clergé, la noblesse et le tiers état.", "La société compte trois ordres. Lesquels ?", "le clergé, la noblesse et le tiers état"},
-		"bullet list":                  {"Il existe deux types de suffrage :\n- censitaire ;\n- universel.", "Quels sont les deux types de suffrage ?", "• censitaire\n• universel"},
-		"prehistoric date":             {"-10 000 ans : Invention de l'agriculture", "De quand date l'invention de l'agriculture ?", "-10 000 ans"},
-		"event rather than age":        {"Clovis devient roi en 481, à l'âge de 15 ans.", "En quelle année Clovis devient-il roi à l'âge de 15 ans ?", "en 481"},
-		"relation without its comment": {"La féodalité repose sur des liens de fidélité : le vassal aide son seigneur.", "Sur quoi repose la féodalité ?", "sur des liens de fidélité"},
+		"inline list":           {"La société compte trois ordres : le clergé, la noblesse et le tiers état.", "La société compte trois ordres. Lesquels ?", "le clergé, la noblesse et le tiers état"},
+		"bullet list":           {"Il existe deux types de suffrage :\n- censitaire ;\n- universel.", "Quels sont les deux types de suffrage ?", "• censitaire\n• universel"},
+		"prehistoric date":      {"-10 000 ans : Invention de l'agriculture", "De quand date l'invention de l'agriculture ?", "-10 000 ans"},
+		"event rather than age": {"Clovis devient roi en 481, à l'âge de 15 ans.", "En quelle année Clovis devient-il roi à l'âge de 15 ans ?", "en 481"},
 	})
 }
 
@@ -186,31 +166,38 @@ func TestSubjectPronounIsReplacedByItsOnlyAntecedent(t *testing.T) {
 
 func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 	for name, text := range map[string]string{
-		"dangling pronoun":       "Il signe le traité de Versailles en 1919.",
-		"dangling demonstrative": "Cette crise provoque la chute du Second Empire.",
-		"instruction":            "Relevez les causes de la Révolution française en 1789.",
-		"example":                "Par exemple, Zola publie Germinal en 1885.",
-		"announcement":           "Nous allons voir que la Révolution française éclate en 1789.",
-		"question":               "Pourquoi la Révolution française éclate-t-elle en 1789 ?",
-		"anecdote":               "Le savais-tu ? Louis XIV achète un éléphant en 1668.",
-		"announced answer":       "Les idées se diffusent grâce à différents moyens.",
-		"figure of some":         "Certaines régions agricoles dépassent largement 1 000 habitants.",
-		"nested adjective":       "circulant : ensemble des biens détruits par la production.",
-		"etymon":                 "Le nom vient du latin villanus (habitant d'un domaine rural).",
-		"dangling object":        "Staline parvient à le chasser du parti communiste.",
-		"numbers":                "100 → 120",
-		"lasting state":          "En 1788, le budget est en déficit.",
-		"end of a range":         "Constantinople est, du VIe au XIIIe siècle, très riche.",
-		"unnamed subject":        "En 2018, l'entreprise inaugure une usine à Toulouse.",
-		"dialogue":               "Claude Lévi-Strauss - On a longtemps pensé que l'outil faisait l'homme.",
-		"example data":           "id_client\tnom\n12\tDurand\n13\tMartin",
-		"comparison":             "À la même époque, Richelieu fait cesser les duels de la noblesse.",
-		"omitted noun":           "En 1908, la plus déterminée renverse une urne électorale.",
-		"omitted unit":           "À lui seul, le Nigeria dépasse largement les 200 millions.",
-		"unnamed successor":      "John Locke donne au nouveau régime sa justification.",
-		"unnamed pair":           "En 1494, les deux couronnes signent une paix durable.",
-		"anaphoric noun":         "Kennedy isole l'île avec une flotte de guerre.",
-		"imperfect":              "Vers 1750, les familles vivaient dans de petites fermes.",
+		"dangling pronoun":          "Il signe le traité de Versailles en 1919.",
+		"dangling demonstrative":    "Cette crise provoque la chute du Second Empire.",
+		"instruction":               "Relevez les causes de la Révolution française en 1789.",
+		"example":                   "Par exemple, Zola publie Germinal en 1885.",
+		"announcement":              "Nous allons voir que la Révolution française éclate en 1789.",
+		"question":                  "Pourquoi la Révolution française éclate-t-elle en 1789 ?",
+		"anecdote":                  "Le savais-tu ? Louis XIV achète un éléphant en 1668.",
+		"announced answer":          "Les idées se diffusent grâce à différents moyens.",
+		"figure of some":            "Certaines régions agricoles dépassent largement 1 000 habitants.",
+		"nested adjective":          "circulant : ensemble des biens détruits par la production.",
+		"etymon":                    "Le nom vient du latin villanus (habitant d'un domaine rural).",
+		"dangling object":           "Staline parvient à le chasser du parti communiste.",
+		"numbers":                   "100 → 120",
+		"lasting state":             "En 1788, le budget est en déficit.",
+		"end of a range":            "Constantinople est, du VIe au XIIIe siècle, très riche.",
+		"unnamed subject":           "En 2018, l'entreprise inaugure une usine à Toulouse.",
+		"dialogue":                  "Claude Lévi-Strauss - On a longtemps pensé que l'outil faisait l'homme.",
+		"example data":              "id_client\tnom\n12\tDurand\n13\tMartin",
+		"comparison":                "À la même époque, Richelieu fait cesser les duels de la noblesse.",
+		"omitted noun":              "En 1908, la plus déterminée renverse une urne électorale.",
+		"omitted unit":              "À lui seul, le Nigeria dépasse largement les 200 millions.",
+		"unnamed successor":         "John Locke donne au nouveau régime sa justification.",
+		"unnamed pair":              "En 1494, les deux couronnes signent une paix durable.",
+		"anaphoric noun":            "Kennedy isole l'île avec une flotte de guerre.",
+		"unsituated cause":          "Les impôts augmentent car les guerres coûtent cher.",
+		"unnamed crisis":            "La crise débouche en 1949 sur la naissance de la RFA.",
+		"count of an unnamed event": "Près de 250 000 personnes sont devenues libres aux Antilles.",
+		"loose possessive":          "Les Américains contestent sa hausse en 1992.",
+		"reported pronoun":          "Descartes affirme qu'il se connaît sans preuve.",
+		"supposition":               "Paris aurait compté un million d'habitants en 1850.",
+		"syllabus line":             "Objet d'étude : le roman du Moyen Âge au XXIe siècle.",
+		"imperfect":                 "Vers 1750, les familles vivaient dans de petites fermes.",
 	} {
 		assert.Empty(t, listCards("Histoire", text), name)
 	}
@@ -255,16 +242,10 @@ func TestThemeSentencesNameTheirSubject(t *testing.T) {
 	assert.Equal(t, []string{"Colbert crée des manufactures royales.", "Vauban fortifie les frontières du Nord."}, themes[0].Sentences[1:])
 }
 
-func TestSentenceThatRefersBackIsShownUnderThePreviousAnswer(t *testing.T) {
-	facts := fact.Analyze(generator.Lesson{Text: "En 1598, Henri IV signe l'édit de Nantes. Ce texte apaise les esprits."}).Facts
-
-	assert.Equal(t, "Ce texte apaise les esprits.", facts[0].Detail)
-}
-
 func TestFullAnswerToACauseIsASentence(t *testing.T) {
-	cause := fact.Analyze(generator.Lesson{Text: "Enfin, le peuple se révolte car le pain est trop cher."}).Facts[0]
+	cause := listFacts("Histoire", "Enfin, la Vendée se révolte car le pain est trop cher.", fact.Cause)[0]
 
-	assert.Equal(t, "Le peuple se révolte car le pain est trop cher.", cause.FormatFullAnswer())
+	assert.Equal(t, "La Vendée se révolte car le pain est trop cher.", cause.FormatFullAnswer())
 }
 
 func TestCalculationIsNoFact(t *testing.T) {

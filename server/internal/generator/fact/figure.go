@@ -2,6 +2,7 @@ package fact
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/grammar"
@@ -18,25 +19,42 @@ var figurePattern = regexp.MustCompile(
 var unanchoredPattern = regexp.MustCompile(`^(?:Certain|D'autres|Quelques)| - `)
 
 // numericExamplePattern matches a sentence whose figures are made up for an example.
-var numericExamplePattern = regexp.MustCompile(`^(?:Si |Quand |Lorsqu)|^Une? .*(?:€|euros| ans)|\d €|par exemple`)
+var numericExamplePattern = regexp.MustCompile(`^(?:Si |Quand |Lorsqu)|^Une? .* ans|par exemple`)
 
-// isNumericExample reports made-up figures. A real sum of money comes with a name or a year.
-func (reader *extractor) isNumericExample(text string) bool {
-	isBareSum := strings.Contains(text, " euros") && !anchorPattern.MatchString(text)
-	return !reader.isHistory && (isBareSum || numericExamplePattern.MatchString(text))
+// worldPattern matches the words that give a figure its scope without a name.
+var worldPattern = regexp.MustCompile(`mond(?:e|ial)|planète|humanité|français|% d(?:e la population|es habitants)`)
+
+var countOpeningPattern = regexp.MustCompile(`^(?:(?:Près|Plus|Moins) de |Environ |On compte )?\d[\d ]* (?:milli|\pL)`)
+
+// hasScope reports whether sentence says where or of what its figure is true.
+func hasScope(sentence statement) bool {
+	isPlaced := namesSomething(grammar.Decapitalize(sentence.text)) || worldPattern.MatchString(sentence.text) || slices.ContainsFunc(sentence.mentions, mention.isNotion)
+	// A count that opens its sentence is that of an event, which only a date identifies.
+	isOfEvent := countOpeningPattern.MatchString(sentence.text) && !worldPattern.MatchString(sentence.text) || isImperfect(sentence.clause.Verb)
+	return isPlaced && (!isOfEvent || len(grammar.FindDates(sentence.text)) > 0)
 }
 
 // extractFigure leaves a quantity out of its sentence.
 func (reader *extractor) extractFigure(current statement) (Fact, bool) {
-	text, isUsable := reader.selectGapSentence(current)
-	match := figurePattern.FindStringSubmatchIndex(text)
-	if !isUsable || match == nil || reader.isQuantitative || unanchoredPattern.MatchString(text) ||
-		commentPattern.MatchString(current.clause.GetPredicate()) || reader.isNumericExample(text) {
+	figure := figurePattern.FindString(current.text)
+	if figure == "" || !current.hasClause || reader.isQuantitative || unanchoredPattern.MatchString(current.text) ||
+		commentPattern.MatchString(current.clause.GetPredicate()) || !reader.isHistory && numericExamplePattern.MatchString(current.text) {
 		return Fact{}, false
 	}
-	start, end := match[2], match[3]
+	current.isSelfContained = current.isSelfContained && hasScope(current)
+	if len(grammar.FindDates(current.antecedent)) == 0 && reader.isHistory {
+		current.antecedent = ""
+	}
+	current.parts = slices.DeleteFunc(slices.Clone(current.parts), func(part statement) bool { return !hasScope(part) })
+	text, isFound := selectPassage(current, figure)
+	offset := strings.LastIndex(text, figure)
+	if !isFound || offset < 0 {
+		return Fact{}, false
+	}
+	match := figurePattern.FindStringSubmatchIndex(figure)
+	start, end := offset+match[2], offset+match[3]
 	if match[4] >= 0 {
-		end = match[5]
+		end = offset + match[5]
 	}
 	const minFigureClueCount = 3
 	isUnitOmitted := strings.Contains(text[start:end], " milli") && !strings.HasPrefix(text[end:], " d")

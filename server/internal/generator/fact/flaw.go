@@ -11,7 +11,7 @@ import (
 
 // Lengths past which a question or an answer no longer fits a card, in bytes.
 const (
-	maxQuestionLength = 320
+	maxQuestionLength = 360
 	maxAnswerLength   = 340
 )
 
@@ -20,6 +20,9 @@ var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
 
 // isFlawed reports a fact that is oversized, holds markup, gives its answer away or quotes a faulty sentence.
 func (reader *extractor) isFlawed(current Fact) bool {
+	if current.Kind == termUse {
+		return markupPattern.MatchString(current.Source)
+	}
 	return len(current.Question) > maxQuestionLength || len(current.Answer) > maxAnswerLength || current.Answer == "" ||
 		!grammar.IsBalanced(current.Question) || markupPattern.MatchString(current.Question+current.Answer) ||
 		givesAnswerAway(current) || isAnswerIncomplete(current) || reader.hasFalseTerm(current) || reader.hasFaultyMeaning(current) ||
@@ -43,7 +46,7 @@ func removeRepeatedFacts(facts []Fact) []Fact {
 	seenKeys := map[string]bool{}
 	return slices.DeleteFunc(facts, func(current Fact) bool {
 		key := frenchtext.Fold(current.Question)
-		if current.Kind == Definition {
+		if current.Kind == Definition || current.Kind == Description {
 			key = getPhraseKey(current.Term)
 		}
 		isRepeated := seenKeys[key]
@@ -77,7 +80,7 @@ func (reader *extractor) hasFalseTerm(current Fact) bool {
 	isVerbPhrase := grammar.IsInfinitive(first) && !grammar.IsFrequentNoun(first.Lower) && !current.ListedTerm.IsListed() && !reader.isQuantitative &&
 		(core != current.Term || grammar.CountWords(core) > maxVerbWordCount)
 	isPageLabel := pageLabelPattern.MatchString(core) || numeralPattern.MatchString(core)
-	return isPageLabel || isVerbPhrase || !current.ListedTerm.IsListed() && reader.hasAnaphoricNoun(current.Term)
+	return isPageLabel || isVerbPhrase || !current.ListedTerm.IsListed() && reader.hasSummaryNoun(current.Term)
 }
 
 // hasFaultyMeaning reports a definition that stops inside a clause, or whose pronoun stands for nothing in it.
@@ -86,11 +89,13 @@ func (reader *extractor) hasFaultyMeaning(current Fact) bool {
 		return false
 	}
 	isCut := cutRelativeClausePattern.MatchString(current.Answer) && grammar.HasUnfinishedClause(current.Answer) && !strings.Contains(current.Source, current.Answer+".")
-	return isCut || secondSubjectPattern.MatchString(current.Answer) || hasUnboundPronoun(cutAtClause(current.Answer))
+	return isCut || current.isFromProse && danglingWordPattern.MatchString(current.Answer) || secondSubjectPattern.MatchString(current.Answer) || hasUnboundPronoun(cutAtClause(current.Answer))
 }
 
 var (
 	cutRelativeClausePattern = regexp.MustCompile(` (?:l(?:e|a|es)quel\pL*|où|dont|que) [^,]+, `)
+	// danglingWordPattern matches "ainsi", or a pronoun or a possessive that comes too early in a meaning to have an antecedent there.
+	danglingWordPattern = regexp.MustCompile(` ainsi [^q]|^(?:\S+ ){2,8}qui (?:lui|leur|l[ea]s?) |^(?:\S+ ){2,4}à (?:son|sa|ses|leurs?) `)
 	// secondSubjectPattern matches a second subject that shares the verb: "un flux et la dette un stock".
 	secondSubjectPattern = regexp.MustCompile(`^(?:\S+ ){2,4}et l(?:[ea]s? |')\pL+,? (?:une?|l[ea]) `)
 )

@@ -32,7 +32,7 @@ func isForeign(sentence string) bool {
 func extractForeignGap(sentence string) []Fact {
 	const minWordCount, minAnswerLength = 7, 7
 	tokens := grammar.Tokenize(sentence)
-	if grammar.CountWords(sentence) < minWordCount || len(sentence) > maxGapSentenceLength || foreignAnaphors[tokens[0].Lower] ||
+	if grammar.CountWords(sentence) < minWordCount || len(sentence) > maxPassageLength || foreignAnaphors[tokens[0].Lower] ||
 		!strings.HasSuffix(sentence, ".") {
 		return nil
 	}

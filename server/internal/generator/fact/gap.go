@@ -8,29 +8,26 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
-const maxGapSentenceLength = 280
-
 // proposeGap leaves a phrase out of its sentence. The gap matters most when the sentence explains the phrase.
-func (reader *extractor) proposeGap(blanked mention, current statement, parts []statement) (Fact, bool) {
-	if !reader.canBeBlanked(blanked, current.text) {
+func (reader *extractor) proposeGap(blanked mention, current statement) (Fact, bool) {
+	const minCitedClueCount = 6
+	isExplained := isExplainedIn(blanked, current.text) || reader.namesPreviousSentence(blanked, current)
+	if !reader.canBeBlanked(blanked, current.text) || !isExplained && !reader.isKeyCitation(blanked, current) {
 		return Fact{}, false
 	}
-	priority, isExplained := MediumPriority, isExplainedIn(blanked, current.text)
+	priority := MediumPriority
 	if !isExplained {
-		var isKey bool
-		if priority, isKey = reader.rankCitedPhrase(blanked, current); !isKey {
-			return Fact{}, false
-		}
-		current.antecedent = ""
+		priority, current.antecedent = LowPriority, ""
 	}
-	passage, isFound := reader.selectPassage(current, parts, blanked.phrase.Core, maxGapSentenceLength)
-	found, hasGap := newGap(passage, blanked)
-	if !hasGap {
-		found, hasGap = newGap(grammar.RemoveAsides(passage), blanked)
-	}
+	found, hasGap := newGap(current, blanked)
 	found.Priority, found.IsExplained = priority, isExplained
-	const minCitedClueCount = 6
-	return found, isFound && hasGap && (isExplained || reader.isQuantitative || len(grammar.ListStems(found.GapSentence)) >= minCitedClueCount)
+	return found, hasGap && (isExplained || reader.isQuantitative || len(grammar.ListStems(found.GapSentence)) >= minCitedClueCount)
+}
+
+// namesPreviousSentence reports a new notion whose demonstrative gives a name to what precedes: "Cet exode rural…".
+func (reader *extractor) namesPreviousSentence(named mention, current statement) bool {
+	return grammar.GetFirstToken(named.phrase.Article).IsDemonstrative() && named.isNotion() && current.antecedent != "" &&
+		reader.mentionCounts[getPhraseKey(named.phrase.Core)] == 0
 }
 
 var (
@@ -40,13 +37,13 @@ var (
 	laterItemsPattern = regexp.MustCompile(`^, (?:l[ea]s? |l')[^,]*(?:, l| et l)`)
 )
 
-// canBeBlanked rejects a phrase that the title gives away, a part of a term, and a word of an aside, a quotation or a list.
+// canBeBlanked rejects a part of a term, and a word of an aside, a quotation or a list.
 func (reader *extractor) canBeBlanked(blanked mention, text string) bool {
 	before := text[:blanked.start]
 	isListItem := lastItemPattern.MatchString(before) || laterItemsPattern.MatchString(blanked.getRemainder(text))
 	// "Effet de serre" is only a part of "gaz à effet de serre".
 	isInsideTerm := blanked.phrase.Article == "" && strings.HasSuffix(before, " à ")
-	return !blanked.isPerson && !blanked.isBareName && !isInsideTerm && blanked.end == blanked.phrase.End && !grammar.Mentions(reader.title, blanked.phrase.Core) &&
+	return !blanked.isPerson && !blanked.isBareName && !isInsideTerm && blanked.end == blanked.phrase.End &&
 		!isInsideAside(before) && !isInsideQuotation(text[:blanked.phrase.Start]) && (!isListItem || reader.isQuantitative)
 }
 
@@ -54,12 +51,12 @@ var (
 	// introductionEndPattern matches the words that give any phrase as a name.
 	introductionEndPattern = regexp.MustCompile(`(?:appel(?:ée?s?|le|lent|ons)|qu'on nomme|le (?:nom|titre) de)(?: aussi)? (?:« |")?$`)
 	// presentationEndPattern matches the words that present a term as the name of what precedes.
-	presentationEndPattern = regexp.MustCompile(`(?:nomm\pL+|formen?t?|constituen?t?|utilise|obtient|relèven?t?(?: de)?|(?:parler?|qualifie\pL*)(?: alors)? d[e']|il s'agit d[e']|` +
+	presentationEndPattern = regexp.MustCompile(`(?:nomm\pL+|\bformen?t?(?: ensemble)?|constituen?t?|affaire à|il y a|(?:[Tt]el(?:le)? est)|range\pL* parmi|utilise|obtient|relèven?t?(?: de)?|(?:parler?|qualifie\pL*)(?: alors)? d[e']|il s'agit d[e']|` +
 		`(?:[:,] |^)(?:[Cc]'est|[Cc]e sont|[Cc]'était)(?: le début(?: de)?| la naissance(?: de)?)?|[«"]) ?$`)
 	// equationEndPattern matches a colon, or a described subject and its copula, which a term may complete alone.
 	equationEndPattern = regexp.MustCompile(`: $|^L(?:[ea]s? |')(?:\S+ ){2,}(?:est|sont) $`)
 	// explanationOpeningPattern matches the words that explain the noun before them.
-	explanationOpeningPattern = regexp.MustCompile(`^, (?:qui|où|dont|c'est-à-dire|lorsqu|puisqu|soit une?|ces?|cette|celui|celle|\pL+ (?:lequel|laquelle|lesquel\pL*))\b|^ (?:en \pL+ant |lorsqu)|^, si bien qu`)
+	explanationOpeningPattern = regexp.MustCompile(`^, (?:qui|où|dont|c'est-à-dire|lorsqu|puisqu|soit une?|ces?|cette|celui|celle|\pL+ (?:lequel|laquelle|lesquel\pL*))\b|^ (?:en \pL+ant |lorsqu)|^, si bien qu|^, (?:autrement dit|en ce sens qu|en \pL+ant )`)
 	// continuedListPattern matches the rest of a list that a blank would cut in two.
 	continuedListPattern = regexp.MustCompile(`^(?: (?:et |ou |puis |tel)(?:sur |l[ea]s? |l'|une? |des? |d'|du |aux? |à |\p{Ll}+s\b)|\.\.\.|, etc|, (?:l[ea]s? |l'|une? |des? |d'|du )[^,]*(?:,| et | ou ))`)
 )
@@ -99,50 +96,40 @@ func isOneInstance(named mention) bool {
 	return isOrdinary && indefiniteArticles[named.phrase.Article] && !strings.Contains(named.phrase.Core, " ")
 }
 
-// rankCitedPhrase says how much of what current teaches lies in a phrase that it only cites.
-func (reader *extractor) rankCitedPhrase(cited mention, current statement) (priority Priority, isKey bool) {
-	if !cited.isNotion() && !cited.isTechnical() || isOneInstance(cited) && !reader.isQuantitative {
-		return 0, false
+// isKeyCitation reports whether much of what current teaches lies in a notion that it only cites.
+func (reader *extractor) isKeyCitation(cited mention, current statement) bool {
+	if !cited.isNotion() || isOneInstance(cited) && !reader.isQuantitative || grammar.Mentions(reader.title, cited.phrase.Core) {
+		return false
 	}
 	before, core := current.text[:cited.start], cited.phrase.Core
 	isSubject := current.hasClause && cited.start >= len(current.clause.Lead) && cited.start <= len(current.clause.Lead+", ")
 	if cited.end <= len(current.clause.Lead) || continuedListPattern.MatchString(current.text[cited.end:]) || !isSubject && exampleOpeningPattern.MatchString(before) {
-		return 0, false
+		return false
 	}
 	if reader.isQuantitative {
-		return LowPriority, cited.isNotion()
+		return true
 	}
 	if denialPattern.MatchString(before) || isSubject && current.clause.IsNegative() || suppositionPattern.MatchString(current.text) || isComment(current.clause) {
-		return 0, false
+		return false
 	}
 	isCompound := grammar.CountWords(core) > 1
-	// A name or the complement of a noun is often only the setting of its sentence.
-	isSetting := cited.isNounComplement(current.text) || cited.phrase.Article == "" && !isCompound || cited.phrase.IsProper && !isSubject
-	if cited.isNotion() && !isSetting && (isCompound || !grammar.IsFrequentNoun(strings.ToLower(core))) {
-		return LowPriority, true
-	}
-	isRecurrent := reader.vocabulary.occurrenceCounts[getPhraseKey(core)] > 1
-	isDefinite := strings.HasPrefix(cited.phrase.Article, "l") || cited.phrase.Article == "du" || cited.phrase.Article == "au"
-	isProminent := isRecurrent || cited.term.IsListed() || isSubject && !cited.phrase.Agreement.IsPlural
-	isPrecise := cited.isNotion() && !isSetting || cited.isTechnical() && isCompound && isDefinite && isProminent
-	return ReservePriority, isPrecise && !secondModifierPattern.MatchString(current.text[cited.end:])
+	return isCompound || cited.phrase.Article != "" && !grammar.IsFrequentNoun(strings.ToLower(core))
 }
 
 var (
-	// secondModifierPattern matches the end of "la domination économique et symbolique".
-	secondModifierPattern = regexp.MustCompile(`^ (?:et|ou) \p{Ll}+(?:$|[ ,])`)
 	// bareNamingPattern matches a sentence that ends on a name without saying what it names.
 	bareNamingPattern = regexp.MustCompile(`(?:expression|terme|mot) (?:de )?[«"] ?` + Blank)
 	// revealingBlankPattern matches a blank that its acronym follows, or that only opens a title or a citation.
 	revealingBlankPattern = regexp.MustCompile(Blank + ` \(\p{Lu}{2,6}\)|(?:« |")` + Blank + ` \pL`)
 )
 
-// newGap blanks a mention in passage, provided that the other words identify it and do not give it away.
-func newGap(passage string, blanked mention) (Fact, bool) {
+// newGap blanks a mention in the passage of current, provided that the other words identify it and do not give it away.
+func newGap(current statement, blanked mention) (Fact, bool) {
 	const minClueCount = 3
 	core := blanked.phrase.Core
+	passage, isFound := selectPassage(current, core)
 	start := strings.Index(passage, core)
-	if start < 0 || len(passage) > maxGapSentenceLength {
+	if !isFound || start < 0 {
 		return Fact{}, false
 	}
 	sentence := grammar.FormatSentence(passage[:start] + Blank + passage[start+len(core):])

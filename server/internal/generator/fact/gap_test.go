@@ -6,26 +6,19 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/fact"
 )
 
-func listGaps(text string) []fact.Fact {
-	return fact.Analyze(generator.Lesson{Subject: "Histoire", Text: text}).FilterByKind(fact.Gap)
-}
+const (
+	exodusSentence      = "L'exode rural vide les campagnes de leurs habitants, partis chercher du travail en ville."
+	otherExodusSentence = "Les villes gagnent chaque année des habitants venus des campagnes avec l'exode rural, faute de travail."
+)
 
-func TestGapAsksForANotion(t *testing.T) {
-	for name, testCase := range map[string]struct{ text, expected string }{
-		"introduced name": {"Les paysans cultivent une région appelée le Croissant fertile.", "Croissant fertile"},
-		"cited term":      {"Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural.", "exode rural"},
-		"before a gerund": {"Certains patrons pratiquent le paternalisme en offrant des logements à leurs ouvriers.", "paternalisme"},
-	} {
-		gaps := listGaps(testCase.text)
+func TestGapAsksForANameThatItsSentenceGives(t *testing.T) {
+	gaps := listFacts("Histoire", "Les paysans bretons cultivent une terre pauvre appelée la garenne.", fact.Gap)
 
-		require.Len(t, gaps, 1, name)
-		assert.Equal(t, testCase.expected, gaps[0].Answer, name)
-		assert.GreaterOrEqual(t, gaps[0].Priority, fact.LowPriority, name)
-	}
+	require.Len(t, gaps, 1)
+	assert.Equal(t, "Les paysans bretons cultivent une terre pauvre appelée la _____.", gaps[0].GapSentence)
 }
 
 func TestSentenceThatManyPhrasesCouldCompleteGivesNoGap(t *testing.T) {
@@ -38,22 +31,34 @@ func TestSentenceThatManyPhrasesCouldCompleteGivesNoGap(t *testing.T) {
 		"half a phrase":   "Les gens subissent chaque jour la domination économique et symbolique.",
 		"too few clues":   "Les députés élus siègent chaque jour dans le palais Bourbon.",
 		"list item":       "Les gens quittent en masse la Chine, l'Arabie saoudite, la Russie et l'Inde.",
+		"only cited":      "Les machines à vapeur bruyantes effraient les chevaux et accélèrent l'exode rural.",
 	} {
-		assert.Empty(t, listGaps(text), name)
+		assert.Empty(t, listFacts("Histoire", text, fact.Gap), name)
 	}
 }
 
-func TestSecondGapOnAPhraseIsInReserve(t *testing.T) {
-	gaps := listGaps("Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural. " +
-		"Les grandes villes gagnent chaque année de nouveaux habitants avec l'exode rural.")
+func TestGapOnTheSentenceThatADefinitionQuotesIsForTheQuizOnly(t *testing.T) {
+	gaps := listFacts("Histoire", exodusSentence, fact.Gap)
+
+	require.Len(t, gaps, 1)
+	assert.Equal(t, fact.QuizOnlyPriority, gaps[0].Priority)
+}
+
+func TestGapOnASecondSentenceAboutANotionIsInReserve(t *testing.T) {
+	gaps := listFacts("Histoire", exodusSentence+"\n"+otherExodusSentence, fact.Gap)
 
 	require.Len(t, gaps, 2)
 	assert.Equal(t, fact.ReservePriority, gaps[1].Priority)
 }
 
-func TestGapOnATopicIsForTheQuizOnly(t *testing.T) {
-	gaps := listGaps("L'exode rural vide les campagnes de leurs jeunes habitants.")
+func TestSentenceWithAPronounIsShownAfterItsAntecedent(t *testing.T) {
+	events := listFacts("Histoire", "Les Ottomans assiègent Constantinople avec des canons. Cette ville tombe en 1453.", fact.Event)
 
-	require.Len(t, gaps, 1)
-	assert.Equal(t, fact.QuizOnlyPriority, gaps[0].Priority)
+	assert.Equal(t, "Les Ottomans assiègent Constantinople avec des canons. Cette ville tombe en _____.", events[0].GapSentence)
+}
+
+func TestCompoundSentenceIsShownWholeRatherThanCutForAQuestion(t *testing.T) {
+	events := listFacts("Histoire", "En 1598, Henri IV signe l'édit de Nantes et met fin aux guerres de Religion.", fact.Event)
+
+	assert.Equal(t, "En _____, Henri IV signe l'édit de Nantes et met fin aux guerres de Religion.", events[0].GapSentence)
 }

@@ -46,7 +46,7 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		}) {
 		return facts
 	}
-	if reader.isUnrelatedToHeading(sentences[0]) || !reader.isQuantitative && !reader.namesNotion(term) {
+	if reader.isUnrelatedToHeading(sentences[0]) || !reader.isQuantitative && (!reader.namesNotion(term) || grammar.MayReferBack(grammar.RemoveConnectors(sentences[0]))) {
 		return facts
 	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))

@@ -26,7 +26,9 @@ func (reader *extractor) readTrailingDefinition(current statement) (Fact, bool) 
 	}
 	isIntroduced := named.isNotion() && named.phrase.Agreement.IsPlural ||
 		indefiniteArticles[named.phrase.Article] && cutAtRelativeClause(meaning) != meaning
-	return reader.newDefinition(named.name, meaning), isIntroduced && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
+	// "Ce sont des déplacés climatiques" gives a name, and no meaning.
+	attribute, _ := reader.findLeadingMention(meaning)
+	return reader.newDefinition(named.name, meaning), isIntroduced && !attribute.isNotion() && !attribute.isTechnical() && reader.describes(meaning, named) && reader.isMeaningComplete(meaning)
 }
 
 // qualificationPattern captures a clause that ends with a technical adjective, then what the adjective means.
@@ -39,7 +41,7 @@ func (*extractor) extractQualification(current statement) (Fact, bool) {
 		return Fact{}, false
 	}
 	question := "Que veut dire " + grammar.Quote(grammar.Decapitalize(match[1])) + " ?"
-	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, grammar.IsSelfContained(current.text)
+	return Fact{Kind: Relation, Term: "Que veut dire", Question: question, Answer: match[2], Priority: HighPriority}, current.isSelfContained
 }
 
 var (

@@ -48,7 +48,7 @@ func (reader *extractor) listMentions(text string) []mention {
 	tokens := grammar.Tokenize(text)
 	for _, match := range reader.glossary.FindMatches(tokens) {
 		// "Pascal" and "Newton" are people before they are units.
-		if _, isPerson := grammar.MatchLeadingPerson(tokens[match.FirstIndex].Text); !isPerson || match.LastIndex > match.FirstIndex {
+		if person, isPerson := grammar.MatchLeadingPerson(text[tokens[match.FirstIndex].Start:]); !isPerson || person.End < tokens[match.LastIndex].End-tokens[match.FirstIndex].Start {
 			add(newListedMention(text, tokens, match))
 		}
 	}
@@ -220,7 +220,7 @@ func (current mention) isNamed() bool {
 }
 
 // transparentNouns only introduce their complement: "le principe de la séparation des pouvoirs".
-var transparentNouns = grammar.NewWordSet("principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre théorie besoin critère schéma intérieur")
+var transparentNouns = grammar.NewWordSet("mot vertu système motif principe effet exemple notion idée concept phénomène processus situation forme cas nom terme fonction cadre théorie besoin critère schéma intérieur")
 
 // isNounComplement reports whether the mention completes an earlier noun of text, as in "la hausse
 // des prix". What follows it may then be about either noun.

@@ -16,8 +16,10 @@ var (
 	// secondRelativePattern matches a clause that was coordinated with the restated one, and cannot follow it.
 	secondRelativePattern = regexp.MustCompile(`(?:,? et (?:qui |que |qu'|dont |où ).*)`)
 	// laterModifierPattern matches, after a participle, words that are about the noun or the verb before it.
-	laterModifierPattern  = regexp.MustCompile(`, (?:d|(?:\S+ ){0,2}\pL*quel)`)
-	pastParticiplePattern = regexp.MustCompile(`^\pL+?(?:é|i|u|is|it|ert)(e?)(s?)$`)
+	laterModifierPattern = regexp.MustCompile(`, (?:d|(?:\S+ ){0,2}\pL*quel)`)
+	// definingRelativePattern matches a clause that can only be about a notion, and not about the noun that it completes.
+	definingRelativePattern = regexp.MustCompile(`^, qui (?:consiste|mesure|sert|repose|correspond) `)
+	pastParticiplePattern   = regexp.MustCompile(`^\pL+?(?:é|i|u|is|it|ert)(e?)(s?)$`)
 )
 
 // restateModifiers rewrites as sentences the relative clauses and the participles that follow the named mentions of text.
@@ -50,14 +52,14 @@ func restateModifier(text string, current mention) (string, bool) {
 			lead = "selon la théorie " + grammar.PrependWord("de", name)
 		}
 		clause := cutModifier(match[3])
-		return lead + ", " + clause, isClause(clause) && (current.isPerson || current.isNotion() && !current.isNounComplement(text))
+		return lead + ", " + clause, grammar.IsSentence(clause) && (current.isPerson || current.isNotion() && !current.isNounComplement(text))
 	}
 	// After the last item of a list, a plural modifier may describe the whole list.
 	if strings.HasSuffix(text[:current.start], " et ") && current.phrase.Agreement.IsPlural && !strings.HasSuffix(text[:current.start], ", et ") {
 		return "", false
 	}
 	// Without a comma, a clause restricts a common noun to some of its instances.
-	if current.isNounComplement(text) || !strings.HasPrefix(remainder, ",") && !current.phrase.IsProper || current.isPerson ||
+	if current.isNounComplement(text) && (current.term.Kind != curriculum.Idea || !definingRelativePattern.MatchString(remainder)) || !strings.HasPrefix(remainder, ",") && !current.phrase.IsProper || current.isPerson ||
 		!current.isNotion() && !current.term.IsListed() && !strings.HasPrefix(current.phrase.Article, "l") {
 		return "", false
 	}

@@ -14,10 +14,10 @@ const maxTerseMeaningLength = 40
 const (
 	namedTermExpression = `([^,:;.()]+?)(?: ?[,;:(].*)?$`
 	// namingExpression gives a name to what was just described.
-	namingExpression = `on (?:les? |la |l')(?:appelle|nomme)(?: parfois| aussi| alors)?|` +
-		`(?:ce|cet|cette|ces) \pL+ (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?)|` +
+	namingExpression = `(?:on|nous|\p{Lu}\pL+) (?:les? |la |l')(?:appell|nomm)(?:e|erons)(?: parfois| aussi| alors)?|` +
+		`(?:ce|cet|cette|ces) \pL+ (?:s'appel(?:le|lent|ait)|se nomme(?:nt)?|(?:est|sont) appelée?s?)|` +
 		`(?:c'est )?ce (?:que l'on|qu'on|que (?:les \pL+|\p{Lu}[\pL -]+)) (?:appellen?t?|nommen?t?)|` +
-		`(?:si bien que l'|et l')?on (?:parle (?:alors |ici |donc )?d[e']|dit (?:alors )?qu'il y a)|on appelle cela`
+		`(?:si bien que l'|et l')?on (?:parle (?:alors |ici |donc |dans ce cas )?d[e']|dit (?:alors )?qu'il y a)|on appelle cela`
 	presentativeExpression = `c'est|ce sont|c'était|il s'agit d[e']`
 )
 
@@ -26,8 +26,9 @@ var (
 	// explicit enough for any name, and the others need a listed one.
 	meaningFirstPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(.+?) ?[:,;] (?:` + namingExpression + `) ?` + namedTermExpression),
-		regexp.MustCompile(`^(?:.+, (?:et|mais) )?(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?|porten?t? le nom d[e']) ?` + namedTermExpression),
+		regexp.MustCompile(`^(?:.+, (?:et|mais) )?(.+?),? (?:s'appelle(?:nt)?|se nomme(?:nt)?|(?:est|sont) appelée?s?|(?:porten?t?|a reçu|prend) le nom d[e']|est ce qu(?:e l)?'on appelle) ?` + namedTermExpression),
 		regexp.MustCompile(`^(.+?)(?: :|,) (?:` + presentativeExpression + `) ?((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: ?[,(].*)?$`),
+		regexp.MustCompile(`^((?:Ce |Cet |Cette |L'ensemble |Le fait )[^,:]+ [^,:]+ [^,:]+ [^,:]+) (?:constitue|est) ((?:l[ea]s? |l'|une? )[^,:;.()]+?)(?: \(.*)?$`),
 		regexp.MustCompile(`^((?:Une?|Des|Les) (?:[^,:]+ (?:qui|où|dont)|\pL+ \pL+ée?s? (?:par|à|de)) [^,:]+) (?:formen?t?|constituen?t?|est|sont) ((?:l[ea]s? |l'|une? |des )[^,:;.()]+?)(?: \(.*)?$`),
 	}
 	// backReferencePattern captures a name given to what the previous sentence describes.
@@ -63,7 +64,8 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 		found, isFound := reader.newDescribedName(name, current.previous)
 		found.Source = grammar.FormatSentence(current.previous) + " " + current.source
 		found = withNamingSentence(found, grammar.FormatSentence(current.previous)+" "+current.text)
-		return found, isName && isFound && !grammar.Mentions(current.previous, name) && !strings.HasSuffix(current.source, ":")
+		isDescribed := reader.isQuantitative || current.antecedent == grammar.FormatSentence(current.previous) && !digitPattern.MatchString(current.previous)
+		return found, isName && isFound && isDescribed && !grammar.Mentions(current.previous, name) && !strings.HasSuffix(current.source, ":")
 	}
 	for index, pattern := range meaningFirstPatterns {
 		match := pattern.FindStringSubmatch(current.text)
@@ -78,7 +80,7 @@ func (reader *extractor) extractNamedDefinition(current statement) (Fact, bool) 
 				found = withFollowUp(found, current.next)
 			}
 			// "Ce n'est pas X : c'est Y" corrects a judgement.
-			return withAuthor(found, current), isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
+			return found, isFound && (!current.clause.IsNegative() || !current.clause.HasCopula())
 		}
 	}
 	return Fact{}, false
@@ -97,7 +99,7 @@ func (reader *extractor) readNameThenMeaning(current statement) (Fact, bool) {
 		if match := pattern.FindStringSubmatch(current.text); match != nil && isTerm(match[1]) &&
 			(!strings.Contains(current.text, "l y a ") || !grammar.GetFirstToken(match[1]).IsDeterminer() && grammar.CountWords(match[1]) <= maxBareNameWordCount) {
 			found, isFound := reader.newDescribedName(match[1], purposeReplacer.Replace(match[2]))
-			return withAuthor(found, current), isFound
+			return found, isFound
 		}
 	}
 	match := attributedNamePattern.FindStringSubmatch(current.text)
@@ -107,7 +109,7 @@ func (reader *extractor) readNameThenMeaning(current statement) (Fact, bool) {
 	// Only a notion tells naming from appointing: "le roi nomme intendant un fidèle".
 	term, _ := reader.glossary.FindTerm(strings.Trim(match[1], `«»" `))
 	found, isFound := reader.newDescribedName(match[1], cutModifier(match[2]))
-	return withAuthor(found, current), isFound && term.Kind == curriculum.Idea && !grammar.GetFirstToken(match[1]).IsDeterminer()
+	return found, isFound && term.Kind == curriculum.Idea && !grammar.GetFirstToken(match[1]).IsDeterminer()
 }
 
 var (
@@ -160,6 +162,7 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 	if rest := occurrencePattern.FindStringSubmatch(description); rest != nil {
 		description = grammar.PrependWord("le fait que", rest[1])
 	}
+	isDemonstrative := grammar.GetFirstToken(description).IsDemonstrative()
 	clause, isParsed := grammar.ParseClause(description)
 	isSentence := isParsed || grammar.HasMainVerb(description) || grammar.IsSentence(description)
 	if isParsed && strings.HasPrefix(clause.Subject, "ces ") && len(grammar.ListStems(clause.Subject)) > 1 {
@@ -168,6 +171,8 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 		description = replaceDemonstrative(description)
 	}
 	found := reader.newDefinition(name, grammar.Decapitalize(description))
+	// "Ce vaste transfert de plantes" leaves the rest of its meaning to the sentence before.
+	found.isPartial = isDemonstrative && found.ListedTerm.IsKey()
 	article, core := grammar.SplitArticle(found.Term)
 	switch {
 	case found.Kind != Definition:
@@ -179,10 +184,11 @@ func (reader *extractor) newDescribedName(name, description string) (Fact, bool)
 		found.Question = "Qu'appelle-t-on " + grammar.Quote(found.Term) + " ?"
 	}
 	// A dated or personal sentence is one instance of the name, which a gap asks for better.
-	isInstance := !reader.isQuantitative && (len(grammar.FindDates(description)) > 0 || len(grammar.FindPeople(description)) > 0)
+	isInstance := !reader.isQuantitative && (len(grammar.FindDates(description)) > 0 || namesSomething(grammar.Decapitalize(description)))
 	if isSentence {
 		const minStemCount = 3
-		return found, !isInstance && reader.isSelfContained(description) && (reader.isQuantitative || len(grammar.ListStems(description)) >= minStemCount)
+		isAlone := reader.isSelfContained(description) && (reader.isQuantitative || reader.prepareStatement(description, statement{}).isSelfContained)
+		return found, !isInstance && isAlone && (reader.isQuantitative || len(grammar.ListStems(description)) >= minStemCount)
 	}
 	return found, reader.isMeaningComplete(description) && !grammar.GetFirstToken(description).IsPreposition()
 }
@@ -191,3 +197,17 @@ var (
 	occurrencePattern       = regexp.MustCompile(`^Il arrive (?:même |aussi )?(?:que |qu')(.+)$`)
 	conditionOpeningPattern = regexp.MustCompile(`^(?:lorsqu|quand |si |s'il|chaque fois qu|dès qu)`)
 )
+
+var namingVerbPattern = regexp.MustCompile(`^ (?:appelle|nomme|a appelé|a nommé|définit|désigne) `)
+
+// withAuthor credits a definition to the author who gives the name, or to the philosopher whose view its sentence reports.
+func withAuthor(found Fact, current statement) Fact {
+	for _, person := range current.people {
+		if person.IsAuthor() && found.Kind == Definition && !schoolOfThoughtPattern.MatchString(found.ListedTerm.Core) && (namingVerbPattern.MatchString(current.text[person.End:]) || person.Field == grammar.PhilosopherField && isCredited(current, person)) {
+			found.Context = formatAuthorContext(person.Name)
+		}
+	}
+	return found
+}
+
+func formatAuthorContext(author string) string { return "Chez " + author + "," }

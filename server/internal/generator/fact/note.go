@@ -13,12 +13,16 @@ const minNoteWordCount = 4
 func (reader *extractor) readNote(label, content string) (Fact, bool) {
 	found := Fact{Kind: Note, Term: label, Answer: content, Question: reader.askForNote(label), Priority: MediumPriority}
 	found.ListedTerm, _ = reader.glossary.FindTerm(label)
+	// "La loi de l'offre : dit que…" is one sentence.
+	if _, isClause := grammar.ParseClause(label + " " + content); isClause && startsWithArticle(label) && grammar.IsVerbForm(grammar.GetFirstToken(content)) && !grammar.IsNoun(grammar.GetHeadNoun(content)) {
+		found.Answer = label + " " + lowerFirstWord(content)
+	}
 	if person, isPerson := matchSubjectPerson(label); isPerson {
 		found.Question, found.Priority = "Que faut-il retenir sur "+label+" ?", HighPriority
 		if _, isClause := grammar.ParseClause(content); isClause && person.Field == grammar.PhilosopherField &&
 			grammar.IsSelfContained(content) {
 			found.Kind, found.Person = Thesis, person
-			found.Question, found.Context = "Quelle est la thèse "+grammar.PrependWord("de", label)+" ?", reader.titleTopic
+			found.Question = "Quelle est la thèse " + grammar.PrependWord("de", label) + " ?"
 		}
 		return found, found.Kind == Thesis || grammar.CountWords(content) >= minNoteWordCount || grammar.PersonNouns[grammar.GetHeadNoun(content)]
 	}
@@ -114,22 +118,4 @@ func (reader *extractor) formatTopic(label string) string {
 		return grammar.PrependWord(definite, core)
 	}
 	return topic
-}
-
-// recordPattern matches a phrase that has a single referent.
-var recordPattern = regexp.MustCompile(`^(?:\S+ )?l(?:e|a|es) (?:premi|deuxi|(?:\S+ l(?:e|a|es) )?plus )`)
-
-// extractIdentity reads a sentence that says what a name is: "Airbus est un constructeur européen".
-func (*extractor) extractIdentity(current statement) (Fact, bool) {
-	const minAttributeStemCount = 3
-	clause := current.clause
-	attribute := cutAtClause(cutSecondClause(clause))
-	isIdentifying := recordPattern.MatchString(attribute) || indefiniteOpeningPattern.MatchString(attribute) &&
-		!superlativePattern.MatchString(attribute) && !grammar.EvaluationNouns.HasNoun(grammar.GetHeadNoun(attribute))
-	found := Fact{
-		Kind: Note, Term: clause.Subject, Question: "Que faut-il retenir sur " + clause.Subject + " ?", Priority: MediumPriority,
-		Answer: clause.Subject + " " + clause.Verb + " " + attribute,
-	}
-	return found, current.hasClause && current.isSelfContained && clause.HasCopula() && clause.Clitics == "" && clause.Lead == "" &&
-		grammar.GetFirstToken(clause.Subject).IsCapitalized() && isIdentifying && len(grammar.ListStems(attribute)) >= minAttributeStemCount
 }

@@ -7,57 +7,52 @@ import (
 	"buvard/server/internal/generator/grammar"
 )
 
+// maxPassageLength, in bytes, leaves room on a card for the title, the instruction and the answer.
+const maxPassageLength = 310
+
 var examplesPattern = regexp.MustCompile(` \((?:ex|par exemple)[^()]*\)`)
 
-// selectPassage returns words of the lesson that hold anchor and stand alone, in at most maxLength bytes:
-// the sentence, else one of its parts, else the sentence after the one that it refers to.
-func (reader *extractor) selectPassage(current statement, parts []statement, anchor string, maxLength int) (string, bool) {
+// selectPassage returns words of the lesson that hold target and stand alone: the sentence, else one
+// of its parts, else the sentence after its antecedent.
+func selectPassage(current statement, target string) (string, bool) {
 	const minPartStemCount = 4
 	var candidates []string
 	if current.isSelfContained && current.isSentence() {
 		candidates = append(candidates, examplesPattern.ReplaceAllString(current.text, ""), grammar.RemoveAsides(current.text))
 	}
-	for _, part := range parts {
+	for _, part := range current.parts {
 		if part.isSelfContained && part.isSentence() && len(grammar.ListStems(part.text)) >= minPartStemCount {
 			candidates = append(candidates, part.text)
 		}
 	}
-	if current.antecedent != "" && !current.isSelfContained && current.isSentence() && !grammar.PointsOutsideLesson(current.text) {
-		candidates = append(candidates, current.antecedent+" "+grammar.TrimPunctuation(removeReferences(current.source)))
+	if current.antecedent != "" && !current.isSelfContained {
+		candidates = append(candidates, current.antecedent+" "+removeReferences(current.source))
 	}
 	for _, candidate := range candidates {
-		if len(candidate) <= maxLength && strings.Contains(strings.ToLower(candidate), strings.ToLower(anchor)) {
-			return candidate, true
+		if len(candidate) <= maxPassageLength && strings.Contains(strings.ToLower(candidate), strings.ToLower(target)) {
+			return grammar.TrimPunctuation(candidate), !strings.HasSuffix(current.source, ":")
 		}
 	}
 	return "", false
 }
 
-// selectGapSentence returns the statement, or its first clause, when it can be shown with a blank.
-func (reader *extractor) selectGapSentence(current statement) (string, bool) {
-	const minWordCount = 5
-	text := examplesPattern.ReplaceAllString(current.text, "")
-	if len(text) > maxGapSentenceLength {
-		text = grammar.RemoveAsides(text)
-	}
-	if len(text) > maxGapSentenceLength || !current.isSelfContained {
-		text = cutAtClause(text)
-	}
-	if current.hasClause && (len(text) > maxGapSentenceLength || !reader.isSelfContainedPart(current, text)) {
-		text = formatMainClause(current.clause)
-	}
-	return text, current.isSentence() && grammar.IsSentence(text) && len(text) <= maxGapSentenceLength && grammar.CountWords(text) >= minWordCount &&
-		reader.isSelfContainedPart(current, text) && !strings.HasSuffix(current.source, ":")
-}
+// speakerPronounPattern matches a pronoun that can only stand for an author.
+var speakerPronounPattern = regexp.MustCompile(`(?i)\b(?:il|elle) (?:\pL+ )?(?:appelle|nomme|écrit|dit|montre|affirme|définit|soutient|distingue|propose|publie|pense|juge|estime)\b|-(?:il|elle)\b|(?:selon|pour) lui`)
 
-// formatMainClause returns the clause without its trailing comments, unless that leaves it unfinished.
-func formatMainClause(clause grammar.Clause) string {
-	mainClause := clause
-	mainClause.Complement = clause.CutComplement()
-	if !isCompleteClause(mainClause) {
-		return formatSentenceText(clause)
+// referringOpeningPattern matches a sentence whose subject plainly points at the one before.
+var referringOpeningPattern = regexp.MustCompile(`^(?:[^,]{1,30}, )?(?i:ce|cet|cette|ces|ils?|elles?|son|sa|ses|leurs?|c'est|on (?:parle|l)) ?`)
+
+// findAntecedent returns previous as a sentence when it stands alone and explains all that current refers to, or "".
+// Without an anchor, it would too often go on with an earlier story.
+func (reader *extractor) findAntecedent(current, previous statement) string {
+	isNaming := backReferencePattern.MatchString(current.text)
+	isStart := previous.isSelfContained && previous.isSentence() && (previous.hasAnchor() || isNaming)
+	isSpeakerMissing := speakerPronounPattern.MatchString(current.text) && len(previous.people) == 0
+	if !isStart || isSpeakerMissing || !current.isSentence() || current.isDigression || !referringOpeningPattern.MatchString(current.text) ||
+		grammar.PointsOutsideLesson(current.text) || !isNaming && grammar.MayReferBack(current.text) || reader.hasUnexplainedNoun(current, previous.text) {
+		return ""
 	}
-	return formatSentenceText(mainClause)
+	return grammar.FormatSentence(previous.text)
 }
 
 // formatSentenceText writes clause with its opening phrase and its apposition.
@@ -68,22 +63,11 @@ func formatSentenceText(clause grammar.Clause) string {
 	return grammar.Capitalize(strings.TrimPrefix(clause.Lead+", "+clause.FormatStatement(), ", "))
 }
 
-// firstPersonReplacer makes impersonal the "je" of philosophy, which stands for anyone.
-var firstPersonReplacer = strings.NewReplacer(" je ", " on ", "Je ", "On ", " j'", " on ", " mon ", " le ", " ma ", " la ", " mes ", " les ")
-
-func (reader *extractor) isSelfContained(text string) bool {
-	if reader.isPhilosophy {
-		text = firstPersonReplacer.Replace(text)
-	}
-	return grammar.IsSelfContained(text) && !reader.hasAnaphoricNoun(text)
-}
-
-// isSelfContainedPart reports whether the opening part of a statement stands alone.
-func (reader *extractor) isSelfContainedPart(current statement, part string) bool {
-	opening := current
-	opening.text = part
-	return current.isSelfContained || reader.isSelfContained(part) && grammar.IsBalanced(part) &&
-		current.hasClause && reader.hasPreciseArguments(current.clause) && (!current.isDoubtful || !mayReferBack(opening))
+// isSimple reports a statement that stands alone and has one clause, so that a question made of it loses nothing.
+func (current statement) isSimple() bool {
+	clause := current.clause
+	return current.hasClause && current.isSelfContained && !clause.HasPronounSubject() && !strings.HasSuffix(current.source, ":") &&
+		clause.CutComplement() == strings.TrimSpace(grammar.RemoveAsides(" "+clause.Complement)) && isCompleteClause(clause)
 }
 
 // withSentence shows the whole sentence under the answer when the card leaves part of it out.

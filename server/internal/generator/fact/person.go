@@ -31,45 +31,36 @@ func isDebateMove(clause grammar.Clause) bool {
 // unfinishedRestPattern matches the rest of a sentence that its main verb still governs.
 var unfinishedRestPattern = regexp.MustCompile(`^, (?:et ce |que |qu'|comment |pourquoi |combien |[^,:;]+, (?:et )?(?:l[ea]s? |l'|une? |des )[^:;]*$)`)
 
-// extractActor asks who does what a sentence says of a person.
+// extractActor asks who does what a simple sentence says of a person.
 func (reader *extractor) extractActor(current statement) (Fact, bool) {
 	const minPredicateStemCount = 3
 	clause := current.clause
 	person, isPerson := matchSubjectPerson(clause.Subject)
-	if !current.hasClause || !isPerson || !reader.isDeed(clause, person) || strings.HasSuffix(current.source, ":") {
-		return Fact{}, false
-	}
-	clause.Complement = clause.CutComplement()
 	predicate := clause.GetPredicate()
-	if clause.Lead != "" {
-		predicate = ", " + grammar.Decapitalize(grammar.RemoveAsides(clause.Lead)) + ", " + predicate
-	}
-	question := strings.Replace("Qui "+predicate+" ?", " ,", ",", 1)
-	isCutShort := !isCompleteClause(clause) || unfinishedPredicatePattern.MatchString(predicate) || !reader.isIdentifying(predicate) ||
-		unfinishedRestPattern.MatchString(strings.TrimPrefix(current.clause.Complement, clause.Complement))
-	refersBack := !reader.isSelfContainedPart(current, formatSentenceText(clause)) || reader.hasAnaphoricNoun(question) || current.label != "" && strings.Contains(predicate, " même")
-	if len(grammar.ListStems(predicate)) < minPredicateStemCount || isCutShort || refersBack || grammar.Mentions(question, person.Surname) {
+	if !current.isSimple() || !isPerson || clause.Subject != person.Name || clause.Lead != "" || strings.Contains(predicate, ",") || !reader.isDeed(clause, person) {
 		return Fact{}, false
 	}
+	question := "Qui " + predicate + " ?"
 	found := Fact{Kind: Actor, Person: person, Question: question, Answer: person.Name, Priority: HighPriority}
 	found.IndirectQuestion = formatIndirectQuestion(question)
 	if person.Gender == grammar.Feminine && clause.HasCopula() {
 		found.Question = "Quelle femme" + strings.TrimPrefix(question, "Qui")
 	}
-	return found, true
+	return found, len(grammar.ListStems(predicate)) >= minPredicateStemCount && reader.isIdentifying(predicate) && !grammar.Mentions(question, person.Surname)
 }
-
-// unfinishedPredicatePattern matches a predicate cut inside "c'est … que", that only gives an example, or that holds a heading.
-var unfinishedPredicatePattern = regexp.MustCompile(`c'est|par exemple| - `)
 
 // assertionPattern matches a verb with which an author states an idea.
 var assertionPattern = regexp.MustCompile(`(?:^|, )(?:a |avait )?(?:défini|distingu|appel|nomm|compar|montr|affirm|sout[ie]|voit |voyait |dénon[cç]|critiqu|imagin|décri|` +
-	`expliqu|fond|écri|publi|invent|défend|consid|forg|analys|di[st]|fait d|théoris|observ|identifi|(?:\S+ ){1,4}qu[e'])`)
+	`expliqu|fond|écri|publi|invent|défend|consid|forg|analys|di[st]|fait d|théoris|observ|identifi)`)
+
+// lifePattern matches a predicate that is true of many contemporaries.
+var lifePattern = regexp.MustCompile(`^(?:a vécu|vit|vivait|vécut|est née?|naît|naquit|meurt|est morte?|mourut) `)
 
 // isIdentifying reports whether predicate fits one person only. Outside history, it must state an idea or name something.
 func (reader *extractor) isIdentifying(predicate string) bool {
 	named := statement{text: predicate, mentions: reader.listMentions(predicate)}
-	return reader.isHistory || !reader.isArgued || assertionPattern.MatchString(predicate) || named.hasAnchor() || strings.Contains(predicate, "«")
+	return !lifePattern.MatchString(predicate) &&
+		(reader.isHistory || !reader.isArgued || assertionPattern.MatchString(predicate) || named.hasAnchor() || strings.Contains(predicate, "«"))
 }
 
 // isDeed reports whether clause says what person, and nobody else, does.
@@ -104,9 +95,6 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 		author, claim = match[1], match[2]
 	} else if match := reportingPattern.FindStringSubmatch(current.clause.GetPredicate()); match != nil && current.hasClause {
 		claim = match[1]
-	} else if _, explanation, hasColon := grammar.CutAtColon(current.text); hasColon && isDebateMove(current.clause) &&
-		grammar.HasFiniteVerb(explanation) {
-		claim = explanation
 	}
 	claim = grammar.SplitOutsideNesting(claim, semicolon)[0]
 	if title, rest, hasComma := strings.Cut(claim, ", "); hasComma && grammar.PersonNouns[grammar.GetHeadNoun(title)] &&
@@ -127,12 +115,16 @@ func (reader *extractor) extractThesis(current statement) (Fact, bool) {
 	const minClaimStemCount = 3
 	// What happens "chez" a writer is a detail of a work, and not an idea.
 	isDetail := person.Field == grammar.WriterField && strings.HasPrefix(current.text, "Chez ")
-	if !isPerson || isDetail || comparesWithEarlierText(claim) || strings.Contains(claim, ", qu'il ") || len(grammar.ListStems(claim)) < minClaimStemCount || !reader.isSelfContained(claim) {
+	if !isPerson || isDetail || strings.Contains(claim, ", qu'il ") || len(grammar.ListStems(claim)) < minClaimStemCount {
+		return Fact{}, false
+	}
+	stated := reader.prepareStatement(claim, statement{})
+	if !stated.isSelfContained || current.isRestated {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Thesis, Person: person, Answer: claim, Priority: TopPriority}
-	clause, isClause := grammar.ParseClause(claim)
-	if isClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) &&
+	clause := stated.clause
+	if stated.hasClause && !clause.HasPronounSubject() && clause.Lead == "" && isTerm(clause.Subject) && !grammar.IsPluralVerb(clause.Verb) &&
 		strings.HasPrefix(clause.Subject, "l") && !isVagueSubject(clause.Subject) && !grammar.Mentions(clause.Subject, person.Surname) {
 		found.Term = clause.Subject
 		found.Question = "Que dit " + person.Name + " à propos " + grammar.PrependWord("de", clause.Subject) + " ?"
@@ -216,8 +208,8 @@ func isCredited(current statement, person grammar.Person) bool {
 // agentOpeningPattern matches the words before the name of someone who acts without being the subject.
 var agentOpeningPattern = regexp.MustCompile(`\pL(?:ée?|ie?|ue?|ite?)s? par (?:l[ea'] ?\pL+ (?:\p{Ll}+ )?)?$`)
 
-// initialPattern matches the initial of a first name before a blank.
-var initialPattern = regexp.MustCompile(` \p{Lu}\. ` + Blank)
+// initialPattern matches the initial of a first name, or "saint", before a blank.
+var initialPattern = regexp.MustCompile(` (?:\p{Lu}\.|sainte?) ` + Blank)
 
 // extractNameGap leaves out of a sentence the one person whose view, work or deed it reports.
 func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
@@ -235,7 +227,7 @@ func (reader *extractor) extractNameGap(current statement) (Fact, bool) {
 	if !strings.Contains(current.source, person.Name) {
 		current.antecedent = ""
 	}
-	text, isFound := reader.selectPassage(current, nil, person.Name, maxGapSentenceLength)
+	text, isFound := selectPassage(current, person.Name)
 	sentence := grammar.FormatSentence(strings.Replace(text, person.Name, Blank, 1))
 	found := Fact{
 		Kind: Actor, Person: person, Answer: person.Name, GapSentence: sentence, Priority: MediumPriority,

@@ -15,6 +15,7 @@ var (
 	correlationPattern = regexp.MustCompile(`^((?:Plus|Moins) [^,]+, )((?:plus|moins) .+)$`)
 	conditionPattern   = regexp.MustCompile(`,? ((?:si et seulement si |si |s'ils? |lorsque |lorsqu'|quand |à condition ).+)$`)
 	methodPattern      = regexp.MustCompile(`^Pour ([^,]+), ((?:on |il faut |il suffit ).+)$`)
+	calculationPattern = regexp.MustCompile(`^on (?:divise|multiplie|additionne|soustrait|calcule|rapporte|compte) `)
 	recognitionPattern = regexp.MustCompile(`^On reconnaît (.+?) ((?:à|au|aux) .+)$`)
 	instrumentPattern  = regexp.MustCompile(`^On utilise (.+?) (pour .+)$`)
 	digitPattern       = regexp.MustCompile(`[1-9₁-₉]`)
@@ -38,7 +39,7 @@ func (reader *extractor) extractProperty(current statement) (Fact, bool) {
 	}
 	if match := methodPattern.FindStringSubmatch(text); match != nil && startsWithInfinitive("pour "+match[1]) {
 		found.Question, found.Answer = "Comment "+match[1]+" ?", match[2]
-		return found, reader.isQuantitative || current.hasAnchor()
+		return found, reader.isQuantitative || calculationPattern.MatchString(match[2]) && current.hasAnchor()
 	}
 	if match := recognitionPattern.FindStringSubmatch(text); match != nil && isTerm(match[1]) {
 		found.Question, found.Answer = "À quoi reconnaît-on "+match[1]+" ?", match[2]

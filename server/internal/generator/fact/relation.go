@@ -4,7 +4,6 @@ import (
 	"regexp"
 	"strings"
 
-	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/grammar"
 )
 
@@ -52,7 +51,7 @@ var indefiniteSubjectPattern = regexp.MustCompile(`^(?:certain|divers|plusieurs|
 var focusAdverbPattern = regexp.MustCompile(`^(?:essentiellement|principalement|surtout|notamment|avant tout|d'abord|généralement|seulement) `)
 
 // elidedVerbPattern matches a second subject that shares the verb: "X consiste à vouloir le bien, Y à choisir".
-var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) |, l(?:[ea]s? |')\pL+ l(?:[ea]s? |')`)
+var elidedVerbPattern = regexp.MustCompile(`^(?:à|en) .*, (?:et )?l(?:[ea]s? |')(?:\S+ ){1,2}(?:à|en) |, (?:et )?l(?:[ea]s? |')\pL+ l(?:[ea]s? |')`)
 
 var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fonction|mission|conséquence|effet|capitale|devise) (?:de |d')?(.+)$`)
 
@@ -60,15 +59,10 @@ var purposePattern = regexp.MustCompile(`^(?:a|ont) pour (but|objectif|rôle|fon
 func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	const minComplementStemCount, maxSubjectWordCount = 2, 8
 	clause := current.clause
-	if !current.hasClause || !current.isSelfContained || clause.HasPronounSubject() ||
-		grammar.CountWords(clause.Subject) > maxSubjectWordCount ||
-		strings.HasSuffix(current.source, ":") || reader.isWorkedExample(current.text) {
+	if !current.isSimple() || grammar.CountWords(clause.Subject) > maxSubjectWordCount || reader.isWorkedExample(current.text) {
 		return Fact{}, false
 	}
 	found := Fact{Kind: Relation, Priority: MediumPriority}
-	if _, list, hasColon := grammar.CutAtColon(clause.Complement); !hasColon || grammar.IsSentence(list) {
-		clause.Complement = clause.CutComplement()
-	}
 	clause.Complement = strings.TrimPrefix(clause.Complement, focusAdverbPattern.FindString(clause.Complement))
 	if !isCompleteClause(clause) || strings.Contains(clause.Complement, "%") || elidedVerbPattern.MatchString(clause.Complement) {
 		return Fact{}, false
@@ -90,8 +84,8 @@ func (reader *extractor) extractRelation(current statement) (Fact, bool) {
 	}
 	found.Question = prependLead(clause.Lead, found.Question)
 	isIndefinite := indefiniteSubjectPattern.MatchString(clause.Subject) || grammar.IsInfinitive(grammar.GetFirstToken(clause.Subject)) ||
-		!reader.isQuantitative && (reader.isExampleSubject(current) || sequelPattern.MatchString(cutAtClause(current.source)))
-	isPrecise := reader.isQuantitative || strings.HasPrefix(clause.Verb, "consiste") && reader.isListedSubject(clause) || reader.isPreciseSubject(current)
+		!reader.isQuantitative && sequelPattern.MatchString(cutAtClause(current.source))
+	isPrecise := reader.isQuantitative || strings.HasPrefix(clause.Verb, "consiste") && reader.isListedSubject(clause) || reader.isAboutNotion(current) && (found.Term != "Que" || !grammar.IsPluralVerb(clause.Verb) || namesSomething(clause.Subject))
 	return found, len(grammar.ListStems(found.Answer)) >= minComplementStemCount && isPrecise && !isIndefinite && !vagueComplementPattern.MatchString(found.Answer) &&
 		!grammar.HasFiniteVerb(clause.Lead)
 }
@@ -102,31 +96,6 @@ var sequelPattern = regexp.MustCompile(`\pL (?:ensuite|aussi|également|encore|e
 func (reader *extractor) isListedSubject(clause grammar.Clause) bool {
 	_, isListed := reader.glossary.FindTerm(clause.Subject)
 	return isListed
-}
-
-// isExampleSubject reports an indefinite subject that is no term: "un BTS".
-func (reader *extractor) isExampleSubject(current statement) bool {
-	subject, _ := reader.findLeadingMention(current.clause.Subject)
-	return indefiniteArticles[subject.phrase.Article] && !subject.isNamed() && !subject.isTechnical() && len(grammar.ListStems(current.clause.Subject)) == 1
-}
-
-// isPreciseSubject tells a subject that has one referent throughout its lesson from "le compromis" or "l'effet net".
-func (reader *extractor) isPreciseSubject(current statement) bool {
-	const minDescribedStemCount = 3
-	subject := current.clause.Subject
-	named, _ := reader.findLeadingMention(subject)
-	stemCount := len(grammar.ListStems(subject))
-	// A country does many things, and only a date tells which one is asked for.
-	_, core := grammar.SplitArticle(subject)
-	if _, isPlace := grammar.FindPlaceAgreement(core); isPlace && len(grammar.FindDates(current.clause.Lead)) == 0 && !strings.HasPrefix(current.clause.Clitics, "s") {
-		return false
-	}
-	isEvent := strings.HasPrefix(subject, "un") && reader.isHistory && !named.isNotion()
-	isNamed := named.isNotion() || named.phrase.IsProper || grammar.GetFirstToken(subject).IsCapitalized() ||
-		!reader.isHistory && (named.term.IsListed() && named.term.Kind != curriculum.People || current.isRestated) ||
-		named.isTechnical() && (current.isRestated || current.hasAnchor() || strings.Contains(subject, " d") && !reader.isHistory)
-	return isNamed && !isEvent || stemCount >= minDescribedStemCount || stemCount > 1 && current.hasAnchor() && !isVagueSubject(subject) &&
-		!grammar.VagueNouns.HasNoun(grammar.GetHeadNoun(subject)) && !isEvent
 }
 
 // formatIndirectQuestion rewords a question whose subject follows its verb, or is "qui".

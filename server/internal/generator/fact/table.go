@@ -88,7 +88,7 @@ func (reader *extractor) readRow(header, row []string) (Fact, bool) {
 				return Fact{}, false // The cells of a table of two criteria have no label of their own.
 			}
 		}
-		return found, isTerm(term) && !digitPattern.MatchString(term) && !isNestedLabel(term) && !judgementPattern.MatchString(term) &&
+		return found, isTerm(term) && !strings.HasPrefix(term, "Exemple") && !digitPattern.MatchString(term) && !isNestedLabel(term) && !judgementPattern.MatchString(term) &&
 			!strings.Contains(found.Answer, " ?") && !slices.Contains(row, "-") && !shareCellPattern.MatchString(row[1])
 	}
 	found, isFound := reader.readEntry(row[0], row[1], isHeaderIn(definitionHeaders, header[1]))

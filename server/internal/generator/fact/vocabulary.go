@@ -168,3 +168,8 @@ func lowerFirstWord(text string) string {
 	word, _, _ := strings.Cut(grammar.GetFirstToken(text).Text, "-")
 	return strings.Replace(text, word, strings.ToLower(word), 1)
 }
+
+// namesAnyOf reports whether the lesson has one of the proper nouns of names.
+func (index *vocabulary) namesAnyOf(names string) bool {
+	return slices.ContainsFunc(grammar.Tokenize(names), func(token grammar.Token) bool { return index.surnames[token.Text] || index.properNouns[token.Text] })
+}

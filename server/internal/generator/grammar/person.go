@@ -148,7 +148,7 @@ func matchPerson(text string, tokens []Token) (person Person, tokenCount int) {
 	case isListedPair && (first.IsCapitalized() || first.Lower == "de"):
 		tokenCount = 2
 	case first.IsCapitalized() && (hasFirstName || isListed ||
-		first.IsContentWord() && !eponymOpeners[first.Lower] && isSecondListed && second.IsCapitalized()):
+		first.IsContentWord() && !eponymOpeners[first.Lower] && !IsVerbForm(first) && isSecondListed && second.IsCapitalized()):
 		tokenCount = countNameTokens(tokens, hasFirstName)
 	}
 	if tokenCount == 0 || tokenCount == 1 && !isListed {

@@ -11,7 +11,7 @@ var (
 	demonstrativePronouns = NewWordSet("cela celà ceci ça celui-ci celle-ci ceux-ci celles-ci celui-là là")
 	// deicticWords point to the page or to the classroom.
 	deicticWords = NewWordSet(`ici ci-dessus ci-dessous ci-contre précédent précédente précédents précédemment
-		suivant suivante suivants suivantes doc je j' tu vous votre vos mon ma mes ton ta tes`)
+		suivant suivante suivants suivantes doc je j' tu vous votre vos mon ma mes ton ta tes te t' tien tienne vôtre`)
 	// anaphoricWords need a noun earlier in the sentence.
 	anaphoricWords = NewWordSet(`il elle ils elles lui eux son sa ses leur leurs y c' ce celui celle ceux celles
 		autre autres tel telle tels telles chacun chacune sien sienne siens siennes`)
@@ -71,8 +71,7 @@ func IsSelfContained(text string) bool {
 			isRepeated := slices.ContainsFunc(referents, func(seen referent) bool { return seen.noun == next.Lower })
 			// An apposition says what it points at.
 			isApposition := GetToken(tokens, index-1).Text == "," && hasSeenVerb && !startsClause(tokens, index)
-			isAnnouncement := hasSeenVerb && GetToken(tokens, index+2).Text == ":" && GetToken(tokens, index-1).Lower != "de"
-			if !isRepeated && !isApposition && !isAnnouncement {
+			if !isRepeated && !isApposition {
 				return false
 			}
 		case deicticWords[token.Lower], demonstrativePronouns[token.Lower], isNounOmitted(tokens, index):

@@ -68,8 +68,8 @@ var (
 	asidePattern = regexp.MustCompile(` \([^()]*\pL{2}[^()]*\)| \([\pL\d ,.°-]{4,}\)`)
 	vowelPattern = regexp.MustCompile(`^[aeiouh]`)
 	// spokenConsonantPattern matches a numeral or an acronym that is spelt with a vowel but said without one: "IVe", "HCR".
-	spokenConsonantPattern = regexp.MustCompile(`^(?:I[IVX]*(?:e|er|re|ème)?|H\p{Lu}+|onz\pL+)(?: |$)`)
-	aspirateHPattern       = regexp.MustCompile(`^(?:hard|high|haus|haut|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|hark|hasard|harc|hall|hameau|handi|heros$|hierar|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
+	spokenConsonantPattern = regexp.MustCompile(`^(?:I[IVX]*(?:e|er|re|ème)?|H\p{Lu}+|onz\pL+|U-Boot|e muet)(?: |$)|^une$`)
+	aspirateHPattern       = regexp.MustCompile(`^(?:hard|high|hauss[^m]|haut|herse|harem|hach|hama[ds]|hezb|hoov|haga|haub|heau|hiera|hiero|hiat|huis|holi|hara|hertz|hain|halo|harp|hanse|haik|hadi|hajj|hammam|hack|hub$|huer|hugue|huk|hark|hasard|harc|hall(?:e|$)|hameau|handi|heros$|holl|hong|hont|hors|hou|hugo|hume$|hobbes|hegel|huit)`)
 )
 
 // RemoveAsides removes parenthesised words and dates, and keeps the parentheses of a formula.

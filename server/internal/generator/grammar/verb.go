@@ -135,7 +135,7 @@ var verbComplementOpeners = NewWordSet("que qu' partie face appel référence al
 
 func isHomographUsedAsVerb(token, next Token) bool {
 	isObjectNext := next.IsDeterminer() && (!next.IsPreposition() || token.Text == "fait")
-	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "fait" && (IsInfinitive(next) || next.IsNumber() || next.Lower == "environ" || next.Lower == "à" || next.Lower == "plus") ||
+	return isObjectNext || verbComplementOpeners[next.Lower] || token.Text == "produit" && (next.Lower == "environ" || next.Lower == "près" || next.IsNumber()) || token.Text == "fait" && (IsInfinitive(next) || next.IsNumber() || next.Lower == "environ" || next.Lower == "à" || next.Lower == "plus") ||
 		token.Text == "interdit" && (next.Lower == "de" || next.Lower == "d'") ||
 		(token.Text == "part" || token.Text == "sort") && (next.Lower == "en" || next.Lower == "pour" || next.Lower == "vers") ||
 		token.Text == "conduit" && next.IsPreposition() && next.Lower != "par"

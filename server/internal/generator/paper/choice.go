@@ -14,6 +14,8 @@ func (source *itemSource) writeFactChoice(current fact.Fact) (item, bool) {
 		return item{}, false
 	}
 	question := questions[0]
+	// The paper's heading already names the chapter.
+	question.Prompt = question.Prompt[strings.LastIndex(question.Prompt, "\n")+1:]
 	question.Prompt = strings.Replace(question.Prompt, fact.CompletionVerb, source.conjugate("compléter"), 1)
 	return source.formatChoice(question, formatCitation(current)), true
 }

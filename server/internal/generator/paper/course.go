@@ -24,7 +24,7 @@ func (source *itemSource) writeCourseQuestion(verb string) (item, bool) {
 		func(current fact.Fact) bool { return slices.Contains(factKindsByVerb[verb], current.Kind) },
 		func(current fact.Fact) bool {
 			// A cause is kept for the explanations, when the teacher asks for some.
-			return current.Kind != fact.Note && current.Kind != fact.Topic && (current.Kind != fact.Cause || source.format.KindCounts[examformat.Explanation] == 0)
+			return current.Kind != fact.Note && (current.Kind != fact.Cause || source.format.KindCounts[examformat.Explanation] == 0)
 		},
 		func(fact.Fact) bool { return true },
 	} {

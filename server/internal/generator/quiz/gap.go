@@ -21,6 +21,11 @@ var (
 // draftGapQuestion offers terms that fit the grammar of the blank. The article moves into the
 // options, so that it does not point at the right one.
 func (writer *Writer) draftGapQuestion(current fact.Fact) draft {
+	// Another term may well be true of a sentence that only cites this one, unless a date sets it apart.
+	isDated := current.ListedTerm.IsProperName() && len(grammar.FindDates(current.GapSentence)) > 0
+	if !current.IsExplained && !isDated && !writer.analysis.IsQuantitative {
+		return draft{}
+	}
 	sentence, determine := current.GapSentence, func(core string, _ grammar.Agreement) string { return core }
 	isArticleMoved := false
 	if match := blankDeterminerPattern.FindStringSubmatch(sentence); match != nil && match[1] != fact.Blank {

@@ -18,10 +18,12 @@ const latestYear = 2024
 func (writer *Writer) listWrongDates(current fact.Fact) []string {
 	const maxYearGap, shiftPenalty = 60, 0.5
 	answer := current.Date
+	// The neighbours of an approximate date are right too.
+	isApproximate := answer.Preposition == "vers"
 	var candidates []candidate
 	for _, other := range writer.factsByKind[fact.Event] {
 		yearGap := math.Abs(float64(other.Date.Year - answer.Year))
-		isAlike := other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap &&
+		isAlike := !isApproximate && other.Date.Precision == answer.Precision && answer.Precision < grammar.CenturyPrecision && yearGap <= maxYearGap &&
 			twoDayPattern.MatchString(other.Date.Text) == twoDayPattern.MatchString(answer.Text)
 		if isAlike && other.Date.Compare(answer) != 0 && !strings.Contains(current.Source+current.Question, other.Date.Text) &&
 			!grammar.SharesStem(other.Term, current.Term) {
@@ -29,6 +31,9 @@ func (writer *Writer) listWrongDates(current fact.Fact) []string {
 		}
 	}
 	for _, stepCount := range []int{-7, -5, -3, -2, 2, 3, 4, 6} {
+		if isApproximate && answer.Precision != grammar.CenturyPrecision {
+			stepCount *= computeApproximationFactor(answer.Year)
+		}
 		if shifted, isValid := shiftDate(answer, stepCount); isValid && !strings.Contains(current.Question, shifted) {
 			candidates = append(candidates, candidate{text: shifted, distance: shiftPenalty})
 		}
@@ -46,7 +51,7 @@ var (
 func shiftDate(date grammar.Date, stepCount int) (string, bool) {
 	if date.Precision == grammar.CenturyPrecision {
 		numeral := centuryPattern.FindString(date.Text)
-		index := slices.Index(grammar.RomanNumerals, strings.TrimSuffix(numeral, "e")) + stepCount/2
+		index := slices.Index(grammar.RomanNumerals, strings.TrimSuffix(numeral, "e")) + stepCount
 		if numeral == "" || strings.HasPrefix(date.Text, "Ier") || index < 1 || index >= len(grammar.RomanNumerals) {
 			return "", false
 		}
@@ -66,6 +71,15 @@ func shiftDate(date grammar.Date, stepCount int) (string, bool) {
 	return shifted, isValid && shifted != date.Text
 }
 
+// computeApproximationFactor widens the steps around an approximate year, and keeps them round.
+func computeApproximationFactor(year int) int {
+	const modernFactor, ancientFactor = 20, 5
+	if computeYearStep(year) == 1 {
+		return modernFactor
+	}
+	return ancientFactor
+}
+
 // computeYearStep grows with the age of a date, and keeps a round date round.
 func computeYearStep(year int) int {
 	const modernEraStart, earlyStep, roundStep, millennium = 1700, 7, 100, 1000
@@ -83,13 +97,14 @@ func computeYearStep(year int) int {
 var numberPattern = regexp.MustCompile(`\d+(?: \d{3})*(?:,\d+)?`)
 
 // listWrongFigures scales a quantity, keeping its unit and its number of significant digits.
-func (writer *Writer) listWrongFigures(answer string) []string {
+func (writer *Writer) listWrongFigures(current fact.Fact) []string {
 	const maxPercentage = 100
+	answer := current.Answer
 	digits := numberPattern.FindString(answer)
 	value := parseNumber(digits)
 	unit := computeRoundingUnit(digits)
 	var candidates []candidate
-	for _, factor := range []float64{0.25, 0.4, 0.55, 0.7, 1.4, 1.7, 2, 3} {
+	for _, factor := range listFigureFactors(current.GapSentence) {
 		scaled := math.Round(value*factor/unit) * unit
 		changesPlural := (scaled >= 2) != (value >= 2) && !strings.Contains(answer, "%")
 		if scaled > 0 && !changesPlural && (!strings.Contains(answer, "%") || scaled < max(maxPercentage, value)) {
@@ -97,6 +112,23 @@ func (writer *Writer) listWrongFigures(answer string) []string {
 		}
 	}
 	return writer.rankCandidates(candidates)
+}
+
+var (
+	lowerBoundPattern = regexp.MustCompile(`(?i)(?:plus de|au moins|dépass\pL+(?: les)?|supérieure?s? à|au-delà de) ` + fact.Blank)
+	upperBoundPattern = regexp.MustCompile(`(?i)(?:moins de|au plus|jusqu'à|inférieure?s? à) ` + fact.Blank)
+)
+
+// listFigureFactors leaves out the factors that would keep true a sentence with a bound: "plus de 100" is also "plus de 50".
+func listFigureFactors(gapSentence string) []float64 {
+	smallerFactors, largerFactors := []float64{0.25, 0.4, 0.55, 0.7}, []float64{1.4, 1.7, 2, 3}
+	switch {
+	case lowerBoundPattern.MatchString(gapSentence):
+		return largerFactors
+	case upperBoundPattern.MatchString(gapSentence):
+		return smallerFactors
+	}
+	return append(smallerFactors, largerFactors...)
 }
 
 // computeRoundingUnit returns the place of the last significant digit, halved for a round number.

@@ -52,7 +52,7 @@ func (writer *Writer) WriteQuestions(current fact.Fact) []generator.QuizQuestion
 	var questions []generator.QuizQuestion
 	for _, candidate := range writer.listDrafts(current) {
 		if question, isComplete := NewQuestion(candidate.prompt, candidate.answer, candidate.distractors, writer.random); isComplete {
-			question.Prompt = current.PrependContext(question.Prompt)
+			question.Prompt = writer.analysis.FormatPrompt(current, question.Prompt, candidate.answer)
 			question.Explanation = grammar.Quote(current.Source)
 			questions = append(questions, question)
 		}
@@ -68,24 +68,31 @@ func (writer *Writer) listDrafts(current fact.Fact) []draft {
 			slices.Reverse(drafts)
 		}
 		return drafts
+	case fact.Description:
+		return []draft{writer.draftDescriptionQuestion(current)}
 	case fact.Note:
 		return []draft{writer.draftLabelQuestion(current)}
 	case fact.Event:
 		return []draft{{current.Question, current.Date.Text, writer.listWrongDates(current)}}
 	case fact.Actor:
 		return []draft{writer.draftPersonQuestion(current.Question, current)}
+	case fact.Biography:
+		return []draft{writer.draftPersonQuestion(fact.AskForName("De qui", current.Answer), current)}
 	case fact.Thesis:
 		return []draft{writer.draftPersonQuestion(fact.AskForAuthor(current.Answer), current)}
 	case fact.Cause, fact.Relation:
 		return []draft{writer.draftComplementQuestion(current)}
 	case fact.Property:
+		if !writer.analysis.IsQuantitative {
+			return []draft{draftFormulaQuestion(current)}
+		}
 		return []draft{draftFormulaQuestion(current), draftContrastQuestion(current)}
 	case fact.Procedure:
 		return draftStepQuestions(current)
 	case fact.Translation:
 		return []draft{writer.draftTranslationQuestion(current)}
 	case fact.Figure:
-		return []draft{{current.Question, current.Answer, writer.listWrongFigures(current.Answer)}}
+		return []draft{{current.Question, current.Answer, writer.listWrongFigures(current)}}
 	case fact.ForeignGap:
 		return []draft{{current.Question, current.Answer, writer.listWrongForeignWords(current)}}
 	case fact.Gap:

@@ -2,6 +2,7 @@ package quiz_test
 
 import (
 	"math/rand/v2"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -9,6 +10,7 @@ import (
 
 	"buvard/server/internal/generator"
 	"buvard/server/internal/generator/fact"
+	"buvard/server/internal/generator/grammar"
 	"buvard/server/internal/generator/quiz"
 )
 
@@ -24,6 +26,12 @@ func writeFirstQuestion(t *testing.T, subject, text string) generator.QuizQuesti
 	questions := writer.WriteQuestions(first)
 	require.NotEmpty(t, questions)
 	return questions[0]
+}
+
+// writeQuestions returns the questions on the first fact of text that is of the given kind.
+func writeQuestions(subject, text string, kind fact.Kind) []generator.QuizQuestion {
+	analysis := fact.Analyze(generator.Lesson{Subject: subject, Text: text})
+	return quiz.NewWriter(analysis, rand.New(rand.NewPCG(1, 1))).WriteQuestions(analysis.FilterByKind(kind)[0])
 }
 
 func assertOptionsMatch(t *testing.T, question generator.QuizQuestion, pattern string) {
@@ -52,9 +60,9 @@ func TestWrongPrehistoricDatesAreRound(t *testing.T) {
 }
 
 func TestGapOptionsCarryTheirArticle(t *testing.T) {
-	question := writeFirstQuestion(t, "Histoire", "Les machines privent de travail les jeunes paysans pauvres et accélèrent l'exode rural.")
+	questions := writeQuestions("Français", "Colomb juge les peuples d'après ses coutumes, qu'il croit supérieures. Cette attitude se nomme l'ethnocentrisme.", fact.Gap)
 
-	assertOptionsMatch(t, question, `^(le |la |l')`)
+	assertOptionsMatch(t, questions[0], `^(le |la |l')`)
 }
 
 func TestWrongTermsAreSiblingsOfTheRightOne(t *testing.T) {
@@ -76,27 +84,61 @@ func TestWrongDatesAreNotInTheFuture(t *testing.T) {
 }
 
 func TestWrongPercentagesStayUnderOneHundred(t *testing.T) {
-	question := writeFirstQuestion(t, "Géographie", "Les villes regroupent 82 % des habitants du pays.")
+	question := writeFirstQuestion(t, "Géographie", "Les villes regroupent 82 % des habitants du Brésil.")
 
 	assertOptionsMatch(t, question, `^\d\d %$`)
 }
 
-func TestPersonNamedInTheSentenceIsNoWrongOption(t *testing.T) {
-	question := writeFirstQuestion(t, "Histoire", "Staline écarte Trotski de la direction du parti.")
+func TestWrongFiguresBreakTheBoundOfTheirSentence(t *testing.T) {
+	question := writeFirstQuestion(t, "Géographie", "L'aéroport d'Atlanta accueille plus de 100 millions de passagers par an.")
 
-	assert.NotContains(t, question.Options, "Trotski")
+	assertOptionsMatch(t, question, `^[1-3]\d0 millions$`)
+}
+
+func TestWrongDatesAreFarFromAnApproximateOne(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "Vers 1450, Gutenberg imprime une Bible.")
+
+	assertOptionsMatch(t, question, `^(1450|1[0-35-9]\d\d)$`)
+}
+
+func TestWomanIsOfferedAmongWomen(t *testing.T) {
+	questions := writeQuestions("Français", "George Sand écrit des romans champêtres, comme La Mare au diable.", fact.Biography)
+
+	for _, option := range questions[0].Options {
+		assert.Equal(t, grammar.Feminine, grammar.FindPeople(option)[0].Gender, option)
+	}
+}
+
+func TestReferenceDefinitionIsOfferedWithThoseOfItsSiblings(t *testing.T) {
+	analysis := fact.Analyze(generator.Lesson{Subject: "SES", Text: "Un oligopole réunit quelques vendeurs face à de nombreux acheteurs."})
+	definition := analysis.FilterByKind(fact.Definition)[0]
+	expected := []string{grammar.Capitalize(definition.Answer)}
+	for _, sibling := range definition.ListedTerm.ListSiblings() {
+		expected = append(expected, grammar.Capitalize(sibling.Definition))
+	}
+
+	questions := quiz.NewWriter(analysis, rand.New(rand.NewPCG(1, 1))).WriteQuestions(definition)
+
+	index := slices.IndexFunc(questions, func(question generator.QuizQuestion) bool { return question.Prompt == definition.Question })
+	assert.Subset(t, expected, questions[index].Options)
+}
+
+func TestPersonNamedInTheSentenceIsNoWrongOption(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "Staline écarte Trotski de la direction du Parti communiste.")
+
+	assert.NotContains(t, question.Options, "Léon Trotski")
 }
 
 func TestUnlistedNameThatDoesNothingIsNoWrongOption(t *testing.T) {
 	question := writeFirstQuestion(t, "Histoire", "Lénine proclame le pouvoir des soviets. Son vrai nom est Vladimir Oulianov.")
 
-	assert.NotContains(t, question.Options, "Oulianov")
+	assert.NotContains(t, question.Options, "Vladimir Oulianov")
 }
 
 func TestCorrectIndexPointsAtTheAnswer(t *testing.T) {
 	question := writeFirstQuestion(t, "Philo", "Selon Hobbes, la peur fonde l'État.")
 
-	assert.Equal(t, "Hobbes", question.Options[question.CorrectIndex])
+	assert.Equal(t, "Thomas Hobbes", question.Options[question.CorrectIndex])
 }
 
 func TestExplanationQuotesTheLesson(t *testing.T) {
@@ -129,7 +171,7 @@ func TestClaimsDifferByTheAnswerAlone(t *testing.T) {
 	trueClaim, falseClaim, isWritten := writer.WriteClaims(first)
 
 	require.True(t, isWritten)
-	assert.Equal(t, "Selon Hobbes, la peur fonde l'État.", trueClaim)
+	assert.Equal(t, "Selon Thomas Hobbes, la peur fonde l'État.", trueClaim)
 	assert.Regexp(t, `^Selon .+, la peur fonde l'État\.$`, falseClaim)
 	assert.NotContains(t, falseClaim, "Hobbes")
 }

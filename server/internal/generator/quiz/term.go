@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"buvard/server/internal/generator/curriculum"
 	"buvard/server/internal/generator/fact"
 	"buvard/server/internal/generator/grammar"
 )
@@ -30,11 +31,28 @@ func (writer *Writer) draftTermQuestion(current fact.Fact) draft {
 	if !isAsked {
 		return draft{}
 	}
-	return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, formatBareTerm)}
+	return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, newBareTermFormatter(current))}
 }
 
-func formatBareTerm(core string, _ grammar.Agreement) (string, bool) {
-	return grammar.Capitalize(core), true
+// draftDescriptionQuestion offers names of the kind that the description is about.
+func (writer *Writer) draftDescriptionQuestion(current fact.Fact) draft {
+	if current.Person.Name != "" {
+		return writer.draftPersonQuestion(current.Question, current)
+	}
+	return draft{current.Question, formatTerm(current.Term), writer.listWrongTerms(current, current.Clue, newBareTermFormatter(current))}
+}
+
+// newBareTermFormatter writes terms without an article. People and objects take the number of current's, which would otherwise stand out.
+func newBareTermFormatter(current fact.Fact) termFormatter {
+	isPlural := grammar.GetAgreement(current.Term).IsPlural
+	isConcrete := slices.Contains([]curriculum.Kind{curriculum.People, curriculum.Object}, getKind(current))
+	return func(core string, agreement grammar.Agreement) (string, bool) {
+		isFitting := agreement.IsPlural == isPlural || !isConcrete
+		if !isFitting && isPlural {
+			core, isFitting = grammar.Pluralize(core)
+		}
+		return grammar.Capitalize(core), isFitting
+	}
 }
 
 // meaningOption is the meaning of a definition, written as an option.
@@ -48,7 +66,7 @@ type meaningOption struct {
 func listMeaningOptions(definitions []fact.Fact) []meaningOption {
 	var options []meaningOption
 	for _, definition := range definitions {
-		if text := formatMeaning(definition.Answer); len(text) <= maxMeaningLength && !grammar.Mentions(text, definition.Term) {
+		if text := formatMeaning(definition.Answer); len(text) <= maxMeaningLength && !definition.IsReference && !grammar.Mentions(text, definition.Term) {
 			options = append(options, meaningOption{definition: definition, text: text, isSentence: definition.IsMeaningSentence()})
 		}
 	}
@@ -61,18 +79,38 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 	if len(answer) > maxMeaningLength || current.RevealsTerm() {
 		return draft{}
 	}
+	if current.IsReference {
+		return writer.draftSiblingMeaningQuestion(current)
+	}
 	var candidates []candidate
 	for _, option := range writer.meanings {
 		other, ratio := option.definition, computeLengthRatio(answer, option.text)
-		if ratio > maxLengthRatio || option.isSentence != isSentence || other.ListedTerm.IsSynonymOf(current.ListedTerm) {
+		if ratio > maxLengthRatio || option.isSentence != isSentence || !isSameKind(current, other) || other.ListedTerm.IsSynonymOf(current.ListedTerm) {
 			continue
 		}
-		distance := ratio + penalize(other.Heading != current.Heading) + penalize(!isSameKind(current, other))
+		distance := ratio + penalize(other.Heading != current.Heading)
 		candidates = append(candidates, candidate{text: option.text, distance: distance, isSafe: func() bool {
 			return !isNarrowerOrBroader(current, other) && !couldBeSynonyms(current, other)
 		}})
 	}
 	return draft{current.Question, answer, writer.rankCandidates(candidates)}
+}
+
+// draftSiblingMeaningQuestion gives a term, and offers the reference definitions of its siblings beside its own.
+func (writer *Writer) draftSiblingMeaningQuestion(current fact.Fact) draft {
+	const absentPenalty = 0.8
+	term := current.ListedTerm
+	var candidates []candidate
+	for _, sibling := range term.ListSiblings() {
+		// An author's name in one option only would single it out.
+		isAlike := sibling.Definition != "" && strings.HasPrefix(sibling.Definition, "chez ") == strings.HasPrefix(term.Definition, "chez ")
+		if isAlike && isNamedAlike(current, sibling.Core) && !grammar.Mentions(sibling.Core, term.Core) {
+			isInLesson := slices.ContainsFunc(writer.analysis.Notions, sibling.IsSynonymOf)
+			distance := computeLengthRatio(term.Definition, sibling.Definition) + absentPenalty*penalize(!isInLesson) + penalize(sibling.Agreement.IsPlural != term.Agreement.IsPlural)
+			candidates = append(candidates, candidate{text: grammar.Capitalize(sibling.Definition), distance: distance})
+		}
+	}
+	return draft{current.Question, grammar.Capitalize(term.Definition), writer.rankCandidates(candidates)}
 }
 
 func isNarrowerOrBroader(current, other fact.Fact) bool {
@@ -95,7 +133,7 @@ func formatMeaning(meaning string) string {
 func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	if current.ListedTerm.IsKey() && grammar.IsSentence(current.Answer) && !grammar.SharesStem(current.Term, current.Answer) {
 		prompt := "À quel terme le cours associe-t-il l'idée suivante ? " + grammar.Quote(grammar.FormatSentence(current.Answer))
-		return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, formatBareTerm)}
+		return draft{prompt, formatTerm(current.Term), writer.listWrongTerms(current, current.Answer, newBareTermFormatter(current))}
 	}
 	if strings.Contains(current.Answer, "\n") || grammar.SharesStem(current.Term, current.Answer) || current.Heading == "" || len(grammar.FindPeople(current.Answer)) > 0 ||
 		strings.Contains(current.Question, "exemple") || current.Term == strings.ToUpper(current.Term) || current.Priority <= fact.LowPriority ||
@@ -104,7 +142,7 @@ func (writer *Writer) draftLabelQuestion(current fact.Fact) draft {
 	}
 	var candidates []candidate
 	for _, other := range slices.Concat(writer.factsByKind[fact.Note], writer.factsByKind[fact.Definition]) {
-		if other.Heading == current.Heading && other.Priority > fact.LowPriority && !strings.Contains(other.Answer, "\n") &&
+		if other.Heading == current.Heading && isSameKind(current, other) && other.Priority > fact.LowPriority && !strings.Contains(other.Answer, "\n") &&
 			!couldBeSynonyms(current, other) && !grammar.SharesStem(other.Term, current.Answer) &&
 			!grammar.Mentions(current.Heading, other.Term) {
 			candidates = append(candidates, candidate{text: formatTerm(other.Term)})

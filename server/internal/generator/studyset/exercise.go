@@ -34,13 +34,19 @@ func writeFactExercises(analysis fact.Analysis, cardFacts []fact.Fact, random *r
 
 // writeAlternatingExercises alternates the types of exercises that the facts allow.
 func writeAlternatingExercises(analysis fact.Analysis, seriesLength int, random *rand.Rand) []generator.Exercise {
+	definitions := analysis.FilterByKind(fact.Definition)
+	// From the end, the terms are not those that the first exercises ask to define.
+	matchedDefinitions := slices.DeleteFunc(slices.Clone(definitions), fact.Fact.RevealsTerm)
+	slices.Reverse(matchedDefinitions)
 	exercisesByType := [][]generator.Exercise{
-		writeSeries(analysis.FilterByKind(fact.Definition), seriesLength, maxSeriesCount, writeDefinitionExercise),
+		writeSeries(definitions, seriesLength, maxSeriesCount, writeDefinitionExercise),
 		writeChronologyExercises(analysis.FilterByKind(fact.Event), random),
-		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation, fact.Topic), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(matchedDefinitions, longSeriesLength, maxSeriesCount, func(series []fact.Fact) generator.Exercise { return writeMatchingExercise(series, random) }),
 		writeTranslationExercises(analysis, random),
 		writeOrderingExercises(analysis.FilterByKind(fact.Procedure), random),
-		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Figure, fact.Note), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Biography), seriesLength, maxSeriesCount, writeQuestionExercise),
+		writeSeries(analysis.FilterByKind(fact.Property, fact.Enumeration, fact.Actor, fact.Figure, fact.Note, fact.Description), seriesLength, maxSeriesCount, writeQuestionExercise),
 		writeSeries(analysis.FilterByKind(fact.Gap, fact.ForeignGap), seriesLength+1, maxSeriesCount, func(gaps []fact.Fact) generator.Exercise { return writeGapExercise(gaps, random) }),
 		writeParagraphExercises(analysis),
 	}
@@ -85,6 +91,18 @@ func writeDefinitionExercise(definitions []fact.Fact) generator.Exercise {
 		Answer: formatLettered(definitions, func(current fact.Fact) string {
 			return grammar.FormatSentence(current.Term + " : " + grammar.Decapitalize(current.Answer))
 		}),
+	}
+}
+
+func writeMatchingExercise(definitions []fact.Fact, random *rand.Rand) generator.Exercise {
+	var terms []string
+	for _, definition := range definitions {
+		terms = append(terms, definition.Term)
+	}
+	return generator.Exercise{
+		Statement: "Associe chaque définition à l'un de ces termes : " + strings.Join(fact.Scramble(terms, random), " ; ") + ".\n" +
+			formatLettered(definitions, fact.Fact.FormatAnswer),
+		Answer: formatLettered(definitions, func(definition fact.Fact) string { return grammar.Capitalize(definition.Term) }),
 	}
 }
 

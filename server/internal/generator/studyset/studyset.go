@@ -18,9 +18,9 @@ func Build(analysis fact.Analysis, topics []computed.Topic, grade string, random
 	cardFacts := selectCardFacts(analysis)
 	flashcards := make([]generator.Flashcard, len(cardFacts))
 	for index, current := range cardFacts {
-		flashcards[index] = generator.Flashcard{Front: formatFront(current), Back: formatBack(current)}
+		flashcards[index] = generator.Flashcard{Front: formatFront(analysis, current), Back: formatBack(current)}
 	}
-	flashcards = fillTo(flashcards, writeReversedCards(cardFacts), minCardTarget)
+	flashcards = fillTo(flashcards, writeReversedCards(analysis, cardFacts), minCardTarget)
 	drawer := computedDrawer{topics: topics, grade: grade, random: random, seenStatements: map[string]bool{}}
 	questions := selectQuizQuestions(analysis, random)
 	return generator.StudySet{
@@ -75,20 +75,20 @@ func selectCardFacts(analysis fact.Analysis) []fact.Fact {
 }
 
 // writeReversedCards asks for the term of each definition whose meaning does not give it away.
-func writeReversedCards(facts []fact.Fact) []generator.Flashcard {
+func writeReversedCards(analysis fact.Analysis, facts []fact.Fact) []generator.Flashcard {
 	var cards []generator.Flashcard
 	for _, current := range facts {
 		if question, isAsked := current.AskForTerm(); isAsked {
-			cards = append(cards, generator.Flashcard{Front: current.PrependContext(question), Back: grammar.Capitalize(current.Term)})
+			cards = append(cards, generator.Flashcard{Front: analysis.FormatPrompt(current, question, current.Term), Back: grammar.Capitalize(current.Term)})
 		}
 	}
 	return cards
 }
 
 // formatFront gives the initials of a missing phrase, since other phrases might fit its sentence.
-func formatFront(current fact.Fact) string {
-	question := current.PrependContext(current.Question)
-	if current.Kind != fact.Gap && current.Kind != fact.ForeignGap {
+func formatFront(analysis fact.Analysis, current fact.Fact) string {
+	question := analysis.FormatPrompt(current, current.Question, current.Answer)
+	if current.Kind != fact.Gap && current.Kind != fact.ForeignGap && current.Kind != fact.Description && (current.Kind != fact.Actor || current.GapSentence == "") {
 		return question
 	}
 	var initials []string

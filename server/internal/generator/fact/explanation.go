@@ -2,7 +2,6 @@ package fact
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 
 	"buvard/server/internal/generator/curriculum"
@@ -86,66 +85,19 @@ func (reader *extractor) isContrasted(part statement) bool {
 	return first.isNotion()
 }
 
-// maxTopicLength, in bytes, leaves room on a card for the question and its context.
-const maxTopicLength = 300
-
-// proposeTopicFacts answers for topic with the lesson's own words, so the card holds even where no rule understands them.
-func (reader *extractor) proposeTopicFacts(topic mention, part, sentence statement, parts []statement) []Fact {
-	clauses := slices.DeleteFunc(slices.Clone(parts), func(other statement) bool { return other.clause.Subject != part.clause.Subject })
-	passage, isFound := reader.selectPassage(sentence, clauses, topic.phrase.Core, maxTopicLength)
-	if part.isRestated {
-		passage, isFound = part.text, part.isSelfContained
-	}
-	if !isFound {
-		return nil
-	}
-	card := newTopic(topic, passage)
-	if part.isRestated {
-		card.Priority = HighPriority
-	} else if topic.term.IsOffSubject {
-		card.Priority = LowPriority
-	}
-	if passage == sentence.text && isContinuation(sentence.next) {
-		card = withDetail(card, sentence.next)
-	}
-	if !part.isSelfContained && len(clauses) > 0 {
-		part = clauses[0]
-	}
+// proposeTopicGap leaves topic out of part, a piece of sentence that is about it.
+func (reader *extractor) proposeTopicGap(topic mention, part, sentence statement) (Fact, bool) {
 	const minPlaceClueCount = 6
-	gap, hasGap := newGap(part.text, topic)
+	sentence.parts = []statement{part}
+	if part.isRestated && !sentence.isSelfContained {
+		sentence.antecedent = ""
+	}
+	gap, hasGap := newGap(sentence, topic)
+	gap.Priority, gap.IsExplained = MediumPriority, true
+	if topic.term.IsOffSubject {
+		gap.Priority = LowPriority
+	}
 	// A short fact about a place is often true of another.
-	hasGap = hasGap && (topic.term.Kind != curriculum.Place || len(grammar.ListStems(gap.GapSentence)) >= minPlaceClueCount)
-	if grammar.Mentions(reader.title, topic.phrase.Core) || !hasGap || !part.isSelfContained || topic.end > topic.phrase.End || part.clause.IsNegative() && !part.isRestated {
-		return []Fact{card}
-	}
-	gap.Priority, gap.IsExplained = ReservePriority, true
-	return []Fact{card, gap}
-}
-
-func newTopic(topic mention, passage string) Fact {
-	name := topic.getGenericName()
-	return Fact{
-		Kind: Topic, Term: name, Question: "Que faut-il retenir sur " + name + " ?", Answer: passage,
-		Phrase: topic.phrase, ListedTerm: topic.term, Priority: MediumPriority,
-	}
-}
-
-// proposeExplanation answers for a notion that ends its clause with the sentence whose colon explains it:
-// "Le roi applique le mercantilisme : il exporte…".
-func (reader *extractor) proposeExplanation(cited mention, current statement) (Fact, bool) {
-	const minExplanationStemCount = 3
-	explanation, isExplained := strings.CutPrefix(cited.getRemainder(current.text), " : ")
-	isQuoted := strings.HasPrefix(current.text[cited.end:], " »") || strings.HasPrefix(current.text[cited.end:], `"`)
-	isIdea := cited.isNotion() && cited.term.Kind == curriculum.Idea || isQuoted && cited.isTechnical()
-	isAttached := !cited.isNounComplement(current.text) || cited.phrase.Article == "" || schoolOfThoughtPattern.MatchString(cited.phrase.Core)
-	if !isExplained || !isIdea || !isAttached || strings.ContainsAny(current.text[:cited.start], ":;") || reader.isQuantitative ||
-		lastItemPattern.MatchString(current.text[:cited.start]) || presentativePattern.MatchString(explanation) || !grammar.IsSentence(explanation) ||
-		len(grammar.ListStems(explanation)) < minExplanationStemCount || current.clause.IsNegative() {
-		return Fact{}, false
-	}
-	if current.isSelfContained && len(current.text) <= maxTopicLength {
-		return newTopic(cited, current.text), current.isSentence()
-	}
-	return newTopic(cited, explanation), reader.isSelfContained(explanation) && len(explanation) <= maxTopicLength && !reader.isHistory &&
-		!indefiniteArticles[cited.phrase.Article]
+	isIdentified := topic.term.Kind != curriculum.Place || len(grammar.ListStems(gap.GapSentence)) >= minPlaceClueCount
+	return gap, hasGap && isIdentified && topic.end == topic.phrase.End
 }
