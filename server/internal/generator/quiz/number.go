@@ -74,20 +74,29 @@ func shiftDate(date grammar.Date, stepCount int) (string, bool) {
 // computeApproximationFactor widens the steps around an approximate year, and keeps them round.
 func computeApproximationFactor(year int) int {
 	const modernFactor, ancientFactor = 20, 5
-	if computeYearStep(year) == 1 {
+	switch {
+	case year >= modernEraStart:
 		return modernFactor
+	case year <= prehistoryEnd:
+		return 1
 	}
 	return ancientFactor
 }
 
+// Years that bound the periods whose dates have the same precision.
+const modernEraStart, prehistoryEnd = 1700, -10000
+
 // computeYearStep grows with the age of a date, and keeps a round date round.
 func computeYearStep(year int) int {
-	const modernEraStart, earlyStep, roundStep, millennium = 1700, 7, 100, 1000
+	const earlyStep, roundStep, stepsPerAge = 7, 100, 8
 	switch {
 	case year >= modernEraStart:
 		return 1
-	case year <= -10*millennium:
-		return millennium
+	case year <= prehistoryEnd:
+		// A prehistoric date is an estimate, with an error in proportion to its age.
+		step := float64(-year) / stepsPerAge
+		unit := math.Pow10(int(math.Log10(step)))
+		return int(math.Round(step/unit) * unit)
 	case year%roundStep == 0:
 		return roundStep
 	}

@@ -101,6 +101,12 @@ func TestWrongDatesAreFarFromAnApproximateOne(t *testing.T) {
 	assertOptionsMatch(t, question, `^(1450|1[0-35-9]\d\d)$`)
 }
 
+func TestWrongDatesAreFarFromAPrehistoricOne(t *testing.T) {
+	question := writeFirstQuestion(t, "Histoire", "-400 000 : maîtrise du feu")
+
+	assertOptionsMatch(t, question, `^-(400|50|[1-35-7][05]0) 000$`)
+}
+
 func TestWomanIsOfferedAmongWomen(t *testing.T) {
 	questions := writeQuestions("Français", "George Sand écrit des romans champêtres, comme La Mare au diable.", fact.Biography)
 
