@@ -76,7 +76,7 @@ func Analyze(lesson generator.Lesson) Analysis {
 			facts = append(facts, found)
 		}
 	}
-	facts = chooseGaps(reader.addReferenceDefinitions(slices.DeleteFunc(removeFalseTranslations(facts), reader.isFlawed)))
+	facts = chooseGaps(reader.addReferenceDefinitions(reader.removeFlawedFacts(removeFalseTranslations(facts))))
 	return Analysis{
 		Title:          reader.title,
 		Facts:          removeRepeatedFacts(facts),

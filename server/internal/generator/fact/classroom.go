@@ -22,7 +22,7 @@ var (
 		` (?:ce|notre|prochain) cours\b`, ` (?:cette|la prochaine) leçon`, ` (?:la|cette) (?:page|séance|séquence|vidéo)`, ` (?:cet |l')extrait`,
 		` le document`, `paragraphe`, `voir (?:le )?dossier`, ` lot [a-d]\b`, `pour le brevet`, `à connaître`, `faut retenir`, `notre (?:lecture|étude)`, `fais (?:bien )?attention`,
 		` (?:la carte|le graphique|le tableau|le schéma|la photographie|l'affiche) (?:\S+ )?(?:montre|présente|représente|illustre)`,
-		`retenez`, `retiens`, `https?:`, `www\.`,
+		`(?:dois|devez) (?:savoir|connaître)`, `retenez`, `retiens`, `https?:`, `www\.`,
 	)
 	referencePattern = regexp.MustCompile(` ?\((?i:voir|cf|doc|document|p|page|pages|fig|figure|carte|manuel|source|schéma|exercice|vidéo|nous en)\b[^()]*\)| ?\[\d+\]`)
 	// workedExamplePattern matches a named point or a numbered object, as in "le point A" and "f₁".

@@ -203,6 +203,15 @@ func TestSentenceThatCannotStandAloneGivesNoCard(t *testing.T) {
 	}
 }
 
+func TestWordsThatOnlyLookLikeADefinitionGiveNone(t *testing.T) {
+	for name, text := range map[string]string{
+		"list without bullets": "Les entreprises\n\nIl existe deux statuts.\n\nLes entreprises publiques\nLes entreprises privées\n\nElles vendent des biens.",
+		"consequence":          "Renchérir l'acier importé, c'est pénaliser les constructeurs automobiles.",
+	} {
+		assert.Empty(t, listFacts("SES", text, fact.Definition), name)
+	}
+}
+
 func TestPronounWithTwoAntecedentsIsNotResolved(t *testing.T) {
 	cards := listCards("Histoire", "La Prusse attaque la France. Elle impose un tribut très lourd.")
 

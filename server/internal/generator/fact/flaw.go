@@ -18,6 +18,22 @@ const (
 // markupPattern matches LaTeX and wiki markup, which a card would show as it is.
 var markupPattern = regexp.MustCompile(`\\\pL|\$\$|\(\(\pL{2}|~~|//`)
 
+// removeFlawedFacts drops the flawed facts. A flawed definition of a listed term still shows that the lesson teaches it.
+func (reader *extractor) removeFlawedFacts(facts []Fact) []Fact {
+	var kept []Fact
+	for _, current := range facts {
+		isFlawed := reader.isFlawed(current)
+		if isFlawed && current.Kind == Definition && current.ListedTerm.Definition != "" {
+			current = convertToTermUse(current)
+			isFlawed = reader.isFlawed(current)
+		}
+		if !isFlawed {
+			kept = append(kept, current)
+		}
+	}
+	return kept
+}
+
 // isFlawed reports a fact that is oversized, holds markup, gives its answer away or quotes a faulty sentence.
 func (reader *extractor) isFlawed(current Fact) bool {
 	if current.Kind == termUse {
@@ -71,7 +87,7 @@ var (
 
 // hasFalseTerm reports a definition of a section number, of a part of the page, of a verb with its object, or of "le mot".
 func (reader *extractor) hasFalseTerm(current Fact) bool {
-	const maxVerbWordCount = 5
+	const maxVerbWordCount = 2
 	if current.Kind != Definition && current.Kind != Note {
 		return false
 	}
@@ -85,7 +101,16 @@ func (reader *extractor) hasFalseTerm(current Fact) bool {
 
 // hasFaultyMeaning reports a definition that stops inside a clause, or whose pronoun stands for nothing in it.
 func (reader *extractor) hasFaultyMeaning(current Fact) bool {
-	if current.Kind != Definition || reader.isQuantitative || reader.language != "" || grammar.IsSentence(current.Answer) {
+	if current.Kind != Definition || reader.isQuantitative || reader.language != "" {
+		return false
+	}
+	const maxKindStemCount = 2
+	// In "X est un arbitrage : …", a bare kind leads to a comment.
+	opening, comment, _ := grammar.CutAtColon(current.Answer)
+	if current.isFromProse && len(grammar.ListStems(opening)) <= maxKindStemCount && grammar.HasFiniteVerb(comment) {
+		return true
+	}
+	if grammar.IsSentence(current.Answer) {
 		return false
 	}
 	isCut := cutRelativeClausePattern.MatchString(current.Answer) && grammar.HasUnfinishedClause(current.Answer) && !strings.Contains(current.Source, current.Answer+".")

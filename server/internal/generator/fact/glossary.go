@@ -35,17 +35,39 @@ func (reader *extractor) addReferenceDefinitions(facts []Fact) []Fact {
 	for _, record := range records {
 		reader.applyRecord(*record, facts)
 	}
-	return slices.DeleteFunc(facts, func(current Fact) bool { return current.Kind == termUse })
+	return removeRestatedRelations(slices.DeleteFunc(facts, func(current Fact) bool { return current.Kind == termUse }))
+}
+
+// removeRestatedRelations drops "En quoi consiste X ?" when the reference definition of X quotes the same sentence.
+func removeRestatedRelations(facts []Fact) []Fact {
+	termsBySource := map[string][]string{}
+	for _, current := range facts {
+		if current.IsReference && current.Detail != "" {
+			termsBySource[current.Source] = append(termsBySource[current.Source], current.ListedTerm.Core)
+		}
+	}
+	return slices.DeleteFunc(facts, func(current Fact) bool {
+		return current.Kind == Relation && current.Term == "En quoi" &&
+			slices.ContainsFunc(termsBySource[current.Source], func(term string) bool { return grammar.Mentions(current.Question, term) })
+	})
 }
 
 // applyRecord leaves in facts one meaning of the term of record, or the lesson's doubtful ones when nothing replaces them.
 func (reader *extractor) applyRecord(record termRecord, facts []Fact) {
-	// A lesson that tries to define a key term teaches it, in whatever words.
-	isAttempted := len(record.doubtfulIndexes) > 0 && record.bestUse.ListedTerm.IsKey() && record.bestUse.getScore() > 0 && !reader.isPhilosophy && !reader.lacksAuthor(record.bestUse)
-	if !record.isDefined && !isAttempted && (record.useCount == 0 || !reader.isTaught(record.bestUse, record.useCount)) {
+	if record.useCount == 0 {
 		return
 	}
 	use, useIndex := record.bestUse, record.bestUseIndex
+	isKeyUse := use.ListedTerm.IsKey() && use.getScore() > 0 && !reader.lacksAuthor(use)
+	// A lesson that tries to define a key term teaches it, in whatever words.
+	isAttempted := len(record.doubtfulIndexes) > 0 && isKeyUse && !reader.isPhilosophy
+	if !record.isDefined && !isAttempted && !reader.isTaught(use, record.useCount) {
+		if isKeyUse && len(record.doubtfulIndexes) == 0 && reader.isReserveTerm(use.ListedTerm) {
+			facts[useIndex] = reader.newReferenceFact(use)
+			facts[useIndex].Priority = ReservePriority
+		}
+		return
+	}
 	// The teacher's own attempt at a definition is the passage to quote.
 	if len(record.doubtfulIndexes) > 0 {
 		useIndex = record.doubtfulIndexes[0]
@@ -58,6 +80,11 @@ func (reader *extractor) applyRecord(record termRecord, facts []Fact) {
 	if !record.isDefined {
 		facts[useIndex] = reader.newReferenceFact(use)
 	}
+}
+
+// isReserveTerm reports a common noun of the lesson's main list, which is worth a card in a short deck however little the lesson says of it.
+func (reader *extractor) isReserveTerm(term curriculum.Term) bool {
+	return !reader.isQuantitative && !term.IsSecondary && !term.IsProperName() && !namesSomething(term.Core)
 }
 
 func (reader *extractor) addToRecord(record *termRecord, current Fact, index int) {
@@ -120,7 +147,7 @@ func (reader *extractor) isTaught(use Fact, useCount int) bool {
 	case term.Kind == curriculum.Individual:
 		return score >= minMatchCount
 	case !term.IsKey(), term.IsSecondary && !isCompound:
-		return score > minMatchCount && (use.IsExplained || useCount > 1 && term.IsEveryday)
+		return score > minMatchCount && (use.IsExplained || useCount > 1 || !term.IsEveryday)
 	case !isCompound && reader.isPhilosophy:
 		// Each philosopher has a sense of their own for the same word.
 		return use.matchCount >= minMatchCount || score >= minMatchCount && !grammar.IsFrequentNoun(term.Core) && !schoolOfThoughtPattern.MatchString(term.Core)

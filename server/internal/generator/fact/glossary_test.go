@@ -23,9 +23,12 @@ func TestTermThatALessonExplainsGetsItsReferenceDefinitionAboveTheQuotedSentence
 		"name in the next sentence": {
 			"SES", "Les usines partent vers des pays à bas salaires. On parle de délocalisation.", "la délocalisation",
 		},
-		"name after a comma": {"SES", "Les riches habitent loin des pauvres, c'est la ségrégation.", "la ségrégation"},
-		"remark":             {"Français", "Relevez les modalisateurs, par lesquels le narrateur indique son degré de certitude.", "un modalisateur"},
-		"terse meaning":      {"Géographie", "Les maquiladoras sont des usines d'assemblage.", "une maquiladora"},
+		"name after a comma":        {"SES", "Les riches habitent loin des pauvres, c'est la ségrégation.", "la ségrégation"},
+		"remark":                    {"Français", "Relevez les modalisateurs, par lesquels le narrateur indique son degré de certitude.", "un modalisateur"},
+		"inside an everyday phrase": {"Histoire", "Laval mène une politique de déflation : il réduit les salaires et les dépenses publiques.", "la déflation"},
+		"faulty definition":         {"Philosophie", "Il y a aliénation lorsqu'une personne devient étrangère à sa propre activité.", "l'aliénation"},
+		"bare kind":                 {"SES", "La politique monétaire est un arbitrage : la banque centrale relève ses taux contre l'inflation.", "la politique monétaire"},
+		"terse meaning":             {"Géographie", "Les maquiladoras sont des usines d'assemblage.", "une maquiladora"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			found := listFacts(testCase.subject, testCase.text, fact.Definition)[0]
@@ -56,6 +59,16 @@ func TestTermThatIsNotTaughtInItsListedSenseGetsNoReferenceDefinition(t *testing
 	} {
 		assert.Empty(t, listFacts(testCase.subject, testCase.text, fact.Definition), name)
 	}
+}
+
+func TestTermThatALessonBarelyExplainsIsKeptInReserve(t *testing.T) {
+	definitions := listFacts("Français", "Le spectateur entend le récit de la bataille dans une longue tirade.", fact.Definition)
+
+	assert.Equal(t, fact.ReservePriority, definitions[0].Priority)
+}
+
+func TestSentenceThatAReferenceDefinitionQuotesGivesNoSecondCard(t *testing.T) {
+	assert.Empty(t, listFacts("Géographie", "Le tourisme mémoriel consiste en la visite de lieux liés aux guerres.", fact.Relation))
 }
 
 func TestSynonymsGetOneCard(t *testing.T) {

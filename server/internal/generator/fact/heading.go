@@ -50,7 +50,7 @@ func (reader *extractor) addHeadingFact(facts []Fact) []Fact {
 		return facts
 	}
 	found, isFound := reader.readHeading(term, grammar.TrimPunctuation(grammar.RemoveConnectors(sentences[0])))
-	if !isFound {
+	if !isFound || found.Kind == Definition && reader.isNextListItem(term, sentences[0]) {
 		return facts
 	}
 	found.Source = sentences[0]
@@ -73,6 +73,13 @@ func (reader *extractor) namesNotion(heading string) bool {
 	return isListed || isPerson || acronymPattern.MatchString(heading) || eventNouns[grammar.GetHeadNoun(heading)] && digitPattern.MatchString(heading) ||
 		reader.section.Rubric == outline.DefinitionRubric ||
 		grammar.CountWords(core) <= maxUnlistedWordCount && reader.isDefinable(heading) && !isClassroomLabel(heading)
+}
+
+// isNextListItem reports two lines of a list without bullets, the first of which only looks like a heading.
+func (reader *extractor) isNextListItem(heading, line string) bool {
+	listed, _ := reader.glossary.FindTerm(heading)
+	isFragment := line == grammar.TrimPunctuation(line) && !grammar.HasFiniteVerb(line)
+	return isFragment && !reader.isQuantitative && reader.section.Rubric != outline.DefinitionRubric && countMatches(listed, line) < minMatchCount
 }
 
 // isUnrelatedToHeading reports a line that has a label or a date of its own, or that is a calculation.

@@ -46,7 +46,10 @@ func (reader *extractor) listMentions(text string) []mention {
 		}
 	}
 	tokens := grammar.Tokenize(text)
-	for _, match := range reader.glossary.FindMatches(tokens) {
+	matches := reader.glossary.FindMatches(tokens)
+	// Key terms come first, since the phrase of an everyday word may enclose one: "une politique de déflation".
+	slices.SortStableFunc(matches, func(left, right curriculum.Match) int { return rankMatch(left) - rankMatch(right) })
+	for _, match := range matches {
 		// "Pascal" and "Newton" are people before they are units.
 		if person, isPerson := grammar.MatchLeadingPerson(text[tokens[match.FirstIndex].Start:]); !isPerson || person.End < tokens[match.LastIndex].End-tokens[match.FirstIndex].Start {
 			add(newListedMention(text, tokens, match))
@@ -93,6 +96,13 @@ func (reader *extractor) listMentions(text string) []mention {
 	}
 	slices.SortFunc(mentions, func(left, right mention) int { return cmp.Compare(left.start, right.start) })
 	return mentions
+}
+
+func rankMatch(match curriculum.Match) int {
+	if match.Term.IsKey() {
+		return 0
+	}
+	return 1
 }
 
 func newListedMention(text string, tokens []grammar.Token, match curriculum.Match) mention {

@@ -54,7 +54,7 @@ func (reader *extractor) listTermUses(current statement) []Fact {
 }
 
 // glossOpeningPattern matches the words with which a sentence goes on to say what a noun is.
-var glossOpeningPattern = regexp.MustCompile(`^ : |^, (?:une?|des) `)
+var glossOpeningPattern = regexp.MustCompile(`^ : |^ qui |^, (?:une?|des|\pL+[éu]e?s? en) `)
 
 // isPresentedIn reports whether text gives named as a name, or stops to explain it.
 func isPresentedIn(named mention, text string) bool {

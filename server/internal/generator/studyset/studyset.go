@@ -129,7 +129,8 @@ func selectQuizQuestions(analysis fact.Analysis, random *rand.Rand) []generator.
 		current := analysis.Facts[index]
 		for _, question := range writer.WriteQuestions(current) {
 			switch {
-			case askedSources[current.Source], current.Kind == fact.Gap && !current.IsExplained, current.Kind == fact.Event && current.Priority == fact.ReservePriority:
+			case askedSources[current.Source], current.Kind == fact.Gap && !current.IsExplained,
+				(current.Kind == fact.Event || current.IsReference) && current.Priority == fact.ReservePriority:
 				spare = append(spare, question)
 			case current.Priority == fact.LowPriority:
 				weak = append(weak, question)
