@@ -83,6 +83,12 @@ func TestFaultySentenceIsNotQuoted(t *testing.T) {
 	assert.Empty(t, definitions[0].Detail)
 }
 
+func TestLineInCapitalsIsNotQuoted(t *testing.T) {
+	definitions := listFacts("Français", "LA NOUVELLE FANTASTIQUE EST UN RÉCIT BREF QUI LAISSE LE LECTEUR DANS LE DOUTE.", fact.Definition)
+
+	assert.Empty(t, definitions[0].Detail)
+}
+
 func TestPersonWhomALessonPresentsGetsABiography(t *testing.T) {
 	biographies := listFacts("Histoire", "Gutenberg met au point l'imprimerie à caractères mobiles.", fact.Biography)
 

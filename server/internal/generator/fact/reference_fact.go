@@ -27,11 +27,12 @@ func (reader *extractor) newReferenceFact(use Fact) Fact {
 	return found
 }
 
-// isQuotable rejects a passage that is faulty, too long for a card, or a piece of a longer sentence.
+// isQuotable rejects a passage that is faulty, too long for a card, a heading, or a piece of a longer sentence.
 func isQuotable(passage string) bool {
 	first := grammar.GetFirstToken(passage)
 	isWhole := (first.IsCapitalized() || first.IsDeterminer() || !first.IsWord()) && !strings.HasSuffix(passage, ":")
-	return isWhole && len(passage) <= maxQuotationLength && grammar.IsWellFormed(passage)
+	isHeading := passage == strings.ToUpper(passage)
+	return isWhole && !isHeading && len(passage) <= maxQuotationLength && grammar.IsWellFormed(passage)
 }
 
 // maxQuotationLength, in bytes, leaves room on the back of a card for the longest reference definition.

@@ -73,7 +73,7 @@ func splitCoordination(text string) []string {
 var (
 	commaSeparator = grammar.NewWordSet(",")
 	// resumptionPattern matches the words with which a sentence goes on after an aside between commas.
-	resumptionPattern = regexp.MustCompile(`^(?:mais|car|puis|or|ni |tandis|alors|puisqu|parce|si bien|de sorte|ce qu|c'est|ce sont|afin|soit|même si|bien qu|ne |n'|se |s'|y |à l'image|ou (?:vers|à|aux?|de|du|des|d'|par|sur|dans|en) |en (?:s'|se )?\pL+ant )`)
+	resumptionPattern = regexp.MustCompile(`^(?:mais|car|puis|or|ni |tandis|alors|puisqu|parce|si bien|de sorte|ce qu|c'est|ce sont|afin|soit|même si|bien qu|ne |n'|se |s'|y |à l'image|ou (?:encore|bien|vers|à|aux?|de|du|des|d'|par|sur|dans|en) |en (?:s'|se )?\pL+ant )`)
 	// contrastedModifierPattern matches a second modifier, which the first is wrong without.
 	contrastedModifierPattern = regexp.MustCompile(`^mais (?:dont|qui|où|sans) `)
 )

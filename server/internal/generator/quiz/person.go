@@ -43,7 +43,9 @@ func (writer *Writer) draftPersonQuestion(prompt string, current fact.Fact) draf
 		isObscure := person.Field == "" && !hasRegnalNumber(person) && !actorSurnames[person.Surname] && field != ""
 		isCoauthor := answer.IsAuthor() && (writer.analysis.AreAssociated(answer, person) || coauthors[answer.Surname] == person.Surname || coauthors[person.Surname] == answer.Surname)
 		isOutsider := person.Field != "" && field != "" && person.IsAuthor() != answer.IsAuthor() || person.Field != field && (field == grammar.WriterField || person.Field == grammar.WriterField)
-		if isSamePerson || isObscure || isOutsider || isCoauthor || strings.Contains(current.Source+prompt, person.Surname) ||
+		// "Becker" would repeat "Gary Becker".
+		isAmbiguous := len(curriculum.ListPeopleNamed(person.Name)) > 1
+		if isSamePerson || isAmbiguous || isObscure || isOutsider || isCoauthor || strings.Contains(current.Source+prompt, person.Surname) ||
 			isGenderRevealed && person.Gender != answer.Gender {
 			continue
 		}

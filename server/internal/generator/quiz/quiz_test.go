@@ -115,6 +115,16 @@ func TestWomanIsOfferedAmongWomen(t *testing.T) {
 	}
 }
 
+func TestSurnameOfTwoPeopleIsNoOption(t *testing.T) {
+	analysis := fact.Analyze(generator.Lesson{Subject: "SES", Text: "Amartya Sen inspire l'indice de développement humain. On lit aussi Becker."})
+
+	for seed := range uint64(20) {
+		questions := quiz.NewWriter(analysis, rand.New(rand.NewPCG(seed, 1))).WriteQuestions(analysis.FilterByKind(fact.Biography)[0])
+
+		assert.NotContains(t, questions[0].Options, "Becker")
+	}
+}
+
 func TestReferenceDefinitionIsOfferedWithThoseOfItsSiblings(t *testing.T) {
 	analysis := fact.Analyze(generator.Lesson{Subject: "SES", Text: "Un oligopole réunit quelques vendeurs face à de nombreux acheteurs."})
 	definition := analysis.FilterByKind(fact.Definition)[0]

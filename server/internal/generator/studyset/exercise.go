@@ -38,9 +38,14 @@ func writeAlternatingExercises(analysis fact.Analysis, seriesLength int, random 
 	// From the end, the terms are not those that the first exercises ask to define.
 	matchedDefinitions := slices.DeleteFunc(slices.Clone(definitions), fact.Fact.RevealsTerm)
 	slices.Reverse(matchedDefinitions)
+	events := analysis.FilterByKind(fact.Event)
+	eventExercises := writeChronologyExercises(events, random)
+	if len(eventExercises) == 0 {
+		eventExercises = writeSeries(events, seriesLength, maxSeriesCount, writeQuestionExercise)
+	}
 	exercisesByType := [][]generator.Exercise{
 		writeSeries(definitions, seriesLength, maxSeriesCount, writeDefinitionExercise),
-		writeChronologyExercises(analysis.FilterByKind(fact.Event), random),
+		eventExercises,
 		writeSeries(analysis.FilterByKind(fact.Cause, fact.Thesis, fact.Relation), seriesLength, maxSeriesCount, writeQuestionExercise),
 		writeSeries(matchedDefinitions, longSeriesLength, maxSeriesCount, func(series []fact.Fact) generator.Exercise { return writeMatchingExercise(series, random) }),
 		writeTranslationExercises(analysis, random),
