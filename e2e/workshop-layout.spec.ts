@@ -14,7 +14,7 @@ test('the longest front of a card fits a small phone', async ({ app, page }) => 
   const { account, route } = await createStudentWithLongTexts();
   await app.open({ account, route: `${route}/flashcards` });
 
-  await expect(page.getByText(LONG_CARD.front)).toBeInViewport(FULLY_VISIBLE);
+  await expect(page.getByRole('button', { name: LONG_CARD.front })).toBeInViewport(FULLY_VISIBLE);
 });
 
 test('the longest back is in view as soon as its card is flipped', async ({ app, page }) => {

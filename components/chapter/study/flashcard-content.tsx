@@ -5,7 +5,10 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/theme-context';
+import { splitStudyText } from '@/lib/chapter/study-text';
 import type { Flashcard } from '@/lib/chapter/types';
+
+import { StudyText } from './study-text';
 
 type FlashcardContentProps = { card: Flashcard; isFlipped: boolean; onFlip: () => void };
 
@@ -27,7 +30,8 @@ export function FlashcardContent({ card, isFlipped, onFlip }: FlashcardContentPr
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const mainTextTop = useRef(0);
-  const mainText = isFlipped ? card.back : card.front;
+  const reminder = splitStudyText(card.front).main;
+  const side = splitStudyText(isFlipped ? card.back : card.front);
 
   /** When the card overflows, the reminder scrolls out of view rather than the answer. */
   function revealMainText(): void {
@@ -57,25 +61,24 @@ export function FlashcardContent({ card, isFlipped, onFlip }: FlashcardContentPr
               color="muted"
               align="center"
               style={
-                card.front.length > MAX_SHORT_TEXT_LENGTH ? styles.longReminder : styles.reminder
+                reminder.length > MAX_SHORT_TEXT_LENGTH ? styles.longReminder : styles.reminder
               }
             >
-              {card.front}
+              {reminder}
             </AppText>
             <View style={styles.divider} />
           </>
         )}
-        <AppText
+        <StudyText
+          parts={side}
           variant="hero"
           align="center"
-          style={styles[getTextStyleName(mainText)]}
+          style={styles[getTextStyleName(side.main + side.note)]}
           onLayout={({ nativeEvent }) => {
             mainTextTop.current = nativeEvent.layout.y;
             revealMainText();
           }}
-        >
-          {mainText}
-        </AppText>
+        />
       </Pressable>
     </ScrollView>
   );

@@ -8,9 +8,11 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { getCorrectOption } from '@/lib/chapter/quiz';
+import { splitStudyText } from '@/lib/chapter/study-text';
 import type { QuizQuestion } from '@/lib/chapter/types';
 
 import { QuizExplanation } from './quiz-explanation';
+import { StudyText } from './study-text';
 
 type QuestionCardProps = {
   question: QuizQuestion;
@@ -42,9 +44,11 @@ export function QuestionCard({ question, wrongOption, onEdit }: QuestionCardProp
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <AppText variant="bodyStrong" style={styles.text}>
-          {question.prompt}
-        </AppText>
+        <StudyText
+          parts={splitStudyText(question.prompt)}
+          variant="bodyStrong"
+          containerStyle={styles.text}
+        />
         <IconButton
           variant="plain"
           color="muted"

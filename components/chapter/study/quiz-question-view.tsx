@@ -1,14 +1,15 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { SubjectBadge } from '@/components/ui/badge';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
+import { splitStudyText } from '@/lib/chapter/study-text';
 import type { QuizAnswer, QuizQuestion } from '@/lib/chapter/types';
 
 import { QuizFeedback } from './quiz-feedback';
 import { QuizOption, type OptionState } from './quiz-option';
+import { StudyText } from './study-text';
 
 type QuizQuestionViewProps = {
   question: QuizQuestion;
@@ -33,6 +34,7 @@ export function QuizQuestionView({
   const scrollView = useRef<ScrollView>(null);
   const visibleHeight = useRef(0);
   const correctOptionLayout = useRef({ y: 0, height: 0 });
+  const prompt = splitStudyText(question.prompt);
 
   function getOptionState(index: number): OptionState {
     if (!answer) return 'open';
@@ -62,16 +64,15 @@ export function QuizQuestionView({
         }}
       >
         <SubjectBadge subject={subject} style={styles.badge} />
-        <AppText
+        <StudyText
+          parts={prompt}
           role="heading"
           variant="hero"
           style={[
             styles.prompt,
-            question.prompt.length <= MAX_LARGE_PROMPT_LENGTH && styles.largePrompt,
+            prompt.main.length <= MAX_LARGE_PROMPT_LENGTH && styles.largePrompt,
           ]}
-        >
-          {question.prompt}
-        </AppText>
+        />
         {question.options.map((text, index) => (
           <View
             key={index}
