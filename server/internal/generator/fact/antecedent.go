@@ -111,8 +111,7 @@ func resolveDemonstrative(noun string, previous statement) (string, bool) {
 	}
 	var matches []string
 	for _, phrase := range grammar.FindNounPhrases(previous.text) {
-		isDefinite := phrase.Article != "un" && phrase.Article != "une" && phrase.Article != "des"
-		if isDefinite && strings.HasPrefix(phrase.Core, noun+" ") {
+		if !indefiniteArticles[phrase.Article] && strings.HasPrefix(phrase.Core, noun+" ") {
 			matches = append(matches, formatWithArticle(phrase))
 		}
 	}

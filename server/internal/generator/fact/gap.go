@@ -141,6 +141,6 @@ func newGap(current statement, blanked mention) (Fact, bool) {
 	if bareNamingPattern.MatchString(sentence) && len(grammar.ListStems(sentence)) < minQuotedClueCount {
 		return Fact{}, false
 	}
-	isGivenAway := grammar.Mentions(sentence, core[strings.LastIndexAny(core, " '")+1:]) || revealingBlankPattern.MatchString(sentence)
+	isGivenAway := grammar.Mentions(sentence, getLastWord(core)) || revealingBlankPattern.MatchString(sentence)
 	return found, len(grammar.ListStems(sentence)) >= minClueCount && !isInsideQuotation(passage[:start]) && !isGivenAway
 }

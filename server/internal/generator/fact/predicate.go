@@ -70,7 +70,9 @@ func (reader *extractor) isThesis(found Fact, current statement) bool {
 
 func formatSynonyms(synonyms string) string { return "On dit aussi : " + synonyms + "." }
 
-func cutAtClause(text string) string { return grammar.SplitOutsideNesting(text, clauseSeparators)[0] }
+func cutAtClause(text string) string {
+	return grammar.SplitOutsideNesting(text, grammar.ClauseSeparators)[0]
+}
 
 // scopeLeadPattern matches an opening phrase that leaves a definition true: "En économie,".
 var scopeLeadPattern = regexp.MustCompile(`^(?:$|En \pL+$|Au sens |Du (?:latin|grec) |Par définition|De manière générale|Dans (?:le langage|son sens)|Pour l(?:es |'\pL+$|e \p{Ll}+$)|(?:Invent|Cré|Apparu|Né)\pL* )`)

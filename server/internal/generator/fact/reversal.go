@@ -42,12 +42,17 @@ func (current Fact) IsMeaningSentence() bool {
 
 // RevealsTerm reports whether the meaning of a Definition repeats the word that sets its term apart, the last one.
 func (current Fact) RevealsTerm() bool {
-	return grammar.Mentions(current.Answer, current.Term[strings.LastIndexAny(current.Term, " '")+1:]) || current.isMeaningExpansion()
+	return grammar.Mentions(current.Answer, getLastWord(current.Term)) || current.isMeaningExpansion()
 }
+
+func getLastWord(phrase string) string { return phrase[strings.LastIndexAny(phrase, " '")+1:] }
 
 // isMeaningExpansion reports a meaning that spells out its acronym.
 func (current Fact) isMeaningExpansion() bool {
 	_, core := grammar.SplitArticle(current.Term)
+	if !acronymPattern.MatchString(core) {
+		return false
+	}
 	_, isSpeltOut := readAcronym(core, current.Answer)
-	return acronymPattern.MatchString(core) && isSpeltOut
+	return isSpeltOut
 }

@@ -34,7 +34,6 @@ func isClause(text string) bool {
 }
 
 var (
-	clauseSeparators   = grammar.NewWordSet(": ;")
 	coordinatorPattern = regexp.MustCompile(`(?:, (?:et c'est pourquoi |et |car |puis |or )|,? (?:mais |(?:tandis|alors) qu(?:e |'))| et )`)
 	contrastPattern    = regexp.MustCompile(`^(?:Alors|Tandis) qu(?:e |')([^,]+), (.+)$`)
 )
@@ -42,7 +41,7 @@ var (
 // splitClauses cuts a sentence into the clauses that it asserts one after the other.
 func splitClauses(text string) []string {
 	var clauses []string
-	for _, part := range grammar.SplitOutsideNesting(text, clauseSeparators) {
+	for _, part := range grammar.SplitOutsideNesting(text, grammar.ClauseSeparators) {
 		if match := contrastPattern.FindStringSubmatch(part); match != nil && isClause(match[1]) && isClause(match[2]) {
 			clauses, part = append(clauses, match[1]), match[2]
 		}

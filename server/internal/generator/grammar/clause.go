@@ -258,7 +258,7 @@ func endsMainClause(tokens []Token, index int) bool {
 
 // startsClause reports whether a subject and its verb start at index.
 func startsClause(tokens []Token, index int) bool {
-	for ; index < len(tokens) && !tokens[index].IsSubordinator() && tokens[index].Text != "," && !clauseSeparators[tokens[index].Text]; index++ {
+	for ; index < len(tokens) && !tokens[index].IsSubordinator() && tokens[index].Text != "," && !ClauseSeparators[tokens[index].Text]; index++ {
 		if IsFiniteVerb(tokens, index) {
 			return true
 		}

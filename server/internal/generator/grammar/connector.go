@@ -39,7 +39,7 @@ var (
 // RemoveConnectors removes the words that tie a sentence to the previous one: "Cependant,", "donc".
 func RemoveConnectors(sentence string) string {
 	sentence = etymologyPattern.ReplaceAllString(leadingAdverbPattern.ReplaceAllString(removeLeadingConnectors(sentence), ""), "")
-	firstClause := SplitOutsideNesting(sentence, clauseSeparators)[0]
+	firstClause := SplitOutsideNesting(sentence, ClauseSeparators)[0]
 	firstClause, _, _ = strings.Cut(firstClause, " «")
 	rest := strings.TrimPrefix(strings.TrimSpace(sentence), firstClause)
 	// After an opening phrase, one of the two commas closes that phrase.
@@ -52,7 +52,8 @@ func RemoveConnectors(sentence string) string {
 	return Capitalize(removeVerbConnector(removeLogicalConnector(firstClause)) + rest)
 }
 
-var clauseSeparators = NewWordSet(": ;")
+// ClauseSeparators end a clause without ending its sentence.
+var ClauseSeparators = NewWordSet(": ;")
 
 // removeLeadingConnectors keeps those that invert their subject and their verb: "Ainsi naît la cité".
 func removeLeadingConnectors(sentence string) string {

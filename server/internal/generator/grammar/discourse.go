@@ -16,7 +16,7 @@ func MayReferBack(sentence string) bool {
 	}
 	tokens := Tokenize(sentence)
 	firstClauseLength := countFirstClauseTokens(tokens)
-	colonIndex := len(Tokenize(SplitOutsideNesting(sentence, clauseSeparators)[0]))
+	colonIndex := len(Tokenize(SplitOutsideNesting(sentence, ClauseSeparators)[0]))
 	for index := range tokens {
 		isInFirstClause := index < firstClauseLength
 		if comparesImplicitly(tokens, index) || index < colonIndex && isObliquePronoun(tokens, index) ||
@@ -58,7 +58,7 @@ func countFirstClauseTokens(tokens []Token) int {
 	for index := verbIndex + 1; verbIndex >= 0 && index < len(tokens); index++ {
 		token := tokens[index]
 		isAfterObject := index > verbIndex+1
-		if clauseSeparators[token.Text] || isAfterObject && (token.IsSubordinator() || conjunctions[token.Lower]) {
+		if ClauseSeparators[token.Text] || isAfterObject && (token.IsSubordinator() || conjunctions[token.Lower]) {
 			return index
 		}
 	}
@@ -70,7 +70,7 @@ var linkingAdverbs = NewWordSet("alors ainsi aussi également ensuite autour ail
 // isLinkingAdverb reports an adverb that adds to, or follows from, an earlier sentence. With a complement, it does neither.
 func isLinkingAdverb(tokens []Token, index int) bool {
 	word, next := tokens[index].Lower, GetToken(tokens, index+1)
-	if isConjunction := (next.Lower == "que" || next.Lower == "qu'") && !IsFiniteVerb(tokens, index-1); !linkingAdverbs[word] || isConjunction {
+	if isConjunction := isQue(next) && !IsFiniteVerb(tokens, index-1); !linkingAdverbs[word] || isConjunction {
 		return false
 	}
 	switch word {
@@ -125,7 +125,7 @@ func isBareComparative(tokens []Token, index int) bool {
 	isSuperlativeOrAmount := previous.IsDeterminer() || previous.Lower == "en" || previous.Lower == "de" || complementOpeners[next.Lower] && !IsNoun(GetToken(tokens, index+2).Lower) || next.Lower == "en" ||
 		previous.Lower == "ou" || next.Lower == "ou" || previous.Lower == "au"
 	isNegation := slices.ContainsFunc(tokens[:index], func(token Token) bool { return token.Lower == "ne" || token.Lower == "n'" })
-	hasTerm := slices.ContainsFunc(tokens[index:], func(token Token) bool { return token.Lower == "que" || token.Lower == "qu'" })
+	hasTerm := slices.ContainsFunc(tokens[index:], isQue)
 	return index > 0 && index < countFirstClauseTokens(tokens) && !isSuperlativeOrAmount && !isNegation && !hasTerm
 }
 
@@ -143,8 +143,10 @@ var pointNouns = NewWordSet(`argument aspect atout cas catégorie cause concepti
 // hasComparisonTerm reports a "que" soon after the word at index.
 func hasComparisonTerm(tokens []Token, index int) bool {
 	const maxDistance = 6
-	return slices.ContainsFunc(tokens[index:min(len(tokens), index+maxDistance)], func(token Token) bool { return token.Lower == "que" || token.Lower == "qu'" })
+	return slices.ContainsFunc(tokens[index:min(len(tokens), index+maxDistance)], isQue)
 }
+
+func isQue(token Token) bool { return token.Lower == "que" || token.Lower == "qu'" }
 
 // hasPluralOrPair reports several referents in an earlier clause, which "le même" then compares with each other.
 func hasPluralOrPair(tokens []Token) bool {
@@ -167,7 +169,7 @@ func isObliquePronoun(tokens []Token, index int) bool {
 	case token.Lower == "y":
 		return previous.Lower != "il" && previous.Lower != "n'" && next.Lower != "compris" && next.Lower != "avoir" && !opensWithPlace(tokens)
 	case token.Lower == "en":
-		return (isBeforeVerb || finiteVerbs[next.Text] && !prepositionalNouns[next.Text] && !hasVerbBefore(tokens, index))
+		return isBeforeVerb || finiteVerbs[next.Text] && !prepositionalNouns[next.Text] && !hasVerbBefore(tokens, index)
 	case objectPronouns[token.Lower]:
 		isVerbMissing := finiteVerbs[next.Text] && previous.IsWord() && !previous.IsPreposition() && !conjunctions[previous.Lower] && findMainClauseVerb(tokens) < 0
 		return isBeforeVerb || isVerbMissing

@@ -16,7 +16,7 @@ type termFormatter func(core string, agreement grammar.Agreement) (string, bool)
 // listWrongTerms returns terms of the kind of current's that clue cannot describe: its siblings in
 // the curriculum, those of the lesson first, then the other terms of that kind that the lesson defines.
 func (writer *Writer) listWrongTerms(current fact.Fact, clue string, format termFormatter) []string {
-	const absentPenalty, unrelatedPenalty, otherHeadPenalty = 0.8, 1.5, 0.7
+	const unrelatedPenalty, otherHeadPenalty = 1.5, 0.7
 	_, answer := grammar.SplitArticle(current.Term)
 	var candidates []candidate
 	add := func(core string, agreement grammar.Agreement, distance float64, isSafe func() bool) {
@@ -28,8 +28,7 @@ func (writer *Writer) listWrongTerms(current fact.Fact, clue string, format term
 		}
 	}
 	for _, sibling := range current.ListedTerm.ListSiblings() {
-		isInLesson := slices.ContainsFunc(writer.analysis.Notions, sibling.IsSynonymOf)
-		add(sibling.Core, sibling.Agreement, absentPenalty*penalize(!isInLesson), func() bool { return true })
+		add(sibling.Core, sibling.Agreement, writer.penalizeAbsence(sibling), func() bool { return true })
 	}
 	if current.Kind == fact.Gap && !current.IsExplained {
 		return writer.rankCandidates(candidates)
@@ -46,6 +45,12 @@ func (writer *Writer) listWrongTerms(current fact.Fact, clue string, format term
 		}
 	}
 	return writer.rankCandidates(candidates)
+}
+
+// penalizeAbsence ranks a term that the lesson does not use after those that it does.
+func (writer *Writer) penalizeAbsence(term curriculum.Term) float64 {
+	const absentPenalty = 0.8
+	return absentPenalty * penalize(!slices.ContainsFunc(writer.analysis.Notions, term.IsSynonymOf))
 }
 
 // isNamedAlike reports whether core is a proper name just when current's term is. The name of a

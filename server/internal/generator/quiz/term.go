@@ -98,15 +98,13 @@ func (writer *Writer) draftMeaningQuestion(current fact.Fact) draft {
 
 // draftSiblingMeaningQuestion gives a term, and offers the reference definitions of its siblings beside its own.
 func (writer *Writer) draftSiblingMeaningQuestion(current fact.Fact) draft {
-	const absentPenalty = 0.8
 	term := current.ListedTerm
 	var candidates []candidate
 	for _, sibling := range term.ListSiblings() {
 		// An author's name in one option only would single it out.
 		isAlike := sibling.Definition != "" && strings.HasPrefix(sibling.Definition, "chez ") == strings.HasPrefix(term.Definition, "chez ")
 		if isAlike && isNamedAlike(current, sibling.Core) && !grammar.Mentions(sibling.Core, term.Core) {
-			isInLesson := slices.ContainsFunc(writer.analysis.Notions, sibling.IsSynonymOf)
-			distance := computeLengthRatio(term.Definition, sibling.Definition) + absentPenalty*penalize(!isInLesson) + penalize(sibling.Agreement.IsPlural != term.Agreement.IsPlural)
+			distance := computeLengthRatio(term.Definition, sibling.Definition) + writer.penalizeAbsence(sibling) + penalize(sibling.Agreement.IsPlural != term.Agreement.IsPlural)
 			candidates = append(candidates, candidate{text: grammar.Capitalize(sibling.Definition), distance: distance})
 		}
 	}
