@@ -48,6 +48,23 @@ describe('drill', () => {
     expect(screen.getByText(card.back)).toBeOnTheScreen();
   });
 
+  test("the lesson's sentence is set apart from a reference definition", async () => {
+    const pages = [
+      'Un oligopole réunit quelques vendeurs face à de nombreux acheteurs.',
+      'Troc : échange de biens sans monnaie.\nÉpargne : part du revenu qui reste après la consommation.',
+    ];
+    const { account, route } = await createStudentWithChapter({
+      subject: 'SES',
+      title: 'Les marchés',
+      pages,
+    });
+    await renderApp({ account, route: `${route}/flashcards` });
+
+    await pressButton('Retourner la carte');
+
+    expect(screen.getByText(/^Dans le cours\s:\s«\sUn oligopole réunit/)).toBeOnTheScreen();
+  });
+
   test('an unknown card comes back, and knowing it then does not move it up', async () => {
     const { expectCard } = await openDrill();
     await answerCard('À revoir');
